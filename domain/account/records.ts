@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { calendarDate, text, timeZone } from 'domain/input/fields';
+import { defineRecordType, type Stored } from 'domain/records/recordType';
+
+const RATE_RANGE = 'Enter a heart rate from 30 to 220';
+const rate = z.int(RATE_RANGE).min(30, RATE_RANGE).max(220, RATE_RANGE).nullable().default(null);
+
+const BIRTH_YEAR = 'Enter the year you were born, such as 1955';
+
+const RATE_RANGES = [
+    ['restingLow', 'restingHigh'],
+    ['hrZoneLow', 'hrZoneHigh'],
+] as const;
+
+export const profileFields = z
+    .object({
+        displayName: text(100).default(''),
+        birthYear: z.int(BIRTH_YEAR).min(1900, BIRTH_YEAR).max(2100, BIRTH_YEAR),
+        eventDate: calendarDate,
+        /** The target at rest. It is drawn on the heart-rate chart and never guides training. */
+        restingLow: rate,
+        restingHigh: rate,
+        /** The training zone, when the care team gave the patient one to type in. */
+        hrZoneLow: rate,
+        hrZoneHigh: rate,
+        units: z.literal('metric').default('metric'),
+        /** The zone whose clocks the plan follows, wherever the phone is. */
+        timeZone: timeZone.default('UTC'),
+        remindersNameMedicines: z.boolean().default(false),
+    })
+    .superRefine((profile, context) => {
+        const refuse = (field: string, message: string): void =>
+            context.addIssue({ code: 'custom', path: [field], message });
+
+        if (profile.birthYear > Number(profile.eventDate.slice(0, 4))) {
+            refuse('birthYear', BIRTH_YEAR);
+        }
+        for (const [lowField, highField] of RATE_RANGES) {
+            const [low, high] = [profile[lowField], profile[highField]];
+            if ((low === null) !== (high === null)) {
+                refuse(low === null ? lowField : highField, 'Enter both numbers, or neither');
+            } else if (low !== null && high !== null && high <= low) {
+                refuse(highField, 'The highest must be above the lowest');
+            }
+        }
+    });
+
+export type Profile = Stored<z.output<typeof profileFields>>;
+
+export const accountRecords = {
+    /** One for each patient, with the patient's own id. */
+    profiles: defineRecordType({
+        fields: profileFields,
+        writers: ['patient'],
+        mayWrite: (writer, incoming) => incoming.id === writer.id && !incoming.deleted,
+    }),
+};

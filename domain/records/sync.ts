@@ -1,0 +1,41 @@
+import type { Change } from './registry';
+
+/** A device fills a request up to either figure; the server's limits lie above both. */
+export const SYNC_BATCH = { changes: 1000, characters: 2_000_000 } as const;
+
+export interface SentChange extends Change {
+    /** Given back after the server restored a backup, so it keeps the authors it had. */
+    restored?: boolean;
+}
+
+export interface SyncRequest {
+    /** The `until` of the last reply: the server's time in microseconds. 0 asks for everything. */
+    since: number;
+    /** The `epoch` of the last reply. If the server's differs, it answers with nothing else. */
+    epoch?: string;
+    changes: SentChange[];
+}
+
+/** A change that the server will not store, and why, in words fit to show. */
+export interface Rejection {
+    type: string;
+    id: string;
+    field?: string;
+    message: string;
+}
+
+export interface SyncReply {
+    /**
+     * Everything written since `since`, less what this request stored exactly as sent, plus the
+     * server's version of each sent change that lost or was altered.
+     */
+    changes: Change[];
+    rejected: Rejection[];
+    until: number;
+    /** Ask again from `until`: there is another page. */
+    more: boolean;
+    /** Changes when a backup has been restored. */
+    epoch: string;
+    /** Lets a device correct its own clock. */
+    serverTime: string;
+}

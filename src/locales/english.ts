@@ -1,0 +1,38 @@
+import account from './en/account.json';
+import agenda from './en/agenda.json';
+import auth from './en/auth.json';
+import careLinks from './en/care-links.json';
+import common from './en/common.json';
+import folder from './en/folder.json';
+import help from './en/help.json';
+import labels from './en/labels.json';
+import measurements from './en/measurements.json';
+import medicines from './en/medicines.json';
+import messages from './en/messages.json';
+import onboarding from './en/onboarding.json';
+import patients from './en/patients.json';
+import questionnaires from './en/questionnaires.json';
+import reminders from './en/reminders.json';
+import sync from './en/sync.json';
+import training from './en/training.json';
+
+/** One namespace for each area. */
+export const english = {
+    account,
+    agenda,
+    auth,
+    'care-links': careLinks,
+    common,
+    folder,
+    help,
+    labels,
+    measurements,
+    medicines,
+    messages,
+    onboarding,
+    patients,
+    questionnaires,
+    reminders,
+    sync,
+    training,
+} as const;
