@@ -1,1 +1,48 @@
-export const messageRecords = {};
+import { z } from 'zod';
+
+import { id, instant, requiredText } from 'domain/input/fields';
+import { defineRecordType, type Stored } from 'domain/records/recordType';
+
+export const messageBody = requiredText(4000, 'Type a message');
+
+const messageFields = z.object({
+    threadPatientId: id,
+    senderId: id,
+    recipientId: id,
+    body: messageBody,
+    /** When the server took it, which orders a thread. `createdAt` is when it was written. */
+    sentAt: instant,
+    readAt: instant.nullable().default(null),
+});
+
+export type Message = Stored<z.output<typeof messageFields>>;
+
+function professionalIn({ patientId, senderId, recipientId }: Message): string {
+    return senderId === patientId ? recipientId : senderId;
+}
+
+export const messageRecords = {
+    /** Append-only: once a message is stored, only its `readAt` is ever set. */
+    messages: defineRecordType({
+        fields: messageFields,
+        writers: ['patient', 'professional'],
+        mayWrite: (writer, incoming, held) => {
+            if (incoming.deleted || held?.deleted) return false;
+            if (held?.recipientId === writer.id) return true;
+            return (
+                incoming.senderId === writer.id &&
+                incoming.recipientId !== writer.id &&
+                [incoming.senderId, incoming.recipientId].includes(incoming.patientId) &&
+                incoming.threadPatientId === incoming.patientId &&
+                incoming.readAt === null
+            );
+        },
+        privateTo: professionalIn,
+        at: (message) => message.sentAt,
+        topic: professionalIn,
+        merge: (held, incoming) =>
+            held.deleted || incoming.deleted || held.readAt || !incoming.readAt
+                ? held
+                : { ...held, readAt: incoming.readAt },
+    }),
+};

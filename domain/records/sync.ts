@@ -1,7 +1,7 @@
 import type { Change } from './registry';
 
 /** A device fills a request up to either figure; the server's limits lie above both. */
-export const SYNC_BATCH = { changes: 1000, characters: 2_000_000 } as const;
+export const SYNC_BATCH = { changes: 1000, characters: 900_000 } as const;
 
 export interface SentChange extends Change {
     /** Given back after the server restored a backup, so it keeps the authors it had. */
@@ -27,7 +27,7 @@ export interface Rejection {
 export interface SyncReply {
     /**
      * Everything written since `since`, less what this request stored exactly as sent, plus the
-     * server's version of each sent change that lost or was altered.
+     * server's version of each sent change that lost, was altered or was rejected.
      */
     changes: Change[];
     rejected: Rejection[];

@@ -1,0 +1,88 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.mendbeat';
+const PAGE = { light: '#E1E6EA', dark: '#14171A' };
+
+const BLUETOOTH = 'Mendbeat connects to your heart-rate monitor while you train.';
+const HEALTH = 'Mendbeat adds your weight, blood pressure, heart rate and workouts to Health.';
+
+const config: ExpoConfig = {
+    name: 'Mendbeat',
+    slug: 'mendbeat',
+    scheme: 'mendbeat',
+    version,
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+        package: APP_ID,
+        // The database's key never leaves the phone, so a backup of it could not be read.
+        allowBackup: false,
+        adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#F8E3E4' },
+        permissions: [
+            'android.permission.SCHEDULE_EXACT_ALARM',
+            'android.permission.health.WRITE_BLOOD_PRESSURE',
+            'android.permission.health.WRITE_EXERCISE',
+            'android.permission.health.WRITE_HEART_RATE',
+            'android.permission.health.WRITE_WEIGHT',
+        ],
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.RECORD_AUDIO',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+        ],
+    },
+    web: { output: 'single', favicon: './assets/favicon.png', lang: 'en' },
+    plugins: [
+        'expo-router',
+        ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+        [
+            'expo-splash-screen',
+            {
+                image: './assets/splash.png',
+                imageWidth: 180,
+                backgroundColor: PAGE.light,
+                dark: { backgroundColor: PAGE.dark },
+            },
+        ],
+        ['expo-sqlite', { useSQLCipher: true }],
+        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-notifications', { icon: './assets/notification-icon.png', color: '#8F2A45' }],
+        [
+            'expo-image-picker',
+            {
+                cameraPermission: 'Mendbeat uses the camera for a photo of your medicine.',
+                photosPermission: 'Mendbeat lets you choose a photo of your medicine.',
+                microphonePermission: false,
+            },
+        ],
+        [
+            'react-native-ble-plx',
+            { neverForLocation: true, modes: ['central'], bluetoothAlwaysPermission: BLUETOOTH },
+        ],
+        [
+            'react-native-notify-kit',
+            { android: { foregroundService: { types: ['connectedDevice'] } } },
+        ],
+        'react-native-health-connect',
+        [
+            '@kingstinct/react-native-healthkit',
+            {
+                NSHealthShareUsageDescription: 'Mendbeat reads nothing from Health.',
+                NSHealthUpdateUsageDescription: HEALTH,
+                background: false,
+            },
+        ],
+        '@config-plugins/react-native-blob-util',
+        '@config-plugins/react-native-pdf',
+    ],
+};
+
+export default config;

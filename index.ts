@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Root } from 'src/Root';
+import { createDevice } from 'src/services/createDevice';
+
+// The portal talks to the server that served it. A phone is built for one clinic's server.
+const serverUrl: unknown =
+    Platform.OS === 'web' ? location.origin : process.env.EXPO_PUBLIC_SERVER_URL;
+if (typeof serverUrl !== 'string') throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
+
+const device = createDevice(serverUrl.replace(/\/$/, ''));
+registerRootComponent(() => createElement(Root, { device }));

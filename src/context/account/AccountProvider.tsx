@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useDevice } from '../device';
+import { requiredContext } from '../requiredContext';
+import { useObservable } from '../useObservable';
+import { type Account, type AccountState, createAccount } from './account';
+import type { Session } from './session';
+
+const [AccountContext, useAccount] = requiredContext<Account>('account');
+const [SessionContext, useSession] = requiredContext<Session>('session');
+export { useAccount, useSession };
+
+export function useAccountState(): AccountState {
+    return useObservable(useAccount().state);
+}
+
+interface Props {
+    children: ReactNode;
+}
+
+export function AccountProvider({ children }: Props): ReactNode {
+    const device = useDevice();
+    const [account] = useState(() => createAccount(device));
+    useEffect(() => void account.resume(), [account]);
+    return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+/** Shows its children only while someone is signed in, so they can count on `useSession`. */
+export function SessionProvider({ children }: Props): ReactNode {
+    const state = useAccountState();
+    if (state.status !== 'signed-in') return null;
+    return (
+        <SessionContext value={state.session}>
+            <QueryClientProvider client={state.session.queries}>{children}</QueryClientProvider>
+        </SessionContext>
+    );
+}

@@ -1,0 +1,60 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Clinic, User } from 'domain/account/user';
+import type { AccessTokens } from 'src/api/accessTokens';
+import { type Api, createApi } from 'src/api/client';
+import { openSocket, type Socket } from 'src/api/socket';
+import { postSync } from 'src/api/sync';
+import type { SavedSignIn } from 'src/services/credentials/credentials';
+import type { Device } from 'src/services/device';
+import { startCourier } from 'src/store/messages/courier';
+import { openStore, type Store } from 'src/store/store';
+import { startSync, type Sync } from 'src/store/sync/scheduler';
+
+import { createStoreQueries } from './storeQueries';
+
+/** Everything that runs while someone is signed in. */
+export interface Session {
+    user: User;
+    clinic: Clinic;
+    api: Api;
+    socket: Socket;
+    store: Store;
+    sync: Sync;
+    queries: QueryClient;
+    close: () => Promise<void>;
+}
+
+export async function openSession(
+    device: Device,
+    { user, clinic }: SavedSignIn,
+    tokens: AccessTokens,
+): Promise<Session> {
+    // Each account has a database of its own, named by its id.
+    const sqlite = await device.sqlite.open(user.id);
+    const store = await openStore(sqlite, user, () => Date.now()).catch(async (error: unknown) => {
+        await sqlite.close();
+        throw error;
+    });
+    const queries = createStoreQueries(store);
+    const api = createApi(device, tokens);
+    const socket = openSocket(device.serverUrl, tokens);
+    const sync = startSync(store, socket, (patientId, request) =>
+        postSync(api, patientId, request),
+    );
+    const stopCourier = startCourier(store, socket);
+    const stopWaking = device.onWake(() => {
+        socket.wake();
+        void sync.now();
+    });
+
+    async function close(): Promise<void> {
+        stopWaking();
+        stopCourier();
+        sync.stop();
+        socket.close();
+        queries.clear();
+        await store.close();
+    }
+    return { user, clinic, api, socket, store, sync, queries, close };
+}

@@ -1,0 +1,66 @@
+import type { Entry, RecordOf, TypeName } from 'domain/records/registry';
+import type { RunSql, SqlValue } from 'src/services/sqlite/sqlite';
+
+import { changeIn, type ChangeRow } from './recordRows';
+
+/** Narrows a list by each type's `at` and `topic`. Instants are ISO strings in UTC. */
+export interface Slice {
+    /** Included. */
+    from?: string;
+    /** Not included. */
+    to?: string;
+    topic?: string;
+    newestFirst?: boolean;
+    limit?: number;
+}
+
+/** Deleted records are never returned. */
+export interface FolderReader {
+    get: <Name extends TypeName>(type: Name, id: string) => Promise<RecordOf<Name> | null>;
+    list: <Name extends TypeName>(type: Name, slice?: Slice) => Promise<RecordOf<Name>[]>;
+    /** Records of several types in one order of time. */
+    entries: <Name extends TypeName>(
+        types: readonly Name[],
+        slice?: Slice,
+    ) => Promise<Entry<Name>[]>;
+}
+
+function sliceQuery(
+    patientId: string,
+    types: readonly TypeName[],
+    // Every instant sorts between these two, and a tombstone has none.
+    { from = '0', to = ':', topic, newestFirst, limit = -1 }: Slice,
+): [string, SqlValue[]] {
+    const direction = newestFirst ? 'DESC' : 'ASC';
+    const order = `ORDER BY at ${direction}, id ${direction} LIMIT ?`;
+    const topics = topic === undefined ? [] : [topic];
+    // Each type is cut to the limit along its own index, so a long history costs nothing extra.
+    const ofOneType = `SELECT * FROM (
+        SELECT type, id, at, body FROM records WHERE patient = ? AND type = ? AND at >= ? AND at < ?
+        ${topics.length ? 'AND topic = ?' : ''} ${order})`;
+    return [
+        `SELECT type, body FROM (${types.map(() => ofOneType).join(' UNION ALL ')}) ${order}`,
+        [...types.flatMap((type) => [patientId, type, from, to, ...topics, limit]), limit],
+    ];
+}
+
+export function folderReader(run: RunSql, patientId: string): FolderReader {
+    async function select(types: readonly TypeName[], slice: Slice = {}): Promise<ChangeRow[]> {
+        return types.length ? run(...sliceQuery(patientId, types, slice)) : [];
+    }
+
+    return {
+        get: async <Name extends TypeName>(type: Name, id: string) => {
+            const [row] = await run<ChangeRow>(
+                `SELECT type, body FROM records
+                 WHERE id = ? AND type = ? AND patient = ? AND at IS NOT NULL`,
+                [id, type, patientId],
+            );
+            return row ? (changeIn(row).record as RecordOf<Name>) : null;
+        },
+        list: async <Name extends TypeName>(type: Name, slice?: Slice) =>
+            (await select([type], slice)).map((row) => changeIn(row).record as RecordOf<Name>),
+        entries: async <Name extends TypeName>(types: readonly Name[], slice?: Slice) =>
+            (await select(types, slice)).map((row) => changeIn(row) as Entry<Name>),
+    };
+}

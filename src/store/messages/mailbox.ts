@@ -1,0 +1,34 @@
+import type { Message } from 'domain/messages/records';
+import { settle } from 'domain/records/settle';
+
+import { readOutbox, type Unsent, WAITING_FOR_SOCKET } from '../outbox';
+import { heldVersions, putRecords, recordKey } from '../recordRows';
+import type { StoreParts } from '../storeParts';
+
+export type UnsentMessage = Unsent & { record: Message };
+
+export interface Mailbox {
+    /** The owner's new messages, and others' messages that the owner has read, oldest first. */
+    waiting: () => Promise<UnsentMessage[]>;
+    /** Stores the server's version, and takes out of the outbox what that version confirms. */
+    receive: (message: Message) => Promise<void>;
+}
+
+export function mailbox({ database, owner, changed }: StoreParts): Mailbox {
+    const type = 'messages';
+    return {
+        waiting: () => readOutbox(database.run, WAITING_FOR_SOCKET) as Promise<UnsentMessage[]>,
+        receive: async (message) => {
+            const { id, patientId } = message;
+            await database.transaction(async (run) => {
+                const held = (await heldVersions(run, patientId, [id])).get(recordKey(type, id));
+                const record = held ? settle({ type, record: held }, message) : message;
+                await putRecords(run, [{ type, record }]);
+                if (message.senderId === owner.id || message.readAt) {
+                    await run('DELETE FROM outbox WHERE id = ? AND type = ?', [id, type]);
+                }
+            });
+            changed.emit({ patientId, types: [type], cause: 'replaced' });
+        },
+    };
+}

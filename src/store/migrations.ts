@@ -1,0 +1,48 @@
+import type { Role } from 'domain/records/recordType';
+import type { Sqlite } from 'src/services/sqlite/sqlite';
+
+/** A released step never changes: add the next one below it. */
+const MIGRATIONS = [
+    `CREATE TABLE records (
+        patient TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
+        at TEXT, topic TEXT, body TEXT NOT NULL,
+        PRIMARY KEY (id, type, patient)
+    );
+    CREATE INDEX records_by_time ON records (patient, type, at);
+    CREATE INDEX records_by_topic ON records (patient, type, topic, at) WHERE topic IS NOT NULL;
+    CREATE TABLE cursors (
+        patient TEXT PRIMARY KEY, since INTEGER NOT NULL, epoch TEXT NOT NULL,
+        loaded INTEGER NOT NULL
+    );
+    CREATE TABLE outbox (
+        position INTEGER PRIMARY KEY AUTOINCREMENT,
+        patient TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
+        body TEXT NOT NULL, restored INTEGER NOT NULL DEFAULT 0, refusal TEXT,
+        UNIQUE (id, type, patient)
+    );
+    CREATE TABLE device_values (name TEXT PRIMARY KEY, body TEXT NOT NULL);`,
+];
+
+async function migrate(sqlite: Sqlite): Promise<void> {
+    const [row] = await sqlite.run<{ user_version: number }>('PRAGMA user_version');
+    for (let done = row?.user_version ?? 0; done < MIGRATIONS.length; done += 1) {
+        await sqlite.script(`BEGIN; ${MIGRATIONS[done]} PRAGMA user_version = ${done + 1}; COMMIT`);
+    }
+}
+
+/** Hides the tables of folders behind empty twins in memory, which SQLite looks in first. */
+async function keepFoldersInMemory(sqlite: Sqlite): Promise<void> {
+    const definitions = await sqlite.run<{ sql: string }>(
+        `SELECT sql FROM sqlite_schema
+         WHERE tbl_name IN ('records', 'cursors') AND sql IS NOT NULL ORDER BY type DESC`,
+    );
+    const twins = definitions.map(({ sql }) => sql.replace(/^CREATE (TABLE|INDEX) /, '$&temp.'));
+    await sqlite.script(['PRAGMA temp_store = MEMORY', ...twins].join(';'));
+}
+
+export async function prepareTables(sqlite: Sqlite, role: Role): Promise<void> {
+    // Without this a sent write would stay readable in the file's free pages.
+    await sqlite.script('PRAGMA secure_delete = ON');
+    await migrate(sqlite);
+    if (role === 'professional') await keepFoldersInMemory(sqlite);
+}

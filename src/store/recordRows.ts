@@ -1,0 +1,52 @@
+import type { Version } from 'domain/records/recordType';
+import { type Change, indexOf, isTypeName, type TypeName } from 'domain/records/registry';
+import type { RunSql } from 'src/services/sqlite/sqlite';
+
+import { insertRows } from './database';
+
+export interface ChangeRow {
+    type: TypeName;
+    body: string;
+}
+
+export function changeIn({ type, body }: ChangeRow): Change {
+    return { type, record: JSON.parse(body) as Version };
+}
+
+/** Tells one folder's records apart. */
+export function recordKey(type: string, id: string): string {
+    return `${type}/${id}`;
+}
+
+export function byRecordKey(changes: Change[]): Map<string, Version> {
+    return new Map(changes.map(({ type, record }) => [recordKey(type, record.id), record]));
+}
+
+export function typesOf(changes: { type: TypeName }[]): TypeName[] {
+    return [...new Set(changes.map(({ type }) => type))];
+}
+
+/** The versions held under these ids, tombstones included, by `recordKey`. */
+export async function heldVersions(
+    run: RunSql,
+    patientId: string,
+    ids: string[],
+): Promise<Map<string, Version>> {
+    // The plus keeps SQLite from walking the whole folder by its index on the patient.
+    const rows = await run<ChangeRow>(
+        `SELECT type, body FROM records
+         WHERE id IN (SELECT value FROM json_each(?)) AND +patient = ?`,
+        [JSON.stringify(ids), patientId],
+    );
+    return byRecordKey(rows.map(changeIn));
+}
+
+export async function putRecords(run: RunSql, changes: Change[]): Promise<void> {
+    const rows = changes.map((change) => {
+        const { type, record } = change;
+        // A newer server may send a type that only a later release of the app will read.
+        const { at, topic } = isTypeName(type) ? indexOf(change) : { at: null, topic: null };
+        return [record.patientId, type, record.id, at, topic, JSON.stringify(record)];
+    });
+    await insertRows(run, 'REPLACE INTO records (patient, type, id, at, topic, body)', rows);
+}

@@ -1,0 +1,59 @@
+import { mayWrite } from 'domain/records/access';
+import type { Version } from 'domain/records/recordType';
+import { type Change, recordType } from 'domain/records/registry';
+import type { Write } from 'domain/records/writes';
+
+import { insertRows } from './database';
+import { heldVersions, putRecords, recordKey, typesOf } from './recordRows';
+import type { StoreParts } from './storeParts';
+
+function stamp(
+    { owner, serverClock }: StoreParts,
+    patientId: string,
+    { type, id, fields }: Write,
+    held: Version | undefined,
+): Change {
+    // Whatever the clock says, an edit is later than the version it edits.
+    const time = Math.max(serverClock.now(), held ? Date.parse(held.updatedAt) + 1 : 0);
+    const updatedAt = new Date(time).toISOString();
+    const envelope = {
+        id,
+        patientId,
+        createdAt: held?.createdAt ?? updatedAt,
+        createdBy: held?.createdBy ?? owner.id,
+        updatedAt,
+        updatedBy: owner.id,
+    };
+    const record: Version =
+        fields === null
+            ? { ...envelope, deleted: true }
+            : { ...recordType(type).fields.parse(fields), ...envelope };
+    if (!mayWrite(owner, { type, record }, held)) {
+        throw new Error(`A ${owner.role} may not make this change to ${type}`);
+    }
+    return { type, record };
+}
+
+/** Stores writes and their places in the outbox in one transaction: all of them, or none. */
+export async function saveWrites(
+    parts: StoreParts,
+    patientId: string,
+    writes: Write[],
+): Promise<void> {
+    if (!writes.length) return;
+    await parts.database.transaction(async (run) => {
+        const ids = writes.map(({ id }) => id);
+        const held = await heldVersions(run, patientId, ids);
+        const changes = writes.map((write) =>
+            stamp(parts, patientId, write, held.get(recordKey(write.type, write.id))),
+        );
+        await putRecords(run, changes);
+        // A replaced row takes a new position, so the reply to its older version leaves it queued.
+        await insertRows(
+            run,
+            'REPLACE INTO outbox (patient, type, id, body)',
+            changes.map(({ type, record }) => [patientId, type, record.id, JSON.stringify(record)]),
+        );
+    });
+    parts.changed.emit({ patientId, types: typesOf(writes), cause: 'queued' });
+}

@@ -1,0 +1,63 @@
+import type { Actor } from 'domain/records/recordType';
+import type { Write } from 'domain/records/writes';
+import type { Sqlite } from 'src/services/sqlite/sqlite';
+import { createSignal, type Subscribe } from 'src/utils/signal';
+
+import { shareConnection } from './database';
+import { type DeviceValues, deviceValues } from './deviceValues';
+import { type FolderReader, folderReader } from './folderReader';
+import { type Mailbox, mailbox } from './messages/mailbox';
+import { prepareTables } from './migrations';
+import { type Outbox, outbox, readOutbox } from './outbox';
+import { putRecords } from './recordRows';
+import { saveWrites } from './saveWrites';
+import { openServerClock } from './serverClock';
+import type { StoreEvent } from './storeParts';
+import { type Replica, replica } from './sync/replica';
+
+/** One patient's records on this device. Neither reading nor saving waits for the network. */
+export interface FolderRecords extends FolderReader {
+    /** All of them or none. Rejects when one breaks its type's rules, or the device is full. */
+    save: (...writes: Write[]) => Promise<void>;
+}
+
+/** Everything that one account keeps on this device. */
+export interface Store {
+    owner: Actor;
+    folder: (patientId: string) => FolderRecords;
+    values: DeviceValues;
+    outbox: Outbox;
+    replica: Replica;
+    mailbox: Mailbox;
+    onChange: Subscribe<StoreEvent>;
+    close: () => Promise<void>;
+}
+
+export async function openStore(
+    sqlite: Sqlite,
+    owner: Actor,
+    deviceTime: () => number,
+): Promise<Store> {
+    await prepareTables(sqlite, owner.role);
+    const database = shareConnection(sqlite);
+    if (owner.role === 'professional') {
+        await putRecords(database.run, await readOutbox(database.run, 'TRUE'));
+    }
+
+    const values = deviceValues(database);
+    const serverClock = await openServerClock(values, deviceTime);
+    const parts = { database, owner, serverClock, changed: createSignal<StoreEvent>() };
+    return {
+        owner,
+        folder: (patientId) => ({
+            ...folderReader(database.run, patientId),
+            save: (...writes) => saveWrites(parts, patientId, writes),
+        }),
+        values,
+        outbox: outbox(parts),
+        replica: replica(parts),
+        mailbox: mailbox(parts),
+        onChange: parts.changed.subscribe,
+        close: database.close,
+    };
+}

@@ -1,0 +1,129 @@
+import { MINUTE } from 'domain/time/units';
+import { RequestFailure } from 'src/api/requestFailure';
+import type { Socket } from 'src/api/socket';
+import { backoff } from 'src/utils/backoff';
+import { createQueue } from 'src/utils/queue';
+import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
+
+import { StorageFailure } from '../database';
+import type { Store } from '../store';
+import type { SendSync } from './syncFolder';
+
+export interface SyncState {
+    /** Why the last attempt failed. It will be tried again. */
+    problem: 'offline' | 'server' | 'storage' | null;
+    /** The last success since the app started, by the device's clock. */
+    syncedAt: string | null;
+}
+
+export interface Sync {
+    state: Observable<SyncState>;
+    /** Keeps a patient's folder current, and in a professional's memory, until told to stop. */
+    watch: (patientId: string, onDenied: () => void) => Unsubscribe;
+    /** Resolves after one attempt. How that went is in `state`. */
+    now: () => Promise<void>;
+    stop: () => void;
+}
+
+/** The socket announces changes. This is for a network that lets no socket through. */
+const POLL_EVERY = 5 * MINUTE;
+
+function problemOf(error: unknown): SyncState['problem'] {
+    if (error instanceof StorageFailure) return 'storage';
+    return error instanceof RequestFailure && error.offline ? 'offline' : 'server';
+}
+
+/** Decides when each folder syncs: after a write, on the socket's word, and again after a failure. */
+export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
+    const { owner, replica } = store;
+    const state = createObservable<SyncState>({ problem: null, syncedAt: null });
+    const watchers = new Set<{ patientId: string; onDenied: () => void }>();
+    const due = new Set<string>();
+    const inTurn = createQueue();
+    let nextPass: Promise<void> | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let failures = 0;
+    let stopped = false;
+
+    const watched = (): string[] =>
+        owner.role === 'patient' ? [owner.id] : [...watchers].map(({ patientId }) => patientId);
+
+    function deny(patientId: string): void {
+        for (const watcher of watchers) {
+            if (watcher.patientId === patientId && watchers.delete(watcher)) watcher.onDenied();
+        }
+    }
+
+    async function attend(patientId: string, hasWrites: boolean): Promise<void> {
+        try {
+            if (hasWrites || watched().includes(patientId)) await replica.sync(patientId, send);
+        } catch (error) {
+            // No one is denied their own folder: that 403 is from something on the way.
+            const denied = error instanceof RequestFailure && error.status === 403;
+            if (!denied || patientId === owner.id) throw error;
+            deny(patientId);
+            await replica.refuseWaiting(patientId, error.message);
+        } finally {
+            if (!watched().includes(patientId)) await replica.evict(patientId);
+        }
+    }
+
+    async function pass(): Promise<void> {
+        nextPass = undefined;
+        let problem: SyncState['problem'] = null;
+        const note = (error: unknown): void => void (problem = problemOf(error));
+
+        const withWrites = (await replica.waiting().catch(note)) ?? [];
+        const folders = new Set([...due, ...withWrites]);
+        due.clear();
+        for (const patientId of folders) {
+            if (!stopped) await attend(patientId, withWrites.includes(patientId)).catch(note);
+        }
+        if (stopped) return;
+
+        failures = problem ? failures + 1 : 0;
+        clearTimeout(timer);
+        timer = setTimeout(() => void request(watched()), problem ? backoff(failures) : POLL_EVERY);
+        const syncedAt = problem ? state.current().syncedAt : new Date().toISOString();
+        state.set({ problem, syncedAt });
+    }
+
+    /** However often this is called during a pass, one more pass follows it. */
+    function request(patientIds: string[]): Promise<void> {
+        if (stopped) return Promise.resolve();
+        patientIds.forEach((patientId) => due.add(patientId));
+        return (nextPass ??= inTurn(pass));
+    }
+
+    const subscriptions = [
+        store.onChange(({ cause, patientId }) => cause === 'queued' && void request([patientId])),
+        socket.onFrame((frame) => {
+            if (frame.type === 'ready') void request(watched());
+            if (!('patientId' in frame) || !watched().includes(frame.patientId)) return;
+            if (frame.type === 'link.revoked' && frame.professionalId === owner.id) {
+                deny(frame.patientId);
+            }
+            void request([frame.patientId]);
+        }),
+    ];
+    void request(watched());
+
+    return {
+        state,
+        watch: (patientId, onDenied) => {
+            const watcher = { patientId, onDenied };
+            watchers.add(watcher);
+            void request([patientId]);
+            return () => {
+                watchers.delete(watcher);
+                void request([patientId]);
+            };
+        },
+        now: () => request(watched()),
+        stop: () => {
+            stopped = true;
+            clearTimeout(timer);
+            subscriptions.forEach((unsubscribe) => unsubscribe());
+        },
+    };
+}

@@ -1,0 +1,102 @@
+import { recordType, TYPE_NAMES } from 'domain/records/registry';
+import { settle } from 'domain/records/settle';
+import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
+import type { RunSql } from 'src/services/sqlite/sqlite';
+
+import { readOutbox, type Unsent, WAITING_FOR_SYNC } from '../outbox';
+import { byRecordKey, putRecords, recordKey, typesOf } from '../recordRows';
+import type { StoreParts } from '../storeParts';
+import { readCursor, writeCursor } from './cursor';
+
+export type SendSync = (patientId: string, request: SyncRequest) => Promise<SyncReply>;
+
+/** As many of the waiting writes as one request takes, and always the first. */
+function fillRequest(waiting: Unsent[]): Unsent[] {
+    let characters = 0;
+    return waiting.slice(0, SYNC_BATCH.changes).filter(({ record }, index) => {
+        characters += JSON.stringify(record).length;
+        return index === 0 || characters <= SYNC_BATCH.characters;
+    });
+}
+
+async function clearSent(run: RunSql, sent: Unsent[], { rejected }: SyncReply): Promise<void> {
+    const amongSent = 'position IN (SELECT value FROM json_each(?))';
+    const positions = JSON.stringify(sent.map(({ position }) => position));
+    for (const { type, id, message } of rejected) {
+        const refuse = `UPDATE outbox SET refusal = ? WHERE id = ? AND type = ? AND ${amongSent}`;
+        await run(refuse, [message, id, type, positions]);
+    }
+    await run(`DELETE FROM outbox WHERE refusal IS NULL AND ${amongSent}`, [positions]);
+}
+
+/** Where an edit is still waiting, keeps what the server will keep once it has that edit. */
+async function storePulled(run: RunSql, patientId: string, { changes }: SyncReply): Promise<void> {
+    if (!changes.length) return;
+    const edits = byRecordKey(
+        await readOutbox(run, 'patient = ? AND refusal IS NULL', [patientId]),
+    );
+    const settled = changes.map(({ type, record }) => {
+        const edit = edits.get(recordKey(type, record.id));
+        return { type, record: edit ? settle({ type, record: edit }, record) : record };
+    });
+    await putRecords(run, settled);
+}
+
+const SERVER_WRITTEN = JSON.stringify(
+    TYPE_NAMES.filter((name) => !recordType(name).writers.length),
+);
+
+/** The server has gone back to a backup, so the patient's device offers it everything. */
+async function offerEverything(run: RunSql): Promise<void> {
+    await run('DELETE FROM records WHERE type IN (SELECT value FROM json_each(?))', [
+        SERVER_WRITTEN,
+    ]);
+    await run(
+        `INSERT OR IGNORE INTO outbox (patient, type, id, body, restored)
+         SELECT patient, type, id, body, 1 FROM records`,
+    );
+}
+
+/** One request and its reply. Returns whether another is needed. */
+async function exchange(parts: StoreParts, send: SendSync, patientId: string): Promise<boolean> {
+    const { database, changed } = parts;
+    const { since, epoch, loaded } = await readCursor(database.run, patientId);
+    const condition = `patient = ? AND ${WAITING_FOR_SYNC}`;
+    const waiting = await readOutbox(database.run, condition, [patientId], SYNC_BATCH.changes + 1);
+    const sent = fillRequest(waiting);
+
+    const changes = sent.map(({ type, record, restored }) => ({ type, record, restored }));
+    const reply = await send(patientId, { since, epoch, changes });
+    await parts.serverClock.setTo(reply.serverTime);
+
+    if (epoch && reply.epoch !== epoch) {
+        await database.transaction(async (run) => {
+            if (parts.owner.role === 'patient') await offerEverything(run);
+            await writeCursor(run, patientId, { since: 0, epoch: reply.epoch, loaded });
+        });
+        changed.emit({ patientId, types: TYPE_NAMES, cause: 'replaced' });
+        return true;
+    }
+    if (loaded && !sent.length && reply.until === since) return false;
+
+    await database.transaction(async (run) => {
+        await clearSent(run, sent, reply);
+        await storePulled(run, patientId, reply);
+        const reached = { since: reply.until, epoch: reply.epoch, loaded: loaded || !reply.more };
+        await writeCursor(run, patientId, reached);
+    });
+    changed.emit({ patientId, types: typesOf(sent), cause: 'sent' });
+    const types = loaded ? typesOf(reply.changes) : TYPE_NAMES;
+    changed.emit({ patientId, types, cause: 'replaced' });
+    return reply.more || sent.length < waiting.length;
+}
+
+/** Sends a folder's waiting writes and pulls its changes. Stopping at any point loses nothing. */
+export async function syncFolder(
+    parts: StoreParts,
+    send: SendSync,
+    patientId: string,
+): Promise<void> {
+    let unfinished = true;
+    while (unfinished) unfinished = await exchange(parts, send, patientId);
+}
