@@ -1,0 +1,7 @@
+import config from '../app.config';
+
+export default {
+    ...config,
+    icon: '../assets/icon.png',
+    web: { ...config.web, favicon: '../assets/favicon.png' },
+};

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { resolve } = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+config.watchFolders = [resolve(__dirname, '..')];
+
+module.exports = config;

@@ -1,0 +1,20 @@
+import type { Write } from 'domain/records/writes';
+
+import type { TestAccount } from './accounts';
+import { openTestStore } from './store';
+
+/** Saves writes as if on another device of this account, and syncs them. */
+export async function seed(account: TestAccount, patientId: string, ...writes: Write[]) {
+    const store = await openTestStore(account.user);
+    const sync = () =>
+        store.replica.sync(patientId, async (_, request) => {
+            const { status, data } = await account.api.post(`patients/${patientId}/sync`, request);
+            if (status !== 200) throw new Error(`Seeding got ${status}: ${JSON.stringify(data)}`);
+            if (data.rejected.length) throw new Error(JSON.stringify(data.rejected));
+            return data;
+        });
+    await sync();
+    await store.folder(patientId).save(...writes);
+    await sync();
+    await store.close();
+}
