@@ -1,1 +1,61 @@
-export const questionnaireRecords = {};
+import { z } from 'zod';
+
+import { calendarDate, instant, text } from 'domain/input/fields';
+import { defineRecordType, type Stored } from 'domain/records/recordType';
+
+import { findQuestionnaire, questionnaireOf } from './catalogue';
+import type { Question } from './questionnaire';
+
+const CHOOSE_ONE = 'Choose an answer';
+const UNKNOWN = 'Choose a questionnaire';
+
+const questionnaireId = z.string(UNKNOWN).toLowerCase().refine(findQuestionnaire, UNKNOWN);
+
+const typedAnswer = text(2000);
+
+/** What counts as an answer to one question. */
+export function answerTo(question: Question): z.ZodType<number | string | undefined> {
+    if (question.type === 'text') return typedAnswer.optional();
+    return z.int(CHOOSE_ONE).min(0, CHOOSE_ONE).lt(question.options.length, CHOOSE_ONE);
+}
+
+/** Whoever made the record is who assigned it. */
+export const assignmentFields = z.object({ questionnaireId, dueDate: calendarDate });
+
+const answersFields = z
+    .object({
+        questionnaireId,
+        answers: z.record(z.string().max(40), z.union([z.number(), typedAnswer], CHOOSE_ONE)),
+        completedAt: instant,
+    })
+    .superRefine((sheet, context) => {
+        const { questions } = questionnaireOf(sheet);
+        const refuse = (message: string): void =>
+            context.addIssue({ code: 'custom', path: ['answers'], message });
+
+        const open = questions.findIndex(
+            (question) => !answerTo(question).safeParse(sheet.answers[question.id]).success,
+        );
+        if (open >= 0) refuse(`Answer question ${open + 1}`);
+        if (Object.keys(sheet.answers).some((key) => !questions.some(({ id }) => id === key))) {
+            refuse('One of the answers belongs to no question');
+        }
+    });
+
+export type Assignment = Stored<z.output<typeof assignmentFields>>;
+export type Answers = Stored<z.output<typeof answersFields>>;
+
+/** Two records, so that a professional's change to an assignment can never undo its answers. */
+export const questionnaireRecords = {
+    assignments: defineRecordType({
+        fields: assignmentFields,
+        writers: ['professional'],
+        at: ({ dueDate }) => `${dueDate}T00:00:00.000Z`,
+    }),
+    /** Has the id of the assignment that it answers. */
+    answers: defineRecordType({
+        fields: answersFields,
+        writers: ['patient'],
+        at: ({ completedAt }) => completedAt,
+    }),
+};
