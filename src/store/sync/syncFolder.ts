@@ -88,7 +88,13 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
     changed.emit({ patientId, types: typesOf(sent), cause: 'sent' });
     const types = loaded ? typesOf(reply.changes) : TYPE_NAMES;
     changed.emit({ patientId, types, cause: 'replaced' });
-    return reply.more || sent.length < waiting.length;
+
+    // The server learns from the next request's `since` that the care team's change has arrived.
+    const owesReceipt =
+        loaded &&
+        parts.owner.role === 'patient' &&
+        reply.changes.some(({ record }) => record.updatedBy !== patientId);
+    return reply.more || sent.length < waiting.length || owesReceipt;
 }
 
 /** Sends a folder's waiting writes and pulls its changes. Stopping at any point loses nothing. */
