@@ -1,0 +1,15 @@
+/** A page of HTML, made ready to look at and to hand on. */
+export interface PreparedDocument {
+    /** What a preview shows: the PDF file's address on a phone, and the HTML in a browser. */
+    source: string;
+    /** Opens the phone's share sheet, or the browser's print dialog. */
+    handOn: () => Promise<void>;
+}
+
+export interface Documents {
+    handsOnBy: 'sharing' | 'printing';
+    /** `name` becomes the file's name, without its ending. */
+    prepare: (html: string, name: string) => Promise<PreparedDocument>;
+    /** Removes every file that `prepare` has made. */
+    erase: () => void;
+}
