@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { useSession } from 'src/context/account/AccountProvider';
+import { useFolder } from 'src/context/folder';
+
+/** The text being typed in a thread. It outlasts leaving the screen, a restart and an idle sign-out. */
+export function useDraft(professionalId: string): [string, (text: string) => void] {
+    const { values } = useSession().store;
+    const name = `draft/${useFolder().patientId}/${professionalId}`;
+    const [draft, setDraft] = useState<string | null>(null);
+
+    // A device that cannot keep the draft still shows it, and says so when it is sent.
+    useEffect(() => {
+        values
+            .get<string>(name)
+            .then((kept) => setDraft((typed) => typed ?? kept))
+            .catch(() => undefined);
+    }, [name, values]);
+
+    function change(text: string): void {
+        setDraft(text);
+        values.set(name, text || null).catch(() => undefined);
+    }
+    return [draft ?? '', change];
+}

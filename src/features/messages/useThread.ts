@@ -1,0 +1,54 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { put } from 'domain/records/writes';
+import { useSession } from 'src/context/account/AccountProvider';
+import { useFolder } from 'src/context/folder';
+import type { UnsentMessage } from 'src/store/messages/mailbox';
+
+import { useStoreQuery } from '../records/useStoreQuery';
+import { type Bubble, bubblesOf } from './bubbles';
+import { readThread, THREAD_PAGE } from './threads';
+
+interface Thread {
+    page: UseQueryResult<{ bubbles: Bubble[]; hasEarlier: boolean }>;
+    showEarlier: () => void;
+    send: (body: string) => Promise<void>;
+}
+
+/** The thread between the open folder's patient and one professional, as the viewer sees it. */
+export function useThread(professionalId: string): Thread {
+    const { outbox } = useSession().store;
+    const { patientId, viewer, records } = useFolder();
+    const recipientId = viewer.id === patientId ? professionalId : patientId;
+    const [limit, setLimit] = useState(THREAD_PAGE);
+
+    const page = useStoreQuery(
+        ['thread', patientId, professionalId, limit],
+        (event) => event.patientId === patientId && event.types.includes('messages'),
+        async () => {
+            const thread = await readThread(records, professionalId, viewer.id, limit);
+            const unsent = (await outbox.ofType('messages')) as UnsentMessage[];
+            const mine = unsent.filter(({ record }) => record.recipientId === recipientId);
+            const bubbles = bubblesOf(thread.messages, mine, viewer.id);
+            return { bubbles, hasEarlier: thread.hasEarlier };
+        },
+        { keepPrevious: true },
+    );
+
+    return {
+        page,
+        showEarlier: () => setLimit((page.data?.bubbles.length ?? 0) + THREAD_PAGE),
+        send: (body) =>
+            records.save(
+                put('messages', randomUUID(), {
+                    threadPatientId: patientId,
+                    senderId: viewer.id,
+                    recipientId,
+                    body,
+                    sentAt: new Date().toISOString(),
+                }),
+            ),
+    };
+}
