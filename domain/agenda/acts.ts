@@ -1,0 +1,44 @@
+import { put, type Write } from 'domain/records/writes';
+
+import { MAX_TAPS, NOT_ACTED_ON, type Occurrence, type SkipReason } from './occurrence';
+
+type Details = Partial<Pick<Occurrence, 'doneAt' | 'note' | 'recordId'>>;
+
+/** Later than every tap taken back, so that a clock which was set back cannot repeat one. */
+function newTap({ undone }: Occurrence, now: Date): string {
+    const afterUndone = undone.map((tap) => Date.parse(tap) + 1);
+    return new Date(Math.max(now.getTime(), ...afterUndone)).toISOString();
+}
+
+/** Marks it done. When it already is, only `details` change. */
+export function confirm(occurrence: Occurrence, now: Date, details: Details = {}): Write {
+    const { id, status, undone } = occurrence;
+    const fresh = { doneAt: now.toISOString(), confirmations: [newTap(occurrence, now)], undone };
+    const act = status === 'done' ? {} : { ...NOT_ACTED_ON, ...fresh };
+    return put('occurrences', id, { ...occurrence, ...act, ...details, status: 'done' });
+}
+
+/** Takes back the confirmations in `occurrence`, and none that this device has yet to hear of. */
+function withdrawn(occurrence: Occurrence): Occurrence {
+    const undone = [...occurrence.undone, ...occurrence.confirmations].sort().slice(-MAX_TAPS);
+    return { ...occurrence, ...NOT_ACTED_ON, undone };
+}
+
+export function skip(
+    occurrence: Occurrence,
+    skipReason: SkipReason | null,
+    note: string | null = null,
+): Write {
+    const fields = { ...withdrawn(occurrence), skipReason, note };
+    return put('occurrences', occurrence.id, { ...fields, status: 'skipped' });
+}
+
+/** Opens a done or skipped occurrence again. An as-needed use, which was never planned, goes. */
+export function undo(occurrence: Occurrence): Write {
+    return put('occurrences', occurrence.id, withdrawn(occurrence));
+}
+
+/** Takes an open occurrence out of the plan. A confirmation made elsewhere still stands. */
+export function leaveOut(occurrence: Occurrence): Write {
+    return put('occurrences', occurrence.id, { ...occurrence, ...NOT_ACTED_ON, status: 'removed' });
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { calendarDate, id, instant, text, timeZone } from 'domain/input/fields';
+
+import { TASK_TYPES } from './task';
+
+export const SKIP_REASONS = ['side-effects', 'ran-out', 'told-to', 'forgot', 'other'] as const;
+
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const MAX_TAPS = 50;
+
+const taps = z.array(instant).max(MAX_TAPS).default([]);
+
+const doseFields = z.object({
+    amount: z.number().positive().nullable(),
+    strength: text(200),
+    form: text(200),
+    kind: z.enum(['drug', 'otherTreatment']),
+    asNeeded: z.boolean().default(false),
+});
+
+/** It describes itself in full, so that it outlives any change to its task or medicine. */
+export const occurrenceFields = z
+    .object({
+        /** For a dose, its medicine's id. */
+        taskId: id,
+        type: z.enum(['dose', ...TASK_TYPES]).default('other'),
+        title: text(200).default(''),
+        /** The day of the plan that it belongs to, and the zone whose clocks the plan followed. */
+        date: calendarDate.optional(),
+        timeZone: timeZone.default('UTC'),
+        dueAt: instant,
+        dose: doseFields.nullable().default(null),
+        status: z.enum(['scheduled', 'done', 'skipped', 'missed', 'removed']),
+        doneAt: instant.nullable().default(null),
+        skipReason: z.enum(SKIP_REASONS).nullable().default(null),
+        note: text(2000).nullable().default(null),
+        /** The reading or training session that completed it. */
+        recordId: id.nullable().default(null),
+        /** The taps that confirm it, and those since taken back, each named by its time. */
+        confirmations: taps,
+        undone: taps,
+    })
+    .transform(({ date, status, doneAt, confirmations, ...rest }) => {
+        const done = status === 'done' ? (doneAt ?? rest.dueAt) : null;
+        return {
+            ...rest,
+            date: date ?? rest.dueAt.slice(0, 10),
+            // Missed is read from the clock and never stored.
+            status: status === 'missed' ? 'scheduled' : status,
+            doneAt: done,
+            confirmations: done === null ? [] : confirmations.length ? confirmations : [done],
+        };
+    });
+
+export type OccurrenceFields = z.output<typeof occurrenceFields>;
+
+/** One dose or task on one day, whether a person has acted on it or it is only planned. */
+export type Occurrence = OccurrenceFields & { id: string };
+
+export const NOT_ACTED_ON = {
+    status: 'scheduled',
+    doneAt: null,
+    skipReason: null,
+    note: null,
+    recordId: null,
+    confirmations: [],
+    undone: [],
+} satisfies Partial<Occurrence>;

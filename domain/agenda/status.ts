@@ -1,0 +1,34 @@
+import { MISSED_AFTER } from 'domain/clinical/agenda';
+import { MINUTE } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
+
+import type { Occurrence } from './occurrence';
+
+export type Status = 'scheduled' | 'due' | 'missed' | 'done' | 'late' | 'skipped';
+
+/** Counted in whole minutes, as a clock shows them: for 08:00, all of 10:00 is still in time. */
+export const OVERDUE_FROM = MISSED_AFTER + MINUTE;
+
+/** A dose has two hours. Any other task also has the rest of its day, and is never late. */
+export function statusAt(occurrence: Occurrence, now: Date): Status {
+    const { type, status, doneAt, date, timeZone } = occurrence;
+    const dueAt = Date.parse(occurrence.dueAt);
+    if (status === 'skipped') return 'skipped';
+    if (doneAt !== null) {
+        return type === 'dose' && Date.parse(doneAt) - dueAt >= OVERDUE_FROM ? 'late' : 'done';
+    }
+
+    const waited = now.getTime() - dueAt;
+    if (waited < 0) return 'scheduled';
+    if (waited < OVERDUE_FROM) return 'due';
+    return type === 'dose' || localDate(now, timeZone) > date ? 'missed' : 'due';
+}
+
+export function isOpen({ status }: Occurrence): boolean {
+    return status === 'scheduled';
+}
+
+/** A dose of a medicine, which is "taken". Other treatments and tasks are "done". */
+export function isDrug({ dose }: Occurrence): boolean {
+    return dose?.kind === 'drug';
+}

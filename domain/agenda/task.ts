@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { calendarDate, id, instant, requiredText, text, timeZone } from 'domain/input/fields';
+import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
+import type { Stored } from 'domain/records/recordType';
+
+import { repeatRule } from './repeatRule';
+
+/** Dose tasks are derived from medicines, so no task record has that type. */
+export const TASK_TYPES = ['measurement', 'training', 'check', 'appointment', 'other'] as const;
+
+export const MAX_EARLIER_PLANS = 100;
+
+const planFields = z.object({
+    title: requiredText(120, 'Enter a title'),
+    startAt: instant,
+    /** The zone in which `startAt` was entered. Without one it is the patient's. */
+    timeZone: timeZone.nullable().default(null),
+    repeatRule: repeatRule.nullable().default(null),
+    endDate: calendarDate.nullable().default(null),
+});
+
+export const taskFields = planFields.extend({
+    type: z.enum(TASK_TYPES, 'Choose a type of task. Doses are planned in their medicine'),
+    /** The record that this task comes from and is edited through, such as a training plan. */
+    sourceId: id.nullable().default(null),
+    measurementKind: z.enum(MEASUREMENT_KINDS).nullable().default(null),
+    notes: text(2000).default(''),
+    /** What was planned before each edit, oldest first, each up to and including its `until`. */
+    earlier: z
+        .array(planFields.extend({ until: calendarDate }))
+        .max(MAX_EARLIER_PLANS)
+        .default([]),
+});
+
+export type TaskPlan = z.output<typeof planFields>;
+
+export type Task = Stored<z.output<typeof taskFields>>;

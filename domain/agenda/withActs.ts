@@ -1,0 +1,22 @@
+import type { Occurrence } from './occurrence';
+
+function inOrder(a: Occurrence, b: Occurrence): number {
+    const [first, second] = a.dueAt === b.dueAt ? [a.title, b.title] : [a.dueAt, b.dueAt];
+    return first.toLowerCase() < second.toLowerCase() ? -1 : Number(first !== second);
+}
+
+/**
+ * The plan with what people did about it, in order of time. A confirmation is shown as it was
+ * made, whatever has become of the plan. Any other act lasts only while its occurrence is planned.
+ */
+export function withActs(planned: Occurrence[], acts: Occurrence[]): Occurrence[] {
+    const actOn = new Map(acts.map((act) => [act.id, act]));
+    const unconfirmed = planned.flatMap((occurrence) => {
+        const act = actOn.get(occurrence.id);
+        if (!act) return [occurrence];
+        const { status, skipReason, note, undone } = act;
+        if (status === 'done' || status === 'removed') return [];
+        return [{ ...occurrence, status, skipReason, note, undone }];
+    });
+    return [...unconfirmed, ...acts.filter(({ status }) => status === 'done')].sort(inOrder);
+}

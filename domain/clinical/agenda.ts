@@ -1,0 +1,17 @@
+import { HOUR, MINUTE } from 'domain/time/units';
+
+/** A dose with no confirmation for longer than this is missed; one taken after it is late. */
+export const MISSED_AFTER = 2 * HOUR;
+
+/** Taking a dose earlier than this asks first. */
+export const EARLY_BEFORE = 2 * HOUR;
+
+/** How far from the tap a dose, and the time given for it, may lie. */
+export const CONFIRM_WITHIN = 24 * HOUR;
+
+/** Taking a dose asks first when it leaves less than this share of the planned gap to another. */
+export const SHORTEST_GAP_SHARE = 0.5;
+
+export const FOLLOW_UP_AFTER = HOUR;
+
+export const SNOOZE_FOR = 15 * MINUTE;
