@@ -1,0 +1,1 @@
+export { createExpoNotifier as createNotifier } from './expoNotifier';

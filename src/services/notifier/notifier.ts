@@ -1,0 +1,41 @@
+import type { ServerFrame } from 'domain/messages/frames';
+import type { ReminderSubject } from 'domain/reminders/subject';
+import type { Subscribe, Unsubscribe } from 'src/utils/signal';
+
+import type { NeedsPermission } from '../permission';
+
+/** A reminder in the words that the device will show. */
+export interface Notice {
+    id: string;
+    at: string;
+    title: string;
+    body: string;
+    /** The button that stands beside Snooze, if it has buttons. */
+    confirmWith: 'taken' | 'done' | null;
+    subject: ReminderSubject;
+}
+
+export type ShownNotice = Pick<Notice, 'id' | 'subject'>;
+
+export interface NoticeResponse {
+    action: 'open' | 'confirm' | 'snooze';
+    subject: ReminderSubject;
+}
+
+export interface Notifier extends NeedsPermission {
+    /** Replaces any notice with the same id. */
+    schedule(notice: Notice): Promise<void>;
+    /** Whether it is still waiting or already shown. */
+    cancel(id: string): Promise<void>;
+    cancelAll(): Promise<void>;
+    waitingIds(): Promise<string[]>;
+    shown(): Promise<ShownNotice[]>;
+    /** Calls back when the plan may have changed on another device. */
+    registerRemote(frames: Subscribe<ServerFrame>, onChange: () => void): Unsubscribe;
+    /** Each tap once, the one that started the app included. */
+    onResponse: Subscribe<NoticeResponse>;
+    /** Absent in a browser, which has no way there, and reminds only while its tab is open. */
+    openSettings?(): Promise<void>;
+    /** Only on Android, which may hold a reminder back for an hour unless they are allowed. */
+    exactAlarms?: { allowed(): Promise<boolean>; openSettings(): Promise<void> };
+}
