@@ -1,1 +1,113 @@
-export const trainingRecords = {};
+import { z } from 'zod';
+
+import { BELIEVABLE_BPM, DEFAULT_PHASE_MINUTES, SYMPTOMS } from 'domain/clinical/training';
+import { instant, text, timeOfDay } from 'domain/input/fields';
+import { defineRecordType, type Stored } from 'domain/records/recordType';
+
+export const ACTIVITIES = ['walk', 'cycle', 'class', 'other'] as const;
+export type Activity = (typeof ACTIVITIES)[number];
+
+export type Symptom = (typeof SYMPTOMS)[number];
+
+export const LONGEST_SESSION_SECONDS = 6 * 60 * 60;
+export const SECONDS_PER_STORED_SAMPLE = 5;
+
+function whole(least: number, most: number, what: string): z.ZodInt {
+    const message = `Enter ${what} from ${least} to ${most}`;
+    return z.int(message).min(least, message).max(most, message);
+}
+
+const bpm = whole(BELIEVABLE_BPM.low, BELIEVABLE_BPM.high, 'a heart rate');
+const seconds = whole(0, LONGEST_SESSION_SECONDS, 'whole seconds');
+const percent = whole(0, 100, 'a percentage');
+
+/** What the patient adds once a session is saved. */
+export const feedbackFields = z.object({
+    effort: whole(0, 10, 'an effort').nullable().default(null),
+    symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length).default([]),
+    note: text(2000).default(''),
+});
+
+const sessionFields = z
+    .object({
+        startedAt: instant,
+        endedAt: instant.nullable().default(null),
+        state: z.enum(['idle', 'connecting', 'running', 'paused', 'saved']).default('saved'),
+        activity: z.enum(ACTIVITIES).default('other'),
+        /** Time spent in each phase, without pauses. */
+        phaseSeconds: z
+            .object({ warmUp: seconds, main: seconds, coolDown: seconds })
+            .nullable()
+            .default(null),
+        /** The zone at the time, which a later plan does not change. */
+        zone: z.object({ low: bpm, high: bpm }).nullable().default(null),
+        /** For the chart alone: the figures below come from every second. `t` leaves pauses out. */
+        samples: z
+            .array(z.object({ t: seconds, bpm }))
+            .max(LONGEST_SESSION_SECONDS / SECONDS_PER_STORED_SAMPLE + 1)
+            .default([]),
+        avgBpm: bpm.nullable().default(null),
+        maxBpm: bpm.nullable().default(null),
+        timeInZonePct: percent.nullable().default(null),
+        mainInZonePct: percent.nullable().default(null),
+        secondsBelow: seconds.default(0),
+        secondsInZone: seconds.default(0),
+        secondsAbove: seconds.default(0),
+        ...feedbackFields.shape,
+    })
+    .refine(({ startedAt, endedAt }) => endedAt === null || endedAt >= startedAt, {
+        path: ['endedAt'],
+        error: 'A session cannot end before it starts',
+    });
+
+export type SessionFields = z.output<typeof sessionFields>;
+export type TrainingSession = Stored<SessionFields>;
+
+export const planFields = z
+    .object({
+        /** Without these, the profile's zone or the estimate applies. */
+        zoneLow: bpm.nullable().default(null),
+        zoneHigh: bpm.nullable().default(null),
+        phaseMinutes: z
+            .object({
+                warmUp: whole(1, 30, 'whole minutes'),
+                main: whole(1, 180, 'whole minutes'),
+                coolDown: whole(1, 30, 'whole minutes'),
+            })
+            .default(DEFAULT_PHASE_MINUTES),
+        activity: z.enum(ACTIVITIES).default('walk'),
+        /** Monday is 1 and Sunday is 7. */
+        weekdays: z
+            .array(whole(1, 7, 'a weekday'))
+            .max(7)
+            .overwrite((days) => [...new Set(days)].sort())
+            .default([]),
+        time: timeOfDay.default('10:00'),
+    })
+    .superRefine(({ zoneLow, zoneHigh }, context) => {
+        const refuse = (field: string, message: string): void =>
+            context.addIssue({ code: 'custom', path: [field], message });
+
+        if (zoneLow !== null && zoneHigh !== null) {
+            if (zoneHigh <= zoneLow) refuse('zoneHigh', 'The highest must be above the lowest');
+        } else if (zoneLow !== zoneHigh) {
+            refuse(zoneLow === null ? 'zoneLow' : 'zoneHigh', 'Enter both numbers, or neither');
+        }
+    });
+
+export type PlanFields = z.output<typeof planFields>;
+export type TrainingPlan = Stored<PlanFields>;
+
+export const trainingRecords = {
+    'training-sessions': defineRecordType({
+        fields: sessionFields,
+        writers: ['patient'],
+        at: (session) => session.startedAt,
+    }),
+    /** The one changed last applies. */
+    'training-plans': defineRecordType({
+        fields: planFields,
+        writers: ['professional'],
+        at: (plan) => plan.updatedAt,
+    }),
+};

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TrainingConcern } from 'domain/training/concerns';
+import { sessionMinutes } from 'domain/training/duration';
+import type { SessionFields } from 'domain/training/records';
+
+export interface SessionWords {
+    /** "Walk, 40 minutes" */
+    title: (session: SessionFields) => string;
+    /** "Average 98 bpm · Highest 124 · 71% in zone · Effort 4 of 10" */
+    detail: (session: SessionFields) => string;
+    /** "Dizzy or faint", or "7 minutes above the zone" */
+    concern: (concern: TrainingConcern) => string;
+}
+
+export function useSessionWords(): SessionWords {
+    const { t } = useTranslation('training');
+    return useMemo(
+        () => ({
+            title: (session) =>
+                t('words.title', {
+                    activity: t(`activity.${session.activity}`),
+                    count: sessionMinutes(session),
+                }),
+            detail: ({ avgBpm, maxBpm, timeInZonePct, effort }) =>
+                [
+                    avgBpm === null ? t('words.noHeartRate') : t('words.average', { bpm: avgBpm }),
+                    maxBpm !== null && t('words.highest', { bpm: maxBpm }),
+                    timeInZonePct !== null && t('words.inZone', { percent: timeInZonePct }),
+                    effort !== null && t('words.effort', { effort }),
+                ]
+                    .filter(Boolean)
+                    .join(' · '),
+            concern: (concern) =>
+                concern.kind === 'training-symptoms'
+                    ? concern.symptoms.map((symptom) => t(`symptom.${symptom}`)).join(' · ')
+                    : t('words.aboveZone', { minutes: concern.minutes }),
+        }),
+        [t],
+    );
+}
