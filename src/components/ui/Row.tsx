@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from 'designs/colors';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Inline } from './Inline';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+interface Props {
+    title: string;
+    detail?: string;
+    icon?: IconName;
+    tone?: Tone;
+    /** In place of the icon's tile, such as a picture. */
+    leading?: ReactNode;
+    /** Chips or a figure. They move below the text where there is no room beside it. */
+    trailing?: ReactNode;
+    /** A control of its own at the end, outside the part that `onPress` covers. */
+    action?: ReactNode;
+    onPress?: () => void;
+    /** Goes below the detail. */
+    children?: ReactNode;
+}
+
+export function Row(props: Props): ReactNode {
+    const { title, detail, icon, tone, leading, trailing, action, onPress, children } = props;
+    const styles = useStyles();
+    const content = (
+        <>
+            {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+            <Inline grow wrap>
+                <View style={styles.words}>
+                    <Text variant="strong">{title}</Text>
+                    {detail ? <Text variant="caption">{detail}</Text> : null}
+                    {children}
+                </View>
+                {trailing ? (
+                    <Inline wrap style={styles.trailing}>
+                        {trailing}
+                    </Inline>
+                ) : null}
+            </Inline>
+        </>
+    );
+    return (
+        <View style={styles.row}>
+            {onPress ? (
+                <Tappable onPress={onPress} style={styles.main}>
+                    {content}
+                    {!action && <Icon name="chevron-forward" size="small" color="body" />}
+                </Tappable>
+            ) : (
+                <View style={styles.main}>{content}</View>
+            )}
+            {action ? <View style={styles.action}>{action}</View> : null}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: radius.control,
+        backgroundColor: colors.row,
+    },
+    main: {
+        flex: 1,
+        minHeight: size.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        padding: space.md,
+        borderRadius: radius.control,
+    },
+    words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
+    trailing: { maxWidth: '100%' },
+    action: { maxWidth: '45%', paddingRight: space.md, paddingVertical: space.xs },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { ColorName } from 'designs/colors';
+import { type TextVariant, typeScale } from 'designs/type';
+
+import { fontOf, useTheme } from './theme';
+
+interface Props extends TextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    align?: 'center' | 'right';
+}
+
+const { display, small } = typeScale;
+
+const TRAITS: Partial<Record<TextVariant, TextProps & { 'aria-level'?: number }>> = {
+    title: { role: 'heading', 'aria-level': 1 },
+    heading: { role: 'heading', 'aria-level': 2 },
+    // One already fills a phone's width, and the other labels tabs and axes, which cannot grow.
+    display: { allowFontScaling: false },
+    small: { allowFontScaling: false },
+};
+
+export function Text({ variant = 'body', color, align, style, ...props }: Props): ReactNode {
+    const { colors } = useTheme();
+    const paint = { color: colors[color ?? typeScale[variant].color], textAlign: align };
+    return (
+        <NativeText
+            {...TRAITS[variant]}
+            {...props}
+            style={[styles.text, styles[variant], paint, style]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    text: { flexShrink: 1, maxWidth: '100%' },
+    display: {
+        ...fontOf('display'),
+        fontSize: display.size,
+        lineHeight: display.line,
+        letterSpacing: -3,
+        fontVariant: ['tabular-nums'],
+    },
+    title: { ...fontOf('title'), letterSpacing: -0.4 },
+    figure: { ...fontOf('figure'), letterSpacing: -0.4, fontVariant: ['tabular-nums'] },
+    heading: { ...fontOf('heading'), letterSpacing: -0.2 },
+    strong: fontOf('strong'),
+    body: fontOf('body'),
+    label: fontOf('label'),
+    caption: fontOf('caption'),
+    small: { ...fontOf('small'), fontSize: small.size, lineHeight: small.line },
+});

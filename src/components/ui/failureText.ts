@@ -1,0 +1,16 @@
+import { ZodError } from 'zod';
+
+import { RequestFailure } from 'src/api/requestFailure';
+import { i18n, sentence } from 'src/locales/i18n';
+import { StorageFailure } from 'src/store/database';
+
+/** Why something failed, in words for the person who tried it. */
+export function failureText(error: unknown): string {
+    if (error instanceof RequestFailure) {
+        if (error.offline) return i18n.t('failure.offline');
+        const refused = error.status !== undefined && error.status < 500;
+        return refused ? sentence(error.message) : i18n.t('failure.server');
+    }
+    if (error instanceof ZodError && error.issues[0]) return sentence(error.issues[0].message);
+    return i18n.t(error instanceof StorageFailure ? 'failure.storage' : 'failure.unknown');
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon, type IconName } from '../Icon';
+import { Inline } from '../Inline';
+import { Text } from '../Text';
+import { makeStyles, useTheme } from '../theme';
+import { useBoxStyles } from './boxStyles';
+import type { ControlProps } from './control';
+import { FieldFrame } from './FieldFrame';
+
+export interface InputProps
+    extends ControlProps<string>, Omit<TextInputProps, keyof ControlProps<string> | 'style'> {
+    icon?: IconName;
+    /** Stands after the box, such as `kg`. */
+    unit?: string;
+    /** An `IconButton` inside the end of the box. */
+    button?: ReactNode;
+}
+
+export function Input(props: InputProps): ReactNode {
+    const { label, hideLabel, optional, hint, error, ...control } = props;
+    const { icon, unit, button, onChange, focusRef, ...input } = control;
+    const styles = useStyles();
+    const box = useBoxStyles();
+    const { colors } = useTheme();
+    return (
+        <FieldFrame {...{ label, hideLabel, optional, hint, error }}>
+            {(described) => (
+                <Inline>
+                    <View style={styles.holder}>
+                        <TextInput
+                            {...described}
+                            {...input}
+                            ref={focusRef}
+                            accessibilityHint={error ?? hint ?? unit}
+                            onChangeText={onChange}
+                            placeholderTextColor={colors.muted}
+                            style={[
+                                box.box,
+                                box.text,
+                                Boolean(error) && box.invalid,
+                                input.multiline && styles.multiline,
+                                icon && styles.afterIcon,
+                                Boolean(button) && styles.beforeButton,
+                            ]}
+                        />
+                        {icon && (
+                            <View style={styles.icon}>
+                                <Icon name={icon} color="body" />
+                            </View>
+                        )}
+                        {button ? <View style={styles.button}>{button}</View> : null}
+                    </View>
+                    {unit ? <Text>{unit}</Text> : null}
+                </Inline>
+            )}
+        </FieldFrame>
+    );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+    holder: { flex: 1, minWidth: 72, justifyContent: 'center' },
+    multiline: { minHeight: 2 * size.control, maxHeight: 4 * size.control, verticalAlign: 'top' },
+    icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
+    afterIcon: { paddingLeft: size.target },
+    button: { position: 'absolute', right: space.xs },
+    beforeButton: { paddingRight: size.control },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Platform, Pressable, Switch, View } from 'react-native';
+
+import { Text } from '../Text';
+import { makeStyles, useTheme } from '../theme';
+import type { ControlProps } from './control';
+
+export type ToggleProps = Pick<ControlProps<boolean>, 'label' | 'hint' | 'value' | 'onChange'>;
+
+export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    return (
+        <View style={styles.row}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => onChange(!value)}
+                style={styles.words}
+            >
+                <Text variant="strong">{label}</Text>
+                {hint ? <Text variant="caption">{hint}</Text> : null}
+            </Pressable>
+            <Switch
+                aria-label={label}
+                value={value}
+                onValueChange={onChange}
+                trackColor={{ false: colors.border, true: colors.link }}
+                ios_backgroundColor={colors.border}
+                thumbColor={colors.paper}
+                {...Platform.select({
+                    web: { activeThumbColor: colors.paper, style: styles.browserSwitch },
+                })}
+            />
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingRight: space.lg,
+        borderRadius: radius.control,
+        backgroundColor: colors.row,
+    },
+    words: { flex: 1, gap: 2, padding: space.lg },
+    browserSwitch: { height: 30 },
+}));

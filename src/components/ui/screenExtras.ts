@@ -1,0 +1,11 @@
+import { createContext, type ReactNode } from 'react';
+
+/** What the layouts add to every screen below them. */
+interface ScreenExtras {
+    /** Goes under the title, such as the state of syncing. */
+    notice?: ReactNode;
+    /** Shown by the screens that ask for `help`. */
+    helpButton?: ReactNode;
+}
+
+export const ScreenExtrasContext = createContext<ScreenExtras>({});

@@ -1,0 +1,49 @@
+import { Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from 'designs/colors';
+import { radius, size, space } from 'designs/space';
+import { type TextVariant, typeScale, WEB_FONT } from 'designs/type';
+
+interface Theme {
+    dark: boolean;
+    colors: Colors;
+    space: typeof space;
+    radius: typeof radius;
+    size: typeof size;
+}
+
+const light: Theme = { dark: false, colors: lightColors, space, radius, size };
+const dark: Theme = { ...light, dark: true, colors: darkColors };
+
+export function useTheme(): Theme {
+    return useColorScheme() === 'dark' ? dark : light;
+}
+
+/** A hook that gives a component its styles, built once for each theme. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+    build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+    const built = new Map<Theme, Styles>();
+    return function useStyles() {
+        const theme = useTheme();
+        const styles = built.get(theme) ?? StyleSheet.create(build(theme));
+        built.set(theme, styles);
+        return styles;
+    };
+}
+
+export const POINTS_PER_REM = 16;
+
+/** A phone scales points by the reader's text size. A browser scales only `rem`. */
+const scalable = (points: number): number =>
+    Platform.OS === 'web' ? (`${points / POINTS_PER_REM}rem` as unknown as number) : points;
+
+export function fontOf(variant: TextVariant): TextStyle {
+    const { size, line, weight } = typeScale[variant];
+    return {
+        fontFamily: Platform.select({ web: WEB_FONT }),
+        fontSize: scalable(size),
+        lineHeight: scalable(line),
+        fontWeight: weight,
+    };
+}

@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialog } from './Dialog';
+import { failureText } from './failureText';
+
+interface Command<Args extends unknown[]> {
+    run: (...args: Args) => void;
+    busy: boolean;
+}
+
+/** Runs what one tap asks for. A second tap meanwhile does nothing, and a failure is shown. */
+export function useCommand<Args extends unknown[]>(
+    perform: (...args: Args) => Promise<unknown>,
+): Command<Args> {
+    const { t } = useTranslation();
+    const dialog = useDialog();
+    const running = useRef(false);
+    const [busy, setBusy] = useState(false);
+
+    async function run(...args: Args): Promise<void> {
+        if (running.current) return;
+        running.current = true;
+        setBusy(true);
+        try {
+            await perform(...args);
+        } catch (error) {
+            const message = failureText(error);
+            void dialog.tell({ title: t('failure.title'), message, cancel: t('ok') });
+        } finally {
+            running.current = false;
+            setBusy(false);
+        }
+    }
+    return { run: (...args) => void run(...args), busy };
+}
