@@ -27,10 +27,9 @@ export function createFakeNotifier(permission: Permission = 'granted') {
             tray.delete(id);
         },
         cancelAll: async () => {
-            await Promise.all([...waiting.keys(), ...tray.keys()].map(notifier.cancel));
+            await Promise.all((await notifier.ids()).map(notifier.cancel));
         },
-        waitingIds: async () => [...waiting.keys()],
-        shown: async () => [...tray.values()],
+        ids: async () => [...waiting.keys(), ...tray.keys()],
         registerRemote,
         onResponse: responses.subscribe,
     };

@@ -18,16 +18,17 @@ function currentPermission(): Permission {
 /** A browser cannot schedule, so this keeps the time itself while the tab is open. */
 export function createNotifier(): Notifier {
     const waiting = new Map<string, Notice>();
-    const shown = new Map<string, { notice: Notice; notification: Notification }>();
+    const shown = new Map<string, Notification>();
     const responses = createSignal<NoticeResponse>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function show(notice: Notice): void {
-        const { id, title, body, subject } = notice;
+    const ids = (): string[] => [...waiting.keys(), ...shown.keys()];
+
+    function show({ id, title, body, subject }: Notice): void {
         waiting.delete(id);
         if (currentPermission() !== 'granted') return;
         const notification = new Notification(title, { body, tag: id, requireInteraction: true });
-        shown.set(id, { notice, notification });
+        shown.set(id, notification);
         notification.onclose = () => shown.delete(id);
         notification.onclick = () => {
             window.focus();
@@ -46,7 +47,7 @@ export function createNotifier(): Notifier {
 
     function cancel(id: string): void {
         waiting.delete(id);
-        shown.get(id)?.notification.close();
+        shown.get(id)?.close();
         shown.delete(id);
     }
 
@@ -61,9 +62,8 @@ export function createNotifier(): Notifier {
             return Promise.resolve(showWhatIsDue());
         },
         cancel: (id) => Promise.resolve(cancel(id)),
-        cancelAll: () => Promise.resolve([...waiting.keys(), ...shown.keys()].forEach(cancel)),
-        waitingIds: () => Promise.resolve([...waiting.keys()]),
-        shown: () => Promise.resolve([...shown.values()].map(({ notice }) => notice)),
+        cancelAll: () => Promise.resolve(ids().forEach(cancel)),
+        ids: () => Promise.resolve(ids()),
         registerRemote,
         onResponse: responses.subscribe,
     };

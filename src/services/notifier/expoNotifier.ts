@@ -2,10 +2,10 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 
-import { reminderSubject } from 'domain/reminders/subject';
+import { type ReminderSubject, reminderSubject } from 'domain/reminders/subject';
 
 import type { Permission } from '../permission';
-import type { Notice, Notifier, ShownNotice } from './notifier';
+import type { Notice, Notifier } from './notifier';
 import { registerRemote } from './registerRemote';
 
 const CHANNEL = 'reminders';
@@ -35,12 +35,9 @@ async function permissionIn(answer: Notifications.PermissionResponse): Promise<P
     return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
-/** Leaves out the app's other notifications, such as those of a training session. */
-function remindersAmong(requests: Notifications.NotificationRequest[]): ShownNotice[] {
-    return requests.flatMap(({ identifier, content }) => {
-        const subject = reminderSubject.safeParse(content.data).data;
-        return subject ? [{ id: identifier, subject }] : [];
-    });
+/** The app's other notifications, such as those of a training session, have none. */
+function subjectOf({ content }: Notifications.NotificationRequest): ReminderSubject | undefined {
+    return reminderSubject.safeParse(content.data).data;
 }
 
 function requestFor(notice: Notice): Notifications.NotificationRequestInput {
@@ -65,21 +62,22 @@ function requestFor(notice: Notice): Notifications.NotificationRequestInput {
 function tapsHeardOnce(): Notifier['onResponse'] {
     const heard = new Set<string>();
     return (listener) => {
-        function hear(response: Notifications.NotificationResponse | null): void {
-            const [notice] = response ? remindersAmong([response.notification.request]) : [];
-            if (!notice) return;
-            Notifications.clearLastNotificationResponse();
+        function hear(response: Notifications.NotificationResponse): void {
+            const { request } = response.notification;
+            const subject = subjectOf(request);
             // The tap that starts the app arrives both as the last response and as an event.
-            if (heard.has(notice.id)) return;
-            heard.add(notice.id);
+            if (!subject || heard.has(request.identifier)) return;
+            heard.add(request.identifier);
+            Notifications.clearLastNotificationResponse();
             // Android leaves a notification up after one of its buttons is pressed.
-            void Notifications.dismissNotificationAsync(notice.id);
-            const button = response?.actionIdentifier;
+            void Notifications.dismissNotificationAsync(request.identifier);
+            const button = response.actionIdentifier;
             const action = button === 'confirm' || button === 'snooze' ? button : 'open';
-            listener({ action, subject: notice.subject });
+            listener({ action, subject });
         }
         const subscription = Notifications.addNotificationResponseReceivedListener(hear);
-        hear(Notifications.getLastNotificationResponse());
+        const last = Notifications.getLastNotificationResponse();
+        if (last) hear(last);
         return () => subscription.remove();
     };
 }
@@ -120,13 +118,12 @@ export function createExpoNotifier(): Notifier {
             await Notifications.cancelAllScheduledNotificationsAsync();
             await Notifications.dismissAllNotificationsAsync();
         },
-        waitingIds: async () => {
-            const requests = await Notifications.getAllScheduledNotificationsAsync();
-            return remindersAmong(requests).map(({ id }) => id);
-        },
-        shown: async () => {
-            const notifications = await Notifications.getPresentedNotificationsAsync();
-            return remindersAmong(notifications.map(({ request }) => request));
+        ids: async () => {
+            const waiting = await Notifications.getAllScheduledNotificationsAsync();
+            const showing = await Notifications.getPresentedNotificationsAsync();
+            return [...waiting, ...showing.map(({ request }) => request)]
+                .filter(subjectOf)
+                .map(({ identifier }) => identifier);
         },
         registerRemote,
         onResponse: tapsHeardOnce(),

@@ -15,8 +15,6 @@ export interface Notice {
     subject: ReminderSubject;
 }
 
-export type ShownNotice = Pick<Notice, 'id' | 'subject'>;
-
 export interface NoticeResponse {
     action: 'open' | 'confirm' | 'snooze';
     subject: ReminderSubject;
@@ -28,8 +26,8 @@ export interface Notifier extends NeedsPermission {
     /** Whether it is still waiting or already shown. */
     cancel(id: string): Promise<void>;
     cancelAll(): Promise<void>;
-    waitingIds(): Promise<string[]>;
-    shown(): Promise<ShownNotice[]>;
+    /** Of the notices that are waiting or showing. */
+    ids(): Promise<string[]>;
     /** Calls back when the plan may have changed on another device. */
     registerRemote(frames: Subscribe<ServerFrame>, onChange: () => void): Unsubscribe;
     /** Each tap once, the one that started the app included. */

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { CONFIRM_WITHIN, EARLY_BEFORE, SHORTEST_GAP_SHARE } from 'domain/clinical/agenda';
+import { calendarDate, timeOfDay } from 'domain/input/fields';
+import { instantAt } from 'domain/time/zone';
+
+import type { Occurrence } from './occurrence';
+import { statusAt } from './status';
+
+const apart = (a: Date | string, b: Date | string): number =>
+    Math.abs(new Date(a).getTime() - new Date(b).getTime());
+
+export function canConfirm(dose: Occurrence, now: Date): boolean {
+    return apart(dose.dueAt, now) <= CONFIRM_WITHIN;
+}
+
+export function isEarly(dose: Occurrence, takenAt: Date): boolean {
+    return Date.parse(dose.dueAt) - takenAt.getTime() > EARLY_BEFORE;
+}
+
+export interface WallTime {
+    date: string;
+    time: string;
+}
+
+/** The time that a patient gives for a dose. `clock` is read at the tap that saves it. */
+export function takenAtForm(zone: string, clock: () => Date): z.ZodType<Date, WallTime> {
+    return z.object({ date: calendarDate, time: timeOfDay }).transform((typed, context) => {
+        const takenAt = instantAt(typed.date, typed.time, zone);
+        const ago = clock().getTime() - takenAt.getTime();
+        const refuse = (message: string): void =>
+            context.addIssue({ code: 'custom', path: ['time'], message });
+
+        if (ago < 0) refuse('That time has not come yet. Check the day and the time');
+        if (ago > CONFIRM_WITHIN) refuse('Enter a time within the last 24 hours');
+        return takenAt;
+    });
+}
+
+function othersOf(dose: Occurrence, nearby: Occurrence[]): Occurrence[] {
+    return nearby.filter(({ id, taskId }) => taskId === dose.taskId && id !== dose.id);
+}
+
+/** A dose of the same medicine that was taken so near this time that the two could be a double. */
+export function takenTooClose(
+    dose: Occurrence,
+    takenAt: Date,
+    nearby: Occurrence[],
+): Occurrence | undefined {
+    return othersOf(dose, nearby).find(
+        ({ dueAt, doneAt }) =>
+            doneAt !== null &&
+            apart(doneAt, takenAt) < apart(dueAt, dose.dueAt) * SHORTEST_GAP_SHARE,
+    );
+}
+
+/** The dose that a late one runs into: the latest whose time has come, or else the first ahead. */
+export function followingDose(
+    dose: Occurrence,
+    nearby: Occurrence[],
+    now: Date,
+): Occurrence | undefined {
+    const later = othersOf(dose, nearby).filter(({ dueAt }) => dueAt > dose.dueAt);
+    const current = later.filter((other) => new Date(other.doneAt ?? other.dueAt) <= now).at(-1);
+    const stillCounts = current && ['due', 'done', 'late'].includes(statusAt(current, now));
+    return stillCounts ? current : later.find((other) => statusAt(other, now) === 'scheduled');
+}
