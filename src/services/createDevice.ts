@@ -2,6 +2,13 @@ import { Platform } from 'react-native';
 
 import { savedCredentials } from './credentials/savedCredentials';
 import type { Device } from './device';
+import { platformDocuments } from './documents/platformDocuments';
+import { platformHealthStore } from './health-store/platformHealthStore';
+import { idleWatch } from './idle/idleWatch';
+import { bluetoothMonitors } from './monitor/bluetoothMonitors';
+import { createNotifier } from './notifier/createNotifier';
+import { pictureFiles } from './pictures/pictureFiles';
+import { platformPocket } from './pocket/platformPocket';
 import { sqliteFiles } from './sqlite/sqliteFiles';
 import { createTabLock } from './tab-lock/tabLock';
 import { onWake } from './wake';
@@ -13,6 +20,12 @@ export function createDevice(serverUrl: string): Device {
         sqlite: sqliteFiles,
         credentials: savedCredentials,
         onWake,
-        tabLock: Platform.OS === 'web' ? createTabLock() : undefined,
+        notifier: createNotifier(),
+        monitors: [bluetoothMonitors],
+        pocket: platformPocket,
+        pictures: pictureFiles,
+        documents: platformDocuments,
+        healthStore: platformHealthStore,
+        ...(Platform.OS === 'web' && { idleWatch, tabLock: createTabLock() }),
     };
 }

@@ -1,6 +1,13 @@
 import type { Subscribe } from 'src/utils/signal';
 
 import type { Credentials } from './credentials/credentials';
+import type { Documents } from './documents/documents';
+import type { HealthStore } from './health-store/healthStore';
+import type { IdleWatch } from './idle/idleWatch';
+import type { MonitorSource } from './monitor/monitorSource';
+import type { Notifier } from './notifier/notifier';
+import type { PictureFiles } from './pictures/pictures';
+import type { Pocket } from './pocket/pocket';
 import type { SqliteFiles } from './sqlite/sqlite';
 import type { TabLock } from './tab-lock/tabLock';
 
@@ -10,6 +17,16 @@ export interface Device {
     sqlite: SqliteFiles;
     credentials: Credentials;
     onWake: Subscribe;
+    notifier: Notifier;
+    /** The device's own Bluetooth comes first. */
+    monitors: MonitorSource[];
+    pocket: Pocket;
+    pictures: PictureFiles;
+    documents: Documents;
+    /** Only on a phone. */
+    healthStore?: HealthStore;
+    /** Only in a browser. */
+    idleWatch?: IdleWatch;
     /** Only in a browser. */
     tabLock?: TabLock;
 }
