@@ -1,0 +1,62 @@
+import MiniSearch, { type SearchOptions } from 'minisearch';
+
+import type { LabelFacts } from './label';
+import { nameWords, queryWords } from './query';
+
+export const MOST_MATCHES = 8;
+
+export interface LabelMatch<Found extends LabelFacts = LabelFacts> {
+    label: Found;
+    /** Whichever of its names matched. */
+    name: string;
+    /** The name is like what was typed, but does not hold it. */
+    near: boolean;
+}
+
+export type LabelSearch<Found extends LabelFacts> = (typed: string) => LabelMatch<Found>[];
+
+/** Swapping two letters counts as two slips. */
+const slipsAllowed = ({ length }: string): number => (length < 4 ? 0 : length < 6 ? 1 : 2);
+
+/** Tried in turn, until one finds something. Only the first is sure of what was meant. */
+const ATTEMPTS: SearchOptions[] = [
+    { combineWith: 'AND', prefix: true },
+    { combineWith: 'AND', prefix: true, fuzzy: slipsAllowed },
+    { combineWith: 'OR', prefix: ({ length }) => length > 3, fuzzy: slipsAllowed },
+];
+
+export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): LabelSearch<Found> {
+    const entries = labels
+        .flatMap((label) => [label.title, ...label.names].map((name) => ({ label, name })))
+        .map((entry, id) => ({ ...entry, id, words: nameWords(entry.name) }));
+    const index = new MiniSearch({ fields: ['name'], tokenize: nameWords });
+    index.addAll(entries);
+
+    function ranked(query: string, options: SearchOptions): typeof entries {
+        const hits = index.search(query, options).flatMap(({ id, score }) => {
+            const entry = entries[id as number];
+            if (!entry) return [];
+            const phrase = entry.words.join(' ');
+            // The whole name, then the start of a title, then the start of any other name.
+            const starts = phrase.startsWith(query)
+                ? 1 + Number(entry.name === entry.label.title)
+                : 0;
+            return [{ entry, score, fit: phrase === query ? 3 : starts }];
+        });
+        hits.sort((one, other) => other.fit - one.fit || other.score - one.score);
+        return hits.map(({ entry }) => entry);
+    }
+
+    return (typed) => {
+        const query = queryWords(typed).join(' ');
+        const best = new Map<Found, LabelMatch<Found>>();
+        for (const options of ATTEMPTS) {
+            const near = options !== ATTEMPTS[0];
+            for (const { label, name } of ranked(query, options)) {
+                if (!best.has(label)) best.set(label, { label, name, near });
+            }
+            if (best.size) break;
+        }
+        return [...best.values()].slice(0, MOST_MATCHES);
+    };
+}
