@@ -1,1 +1,109 @@
-export const medicineRecords = {};
+import { z } from 'zod';
+
+import { id, instant, requiredText, text } from 'domain/input/fields';
+import { defineRecordType, type Stored, type Version } from 'domain/records/recordType';
+
+import { regimen } from './regimen';
+
+export const medicineFields = z.object({
+    name: requiredText(200, 'Enter a name'),
+    kind: z.enum(['drug', 'otherTreatment']).default('drug'),
+    labelSetId: text(100).nullable().default(null),
+    /** What it is for. */
+    reason: text(500).default(''),
+});
+
+export const changeReason = text(500);
+
+/** One decision about a medicine: the regimen that its author wanted, and the one they saw. */
+const regimenFields = z.object({
+    medicineId: id,
+    /** When it was decided. It has no say over a dose that was due by then. */
+    from: instant,
+    regimen,
+    replaces: regimen.nullable(),
+    /** Changes that the author had seen although another clock dated them later, oldest first. */
+    follows: z.array(id).max(1000).default([]),
+    /** A dose that the replaced regimen did not have is planned only if due at or after this. */
+    addsFrom: instant,
+    /** Doses that the author chose to go without, because the change crowded them. */
+    leftOut: z
+        .array(z.object({ id, dueAt: instant }))
+        .max(100)
+        .default([]),
+    /** Why it was stopped or paused. */
+    reason: changeReason.default(''),
+});
+
+export const recommendationText = requiredText(2000, 'Type the recommendation');
+
+const recommendationFields = z.object({ medicineId: id, authorId: id, text: recommendationText });
+
+export const MOST_SUPPLY = 1_000_000;
+
+const supplyFields = z.object({
+    /** In the unit of the doses. Those taken after `countedAt` are still to be subtracted. */
+    count: z
+        .number()
+        .min(0)
+        .max(100 * MOST_SUPPLY),
+    countedAt: instant,
+});
+
+/** About 450 kB of JPEG, which leaves room for other records in the same sync request. */
+export const MOST_PHOTO_CHARACTERS = 600_000;
+
+const photoFields = z.object({
+    jpegBase64: z
+        .string()
+        .max(MOST_PHOTO_CHARACTERS, { error: 'This photo is too large', abort: true })
+        .regex(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'This is not a JPEG photo'),
+});
+
+export type Medicine = Stored<z.output<typeof medicineFields>>;
+export type RegimenChange = Stored<z.output<typeof regimenFields>>;
+export type Recommendation = Stored<z.output<typeof recommendationFields>>;
+export type Supply = Stored<z.output<typeof supplyFields>>;
+
+/** A deletion is final: an edit from a device that had not heard of it must not bring doses back. */
+function deletionAmong<Fields>(...versions: Version<Fields>[]): Version<Fields> | undefined {
+    return versions.find(({ deleted }) => deleted);
+}
+
+const EVERYONE = ['patient', 'professional'] as const;
+
+export const medicineRecords = {
+    medicines: defineRecordType({
+        fields: medicineFields,
+        writers: EVERYONE,
+        merge: (held, incoming, latest) => deletionAmong(held, incoming) ?? latest,
+    }),
+    /** Append-only, so that a medicine's past cannot be rewritten. */
+    regimens: defineRecordType({
+        fields: regimenFields,
+        writers: EVERYONE,
+        at: (change) => change.from,
+        topic: (change) => change.medicineId,
+        merge: (held, incoming) => deletionAmong(held, incoming) ?? held,
+    }),
+    /** Says that one person has looked at one change. See `changesToCheck`. */
+    'regimen-checks': defineRecordType({
+        fields: z.object({ regimenId: id }),
+        writers: EVERYONE,
+    }),
+    recommendations: defineRecordType({
+        fields: recommendationFields,
+        writers: EVERYONE,
+        // The patient owns the folder and may delete one, but only its author may word it.
+        mayWrite: (writer, incoming, held) => {
+            if (writer.role === 'patient') return incoming.deleted === true;
+            const isOwn = (held?.createdBy ?? writer.id) === writer.id;
+            return isOwn && (incoming.deleted ?? incoming.authorId === writer.id);
+        },
+        topic: (recommendation) => recommendation.medicineId,
+    }),
+    /** Has its medicine's id. */
+    supplies: defineRecordType({ fields: supplyFields, writers: EVERYONE }),
+    /** Has its medicine's id. */
+    'medicine-photos': defineRecordType({ fields: photoFields, writers: EVERYONE }),
+};

@@ -1,0 +1,8 @@
+/** A refill is due this many days before the supply runs out. */
+export const REFILL_LEAD_DAYS = 7;
+
+/**
+ * When a change brings two doses closer than this share of their usual gap, just once, the app
+ * offers to leave the second out. For a smaller shift, going without would do more harm.
+ */
+export const CROWDED_SHARE_OF_GAP = 0.5;

@@ -1,0 +1,94 @@
+import { derivedId } from 'domain/records/derivedId';
+import { addDays, datesFrom } from 'domain/time/calendar';
+import { instantAt } from 'domain/time/zone';
+
+import type { MedicinePlan, Period } from './plan';
+import { dosingOn, slotsOn, stateOn } from './schedule';
+
+export interface PlannedDose {
+    /** The same on every device, for one medicine, date and slot. */
+    id: string;
+    medicineId: string;
+    /** The day it belongs to, in `zone`. */
+    date: string;
+    slot: number;
+    dueAt: string;
+    zone: string;
+    /** A treatment has none. */
+    amount: number | null;
+    unit: string;
+    strength: string;
+    form: string;
+    /** When the medicine was stopped or paused soon after this fell due. Don't ask for it then. */
+    withdrawnAt: string | null;
+}
+
+/** In any zone, a change further than this from a date cannot fall among that date's doses. */
+const REACH_DAYS = 3;
+
+/** The period in force well before `first`, and each that follows until well after `last`. */
+function periodsAround(periods: Period[], first: string, last: string): Period[] {
+    if (periods.length < 2) return periods;
+    const lastBefore = (date: string): number =>
+        periods.findLastIndex(({ change }) => change.from < date);
+    const start = Math.max(0, lastBefore(addDays(first, -REACH_DAYS)));
+    return periods.slice(start, lastBefore(addDays(last, REACH_DAYS)) + 1);
+}
+
+/** What one regimen would give on a date if it had always applied. */
+function dosesUnder({ regimen, change }: Period, date: string, idStem: string): PlannedDose[] {
+    const { unit, strength, form } = dosingOn(regimen, date);
+    return slotsOn(regimen, date).map(({ id: slot, time, amount }) => ({
+        id: idStem + date.replaceAll('-', '') + String(slot).padStart(4, '0'),
+        medicineId: change.medicineId,
+        date,
+        slot,
+        dueAt: instantAt(date, time, regimen.zone).toISOString(),
+        zone: regimen.zone,
+        amount,
+        unit,
+        strength,
+        form,
+        withdrawnAt: null,
+    }));
+}
+
+/** What becomes of one day's doses when a change asks for `wanted` instead. */
+function afterChange(doses: PlannedDose[], wanted: PlannedDose[], period: Period): PlannedDose[] {
+    const { from, addsFrom } = period.change;
+    const past = doses
+        .filter((dose) => dose.dueAt <= from)
+        .map((dose) => {
+            const goesOn = stateOn(period.regimen, dose.date) === 'taking';
+            return goesOn ? dose : { ...dose, withdrawnAt: dose.withdrawnAt ?? from };
+        });
+    const coming = wanted.flatMap((dose) => {
+        const former = doses.find(({ slot }) => slot === dose.slot);
+        // Only a new medicine may begin with a dose that is already due.
+        const isAhead = dose.dueAt > from || !period.before;
+        if (!former) return isAhead && dose.dueAt >= addsFrom ? [dose] : [];
+        if (former.dueAt <= from) return [];
+        return [isAhead ? dose : { ...dose, dueAt: former.dueAt, zone: former.zone }];
+    });
+    const isLeftOut = (dose: PlannedDose): boolean =>
+        period.leftOut.some(({ id, dueAt }) => id === dose.id && dueAt === dose.dueAt);
+    return [...past, ...coming.filter((dose) => !isLeftOut(dose))];
+}
+
+function dosesOn(periods: Period[], date: string, idStem: string): PlannedDose[] {
+    let doses: PlannedDose[] = [];
+    for (const period of periodsAround(periods, date, date)) {
+        doses = afterChange(doses, dosesUnder(period, date, idStem), period);
+    }
+    return doses;
+}
+
+/** Every dose of the dates from `first` to `last`, both included, earliest first. */
+export function plannedDoses(plan: MedicinePlan, first: string, last: string): PlannedDose[] {
+    // A UUID's last twelve digits hold the date and slot, so a medicine costs one hash in all.
+    const idStem = derivedId('doses', plan.medicine.id).slice(0, -12);
+    const periods = periodsAround(plan.periods, first, last);
+    return datesFrom(first, last)
+        .flatMap((date) => dosesOn(periods, date, idStem))
+        .sort((a, b) => (a.dueAt + a.id < b.dueAt + b.id ? -1 : 1));
+}

@@ -1,0 +1,58 @@
+import { dequal } from 'dequal';
+
+import type { Dosing, Regimen, Step } from './regimen';
+import { dosingOn } from './schedule';
+import { withMovedTimes } from './slots';
+
+/** All of a dosing but its times of day. */
+function quantityOf({ slots, ...rest }: Dosing): object {
+    return { ...rest, amounts: Object.fromEntries(slots.map(({ id, amount }) => [id, amount])) };
+}
+
+/**
+ * Strength, amounts and days are taken whole from one author. Mixing one's doubled strength with
+ * the other's doubled amount would give four times the dose, which nobody asked for.
+ */
+function mergeDosing(inForce: Dosing, seen: Dosing, wanted: Dosing): Dosing {
+    const quantity = dequal(quantityOf(seen), quantityOf(wanted))
+        ? inForce
+        : withMovedTimes(wanted, seen, inForce);
+    return withMovedTimes(quantity, seen, wanted);
+}
+
+/** Leaves out each step that changes nothing. */
+export function realSteps(dosing: Dosing, steps: Step[]): Step[] {
+    return steps.filter((step, index) => !dequal(step.dosing, steps[index - 1]?.dosing ?? dosing));
+}
+
+/**
+ * Applies what an author changed, from `seen` to `wanted`, to a regimen that someone else changed
+ * meanwhile. The author wins whatever both changed, except that an unseen stop stands.
+ */
+export function mergeRegimens(inForce: Regimen, seen: Regimen, wanted: Regimen): Regimen {
+    const merged = <Field extends keyof Regimen>(field: Field): Regimen[Field] =>
+        (dequal(seen[field], wanted[field]) ? inForce : wanted)[field];
+
+    const stops = [
+        ...inForce.stops.filter(
+            (stop) => !seen.stops.includes(stop) || wanted.stops.includes(stop),
+        ),
+        ...wanted.stops.filter((stop) => !seen.stops.includes(stop)),
+    ];
+    const dosing = mergeDosing(inForce.dosing, seen.dosing, wanted.dosing);
+    const stepDates = [inForce, seen, wanted].flatMap(({ steps }) => steps.map(({ from }) => from));
+    const steps = [...new Set(stepDates)].sort().map((from) => ({
+        from,
+        dosing: mergeDosing(dosingOn(inForce, from), dosingOn(seen, from), dosingOn(wanted, from)),
+    }));
+    return {
+        dosing,
+        steps: stops.length ? [] : realSteps(dosing, steps),
+        instructions: merged('instructions'),
+        startDate: merged('startDate'),
+        endDate: merged('endDate'),
+        zone: merged('zone'),
+        pause: merged('pause'),
+        stops,
+    };
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { calendarDate, instant, text, timeOfDay, timeZone } from 'domain/input/fields';
+
+export const MOST_TIMES = 12;
+export const MOST_STEPS = 24;
+
+const AMOUNT_RANGE = 'Enter an amount above 0 and up to 100000';
+export const doseAmount = z.number(AMOUNT_RANGE).positive(AMOUNT_RANGE).max(100_000, AMOUNT_RANGE);
+
+const DAY_RANGE = 'Enter a whole number of days from 1 to 366';
+export const dayCount = z.int(DAY_RANGE).min(1, DAY_RANGE).max(366, DAY_RANGE);
+
+/** One time of day. Its id outlasts a change of time or amount, so a moved dose is still one dose. */
+const slot = z.object({
+    id: z.int().min(0).max(9999),
+    time: timeOfDay,
+    /** A treatment has none. */
+    amount: doseAmount.nullable(),
+});
+
+const repeat = z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('daily') }),
+    z.object({ kind: z.literal('weekdays'), days: z.array(z.int().min(1).max(7)).min(1).max(7) }),
+    z.object({ kind: z.literal('interval'), every: dayCount, firstDay: calendarDate }),
+    z.object({ kind: z.literal('cycle'), on: dayCount, off: dayCount, firstDay: calendarDate }),
+]);
+
+const asNeeded = z.object({
+    amount: doseAmount.nullable(),
+    /** The most uses in any 24 hours. */
+    dailyMax: z.int().min(1).max(100).nullable(),
+    minGapMinutes: z.int().min(1).max(10_080).nullable(),
+});
+
+const distinct = (values: unknown[]): boolean => new Set(values).size === values.length;
+
+/** How much to take, and when. */
+const dosing = z
+    .object({
+        strength: text(60),
+        form: text(60),
+        /** What amounts count: tablets, puffs, ml. */
+        unit: text(100),
+        slots: z.array(slot).max(MOST_TIMES),
+        repeat,
+        asNeeded: asNeeded.nullable(),
+    })
+    .refine(
+        ({ slots }) =>
+            distinct(slots.map(({ id }) => id)) && distinct(slots.map(({ time }) => time)),
+        'Each time can be listed only once',
+    )
+    .refine(
+        (value) => !value.asNeeded || !value.slots.length,
+        'A medicine taken when needed has no set times',
+    );
+
+/** Everything that is planned for one medicine, from now on. */
+export const regimen = z.object({
+    dosing,
+    /** Dosings that take over on later dates. */
+    steps: z
+        .array(z.object({ from: calendarDate, dosing }))
+        .max(MOST_STEPS)
+        .refine(
+            (steps) => steps.every((step, index) => step.from > (steps[index - 1]?.from ?? '')),
+            'Each step must start after the one before it',
+        ),
+    instructions: text(2000),
+    startDate: calendarDate,
+    /** The last day with doses. */
+    endDate: calendarDate.nullable(),
+    zone: timeZone,
+    /** With no `resumeOn`, it lasts until someone resumes the medicine. */
+    pause: z.object({ from: calendarDate, resumeOn: calendarDate.nullable() }).nullable(),
+    /** When each stop that still stands was made. A restart lifts only those its author saw. */
+    stops: z.array(instant).max(100),
+});
+
+export type Slot = z.output<typeof slot>;
+export type Repeat = z.output<typeof repeat>;
+export type AsNeeded = z.output<typeof asNeeded>;
+export type Dosing = z.output<typeof dosing>;
+export type Regimen = z.output<typeof regimen>;
+export type Step = Regimen['steps'][number];
+export type Pause = NonNullable<Regimen['pause']>;

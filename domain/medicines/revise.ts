@@ -1,0 +1,72 @@
+import { derivedId } from 'domain/records/derivedId';
+import { put, type Write } from 'domain/records/writes';
+import { addDays } from 'domain/time/calendar';
+import { SECOND } from 'domain/time/units';
+import { instantAt, localDate } from 'domain/time/zone';
+
+import type { PlannedDose } from './doses';
+import { currentRegimen, type MedicinePlan, planOf } from './plan';
+import type { Pause, Regimen } from './regimen';
+
+/** A change that is ready to save, with the plan that it would give. */
+export interface Revision {
+    plan: MedicinePlan;
+    write: Write;
+}
+
+export interface RevisionOptions {
+    /** The regimen that the author began from, if another may have arrived since. */
+    seen?: Regimen;
+    /** When added doses begin. Only a new medicine can have `today`, which includes past times. */
+    adds?: 'today' | 'now' | 'tomorrow';
+    leftOut?: PlannedDose[];
+    reason?: string;
+}
+
+/** Every change to a schedule is made here. */
+export function revise(
+    plan: MedicinePlan,
+    changes: Partial<Regimen>,
+    now: Date,
+    options: RevisionOptions = {},
+): Revision {
+    const { medicine, periods } = plan;
+    const { seen = currentRegimen(plan, now), adds = 'tomorrow', leftOut = [] } = options;
+    const wanted = { ...seen, ...changes };
+    const today = localDate(now, wanted.zone);
+    const firstDay = adds === 'today' ? today : addDays(today, 1);
+    const known = periods.map(({ change }) => change);
+    const fields = {
+        medicineId: medicine.id,
+        from: now.toISOString(),
+        regimen: wanted,
+        replaces: periods.length ? seen : null,
+        follows: known
+            .filter(({ from }) => Date.parse(from) > now.getTime() - SECOND)
+            .map(({ id }) => id),
+        addsFrom: (adds === 'now' ? now : instantAt(firstDay, '00:00', wanted.zone)).toISOString(),
+        leftOut: leftOut.map(({ id, dueAt }) => ({ id, dueAt })),
+        reason: options.reason ?? '',
+    };
+    const id = derivedId('regimens', JSON.stringify(fields));
+    // A preview needs no true author, so the medicine's envelope serves.
+    const preview = { ...medicine, ...fields, id };
+    return { plan: planOf(medicine, [...known, preview]), write: put('regimens', id, fields) };
+}
+
+export function pauseMedicine(plan: MedicinePlan, pause: Pause, reason: string, now: Date): Write {
+    return revise(plan, { pause }, now, { reason, adds: 'now' }).write;
+}
+
+export function resumeMedicine(plan: MedicinePlan, now: Date): Write {
+    return revise(plan, { pause: null }, now, { adds: 'now' }).write;
+}
+
+/** Also cancels every later step, and a pause's planned end. */
+export function stopped({ stops }: Regimen, now: Date): Partial<Regimen> {
+    return { stops: [...stops, now.toISOString()], steps: [], pause: null };
+}
+
+export function stopMedicine(plan: MedicinePlan, reason: string, now: Date): Write {
+    return revise(plan, stopped(currentRegimen(plan, now), now), now, { reason }).write;
+}
