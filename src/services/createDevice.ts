@@ -7,6 +7,7 @@ import { platformHealthStore } from './health-store/platformHealthStore';
 import { idleWatch } from './idle/idleWatch';
 import { bluetoothMonitors } from './monitor/bluetoothMonitors';
 import { createNotifier } from './notifier/createNotifier';
+import { devicePhotos } from './photos/devicePhotos';
 import { pictureFiles } from './pictures/pictureFiles';
 import { platformPocket } from './pocket/platformPocket';
 import { sqliteFiles } from './sqlite/sqliteFiles';
@@ -23,6 +24,7 @@ export function createDevice(serverUrl: string): Device {
         notifier: createNotifier(),
         monitors: [bluetoothMonitors],
         pocket: platformPocket,
+        photos: devicePhotos,
         pictures: pictureFiles,
         documents: platformDocuments,
         healthStore: platformHealthStore,

@@ -6,6 +6,7 @@ import type { HealthStore } from './health-store/healthStore';
 import type { IdleWatch } from './idle/idleWatch';
 import type { MonitorSource } from './monitor/monitorSource';
 import type { Notifier } from './notifier/notifier';
+import type { Photos } from './photos/photos';
 import type { PictureFiles } from './pictures/pictures';
 import type { Pocket } from './pocket/pocket';
 import type { SqliteFiles } from './sqlite/sqlite';
@@ -21,6 +22,7 @@ export interface Device {
     /** The device's own Bluetooth comes first. */
     monitors: MonitorSource[];
     pocket: Pocket;
+    photos: Photos;
     pictures: PictureFiles;
     documents: Documents;
     /** Only on a phone. */
