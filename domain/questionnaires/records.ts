@@ -20,7 +20,12 @@ export function answerTo(question: Question): z.ZodType<number | string | undefi
 }
 
 /** Whoever made the record is who assigned it. */
-export const assignmentFields = z.object({ questionnaireId, dueDate: calendarDate });
+const assignmentFields = z.object({ questionnaireId, dueDate: calendarDate });
+
+export function newAssignment(today: string): typeof assignmentFields {
+    const dueDate = calendarDate.refine((date) => date >= today, 'Choose today or a later day');
+    return assignmentFields.extend({ dueDate });
+}
 
 const answersFields = z
     .object({

@@ -5,7 +5,7 @@ import type { Questionnaire } from '../questionnaire';
 export const CHECK_IN: Questionnaire = {
     id: derivedId('questionnaire', 'weekly-check-in'),
     title: 'Weekly check-in',
-    purpose: 'Symptoms, energy and medicines over the past week.',
+    purpose: 'Your answers tell your care team how your recovery is going.',
     leadIn: 'Think about the last 7 days.',
     questions: [
         {

@@ -27,7 +27,7 @@ async function readPending(records: FolderReader, today: string): Promise<Assign
     return unanswered(records, await records.list('assignments', { from: today }));
 }
 
-function useToday(): string {
+export function useToday(): string {
     return localDate(useNow(), useFolder().zone);
 }
 

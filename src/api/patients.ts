@@ -1,0 +1,23 @@
+import type { InboxThread, ListedPatient, ReviewRequest } from 'domain/patients/patientList';
+
+import type { Api } from './client';
+
+export async function getPatients(api: Api): Promise<ListedPatient[]> {
+    return (await api.get<{ patients: ListedPatient[] }>('patients')).data.patients;
+}
+
+export async function getOverview(api: Api, patientId: string): Promise<ListedPatient> {
+    return (await api.get<ListedPatient>(`patients/${patientId}/overview`)).data;
+}
+
+export async function postReview(
+    api: Api,
+    patientId: string,
+    review: ReviewRequest,
+): Promise<void> {
+    await api.post(`patients/${patientId}/reviews`, review);
+}
+
+export async function getInbox(api: Api): Promise<InboxThread[]> {
+    return (await api.get<{ threads: InboxThread[] }>('inbox')).data.threads;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { questionnaireOf } from 'domain/questionnaires/catalogue';
+import type { Assignment } from 'domain/questionnaires/records';
+import { Row } from 'src/components/ui';
+import { useToday } from 'src/features/questionnaires/useAssignments';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { formatDate, formatFacts } from 'src/locales/format';
+
+interface Props {
+    assignment: Assignment;
+}
+
+/** An assignment without answers: pending or expired. */
+export function AssignmentRow({ assignment }: Props): ReactNode {
+    const { t } = useTranslation('questionnaires');
+    const router = useFolderRouter();
+    const today = useToday();
+    const { id, dueDate } = assignment;
+    const { title, questions } = questionnaireOf(assignment);
+    const row = { title, onPress: () => router.push(`/questionnaires/${id}`) };
+
+    if (dueDate < today) {
+        const detail = t('wasDue', { date: formatDate(dueDate, 'medium') });
+        return <Row {...row} icon="time-outline" tone="neutral" detail={detail} />;
+    }
+    const due =
+        dueDate === today ? t('dueToday') : t('due', { date: formatDate(dueDate, 'short') });
+    const detail = formatFacts(t('questions', { count: questions.length }), due);
+    return <Row {...row} icon="clipboard-outline" detail={detail} />;
+}

@@ -1,0 +1,60 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ServerFrame } from 'domain/messages/frames';
+import { MINUTE, SECOND } from 'domain/time/units';
+import { useSession } from 'src/context/account/AccountProvider';
+
+interface LiveRead<Result> {
+    name: string;
+    read: () => Promise<Result>;
+    staleAfter: (frame: ServerFrame) => boolean;
+    /** For what changes with no word from the socket, as when a dose becomes missed. */
+    pollEvery?: (result: Result | undefined) => number;
+    enabled?: boolean;
+}
+
+export const LIVE = 'live';
+
+/** At eight in the morning a whole clinic confirms its doses, and each one is a frame. */
+const SHORTEST_GAP = SECOND;
+
+/** A professional's read from the server, renewed on the socket's word and kept only while shown. */
+export function useLiveQuery<Result>(live: LiveRead<Result>): UseQueryResult<Result> {
+    const { name, read, pollEvery = () => MINUTE, enabled } = live;
+    const { socket, queries } = useSession();
+    const staleAfter = useEffectEvent(live.staleAfter);
+
+    useEffect(() => {
+        const filter = { queryKey: [LIVE, name] };
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        let renewedAt = -Infinity;
+
+        function renew(): void {
+            [timer, renewedAt] = [undefined, performance.now()];
+            // Invalidating alone would let a first read that began before the change stand.
+            void queries.cancelQueries(filter).then(() => queries.invalidateQueries(filter));
+        }
+        const stopListening = socket.onFrame((frame) => {
+            if (frame.type === 'link.revoked') void queries.resetQueries(filter);
+            else if (frame.type === 'ready' || staleAfter(frame)) {
+                timer ??= setTimeout(
+                    renew,
+                    Math.max(0, renewedAt + SHORTEST_GAP - performance.now()),
+                );
+            }
+        });
+        return () => {
+            stopListening();
+            clearTimeout(timer);
+        };
+    }, [name, queries, socket]);
+
+    return useQuery({
+        queryKey: [LIVE, name],
+        queryFn: read,
+        enabled,
+        gcTime: 0,
+        refetchInterval: ({ state }) => pollEvery(state.data),
+    });
+}
