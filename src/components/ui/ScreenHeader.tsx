@@ -19,13 +19,15 @@ export interface HeaderProps {
     /** Offers Get help, if the reader is a patient. */
     help?: boolean;
     actions?: ReactNode;
+    /** Leaves out the notices that other screens show under their title. */
+    plain?: boolean;
 }
 
 /** With less room than this beside them, the buttons move below the title. */
 const TITLE_WIDTH = 136;
 
 export function ScreenHeader(props: HeaderProps): ReactNode {
-    const { title, eyebrow, subtitle, onBack, help, actions } = props;
+    const { title, eyebrow, subtitle, onBack, help, actions, plain } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const { notice, helpButton } = use(ScreenExtrasContext);
@@ -54,7 +56,7 @@ export function ScreenHeader(props: HeaderProps): ReactNode {
                     </Inline>
                 ) : null}
             </Inline>
-            {notice}
+            {!plain && notice}
         </Column>
     );
 }

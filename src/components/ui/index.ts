@@ -2,6 +2,7 @@ export type { Tone } from 'designs/colors';
 
 export { Appear } from './Appear';
 export { Banner } from './Banner';
+export { Bullets } from './Bullets';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

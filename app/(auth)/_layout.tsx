@@ -1,0 +1,1 @@
+export { SignedOutOnly as default } from 'src/components/navigation/SignedOutOnly';

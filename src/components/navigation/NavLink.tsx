@@ -1,0 +1,101 @@
+import { Link, usePathname, useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Pressable, View } from 'react-native';
+
+import { Icon, makeStyles, Text } from 'src/components/ui';
+
+import { addressOf, type Destination } from './destinations';
+
+interface Props {
+    destination: Destination;
+    place: 'tab' | 'side';
+    unread: number;
+}
+
+export function NavLink({ destination, place, unread }: Props): ReactNode {
+    const { name, icon, roots, sideBarOnly } = destination;
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const current = roots.includes(usePathname().split('/')[1] ?? '');
+    const onATab = (useSegments() as string[]).includes('(tabs)');
+
+    const label = t(`places.${name}`);
+    const count = name === 'messages' ? unread : 0;
+    const color = current ? 'brand' : 'body';
+    const side = place === 'side';
+    return (
+        <Link asChild href={addressOf(destination)} dismissTo={sideBarOnly ? current : !onATab}>
+            <Pressable
+                aria-label={count > 0 ? t('places.unread', { label, count }) : label}
+                {...(Platform.OS === 'web'
+                    ? { 'aria-current': current && 'page' }
+                    : { 'aria-selected': current })}
+                style={side ? styles.sideLink : styles.tabLink}
+            >
+                {({ pressed, hovered }) => (
+                    <View
+                        style={[
+                            styles[place],
+                            (pressed || (side && hovered)) && styles.touched,
+                            side && current && styles.current,
+                        ]}
+                    >
+                        <Icon
+                            name={current ? icon : `${icon}-outline`}
+                            size="large"
+                            color={color}
+                        />
+                        <Text
+                            variant={side ? 'body' : 'small'}
+                            color={color}
+                            style={current && styles.bold}
+                        >
+                            {label}
+                        </Text>
+                        {count > 0 && (
+                            <View style={[styles.badge, side ? styles.atEnd : styles.onIcon]}>
+                                <Text variant="small" color="onInk" style={styles.bold}>
+                                    {count}
+                                </Text>
+                            </View>
+                        )}
+                    </View>
+                )}
+            </Pressable>
+        </Link>
+    );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+    tabLink: { flexGrow: 1, borderRadius: radius.control },
+    sideLink: { borderRadius: radius.control },
+    tab: {
+        minWidth: size.control,
+        alignItems: 'center',
+        gap: 2,
+        paddingVertical: space.sm,
+        borderRadius: radius.control,
+    },
+    side: {
+        minHeight: size.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.md,
+        borderRadius: radius.control,
+    },
+    touched: { backgroundColor: colors.page },
+    current: { backgroundColor: colors.brandTint },
+    bold: { fontWeight: '700' },
+    badge: {
+        minWidth: 20,
+        alignItems: 'center',
+        paddingHorizontal: 6,
+        paddingVertical: 1,
+        borderRadius: radius.round,
+        backgroundColor: colors.brand,
+    },
+    atEnd: { marginLeft: 'auto' },
+    onIcon: { position: 'absolute', top: 2, left: '55%' },
+}));

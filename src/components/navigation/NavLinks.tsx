@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { useSession } from 'src/context/account/AccountProvider';
+
+import { DESTINATIONS } from './destinations';
+import { NavLink } from './NavLink';
+
+export function NavLinks({ place }: Pick<ComponentProps<typeof NavLink>, 'place'>): ReactNode {
+    const { user } = useSession();
+    const unread = 0;
+    return DESTINATIONS[user.role]
+        .filter(({ sideBarOnly }) => place === 'side' || !sideBarOnly)
+        .map((destination) => (
+            <NavLink key={destination.name} {...{ destination, place, unread }} />
+        ));
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { HelpButton } from 'src/components/help/HelpButton';
+import { SyncLine } from 'src/components/sync/SyncLine';
+import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
+import { useSession } from 'src/context/account/AccountProvider';
+
+import { OpenedFolder } from './OpenedFolder';
+import { PatientServices } from './PatientServices';
+import { Workspace } from './Workspace';
+
+const extras = { notice: <SyncLine />, helpButton: <HelpButton /> };
+
+export function PatientApp(): ReactNode {
+    return (
+        <OpenedFolder patientId={useSession().user.id} noProfile={null}>
+            <PatientServices>
+                <ScreenExtrasContext value={extras}>
+                    <Workspace />
+                </ScreenExtrasContext>
+            </PatientServices>
+        </OpenedFolder>
+    );
+}

@@ -1,0 +1,20 @@
+import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Notices } from 'src/components/ui/Notices';
+import { useAccountState } from 'src/context/account/AccountProvider';
+import { ownAddress } from 'src/features/auth/ownAddress';
+
+import { WaitPage } from './StopPage';
+
+export function SignedOutOnly(): ReactNode {
+    const { status } = useAccountState();
+    const { next } = useGlobalSearchParams();
+    if (status === 'loading') return <WaitPage />;
+    if (status === 'signed-in') return <Redirect href={ownAddress(next)} />;
+    return (
+        <Notices>
+            <Stack screenOptions={{ headerShown: false }} />
+        </Notices>
+    );
+}
