@@ -1,4 +1,5 @@
 import { put, type Write } from 'domain/records/writes';
+import { localDate } from 'domain/time/zone';
 
 import { MAX_TAPS, NOT_ACTED_ON, type Occurrence, type SkipReason } from './occurrence';
 
@@ -18,6 +19,13 @@ export function confirm(occurrence: Occurrence, now: Date, details: Details = {}
     return put('occurrences', id, { ...occurrence, ...act, ...details, status: 'done' });
 }
 
+/** An as-needed use has no time in the plan, so its place on the agenda follows `takenAt`. */
+export function confirmTakenAt(dose: Occurrence, takenAt: Date, now: Date): Write {
+    const doneAt = takenAt.toISOString();
+    const moved = { ...dose, dueAt: doneAt, date: localDate(doneAt, dose.timeZone) };
+    return confirm(dose.dose?.asNeeded ? moved : dose, now, { doneAt });
+}
+
 /** Takes back the confirmations in `occurrence`, and none that this device has yet to hear of. */
 function withdrawn(occurrence: Occurrence): Occurrence {
     const undone = [...occurrence.undone, ...occurrence.confirmations].sort().slice(-MAX_TAPS);
@@ -33,7 +41,7 @@ export function skip(
     return put('occurrences', occurrence.id, { ...fields, status: 'skipped' });
 }
 
-/** Opens a done or skipped occurrence again. An as-needed use, which was never planned, goes. */
+/** Opens a done, skipped or removed occurrence again. An as-needed use, which was never planned, goes. */
 export function undo(occurrence: Occurrence): Write {
     return put('occurrences', occurrence.id, withdrawn(occurrence));
 }

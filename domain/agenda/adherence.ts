@@ -14,7 +14,7 @@ export function adherence(occurrences: Occurrence[], now: Date): Adherence {
         if (occurrence.type !== 'dose' || occurrence.dose?.asNeeded) return false;
         const status = statusAt(occurrence, now);
         if (status === 'skipped') return Date.parse(occurrence.dueAt) <= now.getTime();
-        return status !== 'scheduled' && status !== 'due';
+        return status === 'done' || status === 'late' || status === 'missed';
     });
     const due = counted.length;
     const confirmed = counted.filter(({ status }) => status === 'done').length;

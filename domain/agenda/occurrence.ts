@@ -14,6 +14,7 @@ const taps = z.array(instant).max(MAX_TAPS).default([]);
 
 const doseFields = z.object({
     amount: z.number().positive().nullable(),
+    unit: text(200),
     strength: text(200),
     form: text(200),
     kind: z.enum(['drug', 'otherTreatment']),
@@ -57,7 +58,11 @@ export const occurrenceFields = z
 export type OccurrenceFields = z.output<typeof occurrenceFields>;
 
 /** One dose or task on one day, whether a person has acted on it or it is only planned. */
-export type Occurrence = OccurrenceFields & { id: string };
+export interface Occurrence extends OccurrenceFields {
+    id: string;
+    /** When its medicine was stopped or paused, if that was soon after it fell due. */
+    withdrawnAt?: string | null;
+}
 
 export const NOT_ACTED_ON = {
     status: 'scheduled',

@@ -5,11 +5,15 @@ import { type OccurrenceFields, occurrenceFields } from './occurrence';
 import { taskFields } from './task';
 
 /** Takes an occurrence out of the plan or puts it back, and claims nothing about the patient. */
-function changesPlanOnly(version: Version<OccurrenceFields>): boolean {
+function changesPlanOnly(
+    incoming: Version<OccurrenceFields>,
+    held: Version<OccurrenceFields> | undefined,
+): boolean {
+    const alreadyUndone = held && !held.deleted ? held.undone : [];
     return (
-        !version.deleted &&
-        (version.status === 'removed' || version.status === 'scheduled') &&
-        version.undone.length === 0
+        !incoming.deleted &&
+        (incoming.status === 'removed' || incoming.status === 'scheduled') &&
+        incoming.undone.every((tap) => alreadyUndone.includes(tap))
     );
 }
 
@@ -20,7 +24,8 @@ export const agendaRecords = {
     occurrences: defineRecordType({
         fields: occurrenceFields,
         writers: ['patient', 'professional'],
-        mayWrite: (writer, incoming) => writer.role === 'patient' || changesPlanOnly(incoming),
+        mayWrite: (writer, incoming, held) =>
+            writer.role === 'patient' || changesPlanOnly(incoming, held),
         at: (occurrence) => occurrence.dueAt,
         topic: (occurrence) => occurrence.taskId,
         merge: mergeOccurrence,

@@ -5,6 +5,8 @@ const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const DAY_NAME = `(${DAY_NAMES.join('|')})`;
 const RULE = new RegExp(`^(daily|weekdays|every [1-9]\\d{0,2} days|${DAY_NAME}(, ?${DAY_NAME})*)$`);
 
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
 export const repeatRule = text(40)
     .toLowerCase()
     .regex(RULE, 'Use daily, weekdays, every 3 days, or days such as mon,wed,fri');
@@ -15,14 +17,15 @@ export function intervalRule(days: number): string {
 
 /** Monday is 1 and Sunday is 7. */
 export function weeklyRule(weekdays: readonly number[]): string {
-    return DAY_NAMES.filter((_, index) => weekdays.includes(index + 1)).join();
+    const rule = DAY_NAMES.filter((_, index) => weekdays.includes(index + 1)).join();
+    return rule === 'mon,tue,wed,thu,fri' ? 'weekdays' : rule;
 }
 
 export type Repeat = { everyDays: number } | { weekdays: number[] };
 
 export function readRule(rule: string): Repeat {
     if (rule === 'daily') return { everyDays: 1 };
-    if (rule === 'weekdays') return { weekdays: [1, 2, 3, 4, 5] };
+    if (rule === 'weekdays') return { weekdays: MONDAY_TO_FRIDAY };
     if (rule.startsWith('every')) return { everyDays: Number(rule.split(' ')[1]) };
     return { weekdays: rule.split(',').map((name) => DAY_NAMES.indexOf(name.trim()) + 1) };
 }

@@ -4,19 +4,20 @@ import { localDate } from 'domain/time/zone';
 
 import type { Occurrence } from './occurrence';
 
-export type Status = 'scheduled' | 'due' | 'missed' | 'done' | 'late' | 'skipped';
+export type Status = 'scheduled' | 'due' | 'missed' | 'done' | 'late' | 'skipped' | 'withdrawn';
 
 /** Counted in whole minutes, as a clock shows them: for 08:00, all of 10:00 is still in time. */
 export const OVERDUE_FROM = MISSED_AFTER + MINUTE;
 
 /** A dose has two hours. Any other task also has the rest of its day, and is never late. */
 export function statusAt(occurrence: Occurrence, now: Date): Status {
-    const { type, status, doneAt, date, timeZone } = occurrence;
+    const { type, status, doneAt, date, timeZone, withdrawnAt } = occurrence;
     const dueAt = Date.parse(occurrence.dueAt);
     if (status === 'skipped') return 'skipped';
     if (doneAt !== null) {
         return type === 'dose' && Date.parse(doneAt) - dueAt >= OVERDUE_FROM ? 'late' : 'done';
     }
+    if (withdrawnAt && Date.parse(withdrawnAt) - dueAt < OVERDUE_FROM) return 'withdrawn';
 
     const waited = now.getTime() - dueAt;
     if (waited < 0) return 'scheduled';
@@ -24,8 +25,14 @@ export function statusAt(occurrence: Occurrence, now: Date): Status {
     return type === 'dose' || localDate(now, timeZone) > date ? 'missed' : 'due';
 }
 
-export function isOpen({ status }: Occurrence): boolean {
-    return status === 'scheduled';
+/** Still asked of the patient, however long ago it was due. */
+export function isOpen({ status, withdrawnAt }: Occurrence): boolean {
+    return status === 'scheduled' && !withdrawnAt;
+}
+
+/** Completed by saving a reading or a training session. */
+export function needsLogger({ type }: Occurrence): boolean {
+    return type === 'measurement' || type === 'training';
 }
 
 /** A dose of a medicine, which is "taken". Other treatments and tasks are "done". */

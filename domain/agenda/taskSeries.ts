@@ -2,6 +2,7 @@ import { derivedId } from 'domain/records/derivedId';
 import type { FieldsOf } from 'domain/records/registry';
 import { put, type Write } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
+import { DAY } from 'domain/time/units';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 import { NOT_ACTED_ON, type Occurrence } from './occurrence';
@@ -14,28 +15,37 @@ export function startOf(plan: TaskPlan, zone: string): { date: string; time: str
     return { date: localDate(plan.startAt, readIn), time: localTime(plan.startAt, readIn) };
 }
 
-/** What a task plans on these dates. */
+function occurrenceOn(date: string, task: Task, plan: TaskPlan, zone: string): Occurrence {
+    const isSingle = plan.repeatRule === null;
+    const { time } = startOf(plan, zone);
+    return {
+        ...NOT_ACTED_ON,
+        // In another zone a single task may fall on another date, and is still the same one.
+        id: derivedId(task.id, isSingle ? localDate(plan.startAt, plan.timeZone ?? zone) : date),
+        taskId: task.id,
+        type: task.type,
+        title: plan.title,
+        date,
+        timeZone: zone,
+        dueAt: isSingle ? plan.startAt : instantAt(date, time, zone).toISOString(),
+        dose: null,
+    };
+}
+
+/** What a task plans on these dates, which are in order. */
 export function taskOccurrences(task: Task, dates: string[], zone: string): Occurrence[] {
     const planOn = (date: string): TaskPlan =>
         task.earlier.find(({ until }) => date <= until) ?? task;
+    // Years of past appointments are passed over without asking what day it was in the zone.
+    const isLongOver = ({ repeatRule, startAt }: TaskPlan): boolean =>
+        repeatRule === null && Date.parse(startAt) + DAY < Date.parse(dates[0] ?? '');
 
-    return [...new Set(dates.map(planOn))].flatMap((plan) => {
-        const start = startOf(plan, zone);
-        const isPlanned = (date: string): boolean =>
-            planOn(date) === plan &&
-            date <= (plan.endDate ?? date) &&
-            fallsOn(plan.repeatRule, start.date, date);
-        return dates.filter(isPlanned).map((date) => ({
-            ...NOT_ACTED_ON,
-            id: derivedId(task.id, date),
-            taskId: task.id,
-            type: task.type,
-            title: plan.title,
-            date,
-            timeZone: zone,
-            dueAt: instantAt(date, start.time, zone).toISOString(),
-            dose: null,
-        }));
+    return [...task.earlier, task].flatMap((plan) => {
+        if (isLongOver(plan)) return [];
+        const own = dates.filter((date) => date <= (plan.endDate ?? date) && planOn(date) === plan);
+        return own
+            .filter((date) => fallsOn(plan.repeatRule, startOf(plan, zone).date, date))
+            .map((date) => occurrenceOn(date, task, plan, zone));
     });
 }
 

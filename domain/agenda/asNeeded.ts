@@ -1,0 +1,54 @@
+import type { Medicine } from 'domain/medicines/records';
+import type { AsNeeded, Dosing } from 'domain/medicines/regimen';
+import type { Write } from 'domain/records/writes';
+import { DAY, MINUTE } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
+
+import { confirm } from './acts';
+import { NOT_ACTED_ON, type Occurrence } from './occurrence';
+
+export function recordUse(
+    id: string,
+    { id: taskId, name, kind }: Medicine,
+    { asNeeded, unit, strength, form }: Dosing,
+    now: Date,
+    zone: string,
+): Write {
+    const use: Occurrence = {
+        ...NOT_ACTED_ON,
+        id,
+        taskId,
+        type: 'dose',
+        title: name,
+        date: localDate(now, zone),
+        timeZone: zone,
+        dueAt: now.toISOString(),
+        dose: { amount: asNeeded?.amount ?? null, unit, strength, form, kind, asNeeded: true },
+    };
+    return confirm(use, now);
+}
+
+export interface Usage {
+    lastAt: string | null;
+    inLastDay: number;
+    /** One more use now would go past the maximum. */
+    atMaximum: boolean;
+    /** When the minimum gap ends, if it has not yet. */
+    waitUntil: Date | null;
+}
+
+/** The maximum is for any 24 hours, so that midnight does not start it afresh. */
+export function usageOf(uses: Occurrence[], limits: AsNeeded, now: Date): Usage {
+    const times = uses.flatMap(({ doneAt }) => doneAt ?? []).sort();
+    const lastAt = times.at(-1) ?? null;
+    const inLastDay = times.filter((time) => now.getTime() - Date.parse(time) < DAY).length;
+    // In whole minutes, as the screen shows them: five minutes after 14:02 is 14:07.
+    const lastMinute = lastAt === null ? 0 : Math.floor(Date.parse(lastAt) / MINUTE);
+    const gapEnds = new Date((lastMinute + (limits.minGapMinutes ?? 0)) * MINUTE);
+    return {
+        lastAt,
+        inLastDay,
+        atMaximum: inLastDay >= (limits.dailyMax ?? Infinity),
+        waitUntil: limits.minGapMinutes !== null && gapEnds > now ? gapEnds : null,
+    };
+}

@@ -1,0 +1,61 @@
+import { type PlannedDose, plannedDoses } from 'domain/medicines/doses';
+import type { MedicinePlan } from 'domain/medicines/plan';
+import type { Medicine } from 'domain/medicines/records';
+import { addDays, datesFrom } from 'domain/time/calendar';
+
+import { NOT_ACTED_ON, type Occurrence } from './occurrence';
+import type { Task } from './task';
+import { taskOccurrences } from './taskSeries';
+import { withActs } from './withActs';
+
+/** What a patient is asked to do, or the part of it that is wanted. */
+export interface CarePlan {
+    medicines: MedicinePlan[];
+    tasks: Task[];
+    zone: string;
+}
+
+export function doseOccurrence(
+    { name, kind }: Pick<Medicine, 'name' | 'kind'>,
+    planned: PlannedDose,
+): Occurrence {
+    const { amount, unit, strength, form } = planned;
+    return {
+        ...NOT_ACTED_ON,
+        id: planned.id,
+        taskId: planned.medicineId,
+        type: 'dose',
+        title: name,
+        date: planned.date,
+        timeZone: planned.zone,
+        dueAt: planned.dueAt,
+        dose: { amount, unit, strength, form, kind, asNeeded: false },
+        withdrawnAt: planned.withdrawnAt,
+    };
+}
+
+/** What the plan asks for from `first` to `last`, both included. */
+export function plannedOccurrences(plan: CarePlan, first: string, last: string): Occurrence[] {
+    const dates = datesFrom(first, last);
+    const doses = plan.medicines.flatMap((one) =>
+        plannedDoses(one, first, last).map((planned) => doseOccurrence(one.medicine, planned)),
+    );
+    return [...doses, ...plan.tasks.flatMap((task) => taskOccurrences(task, dates, plan.zone))];
+}
+
+/** The instants between which to read the acts of these dates, whatever zone they were made in. */
+export function actSpan(first: string, last: string): { from: string; to: string } {
+    const midnightOf = (date: string): string => new Date(date).toISOString();
+    return { from: midnightOf(addDays(first, -1)), to: midnightOf(addDays(last, 2)) };
+}
+
+/** The agenda of these dates: the plan, with the acts of their `actSpan`. */
+export function occurrencesOf(
+    plan: CarePlan,
+    acts: Occurrence[],
+    first: string,
+    last: string,
+): Occurrence[] {
+    const all = withActs(plannedOccurrences(plan, first, last), acts);
+    return all.filter(({ date }) => date >= first && date <= last);
+}
