@@ -5,7 +5,7 @@ import type { Actor } from 'domain/records/recordType';
 import { put, type Write } from 'domain/records/writes';
 
 import type { MedicinePlan, Period } from './plan';
-import type { RegimenChange } from './records';
+import type { RegimenChange, RegimenCheck } from './records';
 
 export type ChangeKind =
     'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted';
@@ -26,29 +26,32 @@ export interface UncheckedChanges {
     /** Oldest first, and never empty. */
     periods: Period[];
     /** Record that they have been looked at. */
-    checks: Write[];
+    writes: Write[];
 }
 
 /** A change that turns out to be in conflict is news again, even to someone who had seen it. */
-function checkOf({ change, conflict }: Period, viewer: Actor): Write {
-    const id = derivedId('regimen-checks', viewer.id, change.id, String(conflict));
-    return put('regimen-checks', id, { regimenId: change.id });
+export function checkOf(regimenId: string, conflict: boolean, viewerId: string): Write {
+    const id = derivedId('regimen-checks', viewerId, regimenId, String(conflict));
+    return put('regimen-checks', id, { regimenId, conflict });
 }
 
 /** Everyone is shown conflicts. The patient is also shown whatever the care team changed. */
 export function changesToCheck(
     plans: MedicinePlan[],
-    checkIds: ReadonlySet<string>,
+    checks: RegimenCheck[],
     viewer: Actor,
 ): UncheckedChanges[] {
-    const concernsViewer = ({ change, conflict }: Period): boolean =>
-        conflict || (viewer.role === 'patient' && change.createdBy !== viewer.id);
+    const own = checks.filter(({ createdBy }) => createdBy === viewer.id);
+    const checked = new Set(own.map(({ regimenId, conflict }) => `${regimenId}${conflict}`));
+    const isNews = ({ change, conflict }: Period): boolean =>
+        (conflict || (viewer.role === 'patient' && change.createdBy !== viewer.id)) &&
+        !checked.has(`${change.id}${conflict}`);
 
     return plans.flatMap((plan) => {
-        const periods = plan.periods
-            .filter(concernsViewer)
-            .filter((period) => !checkIds.has(checkOf(period, viewer).id));
-        const checks = periods.map((period) => checkOf(period, viewer));
-        return periods.length ? [{ plan, periods, checks }] : [];
+        const periods = plan.periods.filter(isNews);
+        const writes = periods.map(({ change, conflict }) =>
+            checkOf(change.id, conflict, viewer.id),
+        );
+        return periods.length ? [{ plan, periods, writes }] : [];
     });
 }

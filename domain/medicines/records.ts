@@ -35,6 +35,9 @@ const regimenFields = z.object({
     reason: changeReason.default(''),
 });
 
+/** Says that its author has looked at a change, and whether it was then known to be in conflict. */
+const checkFields = z.object({ regimenId: id, conflict: z.boolean() });
+
 export const recommendationText = requiredText(2000, 'Type the recommendation');
 
 const recommendationFields = z.object({ medicineId: id, authorId: id, text: recommendationText });
@@ -62,6 +65,7 @@ const photoFields = z.object({
 
 export type Medicine = Stored<z.output<typeof medicineFields>>;
 export type RegimenChange = Stored<z.output<typeof regimenFields>>;
+export type RegimenCheck = Stored<z.output<typeof checkFields>>;
 export type Recommendation = Stored<z.output<typeof recommendationFields>>;
 export type Supply = Stored<z.output<typeof supplyFields>>;
 
@@ -86,11 +90,7 @@ export const medicineRecords = {
         topic: (change) => change.medicineId,
         merge: (held, incoming) => deletionAmong(held, incoming) ?? held,
     }),
-    /** Says that one person has looked at one change. See `changesToCheck`. */
-    'regimen-checks': defineRecordType({
-        fields: z.object({ regimenId: id }),
-        writers: EVERYONE,
-    }),
+    'regimen-checks': defineRecordType({ fields: checkFields, writers: EVERYONE }),
     recommendations: defineRecordType({
         fields: recommendationFields,
         writers: EVERYONE,

@@ -1,0 +1,37 @@
+/** The forms that the editor offers, each with what its doses are counted in, usual unit first. */
+const UNITS_BY_FORM = {
+    tablet: ['tablet'],
+    capsule: ['capsule'],
+    spray: ['puff'],
+    inhaler: ['puff'],
+    liquid: ['ml'],
+    drops: ['drop'],
+    injection: ['injection', 'unit', 'ml'],
+    patch: ['patch'],
+    cream: ['application'],
+    gel: ['application'],
+    powder: ['sachet', 'g'],
+    gum: ['piece'],
+    lozenge: ['lozenge'],
+    suppository: ['suppository'],
+    other: ['dose'],
+} as const;
+
+export type Form = keyof typeof UNITS_BY_FORM;
+export type Unit = (typeof UNITS_BY_FORM)[Form][number];
+
+export const FORMS = Object.keys(UNITS_BY_FORM) as Form[];
+export const UNITS = [...new Set(Object.values(UNITS_BY_FORM).flat())];
+
+// An imported label or another client of the API may use any other word, which is shown as it is.
+export function isForm(form: string): form is Form {
+    return Object.hasOwn(UNITS_BY_FORM, form);
+}
+
+export function isUnit(unit: string): unit is Unit {
+    return UNITS.some((known) => known === unit);
+}
+
+export function unitsOf(form: string): readonly [Unit, ...Unit[]] {
+    return UNITS_BY_FORM[isForm(form) ? form : 'other'];
+}

@@ -1,0 +1,81 @@
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { MISSED_AFTER } from 'domain/clinical/agenda';
+import { REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
+import { put, type Write } from 'domain/records/writes';
+import { addDays } from 'domain/time/calendar';
+import { DAY } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
+
+import { plannedDoses } from './doses';
+import { currentRegimen, type MedicinePlan } from './plan';
+import type { Supply } from './records';
+import { slotsOn } from './schedule';
+
+export interface SupplyOutlook {
+    left: number;
+    /** Absent when the supply outlasts the course or the year, or the medicine has no set times. */
+    runsOut: { date: string; inDays: number; refillOn: string } | null;
+    refillDue: boolean;
+}
+
+const LOOK_AHEAD_DAYS = 366;
+
+/** Thirds of a tablet do not add up exactly. */
+const rounded = (amount: number): number => Number(amount.toFixed(3));
+
+function total(doses: ({ amount: number | null } | null)[]): number {
+    return doses.reduce((sum, dose) => sum + (dose?.amount ?? 1), 0);
+}
+
+function takenAfter(instant: string, acts: Occurrence[]): number {
+    return total(acts.filter(({ doneAt }) => doneAt && doneAt > instant).map(({ dose }) => dose));
+}
+
+/** Worked out from the confirmations each time, so a repeat or an undo cannot put it out. */
+function supplyLeft({ count, countedAt }: Supply, acts: Occurrence[]): number {
+    return Math.max(0, rounded(count - takenAfter(countedAt, acts)));
+}
+
+/** `acts` are the medicine's, from two days before the count or earlier. */
+export function supplyOutlook(
+    plan: MedicinePlan,
+    supply: Supply,
+    acts: Occurrence[],
+    now: Date,
+): SupplyOutlook {
+    const regimen = currentRegimen(plan, now);
+    const today = localDate(now, regimen.zone);
+    const settled = new Set(acts.filter((act) => act.status !== 'scheduled').map(({ id }) => id));
+    const openToday = plannedDoses(plan, today, today).filter(
+        ({ id, dueAt }) => !settled.has(id) && Date.parse(dueAt) + MISSED_AFTER >= now.getTime(),
+    );
+
+    const left = supplyLeft(supply, acts);
+    let needed = 0;
+    for (let inDays = 0; inDays <= LOOK_AHEAD_DAYS; inDays += 1) {
+        const date = addDays(today, inDays);
+        needed += total(inDays === 0 ? openToday : slotsOn(regimen, date));
+        if (rounded(needed) > left) {
+            const refillOn = addDays(date, -REFILL_LEAD_DAYS);
+            return { left, runsOut: { date, inDays, refillOn }, refillDue: refillOn <= today };
+        }
+    }
+    const { asNeeded } = regimen.dosing;
+    const oneDayOfUse = asNeeded ? total([asNeeded]) * (asNeeded.dailyMax ?? 1) : 0;
+    return { left, runsOut: null, refillDue: left < oneDayOfUse };
+}
+
+export function countSupply(medicineId: string, count: number, now: Date): Write {
+    return put('supplies', medicineId, { count, countedAt: now.toISOString() });
+}
+
+/** A confirmation this recent may still be undone, or arrive from another device. */
+const UNSETTLED = 30 * DAY;
+
+/** "I got more". Older doses are folded into the count, so reading it never takes longer. */
+export function addToSupply(supply: Supply, acts: Occurrence[], added: number, now: Date): Write {
+    const settledUntil = new Date(now.getTime() - UNSETTLED).toISOString();
+    const countedAt = supply.countedAt > settledUntil ? supply.countedAt : settledUntil;
+    const count = supplyLeft(supply, acts) + added + takenAfter(countedAt, acts);
+    return put('supplies', supply.id, { count, countedAt });
+}

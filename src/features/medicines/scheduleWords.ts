@@ -1,0 +1,83 @@
+import type { AsNeeded, Dosing, Regimen, Repeat } from 'domain/medicines/regimen';
+import { daysBetween } from 'domain/time/calendar';
+import { MINUTE } from 'domain/time/units';
+import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
+import { i18n } from 'src/locales/i18n';
+
+import { amountWords } from './doseWords';
+
+const t = i18n.getFixedT(null, 'medicines');
+
+function clauses(...parts: (string | false | null)[]): string {
+    return parts.filter(Boolean).join(t('schedule.comma'));
+}
+
+export function capitalised(words: string): string {
+    return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** A date inside a sentence: today, tomorrow, 12 January, 12 January 2028 */
+export function dayWords(date: string, today: string): string {
+    const near = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, date) + 1];
+    if (near) return t(`schedule.${near}`);
+    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
+}
+
+function repeatWords(repeat: Repeat): string {
+    switch (repeat.kind) {
+        case 'daily':
+            return t('schedule.every', { count: 1 });
+        case 'interval':
+            return t('schedule.every', { count: repeat.every });
+        case 'weekdays':
+            return t('schedule.weekdays', {
+                days: formatList(repeat.days.map((day) => formatWeekday(day))),
+            });
+        case 'cycle':
+            return t('schedule.cycle', { count: repeat.on, off: repeat.off });
+    }
+}
+
+function asNeededWords({ amount, dailyMax, minGapMinutes }: AsNeeded, unit: string): string {
+    return clauses(
+        t('schedule.whenNeeded', { amount: amountWords({ amount, unit }) }).trim(),
+        dailyMax !== null && t('schedule.dailyMax', { count: dailyMax }),
+        minGapMinutes !== null &&
+            t('schedule.minGap', { gap: formatDuration(minGapMinutes * MINUTE) }),
+    );
+}
+
+/** 1 tablet at 08:00 and 20:00, every day */
+export function dosingWords({ slots, unit, repeat, asNeeded }: Dosing): string {
+    if (asNeeded) return asNeededWords(asNeeded, unit);
+    if (!slots.length) return t('schedule.none');
+    const byAmount = [...new Set(slots.map(({ amount }) => amount))].map((amount) => {
+        const times = slots.filter((slot) => slot.amount === amount).map(({ time }) => time);
+        const words = { amount: amountWords({ amount, unit }), times: formatList(times) };
+        return t('schedule.atTimes', words).trim();
+    });
+    return clauses(...byAmount, repeatWords(repeat));
+}
+
+/** 5 mg: 1 tablet at 08:00, every day */
+export function strengthAndDosingWords(dosing: Dosing): string {
+    const words = { strength: dosing.strength, dosing: dosingWords(dosing) };
+    return dosing.strength ? t('schedule.ofStrength', words) : words.dosing;
+}
+
+/** A whole regimen as one sentence: 1 tablet at 08:00, every day, from today until 12 January. */
+export function regimenSentence(regimen: Regimen, today: string): string {
+    const { dosing, steps, startDate, endDate } = regimen;
+    const strengthChanges = steps.some((step) => step.dosing.strength !== dosing.strength);
+    const words = strengthChanges ? strengthAndDosingWords : dosingWords;
+    const stages = [{ from: startDate, dosing }, ...steps].map((stage) =>
+        clauses(
+            words(stage.dosing),
+            stage.from >= today && t('schedule.from', { day: dayWords(stage.from, today) }),
+        ),
+    );
+    const plan = capitalised(stages.join(t('schedule.then')));
+    return endDate
+        ? t('schedule.sentenceWithEnd', { plan, day: dayWords(endDate, today) })
+        : t('schedule.sentence', { plan });
+}

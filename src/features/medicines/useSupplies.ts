@@ -1,0 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Occurrence } from 'domain/agenda/occurrence';
+import type { Supply } from 'domain/medicines/records';
+import { DAY } from 'domain/time/units';
+import { useFolderQuery } from 'src/features/records/useFolderQuery';
+import type { FolderReader } from 'src/store/folderReader';
+
+export const SUPPLY_TYPES = ['supplies', 'occurrences'] as const;
+
+/** A count, with the acts that may have drawn on it since. */
+export interface CountedSupply {
+    supply: Supply;
+    acts: Occurrence[];
+}
+
+/** By medicine id, for those whose supply is counted. */
+export async function readSupplies(records: FolderReader): Promise<Map<string, CountedSupply>> {
+    const counted = (await records.list('supplies')).map(async (supply) => {
+        const from = new Date(Date.parse(supply.countedAt) - 2 * DAY).toISOString();
+        const acts = await records.list('occurrences', { topic: supply.id, from });
+        return [supply.id, { supply, acts }] as const;
+    });
+    return new Map(await Promise.all(counted));
+}
+
+export function useSupplies(): UseQueryResult<Map<string, CountedSupply>> {
+    return useFolderQuery(['supplies'], SUPPLY_TYPES, readSupplies);
+}
