@@ -24,3 +24,8 @@ function spelling(typed: string): string {
 export function labSeriesOf({ test, unit }: Omit<Reading<'lab'>['values'], 'value'>): string {
     return `${spelling(test)} ${spelling(unit)}`;
 }
+
+/** None for a test that is not one of the usual ones. */
+export function usualUnits(test: string): string[] {
+    return LAB_TESTS.find(({ name }) => spelling(name) === spelling(test))?.units ?? [];
+}

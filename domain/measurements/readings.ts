@@ -40,7 +40,7 @@ export const readingValues = {
     smoking: z.object({ cigarettes: whole('Cigarettes', 'cigarettes') }),
     lab: z.object({
         /** One of `LAB_TESTS`, or any other name. */
-        test: requiredText(80, 'Enter the name of the test'),
+        test: requiredText(80, 'Say which test it was'),
         value: decimal('The result', 'labValue'),
         /** Empty for a ratio, such as INR. */
         unit: text(24).default(''),

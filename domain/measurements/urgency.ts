@@ -1,4 +1,5 @@
-import { LOW_READING, URGENT_READING } from 'domain/clinical/measurements';
+import { LOW_READING, NOTICE_HOURS, URGENT_READING } from 'domain/clinical/measurements';
+import { HOUR } from 'domain/time/units';
 
 import type { Reading } from './readings';
 import type { Measurement } from './records';
@@ -8,7 +9,7 @@ export type Urgency = 'urgent' | 'low';
 type Sourced = Reading & Partial<Pick<Measurement, 'source'>>;
 
 /** A cuff's pulse and a rate typed in count as resting. A training monitor's never does. */
-export function restingRateOf(reading: Sourced): number | null {
+function restingRateOf(reading: Sourced): number | null {
     if (reading.kind === 'bp') return reading.values.pulse ?? null;
     return reading.kind === 'hr' && reading.source !== 'monitor' ? reading.values.bpm : null;
 }
@@ -33,4 +34,9 @@ function rateUrgency(reading: Sourced): Urgency | null {
 export function urgencyOf(reading: Sourced): Urgency | null {
     const [pressure, rate] = [pressureUrgency(reading), rateUrgency(reading)];
     return rate === 'urgent' ? rate : (pressure ?? rate);
+}
+
+/** Whether something is recent enough to raise a notice. An older reading keeps only its flag. */
+export function isFresh(at: string, now: Date): boolean {
+    return now.getTime() - Date.parse(at) < NOTICE_HOURS * HOUR;
 }

@@ -19,8 +19,8 @@ export interface ChartLabel {
 export interface ChartData {
     /** The ends of the horizontal axis. */
     span: { from: number; to: number };
-    /** A second line differs from the first in weight and marks, as well as in colour. */
-    lines?: [ChartLine] | [ChartLine, ChartLine];
+    /** One or two. The second differs in weight and marks, as well as in colour. */
+    lines?: ChartLine[];
     /** Each is one unit of `x` wide, and rises from zero. */
     bars?: ChartPoint[];
     /** A shaded range of `y`, such as a training zone. */

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { exerciseTypeOf } from 'domain/measurements/exercise';
 import type { MeasurementKind, Reading } from 'domain/measurements/readings';
+import { formatNumber } from 'src/locales/format';
 
 type Translate = TFunction<'measurements'>;
+
+interface Parts {
+    figure: string;
+    unit: string;
+}
 
 export interface ReadingWords {
     /** "Blood pressure", "Lab results" */
@@ -13,36 +19,39 @@ export interface ReadingWords {
     /** The kind, or a lab result's test. */
     name: (reading: Reading) => string;
     /** "124/78" and "mmHg" */
-    parts: (reading: Reading) => { figure: string; unit: string };
+    parts: (reading: Reading) => Parts;
     /** "124/78 mmHg, pulse 72" */
     value: (reading: Reading) => string;
 }
 
-function parts(t: Translate, { kind, values }: Reading): { figure: string; unit: string } {
+/** More than any laboratory reports, so that a value is shown just as it was entered. */
+const ALL_DECIMALS = 8;
+
+function parts(t: Translate, { kind, values }: Reading): Parts {
+    const of = (amount: number, unit: string): Parts => ({
+        figure: formatNumber(amount, ALL_DECIMALS),
+        unit,
+    });
     switch (kind) {
         case 'weight':
-            return { figure: `${values.kg}`, unit: t('units.kg') };
+            return of(values.kg, t('units.kg'));
         case 'bp':
             return { figure: `${values.systolic}/${values.diastolic}`, unit: t('units.mmHg') };
         case 'hr':
-            return { figure: `${values.bpm}`, unit: t('units.bpm') };
+            return of(values.bpm, t('units.bpm'));
         case 'diet':
-            return { figure: `${values.score}`, unit: t('units.score') };
+            return of(values.score, t('units.score'));
         case 'exercise':
-            return counted(values.minutes, 'minutes');
+            return of(values.minutes, t('units.minutes', { count: values.minutes }));
         case 'smoking':
-            return counted(values.cigarettes, 'cigarettes');
+            return of(values.cigarettes, t('units.cigarettes', { count: values.cigarettes }));
         case 'lab':
-            return { figure: `${values.value}`, unit: values.unit };
-    }
-
-    function counted(count: number, unit: 'minutes' | 'cigarettes') {
-        return { figure: `${count}`, unit: t(`units.${unit}`, { count }) };
+            return of(values.value, values.unit);
     }
 }
 
 function value(t: Translate, reading: Reading): string {
-    const amount = t('value.plain', parts(t, reading)).trim();
+    const amount = t('value.plain', { ...parts(t, reading) }).trim();
     if (reading.kind === 'bp' && reading.values.pulse) {
         return t('value.withPulse', { amount, pulse: reading.values.pulse });
     }

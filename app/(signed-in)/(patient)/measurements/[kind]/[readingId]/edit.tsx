@@ -1,0 +1,1 @@
+export { CorrectReadingScreen as default } from 'src/components/measurements/CorrectReadingScreen';

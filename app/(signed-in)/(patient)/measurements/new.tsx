@@ -1,0 +1,1 @@
+export { ChooseKindScreen as default } from 'src/components/measurements/ChooseKindScreen';

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+
+import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
+import { calendarDate, timeOfDay } from 'domain/input/fields';
+import { instantAt, localDate, localTime } from 'domain/time/zone';
+
+import { usualUnits } from './labs';
+import { type MeasurementKind, type Reading, readingValues } from './readings';
+
+/** A reading as it is typed. */
+export interface ReadingForm {
+    values: Record<string, string>;
+    date: string;
+    time: string;
+}
+
+export type TimedReading = Reading & { takenAt: string };
+
+/** People copy a display as they see it: "82,5 kg". Any other unit is left in, to be refused. */
+const without = (unit: RegExp): z.ZodString =>
+    z.string().overwrite((typed) => typed.trim().replace(unit, ''));
+
+const KG = without(/kgs?$/i);
+const MMHG = without(/mm ?hg$/i);
+const BPM = without(/bpm$/i);
+const MINUTES = without(/min(ute)?s?$/i);
+
+const { weight, bp, hr, diet, exercise, smoking, lab } = readingValues;
+
+// Each field runs its own rule, so that one save shows every mistake.
+const typedValues = {
+    weight: z.object({ kg: KG.pipe(typedNumber('Enter your weight')).pipe(weight.shape.kg) }),
+    bp: z.object({
+        systolic: MMHG.pipe(typedNumber('Enter the top number')).pipe(bp.shape.systolic),
+        diastolic: MMHG.pipe(typedNumber('Enter the bottom number')).pipe(bp.shape.diastolic),
+        pulse: BPM.pipe(optionalTypedNumber).pipe(bp.shape.pulse.unwrap()),
+    }),
+    hr: z.object({ bpm: BPM.pipe(typedNumber('Enter your heart rate')).pipe(hr.shape.bpm) }),
+    diet: z.object({
+        score: typedNumber('Choose the closest answer').pipe(diet.shape.score),
+        note: diet.shape.note.unwrap(),
+    }),
+    exercise: z.object({
+        type: exercise.shape.type,
+        minutes: MINUTES.pipe(typedNumber('Enter the minutes')).pipe(exercise.shape.minutes),
+    }),
+    smoking: z.object({
+        cigarettes: typedNumber('Enter how many, or 0 for none').pipe(smoking.shape.cigarettes),
+    }),
+    lab: z
+        .object({
+            test: lab.shape.test,
+            value: typedNumber('Enter the result').pipe(lab.shape.value),
+            unit: lab.shape.unit.unwrap(),
+        })
+        .refine(({ test, unit }) => unit || !usualUnits(test).length, {
+            path: ['unit'],
+            error: 'Choose the unit that your report shows',
+        }),
+};
+
+/** Takes "120/80", typed in the first field alone, as both numbers. */
+function splitPressure(values: ReadingForm['values']): ReadingForm['values'] {
+    const [, systolic, diastolic] = /^ *(\d+) *\/ *(\d+) *$/.exec(values.systolic ?? '') ?? [];
+    return systolic && diastolic && !values.diastolic ? { ...values, systolic, diastolic } : values;
+}
+
+/** The form for a reading, which is empty when `values` are left out. */
+export function formOf(
+    { kind, takenAt, values = {} }: { kind: MeasurementKind; takenAt: string; values?: object },
+    zone: string,
+): ReadingForm {
+    const held: Partial<Record<string, string | number | null>> = { ...values };
+    const names = Object.keys(typedValues[kind].shape);
+    return {
+        values: Object.fromEntries(names.map((name) => [name, typeOut(held[name] ?? '')])),
+        date: localDate(takenAt, zone),
+        time: localTime(takenAt, zone),
+    };
+}
+
+/** A further zero keeps 1.025 from being queried as a possible 1,025. */
+function typeOut(value: string | number): string {
+    return typeof value === 'number' && /\.\d{3}$/.test(`${value}`) ? `${value}0` : `${value}`;
+}
+
+interface FormContext {
+    kind: MeasurementKind;
+    zone: string;
+    /** The instant that the form opened with. It keeps its seconds if the time is left alone. */
+    takenAt: string;
+    now: () => Date;
+}
+
+export function readingFormSchema(context: FormContext): z.ZodType<TimedReading, ReadingForm> {
+    const { kind, zone, now } = context;
+    const opened = formOf(context, zone);
+    const values = z
+        .record(z.string(), z.string())
+        .overwrite(splitPressure)
+        .pipe(typedValues[kind] as z.ZodType<object, ReadingForm['values']>)
+        .pipe(readingValues[kind] as z.ZodType<object, object>);
+
+    return z.object({ values, date: calendarDate, time: timeOfDay }).transform((form, issues) => {
+        const untouched = form.date === opened.date && form.time === opened.time;
+        const at = untouched ? new Date(context.takenAt) : instantAt(form.date, form.time, zone);
+        if (!untouched && at > now()) {
+            const field = form.date > localDate(now(), zone) ? 'date' : 'time';
+            issues.addIssue({ code: 'custom', path: [field], message: 'This is in the future' });
+        }
+        return { kind, values: form.values, takenAt: at.toISOString() } as TimedReading;
+    });
+}

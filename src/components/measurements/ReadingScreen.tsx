@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Measurement } from 'domain/measurements/records';
+import { isFresh } from 'domain/measurements/urgency';
+import { useFolder } from 'src/context/folder';
+import { deleteReading } from 'src/features/measurements/deleteReading';
+import { useReadingWords } from 'src/features/measurements/useReadingWords';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+import { formatDateTime } from 'src/locales/format';
+
+import { Button, Card, Grid, Row, Screen, Text, useCommand, useDialog, useToast } from '../ui';
+import { AddressedReading } from './AddressedReading';
+import { ReadingNotice } from './ReadingNotice';
+import { UrgencyChip } from './UrgencyChip';
+
+export function ReadingScreen(): ReactNode {
+    return <AddressedReading>{(reading) => <ReadingDetail reading={reading} />}</AddressedReading>;
+}
+
+function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
+    const { t } = useTranslation('measurements');
+    const { records, viewer, zone } = useFolder();
+    const router = useFolderRouter();
+    const words = useReadingWords();
+    const dialog = useDialog();
+    const toast = useToast();
+    const now = useNow();
+    const trend = `/measurements/${reading.kind}`;
+    const value = words.value(reading);
+
+    const deletion = useCommand(async () => {
+        const question = t('reading.deletion', { returnObjects: true, value });
+        if (!(await dialog.confirm({ ...question, danger: true }))) return;
+        await deleteReading(records, reading);
+        toast(t('reading.deleted'));
+        router.back(trend);
+    });
+
+    return (
+        <Screen
+            title={words.name(reading)}
+            pageTitle={words.kind(reading.kind)}
+            onBack={() => router.back(trend)}
+        >
+            {[reading.takenAt, reading.updatedAt].some((at) => isFresh(at, now)) && (
+                <ReadingNotice reading={reading} />
+            )}
+            <Card tab={{ label: formatDateTime(reading.takenAt, zone, now) }}>
+                <Text variant="figure">{value}</Text>
+                <UrgencyChip reading={reading} />
+                {reading.kind === 'diet' && reading.values.note ? (
+                    <Text>{reading.values.note}</Text>
+                ) : null}
+                <Text variant="caption">
+                    {t(
+                        reading.updatedAt > reading.createdAt
+                            ? 'reading.corrected'
+                            : 'reading.saved',
+                        {
+                            when: formatDateTime(reading.updatedAt, zone),
+                        },
+                    )}
+                </Text>
+            </Card>
+            <Row
+                icon="analytics-outline"
+                title={t('reading.trend')}
+                onPress={() => router.push(trend)}
+            />
+            {viewer.role === 'patient' && (
+                <Grid minWidth={130}>
+                    <Button
+                        kind="secondary"
+                        icon="create-outline"
+                        label={t('reading.correct')}
+                        onPress={() => router.push(`${trend}/${reading.id}/edit`)}
+                    />
+                    <Button
+                        kind="danger"
+                        icon="trash-outline"
+                        label={t('reading.delete')}
+                        onPress={deletion.run}
+                    />
+                </Grid>
+            )}
+        </Screen>
+    );
+}
