@@ -12,6 +12,7 @@ export const ALERT_SEVERITY: Record<AlertKind, Severity> = {
     'medicine-stopped': 'warning',
     'medicine-paused': 'warning',
     'medicine-changed': 'warning',
+    'medicine-deleted': 'warning',
     'medicine-conflict': 'warning',
     'medicine-added': 'notice',
     'unread-messages': 'notice',

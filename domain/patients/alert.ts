@@ -10,7 +10,12 @@ export type MedicineFinding =
     /** `clashesWith` names the patient's other medicines that it should not simply join. */
     | { kind: 'medicine-added'; medicineId: string; name: string; clashesWith: string[] }
     | {
-          kind: 'medicine-stopped' | 'medicine-paused' | 'medicine-changed' | 'medicine-conflict';
+          kind:
+              | 'medicine-stopped'
+              | 'medicine-paused'
+              | 'medicine-changed'
+              | 'medicine-deleted'
+              | 'medicine-conflict';
           medicineId: string;
           name: string;
       };

@@ -11,7 +11,7 @@ export interface ListedPatient {
     displayName: string;
     /** Both are `null` until the patient has finished onboarding. */
     birthYear: number | null;
-    eventDate: string | null;
+    week: number | null;
     lastSyncAt: string | null;
     /** The care team has changed something that no device of the patient's has fetched. */
     changeUndelivered: boolean;

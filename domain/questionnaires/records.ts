@@ -55,7 +55,7 @@ export const questionnaireRecords = {
     assignments: defineRecordType({
         fields: assignmentFields,
         writers: ['professional'],
-        at: ({ dueDate }) => `${dueDate}T00:00:00.000Z`,
+        at: ({ dueDate }) => `${dueDate}T12:00:00.000Z`,
     }),
     /** Has the id of the assignment that it answers. */
     answers: defineRecordType({

@@ -10,14 +10,14 @@ import type { Bubble } from './bubbles';
 import { isUnreadBy } from './threads';
 
 /** Marks messages read while they can be seen: not behind another screen, app or browser tab. */
-export function useReadMarks(bubbles: Bubble[]): void {
+export function useReadMarks(bubbles: Bubble[] | undefined): void {
     const { onWake } = useDevice();
     const { viewer, records } = useFolder();
 
     useFocusEffect(
         useCallback(() => {
             function markRead(): void {
-                if (AppState.currentState !== 'active') return;
+                if (!bubbles || AppState.currentState !== 'active') return;
                 const readAt = new Date().toISOString();
                 const marks = bubbles
                     .filter(({ message }) => isUnreadBy(viewer.id, message))

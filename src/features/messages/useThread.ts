@@ -14,14 +14,18 @@ import { readThread, THREAD_PAGE } from './threads';
 interface Thread {
     page: UseQueryResult<{ bubbles: Bubble[]; hasEarlier: boolean }>;
     showEarlier: () => void;
-    send: (body: string) => Promise<void>;
+}
+
+function useRecipientId(professionalId: string): string {
+    const { patientId, viewer } = useFolder();
+    return viewer.id === patientId ? professionalId : patientId;
 }
 
 /** The thread between the open folder's patient and one professional, as the viewer sees it. */
 export function useThread(professionalId: string): Thread {
     const { outbox } = useSession().store;
     const { patientId, viewer, records } = useFolder();
-    const recipientId = viewer.id === patientId ? professionalId : patientId;
+    const recipientId = useRecipientId(professionalId);
     const [limit, setLimit] = useState(THREAD_PAGE);
 
     const page = useStoreQuery(
@@ -40,15 +44,19 @@ export function useThread(professionalId: string): Thread {
     return {
         page,
         showEarlier: () => setLimit((page.data?.bubbles.length ?? 0) + THREAD_PAGE),
-        send: (body) =>
-            records.save(
-                put('messages', randomUUID(), {
-                    threadPatientId: patientId,
-                    senderId: viewer.id,
-                    recipientId,
-                    body,
-                    sentAt: new Date().toISOString(),
-                }),
-            ),
     };
+}
+
+/** Resolves once the message is safe on the device. It is pending until the server has it. */
+export function useSend(professionalId: string): (body: string) => Promise<void> {
+    const { patientId, viewer, records } = useFolder();
+    const between = {
+        threadPatientId: patientId,
+        senderId: viewer.id,
+        recipientId: useRecipientId(professionalId),
+    };
+    return (body) =>
+        records.save(
+            put('messages', randomUUID(), { ...between, body, sentAt: new Date().toISOString() }),
+        );
 }

@@ -1,0 +1,1 @@
+export { PatientThreadScreen as default } from 'src/components/messages/PatientThreadScreen';

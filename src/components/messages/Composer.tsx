@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { messageBody } from 'domain/messages/records';
+import { Column, IconButton, Inline, Input, useCommand } from 'src/components/ui';
+import { useDraft } from 'src/features/messages/useDraft';
+import { useSend } from 'src/features/messages/useThread';
+import { sentence } from 'src/locales/i18n';
+
+interface Props {
+    professionalId: string;
+}
+
+export function Composer({ professionalId }: Props): ReactNode {
+    const { t } = useTranslation('messages');
+    const sendMessage = useSend(professionalId);
+    const [draft, setDraft] = useDraft(professionalId);
+    const [refused, setRefused] = useState(false);
+    const problem = messageBody.safeParse(draft).error?.issues[0];
+
+    const send = useCommand(async () => {
+        setRefused(Boolean(problem));
+        if (problem) return;
+        await sendMessage(draft);
+        setDraft('');
+    });
+
+    return (
+        <Inline align="flex-start">
+            <Column grow>
+                <Input
+                    label={t('field')}
+                    hideLabel
+                    placeholder={t('placeholder')}
+                    multiline
+                    value={draft}
+                    onChange={setDraft}
+                    error={refused && problem ? sentence(problem.message) : undefined}
+                />
+            </Column>
+            <IconButton kind="primary" icon="send" label={t('send')} onPress={send.run} />
+        </Inline>
+    );
+}

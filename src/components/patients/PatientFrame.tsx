@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { id } from 'domain/input/fields';
+import { InsetTaken } from 'src/components/navigation/InsetTaken';
+import { OpenedFolder } from 'src/components/navigation/OpenedFolder';
+import { StopPage } from 'src/components/navigation/StopPage';
+import { Column, NotFoundScreen } from 'src/components/ui';
+
+import { PatientBar } from './PatientBar';
+
+interface Props {
+    children: ReactNode;
+}
+
+const toPatientList = (): void => router.dismissTo('/patients');
+
+/** Opens the folder that the address names, and keeps its owner in sight above each of its pages. */
+export function PatientFrame({ children }: Props): ReactNode {
+    const { t } = useTranslation('patients');
+    const patientId = id.safeParse(useLocalSearchParams().patientId).data;
+    if (!patientId) return <NotFoundScreen />;
+
+    const noProfile = (
+        <StopPage
+            icon="hourglass-outline"
+            {...t('noProfile', { returnObjects: true })}
+            action={{ label: t('allPatients'), onPress: toPatientList }}
+        />
+    );
+    return (
+        <OpenedFolder key={patientId} patientId={patientId} noProfile={noProfile}>
+            <Column grow gap="none">
+                <PatientBar onClose={toPatientList} />
+                <InsetTaken edge="top">{children}</InsetTaken>
+            </Column>
+        </OpenedFolder>
+    );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { makeStyles, useCommand } from 'src/components/ui';
+
+interface Props<Person> {
+    people: Person[];
+    idOf: (person: Person) => string;
+    row: (person: Person) => ReactElement;
+    empty: ReactElement;
+    onRefresh: () => Promise<unknown>;
+}
+
+/** Draws only the rows near the window, of what may be hundreds. Pulling it down refreshes it. */
+export function PeopleList<Person>({
+    people,
+    idOf,
+    row,
+    empty,
+    onRefresh,
+}: Props<Person>): ReactNode {
+    const styles = useStyles();
+    const refresh = useCommand(onRefresh);
+    return (
+        <FlatList
+            data={people}
+            keyExtractor={idOf}
+            renderItem={({ item }) => row(item)}
+            ListEmptyComponent={empty}
+            refreshing={refresh.busy}
+            onRefresh={refresh.run}
+            keyboardShouldPersistTaps="handled"
+            windowSize={7}
+            contentContainerStyle={styles.rows}
+        />
+    );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+    rows: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.lg },
+}));

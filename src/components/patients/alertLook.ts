@@ -1,0 +1,24 @@
+import type { Alert, AlertKind, Severity } from 'domain/patients/alert';
+import type { IconName, Tone } from 'src/components/ui';
+
+const TONES: Record<Severity, Tone> = { urgent: 'urgent', warning: 'warning', notice: 'info' };
+
+const ICONS: Record<AlertKind, IconName> = {
+    'urgent-reading': 'alert-circle',
+    'urgent-answer': 'alert-circle',
+    'low-reading': 'trending-down',
+    'training-symptoms': 'walk-outline',
+    'training-above-zone': 'trending-up',
+    'missed-doses': 'time-outline',
+    'medicine-stopped': 'stop-circle-outline',
+    'medicine-paused': 'pause-circle-outline',
+    'medicine-changed': 'create-outline',
+    'medicine-deleted': 'trash-outline',
+    'medicine-conflict': 'warning-outline',
+    'medicine-added': 'medkit-outline',
+    'unread-messages': 'chatbubble-outline',
+};
+
+export function lookOf({ kind, severity }: Alert): { tone: Tone; icon: IconName } {
+    return { tone: TONES[severity], icon: ICONS[kind] };
+}
