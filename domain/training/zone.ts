@@ -20,6 +20,10 @@ export function standingOf(bpm: number, { low, high }: HeartZone): ZoneStanding 
     return bpm > high ? 'above' : 'in';
 }
 
+export function estimatedMaximum(birthYear: number, today: string): number {
+    return ESTIMATED_ZONE.ceiling - (Number(today.slice(0, 4)) - birthYear);
+}
+
 /** A professional's zone, or else the one in the profile, or else an estimate from age. */
 export function targetZone(
     plan: Pick<PlanFields, 'zoneLow' | 'zoneHigh'> | null,
@@ -31,8 +35,8 @@ export function targetZone(
     }
     if (hrZoneLow && hrZoneHigh) return { low: hrZoneLow, high: hrZoneHigh, origin: 'profile' };
 
-    const { ceiling, lowPercent, highPercent } = ESTIMATED_ZONE;
-    const age = Number(today.slice(0, 4)) - birthYear;
-    const share = (percent: number): number => Math.round(((ceiling - age) * percent) / 100);
+    const { lowPercent, highPercent } = ESTIMATED_ZONE;
+    const share = (percent: number): number =>
+        Math.round((estimatedMaximum(birthYear, today) * percent) / 100);
     return { low: share(lowPercent), high: share(highPercent), origin: 'estimate' };
 }

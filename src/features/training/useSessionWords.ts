@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TrainingConcern } from 'domain/training/concerns';
 import { sessionMinutes } from 'domain/training/duration';
 import type { SessionFields } from 'domain/training/records';
+import { formatFacts } from 'src/locales/format';
 
 export interface SessionWords {
     /** "Walk, 40 minutes" */
@@ -24,17 +25,15 @@ export function useSessionWords(): SessionWords {
                     count: sessionMinutes(session),
                 }),
             detail: ({ avgBpm, maxBpm, timeInZonePct, effort }) =>
-                [
+                formatFacts(
                     avgBpm === null ? t('words.noHeartRate') : t('words.average', { bpm: avgBpm }),
                     maxBpm !== null && t('words.highest', { bpm: maxBpm }),
                     timeInZonePct !== null && t('words.inZone', { percent: timeInZonePct }),
                     effort !== null && t('words.effort', { effort }),
-                ]
-                    .filter(Boolean)
-                    .join(' · '),
+                ),
             concern: (concern) =>
                 concern.kind === 'training-symptoms'
-                    ? concern.symptoms.map((symptom) => t(`symptom.${symptom}`)).join(' · ')
+                    ? formatFacts(...concern.symptoms.map((symptom) => t(`symptom.${symptom}`)))
                     : t('words.aboveZone', { minutes: concern.minutes }),
         }),
         [t],

@@ -104,6 +104,7 @@ export const bluetoothMonitors: MonitorSource = {
     ...blePermission,
     id: SOURCE_ID,
     hasChooser: false,
-    search: (listener) => startRadioJob(listener, faultOf, search),
-    connect: (id, listener) => startRadioJob(listener, faultOf, (job) => connect(id, job)),
+    search: (listener) => startRadioJob<SearchEvent>(listener, faultOf, search),
+    connect: (id, listener) =>
+        startRadioJob<ConnectionEvent>(listener, faultOf, (job) => connect(id, job)),
 };

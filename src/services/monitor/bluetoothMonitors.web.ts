@@ -93,6 +93,7 @@ export const bluetoothMonitors: MonitorSource = {
     hasChooser: true,
     permission,
     requestPermission: permission,
-    search: (listener) => startRadioJob(listener, faultOf, search),
-    connect: (id, listener) => startRadioJob(listener, faultOf, (job) => connect(id, job)),
+    search: (listener) => startRadioJob<SearchEvent>(listener, faultOf, search),
+    connect: (id, listener) =>
+        startRadioJob<ConnectionEvent>(listener, faultOf, (job) => connect(id, job)),
 };

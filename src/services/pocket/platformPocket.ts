@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
 import { AppState, Vibration } from 'react-native';
 
+import { i18n } from 'src/locales/i18n';
 import { createQueue } from 'src/utils/queue';
 
 import { keepRunning } from './keepRunning';
@@ -18,7 +18,7 @@ const inTurn = createQueue();
 
 async function notify(identifier: string, { title, body }: Notice, date?: Date): Promise<void> {
     await Notifications.setNotificationChannelAsync(channelId, {
-        name: t('training:cues.channel'),
+        name: i18n.t('training:cues.channel'),
         importance: Notifications.AndroidImportance.HIGH,
         vibrationPattern: TWO_BUZZES,
     });

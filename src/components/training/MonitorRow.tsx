@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { conditionOf } from 'domain/training/link';
+import { Button, Chip, Row } from 'src/components/ui';
+import { useTrainer, useTraining } from 'src/features/training/useTrainer';
+import { formatFacts } from 'src/locales/format';
+
+const LOW_BATTERY = 15;
+
+interface Props {
+    /** Off where the heart rate is shown in large already. */
+    showsRate?: boolean;
+    /** Off on the screen that it would open. */
+    opens?: boolean;
+}
+
+export const MonitorRow = memo(function MonitorRow({
+    showsRate = true,
+    opens = true,
+}: Props): ReactNode {
+    const { t } = useTranslation('training');
+    const { pairing } = useTrainer();
+    const link = useTraining((state) => state.link);
+    const onPress = opens ? () => router.push('/training/monitor') : undefined;
+    if (!link) {
+        return (
+            <Row
+                icon="bluetooth"
+                title={t('monitor.add')}
+                detail={t('monitor.optional')}
+                onPress={onPress}
+            />
+        );
+    }
+
+    const { monitor, confirmed, reading, battery } = link;
+    const condition = conditionOf(link);
+    const facts = formatFacts(
+        t(`monitor.status.${condition}`),
+        showsRate && reading && t('monitor.bpm', { bpm: reading.bpm }),
+        battery !== null && t('monitor.battery', { percent: battery }),
+    );
+    return (
+        <Row
+            icon="bluetooth"
+            title={monitor.name ?? t('monitor.title')}
+            detail={confirmed || !opens ? facts : t('monitor.unconfirmed')}
+            onPress={onPress}
+            trailing={
+                battery !== null &&
+                battery <= LOW_BATTERY && (
+                    <Chip
+                        tone="warning"
+                        icon="battery-dead-outline"
+                        label={t('monitor.lowBattery')}
+                    />
+                )
+            }
+            action={
+                (condition === 'off' || condition === 'notChosen') && (
+                    <Button
+                        kind="secondary"
+                        compact
+                        label={t('monitor.connect')}
+                        onPress={pairing.reconnect}
+                    />
+                )
+            }
+        />
+    );
+});

@@ -1,0 +1,23 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { Training } from 'domain/training/machine';
+import { requiredContext } from 'src/context/requiredContext';
+import { useObservable } from 'src/context/useObservable';
+
+import type { Trainer } from './trainer';
+
+export const [TrainerContext, useTrainer] = requiredContext<Trainer>('trainer');
+
+/** The state changes twice a second. A component is drawn again only when its `part` does. */
+export function useTraining<Part>(part: (training: Training) => Part): Part {
+    const { subscribe, current } = useTrainer().state;
+    return useSyncExternalStore(subscribe, () => part(current()));
+}
+
+/** Keeps the remembered monitor connected for a screen. `false` until the trainer is ready. */
+export function useWatchedMonitor(): boolean {
+    const { pairing, ready } = useTrainer();
+    const isReady = useObservable(ready);
+    useEffect(() => (isReady ? pairing.watch() : undefined), [isReady, pairing]);
+    return isReady;
+}
