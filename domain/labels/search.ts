@@ -60,3 +60,9 @@ export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): La
         return [...best.values()].slice(0, MOST_MATCHES);
     };
 }
+
+/** Joins the matches of several searches. Near ones are offered only when there is no other. */
+export function bestMatches<Match extends LabelMatch>(...lists: Match[][]): Match[] {
+    const sure = lists.flat().filter(({ near }) => !near);
+    return (sure.length ? sure : lists.flat()).slice(0, MOST_MATCHES);
+}

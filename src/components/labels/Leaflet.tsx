@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NamedMedicine } from 'domain/labels/checkMedicines';
+import { Banner, Column } from 'src/components/ui';
+import { useCatalogue } from 'src/features/labels/useCatalogue';
+
+import { LabelLeaflet } from './LabelLeaflet';
+
+interface Props {
+    medicine: Omit<NamedMedicine, 'id'>;
+    /** Pictures of this strength come first. */
+    strength?: string;
+}
+
+/** Pictures and text of the label that was chosen for a medicine, or of those its name gives. */
+export function Leaflet({ medicine, strength }: Props): ReactNode {
+    const { t } = useTranslation('labels');
+    const named = useCatalogue()?.recognise(medicine.name);
+    const ids = medicine.labelSetId ? [medicine.labelSetId] : named?.map((one) => one.labelSetId);
+    if (!ids) return null;
+    if (!ids.length) {
+        return <Banner tone="neutral" title={t('unavailable')} message={t('leaflet.none')} />;
+    }
+    return (
+        <Column>
+            {ids.map((id) => (
+                <LabelLeaflet key={id} labelSetId={id} strength={strength} />
+            ))}
+        </Column>
+    );
+}
