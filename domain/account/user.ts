@@ -29,3 +29,6 @@ export const COOKIE_HEADER = 'x-refresh-cookie';
 
 /** The `code` of a refused refresh when the account is gone, which tells a device to wipe it. */
 export const ACCOUNT_DELETED = 'account-deleted';
+
+/** The `code` of a refused sign-in when the password is right and the mailed code is still due. */
+export const EMAIL_UNVERIFIED = 'email-unverified';

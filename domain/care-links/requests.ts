@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { typedCode } from 'domain/account/requests';
+
+export const CARE_CODE_LENGTH = 8;
+
+const CARE_CODE = `Enter the ${CARE_CODE_LENGTH} letters and digits of the code`;
+
+/** Names a professional, to look their name up or to grant them access. */
+export const careCodeRequest = z.object({
+    careCode: typedCode(CARE_CODE).length(CARE_CODE_LENGTH, CARE_CODE),
+});
