@@ -1,12 +1,8 @@
 import type { Occurrence } from './occurrence';
-import { isDrug, OVERDUE_FROM, type Status, statusAt } from './status';
+import { isDrug, isPlannedDrug, OVERDUE_FROM, type Status, statusAt } from './status';
 
 /** Medicines due together, or any other occurrence by itself. */
 export type Group = [Occurrence, ...Occurrence[]];
-
-export function isPlannedDrug(occurrence: Occurrence): boolean {
-    return isDrug(occurrence) && !occurrence.dose?.asNeeded;
-}
 
 /** Taken or not, so that a card stays under the finger that confirms it. */
 export function isCurrent(occurrence: Occurrence, now: Date): boolean {
@@ -30,6 +26,12 @@ export function dayGroups(nearby: Occurrence[], date: string, today: string, now
     }
     const leads = ([first]: Group): number => Number(isDrug(first) && isCurrent(first, now));
     return [...groups.values()].sort((a, b) => leads(b) - leads(a));
+}
+
+export function byDate(occurrences: Occurrence[]): Map<string, Occurrence[]> {
+    const days = new Map(occurrences.map(({ date }) => [date, [] as Occurrence[]]));
+    for (const occurrence of occurrences) days.get(occurrence.date)?.push(occurrence);
+    return days;
 }
 
 const MOST_PRESSING_FIRST: Status[] = [

@@ -1,11 +1,7 @@
-import { z } from 'zod';
-
 import { CONFIRM_WITHIN, EARLY_BEFORE, SHORTEST_GAP_SHARE } from 'domain/clinical/agenda';
-import { calendarDate, timeOfDay } from 'domain/input/fields';
-import { instantAt } from 'domain/time/zone';
 
 import type { Occurrence } from './occurrence';
-import { statusAt } from './status';
+import { isPlannedDrug, statusAt } from './status';
 
 const apart = (a: Date | string, b: Date | string): number =>
     Math.abs(new Date(a).getTime() - new Date(b).getTime());
@@ -15,26 +11,7 @@ export function canConfirm(dose: Occurrence, now: Date): boolean {
 }
 
 export function isEarly(dose: Occurrence, takenAt: Date): boolean {
-    return Date.parse(dose.dueAt) - takenAt.getTime() > EARLY_BEFORE;
-}
-
-export interface WallTime {
-    date: string;
-    time: string;
-}
-
-/** The time that a patient gives for a dose. `clock` is read at the tap that saves it. */
-export function takenAtForm(zone: string, clock: () => Date): z.ZodType<Date, WallTime> {
-    return z.object({ date: calendarDate, time: timeOfDay }).transform((typed, context) => {
-        const takenAt = instantAt(typed.date, typed.time, zone);
-        const ago = clock().getTime() - takenAt.getTime();
-        const refuse = (message: string): void =>
-            context.addIssue({ code: 'custom', path: ['time'], message });
-
-        if (ago < 0) refuse('That time has not come yet. Check the day and the time');
-        if (ago > CONFIRM_WITHIN) refuse('Enter a time within the last 24 hours');
-        return takenAt;
-    });
+    return !dose.dose?.asNeeded && Date.parse(dose.dueAt) - takenAt.getTime() > EARLY_BEFORE;
 }
 
 function othersOf(dose: Occurrence, nearby: Occurrence[]): Occurrence[] {
@@ -47,6 +24,7 @@ export function takenTooClose(
     takenAt: Date,
     nearby: Occurrence[],
 ): Occurrence | undefined {
+    if (!isPlannedDrug(dose)) return undefined;
     return othersOf(dose, nearby).find(
         ({ dueAt, doneAt }) =>
             doneAt !== null &&

@@ -31,6 +31,7 @@ export function doseOccurrence(
         dueAt: planned.dueAt,
         dose: { amount, unit, strength, form, kind, asNeeded: false },
         withdrawnAt: planned.withdrawnAt,
+        instructions: planned.instructions,
     };
 }
 

@@ -8,6 +8,8 @@ export const SKIP_REASONS = ['side-effects', 'ran-out', 'told-to', 'forgot', 'ot
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
+export const actNote = text(2000);
+
 export const MAX_TAPS = 50;
 
 const taps = z.array(instant).max(MAX_TAPS).default([]);
@@ -36,7 +38,7 @@ export const occurrenceFields = z
         status: z.enum(['scheduled', 'done', 'skipped', 'missed', 'removed']),
         doneAt: instant.nullable().default(null),
         skipReason: z.enum(SKIP_REASONS).nullable().default(null),
-        note: text(2000).nullable().default(null),
+        note: actNote.nullable().default(null),
         /** The reading or training session that completed it. */
         recordId: id.nullable().default(null),
         /** The taps that confirm it, and those since taken back, each named by its time. */
@@ -62,6 +64,8 @@ export interface Occurrence extends OccurrenceFields {
     id: string;
     /** When its medicine was stopped or paused, if that was soon after it fell due. */
     withdrawnAt?: string | null;
+    /** How to take it, for as long as it is only planned. */
+    instructions?: string;
 }
 
 export const NOT_ACTED_ON = {

@@ -39,3 +39,7 @@ export function needsLogger({ type }: Occurrence): boolean {
 export function isDrug({ dose }: Occurrence): boolean {
     return dose?.kind === 'drug';
 }
+
+export function isPlannedDrug(occurrence: Occurrence): boolean {
+    return isDrug(occurrence) && !occurrence.dose?.asNeeded;
+}

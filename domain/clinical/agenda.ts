@@ -15,3 +15,6 @@ export const SHORTEST_GAP_SHARE = 0.5;
 export const FOLLOW_UP_AFTER = HOUR;
 
 export const SNOOZE_FOR = 15 * MINUTE;
+
+/** A supply that is still running out is mentioned once more, this many days before it ends. */
+export const LAST_REFILL_CALL_DAYS = 2;

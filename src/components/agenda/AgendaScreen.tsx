@@ -1,0 +1,94 @@
+import { router as appRouter, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calendarDate } from 'domain/input/fields';
+import { daysBetween } from 'domain/time/calendar';
+import { localDate } from 'domain/time/zone';
+import { PendingQuestionnaires } from 'src/components/questionnaires/PendingQuestionnaires';
+import { BrowserReminderNote, ReminderBanner } from 'src/components/reminders/ReminderBanner';
+import {
+    Column,
+    Grid,
+    IconButton,
+    Inline,
+    NotFoundScreen,
+    Screen,
+    Segments,
+    useIsWide,
+} from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+import { formatDate, formatRelativeDay } from 'src/locales/format';
+
+import { AgendaMonth } from './AgendaMonth';
+import { DayList } from './DayList';
+import { DayStepper } from './DayStepper';
+import { TravelNotice } from './TravelNotice';
+
+const VIEWS = ['day', 'month'] as const;
+
+export function AgendaScreen(): ReactNode {
+    const { t } = useTranslation('agenda');
+    const { viewer, zone } = useFolder();
+    const router = useFolderRouter();
+    const isWide = useIsWide();
+    const now = useNow();
+    const today = localDate(now, zone);
+    const [view, setView] = useState<(typeof VIEWS)[number]>('day');
+    const date = calendarDate.safeParse(useLocalSearchParams().date ?? today).data;
+    if (!date) return <NotFoundScreen />;
+
+    const isPatient = viewer.role === 'patient';
+
+    function show(day: string): void {
+        // Today stays out of the address, so that the screen moves on at midnight.
+        appRouter.setParams({ date: day === today ? undefined : day });
+        if (!isWide) setView('day');
+    }
+
+    return (
+        <Screen
+            title={formatRelativeDay(date, today)}
+            eyebrow={Math.abs(daysBetween(today, date)) > 1 ? t('title') : formatDate(date, 'day')}
+            pageTitle={t('title')}
+            onBack={isPatient ? undefined : () => router.back('')}
+            wide={isWide && view === 'month'}
+            help
+        >
+            <Inline>
+                <Column grow>
+                    <Segments
+                        label={t('view.label')}
+                        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+                        value={view}
+                        onChange={setView}
+                    />
+                </Column>
+                <IconButton
+                    kind="primary"
+                    icon="add"
+                    label={t('addTask')}
+                    onPress={() => router.push(`/tasks/new?date=${date}`)}
+                />
+            </Inline>
+            {isPatient && <ReminderBanner />}
+            <TravelNotice now={now} />
+            <Grid minWidth={280} gap="lg">
+                {view === 'month' && (
+                    <AgendaMonth selected={date} today={today} now={now} onSelect={show} />
+                )}
+                {(view === 'day' || isWide) && (
+                    <Column gap="sm">
+                        {date !== today && <DayStepper date={date} today={today} onChange={show} />}
+                        <DayList date={date} now={now} onDateChange={show} />
+                        {isPatient && date === today && <PendingQuestionnaires />}
+                        {date === today && <DayStepper date={date} today={today} onChange={show} />}
+                    </Column>
+                )}
+            </Grid>
+            {isPatient && <BrowserReminderNote />}
+        </Screen>
+    );
+}

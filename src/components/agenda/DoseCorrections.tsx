@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { undo } from 'domain/agenda/acts';
+import { canConfirm } from 'domain/agenda/doseChecks';
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { wordedFor } from 'src/features/agenda/words';
+
+import { TakenAtSheet } from './TakenAtSheet';
+
+interface Props {
+    dose: Occurrence;
+    nearby: Occurrence[];
+    now: Date;
+    /** Without its confirmation a dose may be in no plan, so the screen has to close. */
+    onGone: () => void;
+}
+
+/** Puts right a dose that was confirmed or skipped by mistake. */
+export function DoseCorrections({ dose, nearby, now, onGone }: Props): ReactNode {
+    const { t } = useTranslation('agenda');
+    const { records } = useFolder();
+    const dialog = useDialog();
+    const toast = useToast();
+    const [retiming, setRetiming] = useState(false);
+    const inReach = canConfirm(dose, now);
+
+    const unskip = useCommand(() => records.save(undo(dose)));
+    const unconfirm = useCommand(async () => {
+        const agreed = await dialog.confirm({
+            title: t('dose.undo.title'),
+            message: t(inReach ? 'dose.undo.message' : 'dose.undo.messageWhenOld'),
+            confirm: t('dose.undo.confirm'),
+            danger: true,
+        });
+        if (!agreed) return;
+        await records.save(undo(dose));
+        toast(t('dose.undo.done'));
+        onGone();
+    });
+
+    if (dose.status === 'skipped') {
+        return <Button kind="secondary" label={t('skip.undo')} onPress={unskip.run} />;
+    }
+    const close = (): void => setRetiming(false);
+    return (
+        <>
+            {inReach && (
+                <Button
+                    kind="secondary"
+                    icon="time-outline"
+                    label={t('dose.changeTime')}
+                    onPress={() => setRetiming(true)}
+                />
+            )}
+            <Button
+                kind="danger"
+                label={t('dose.undo.action', wordedFor([dose]))}
+                onPress={unconfirm.run}
+            />
+            {retiming && (
+                <TakenAtSheet doses={[dose]} nearby={nearby} onClose={close} onSaved={close} />
+            )}
+        </>
+    );
+}

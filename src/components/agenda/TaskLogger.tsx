@@ -1,0 +1,99 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirm, undo } from 'domain/agenda/acts';
+import { outcomeForm } from 'domain/agenda/actForms';
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { isOpen, needsLogger, statusAt } from 'domain/agenda/status';
+import type { Task } from 'domain/agenda/task';
+import { localDate } from 'domain/time/zone';
+import { SnoozeButton } from 'src/components/reminders/SnoozeButton';
+import { Button, InputField, SaveButton, useCommand, useSaveForm } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { loggerPath } from 'src/features/agenda/paths';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+
+import { ScreenActions } from './ScreenActions';
+import { SkipSheet } from './SkipSheet';
+import { useUndoableActs } from './useUndoableActs';
+
+interface Props {
+    /** Absent when a task was deleted after this occurrence was done. */
+    task: Task | undefined;
+    occurrence: Occurrence;
+    now: Date;
+    onDone: () => void;
+}
+
+export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode {
+    const { t } = useTranslation('agenda');
+    const { records, zone } = useFolder();
+    const router = useFolderRouter();
+    const saveActs = useUndoableActs();
+    const [skipping, setSkipping] = useState(false);
+    const reopen = useCommand(() => records.save(undo(occurrence)).then(onDone));
+    const form = useSaveForm({
+        schema: outcomeForm,
+        defaultValues: { note: '' },
+        onSave: async ({ note }) => {
+            const done = confirm(occurrence, new Date(), { note: note || null });
+            await saveActs([done], t('take.saved', { name: occurrence.title }));
+            onDone();
+        },
+    });
+
+    if (!task || !isOpen(occurrence)) {
+        const label = t(occurrence.status === 'done' ? 'task.notDone' : 'skip.undo');
+        return (
+            <ScreenActions>
+                <Button kind="secondary" label={label} onPress={reopen.run} />
+            </ScreenActions>
+        );
+    }
+
+    const today = localDate(now, zone);
+    const hasCome = occurrence.date <= today;
+    const logs = needsLogger(occurrence) && occurrence.date === today;
+    return (
+        <>
+            {hasCome && !logs && (
+                <InputField
+                    control={form.control}
+                    name="note"
+                    label={t('task.outcome')}
+                    optional
+                    multiline
+                />
+            )}
+            <ScreenActions>
+                {logs && (
+                    <Button
+                        label={t(
+                            task.type === 'training' ? 'task.log.training' : 'task.log.measurement',
+                        )}
+                        onPress={() => router.replace(loggerPath(task, occurrence.date))}
+                    />
+                )}
+                {hasCome && (
+                    <SaveButton
+                        form={form}
+                        kind={logs ? 'secondary' : 'primary'}
+                        icon="checkmark"
+                        label={t('take.markDone')}
+                    />
+                )}
+                {statusAt(occurrence, now) === 'due' && (
+                    <SnoozeButton occurrences={[occurrence]} onSnoozed={onDone} />
+                )}
+                <Button kind="link" label={t('skip.action')} onPress={() => setSkipping(true)} />
+            </ScreenActions>
+            {skipping && (
+                <SkipSheet
+                    occurrences={[occurrence]}
+                    onClose={() => setSkipping(false)}
+                    onSaved={onDone}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { statusAt } from 'domain/agenda/status';
+import { calendarDate } from 'domain/input/fields';
+import { Column, Loaded, NotFoundScreen, Screen } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { useOccurrencesAround, useTasks } from 'src/features/agenda/useOccurrences';
+import { repeatWords } from 'src/features/agenda/words';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+import { formatDateTime } from 'src/locales/format';
+
+import { ActRecord } from './ActRecord';
+import { LoggedRecordRow } from './LoggedRecordRow';
+import { OccurrenceRow } from './OccurrenceRow';
+import { TaskLogger } from './TaskLogger';
+import { TaskPlanCard } from './TaskPlanCard';
+
+/** One day's occurrence of a task. */
+export function TaskScreen(): ReactNode {
+    const params = useLocalSearchParams();
+    const date = calendarDate.safeParse(params.date).data;
+    return date ? <TaskOn date={date} taskId={String(params.taskId)} /> : <NotFoundScreen />;
+}
+
+function TaskOn({ date, taskId }: { date: string; taskId: string }): ReactNode {
+    const { t } = useTranslation('agenda');
+    const { viewer } = useFolder();
+    const router = useFolderRouter();
+    const now = useNow();
+    const occurrences = useOccurrencesAround(date);
+    const task = useTasks().data?.find(({ id }) => id === taskId);
+    const occurrence = occurrences.data?.find((one) => one.taskId === taskId && one.date === date);
+    const close = (): void => router.back('/agenda');
+
+    if (occurrences.data && !occurrence) return <NotFoundScreen />;
+    return (
+        <Screen
+            title={t(
+                occurrence && occurrence.type !== 'other'
+                    ? `types.${occurrence.type}`
+                    : 'task.pageTitle',
+            )}
+            subtitle={occurrence && formatDateTime(occurrence.dueAt, occurrence.timeZone, now)}
+            onBack={close}
+        >
+            <Loaded query={{ ...occurrences, data: occurrence }}>
+                {(shown) => (
+                    <>
+                        <Column gap="sm">
+                            <OccurrenceRow
+                                occurrence={shown}
+                                detail={task && repeatWords(task)}
+                                status={statusAt(shown, now)}
+                            />
+                            <ActRecord occurrence={shown} now={now} />
+                            <LoggedRecordRow occurrence={shown} />
+                        </Column>
+                        {task && <TaskPlanCard task={task} occurrence={shown} onDeleted={close} />}
+                        {viewer.role === 'patient' && (
+                            <TaskLogger task={task} occurrence={shown} now={now} onDone={close} />
+                        )}
+                    </>
+                )}
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,38 @@
+import { CONFIRM_WITHIN } from 'domain/clinical/agenda';
+import { planReminders, type Snoozes } from 'domain/reminders/plan';
+import { refillDays } from 'domain/reminders/refills';
+import { addDays } from 'domain/time/calendar';
+import { instantAt, localDate } from 'domain/time/zone';
+import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
+import { readSupplies } from 'src/features/medicines/useSupplies';
+import type { Notice } from 'src/services/notifier/notifier';
+import type { Store } from 'src/store/store';
+
+import { noticeFor } from './noticeFor';
+
+const DAYS_AHEAD = 30;
+
+/** For the reminders that have a day but no time of their own. */
+const MID_MORNING = '10:30';
+
+/** The notices that the patient's records call for at this moment. */
+export async function readNotices(store: Store, snoozes: Snoozes, now: Date): Promise<Notice[]> {
+    const records = store.folder(store.owner.id);
+    const profile = await records.get('profiles', store.owner.id);
+    if (!profile) return [];
+
+    const zone = profile.timeZone;
+    const morningOf = (date: string): string => instantAt(date, MID_MORNING, zone).toISOString();
+    const first = localDate(new Date(now.getTime() - CONFIRM_WITHIN), zone);
+    const last = addDays(localDate(now, zone), DAYS_AHEAD);
+    const plan = await readCarePlan(records, zone);
+    const sources = {
+        occurrences: await readOccurrences(records, plan, first, last),
+        snoozes,
+        refills: refillDays(plan.medicines, await readSupplies(records), now).map(
+            ({ date, ...refill }) => ({ ...refill, at: morningOf(date) }),
+        ),
+        knownUntil: plan.medicines.length || plan.tasks.length ? morningOf(addDays(last, 1)) : null,
+    };
+    return planReminders(sources, now).map((one) => noticeFor(one, profile.remindersNameMedicines));
+}
