@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateField, Grid, InputField, NumberField } from 'src/components/ui';
+import type { CheckedProfile, TypedProfile } from 'src/features/account/profileForm';
+
+export const PROFILE_PARTS = {
+    about: ['displayName', 'birthYear'],
+    event: ['eventDate'],
+    resting: ['restingLow', 'restingHigh'],
+    zone: ['hrZoneLow', 'hrZoneHigh'],
+} as const;
+
+export type ProfilePart = keyof typeof PROFILE_PARTS;
+
+interface Props {
+    control: Control<TypedProfile, unknown, CheckedProfile>;
+    part: ProfilePart;
+    today: string;
+}
+
+/** The fields of one part of the profile: a step of onboarding, or a section of Account. */
+export function ProfileFields({ control, part, today }: Props): ReactNode {
+    const { t } = useTranslation('account');
+    const field = (name: keyof TypedProfile) => ({ control, name, label: t(`profile.${name}`) });
+
+    if (part === 'event') return <DateField {...field('eventDate')} max={today} />;
+    if (part === 'about') {
+        return (
+            <>
+                <InputField {...field('displayName')} autoComplete="name" autoCapitalize="words" />
+                <NumberField {...field('birthYear')} whole hint={t('profile.birthYearHint')} />
+            </>
+        );
+    }
+    return (
+        <Grid minWidth={160}>
+            {PROFILE_PARTS[part].map((name) => (
+                <NumberField key={name} {...field(name)} whole unit={t('profile.bpm')} />
+            ))}
+        </Grid>
+    );
+}

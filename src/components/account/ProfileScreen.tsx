@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { put } from 'domain/records/writes';
+import { localDate } from 'domain/time/zone';
+import { goBack, SaveButton, Screen, Section, Text, useSaveForm, useToast } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { profileForm, typedProfile } from 'src/features/account/profileForm';
+import { useNow } from 'src/features/records/useNow';
+
+import { ProfileFields } from './ProfileFields';
+
+export function ProfileScreen(): ReactNode {
+    const { t } = useTranslation('account');
+    const toast = useToast();
+    const { patientId, profile, records, zone } = useFolder();
+    const today = localDate(useNow(), zone);
+    const form = useSaveForm({
+        schema: profileForm(profile, today),
+        defaultValues: typedProfile(profile),
+        onSave: async (fields) => {
+            await records.save(put('profiles', patientId, fields));
+            toast(t('profile.saved'));
+            goBack('/account');
+        },
+    });
+    const shared = { control: form.control, today };
+
+    return (
+        <Screen
+            title={t('profile.title')}
+            onBack={() => goBack('/account')}
+            footer={<SaveButton form={form} label={t('profile.save')} />}
+        >
+            <ProfileFields {...shared} part="about" />
+            <ProfileFields {...shared} part="event" />
+            {(['resting', 'zone'] as const).map((part) => (
+                <Section key={part} title={t(`profile.${part}`)}>
+                    <Text variant="caption">{t(`profile.${part}Hint`)}</Text>
+                    <ProfileFields {...shared} part={part} />
+                </Section>
+            ))}
+        </Screen>
+    );
+}

@@ -1,0 +1,59 @@
+import { useCalendars } from 'expo-localization';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { put } from 'domain/records/writes';
+import { localDate } from 'domain/time/zone';
+import { PROFILE_PARTS, ProfileFields, type ProfilePart } from 'src/components/account/ProfileFields';
+import { Button, Text, useCommand, useSaveForm } from 'src/components/ui';
+import { useSession } from 'src/context/account/AccountProvider';
+import { type CheckedProfile, profileForm, typedProfile } from 'src/features/account/profileForm';
+import { PERMISSION_NAMES } from 'src/features/account/usePermission';
+import { useNow } from 'src/features/records/useNow';
+
+import { Greeting } from './Greeting';
+import { PermissionStep } from './PermissionStep';
+import { StepScreen } from './StepScreen';
+
+const STEPS = ['about', 'event', 'resting', 'zone', ...PERMISSION_NAMES] as const;
+
+const isQuestion = (step: string): step is ProfilePart => step in PROFILE_PARTS;
+
+/** Shows while a patient has no profile, so saving one is its last act. */
+export function OnboardingScreen(): ReactNode {
+    const { t } = useTranslation(['onboarding', 'common']);
+    const { user, store } = useSession();
+    const timeZone = useCalendars()[0].timeZone ?? 'UTC';
+    const today = localDate(useNow(), timeZone);
+    const [number, setNumber] = useState(0);
+    const step = STEPS[number - 1];
+
+    const onSave = (profile: CheckedProfile): Promise<void> =>
+        store.folder(user.id).save(put('profiles', user.id, profile));
+    const form = useSaveForm({
+        schema: profileForm({ timeZone }, today),
+        defaultValues: typedProfile({ displayName: user.displayName }),
+        onSave,
+    });
+    const next = useCommand(async () => {
+        const fields = step && isQuestion(step) && PROFILE_PARTS[step];
+        if (fields && !(await form.trigger(fields, { shouldFocus: true }))) return;
+        if (number < STEPS.length) setNumber(number + 1);
+        else await form.handleSubmit(onSave, () => setNumber(1))();
+    });
+
+    if (!step) return <Greeting onStart={next.run} />;
+    const place = { number, total: STEPS.length, onBack: () => setNumber(number - 1) };
+    if (!isQuestion(step)) return <PermissionStep key={step} {...place} name={step} onNext={next.run} />;
+    return (
+        <StepScreen
+            key={step}
+            {...place}
+            title={t(`${step}.title`)}
+            footer={<Button label={t('common:continue')} onPress={next.run} />}
+        >
+            <Text>{t(`${step}.why`)}</Text>
+            <ProfileFields control={form.control} part={step} today={today} />
+        </StepScreen>
+    );
+}
