@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { SignOutButton } from 'src/components/account/SignOutButton';
 import { HelpButton } from 'src/components/help/HelpButton';
+import { OnboardingScreen } from 'src/components/onboarding/OnboardingScreen';
 import { SyncLine } from 'src/components/sync/SyncLine';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -13,7 +15,7 @@ const extras = { notice: <SyncLine />, helpButton: <HelpButton /> };
 
 export function PatientApp(): ReactNode {
     return (
-        <OpenedFolder patientId={useSession().user.id} noProfile={null}>
+        <OpenedFolder patientId={useSession().user.id} noProfile={<OnboardingScreen />} meanwhile={<SignOutButton kind="link" />}>
             <PatientServices>
                 <ScreenExtrasContext value={extras}>
                     <Workspace />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { IdleSignOut } from 'src/components/patients/IdleSignOut';
 import { SyncLine } from 'src/components/sync/SyncLine';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 
@@ -9,8 +10,8 @@ const extras = { notice: <SyncLine /> };
 
 export function ProfessionalApp(): ReactNode {
     return (
-        <ScreenExtrasContext value={extras}>
+        <IdleSignOut><ScreenExtrasContext value={extras}>
             <Workspace />
-        </ScreenExtrasContext>
+        </ScreenExtrasContext></IdleSignOut>
     );
 }

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
 import { Page } from './Page';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
@@ -47,7 +48,7 @@ export function Screen(props: Props): ReactNode {
     );
     return (
         <Page>
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <AboveKeyboard>
                 {!headerScrolls && header}
                 {scroll ? (
                     <ScrollView
@@ -74,7 +75,7 @@ export function Screen(props: Props): ReactNode {
                         </Column>
                     </View>
                 ) : null}
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
             {focused && wideWindow && <ToastOutlet />}
         </Page>
     );

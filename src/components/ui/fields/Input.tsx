@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Inline } from '../Inline';
@@ -16,11 +16,13 @@ export interface InputProps
     unit?: string;
     /** An `IconButton` inside the end of the box. */
     button?: ReactNode;
+    /** A `multiline` box that starts one line high. */
+    short?: boolean;
 }
 
 export function Input(props: InputProps): ReactNode {
     const { label, hideLabel, optional, hint, error, ...control } = props;
-    const { icon, unit, button, onChange, focusRef, ...input } = control;
+    const { icon, unit, button, short, onChange, focusRef, ...input } = control;
     const styles = useStyles();
     const box = useBoxStyles();
     const { colors } = useTheme();
@@ -40,7 +42,7 @@ export function Input(props: InputProps): ReactNode {
                                 box.box,
                                 box.text,
                                 Boolean(error) && box.invalid,
-                                input.multiline && styles.multiline,
+                                input.multiline && [styles.multiline, !short && styles.tall],
                                 icon && styles.afterIcon,
                                 Boolean(button) && styles.beforeButton,
                             ]}
@@ -61,7 +63,8 @@ export function Input(props: InputProps): ReactNode {
 
 const useStyles = makeStyles(({ size, space }) => ({
     holder: { flex: 1, minWidth: 72, justifyContent: 'center' },
-    multiline: { minHeight: 2 * size.control, maxHeight: 4 * size.control, verticalAlign: 'top' },
+    multiline: { maxHeight: 4 * size.control, verticalAlign: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
+    tall: { minHeight: 2 * size.control },
     icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
     afterIcon: { paddingLeft: size.target },
     button: { position: 'absolute', right: space.xs },

@@ -1,0 +1,1 @@
+export { PatientPages as default } from 'src/components/navigation/PatientPages';

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Emblem, goBack, Loaded, Screen, Text, useCommand } from 'src/components/ui';
+import { useSession } from 'src/context/account/AccountProvider';
+import { useObservable } from 'src/context/useObservable';
+import { useNow } from 'src/features/records/useNow';
+import { useRefusedWrites } from 'src/features/records/useOutbox';
+import { formatAgo } from 'src/locales/format';
+
+import { RefusedWrite } from './RefusedWrite';
+import { useSyncWords } from './useSyncWords';
+
+export function SyncScreen(): ReactNode {
+    const { t } = useTranslation('sync');
+    const { sync } = useSession();
+    const { syncedAt } = useObservable(sync.state);
+    const { kind, icon, tone, summary } = useSyncWords();
+    const refused = useRefusedWrites();
+    const now = useNow();
+    const syncNow = useCommand(sync.now);
+
+    return (
+        <Screen
+            plain
+            title={t('title')}
+            onBack={() => goBack('/account')}
+            footer={<Button icon="sync" label={t('now')} busy={syncNow.busy} onPress={syncNow.run} />}
+        >
+            <Emblem icon={icon} tone={tone} />
+            <Column gap="sm" aria-live="polite">
+                <Text variant="heading" align="center">
+                    {summary}
+                </Text>
+                <Text align="center">{t(`advice.${kind}`)}</Text>
+                {syncedAt && (
+                    <Text variant="caption" align="center">
+                        {t('last', { ago: formatAgo(syncedAt, now) })}
+                    </Text>
+                )}
+            </Column>
+            <Loaded query={refused}>
+                {(writes) =>
+                    writes.map((write) => <RefusedWrite key={write.position} {...{ write, now }} />)
+                }
+            </Loaded>
+        </Screen>
+    );
+}
