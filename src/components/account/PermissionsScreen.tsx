@@ -40,11 +40,15 @@ function PermissionCard({ name }: { name: PermissionName }): ReactNode {
             title={t(`${name}.name`)}
             aside={state && <Chip {...LOOKS[state]} label={t(`states.${state}`)} />}
         >
-            <Text>{t(`${name}.${state === 'denied' || state === 'unavailable' ? state : 'why'}`)}</Text>
+            <Text>
+                {t(`${name}.${state === 'denied' || state === 'unavailable' ? state : 'why'}`)}
+            </Text>
             {state === 'undecided' && (
                 <Button kind="secondary" label={t(`${name}.allow`)} onPress={allow.run} />
             )}
-            {state === 'denied' && inBrowser && <Text variant="caption">{t('browserSettings')}</Text>}
+            {state === 'denied' && inBrowser && (
+                <Text variant="caption">{t('browserSettings')}</Text>
+            )}
             {(state === 'denied' || state === 'granted') && !inBrowser && (
                 <Button kind="secondary" label={t('openSettings')} onPress={settings.run} />
             )}

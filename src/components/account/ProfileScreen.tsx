@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { put } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
-import { goBack, SaveButton, Screen, Section, Text, useSaveForm, useToast } from 'src/components/ui';
+import {
+    goBack,
+    SaveButton,
+    Screen,
+    Section,
+    Text,
+    useSaveForm,
+    useToast,
+} from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { profileForm, typedProfile } from 'src/features/account/profileForm';
 import { useNow } from 'src/features/records/useNow';

@@ -21,7 +21,12 @@ export function SignOutButton({ kind }: Props): ReactNode {
         const count = waiting + refused;
         const question =
             count > 0
-                ? { title: t('unsent', { count }), message: t('loss'), confirm: t('anyway'), danger: true }
+                ? {
+                      title: t('unsent', { count }),
+                      message: t('loss'),
+                      confirm: t('anyway'),
+                      danger: true,
+                  }
                 : { title: t('question'), message: t(user.role), confirm: t('label') };
         if (await dialog.confirm({ ...question, cancel: t('stay') })) await leave('chosen');
     });

@@ -15,7 +15,11 @@ const extras = { notice: <SyncLine />, helpButton: <HelpButton /> };
 
 export function PatientApp(): ReactNode {
     return (
-        <OpenedFolder patientId={useSession().user.id} noProfile={<OnboardingScreen />} meanwhile={<SignOutButton kind="link" />}>
+        <OpenedFolder
+            patientId={useSession().user.id}
+            noProfile={<OnboardingScreen />}
+            meanwhile={<SignOutButton kind="link" />}
+        >
             <PatientServices>
                 <ScreenExtrasContext value={extras}>
                     <Workspace />

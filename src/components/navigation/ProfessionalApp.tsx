@@ -10,8 +10,10 @@ const extras = { notice: <SyncLine /> };
 
 export function ProfessionalApp(): ReactNode {
     return (
-        <IdleSignOut><ScreenExtrasContext value={extras}>
-            <Workspace />
-        </ScreenExtrasContext></IdleSignOut>
+        <IdleSignOut>
+            <ScreenExtrasContext value={extras}>
+                <Workspace />
+            </ScreenExtrasContext>
+        </IdleSignOut>
     );
 }

@@ -26,7 +26,12 @@ export function Greeting({ onStart }: Props): ReactNode {
         <Screen title={t('title')} subtitle={t('subtitle')} footer={footer}>
             <Emblem icon="heart" />
             {PROMISES.map(({ name, icon }) => (
-                <Row key={name} icon={icon} title={t(`${name}.title`)} detail={t(`${name}.detail`)} />
+                <Row
+                    key={name}
+                    icon={icon}
+                    title={t(`${name}.title`)}
+                    detail={t(`${name}.detail`)}
+                />
             ))}
             <Text variant="caption" align="center">
                 {t('limits')}

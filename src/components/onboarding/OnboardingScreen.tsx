@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { put } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
-import { PROFILE_PARTS, ProfileFields, type ProfilePart } from 'src/components/account/ProfileFields';
+import {
+    PROFILE_PARTS,
+    ProfileFields,
+    type ProfilePart,
+} from 'src/components/account/ProfileFields';
 import { Button, Text, useCommand, useSaveForm } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 import { type CheckedProfile, profileForm, typedProfile } from 'src/features/account/profileForm';
@@ -44,7 +48,8 @@ export function OnboardingScreen(): ReactNode {
 
     if (!step) return <Greeting onStart={next.run} />;
     const place = { number, total: STEPS.length, onBack: () => setNumber(number - 1) };
-    if (!isQuestion(step)) return <PermissionStep key={step} {...place} name={step} onNext={next.run} />;
+    if (!isQuestion(step))
+        return <PermissionStep key={step} {...place} name={step} onNext={next.run} />;
     return (
         <StepScreen
             key={step}

@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Emblem, goBack, Loaded, Screen, Text, useCommand } from 'src/components/ui';
+import {
+    Button,
+    Column,
+    Emblem,
+    goBack,
+    Loaded,
+    Screen,
+    Text,
+    useCommand,
+} from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useObservable } from 'src/context/useObservable';
 import { useNow } from 'src/features/records/useNow';
@@ -25,7 +34,9 @@ export function SyncScreen(): ReactNode {
             plain
             title={t('title')}
             onBack={() => goBack('/account')}
-            footer={<Button icon="sync" label={t('now')} busy={syncNow.busy} onPress={syncNow.run} />}
+            footer={
+                <Button icon="sync" label={t('now')} busy={syncNow.busy} onPress={syncNow.run} />
+            }
         >
             <Emblem icon={icon} tone={tone} />
             <Column gap="sm" aria-live="polite">

@@ -14,9 +14,15 @@ export function AboveKeyboard({ children }: Props): ReactNode {
         <View
             ref={frame}
             style={styles.fill}
-            onLayout={() => frame.current?.measure((_x, _y, _w, _h, _pageX, pageY) => setTop(pageY))}
+            onLayout={() =>
+                frame.current?.measure((_x, _y, _w, _h, _pageX, pageY) => setTop(pageY))
+            }
         >
-            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                keyboardVerticalOffset={top}
+                style={styles.fill}
+            >
                 {children}
             </KeyboardAvoidingView>
         </View>

@@ -63,7 +63,11 @@ export function Input(props: InputProps): ReactNode {
 
 const useStyles = makeStyles(({ size, space }) => ({
     holder: { flex: 1, minWidth: 72, justifyContent: 'center' },
-    multiline: { maxHeight: 4 * size.control, verticalAlign: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
+    multiline: {
+        maxHeight: 4 * size.control,
+        verticalAlign: 'top',
+        ...Platform.select({ web: { fieldSizing: 'content' } }),
+    },
     tall: { minHeight: 2 * size.control },
     icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
     afterIcon: { paddingLeft: size.target },
