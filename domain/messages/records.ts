@@ -17,7 +17,7 @@ const messageFields = z.object({
 
 export type Message = Stored<z.output<typeof messageFields>>;
 
-function professionalIn({ patientId, senderId, recipientId }: Message): string {
+export function professionalIn({ patientId, senderId, recipientId }: Message): string {
     return senderId === patientId ? recipientId : senderId;
 }
 

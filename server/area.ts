@@ -1,0 +1,55 @@
+import type { Command } from 'commander';
+
+import type { Actor, Stored, Version } from 'domain/records/recordType';
+import type { Change, TypeName } from 'domain/records/registry';
+
+import type { DataContext, ServerContext } from './context';
+import type { Api } from './http/api';
+import type { Folder, LockedFolder } from './records/folder';
+import type { RecordFilter } from './records/readRecords';
+
+/** A change as it was stored, with the version that it replaced. */
+export interface StoredChange extends Change {
+    held: Version | undefined;
+}
+
+/** A change as it arrived. Nothing in it has been checked. */
+export interface Submission {
+    type: string;
+    record: { id: string; [field: string]: unknown };
+    restored?: boolean;
+}
+
+/** Where the server treats one record type differently from the rest. */
+export interface TypeRules {
+    /** Turns a page of stored records into what `GET` shows. `after` is set on later pages. */
+    get?(
+        folder: Folder,
+        records: Stored<object>[],
+        filter: RecordFilter,
+    ): Promise<object[]> | object[];
+    /** Turns the body of a `PUT` into changes, which are checked and stored all or none. */
+    put?(folder: LockedFolder, sent: Submission['record'], writer: Actor): Promise<Submission[]>;
+    /** Sets what only the server knows on a valid and permitted write, or throws a `Refusal`. */
+    accept?(folder: LockedFolder, record: Stored<object>, held: Version | undefined): Version;
+}
+
+/** What one area of the product adds to the server. */
+export interface ServerArea {
+    /**
+     * Paths are under `/api`. A route needs a sign-in, and one with `:patientId` needs access to
+     * that folder; see `http/guard.ts`.
+     */
+    routes?(api: Api, context: ServerContext): Promise<void> | void;
+    /** Subcommands of `npm run admin`. */
+    commands?(program: Command, context: DataContext): void;
+    /** Runs in the transaction of every folder write, once its rows are stored. */
+    afterWrite?(folder: LockedFolder, changes: StoredChange[]): Promise<void>;
+    /** Runs at the start and every quarter of an hour, in each server process. */
+    job?(context: DataContext): Promise<void>;
+    types?: Partial<Record<TypeName, TypeRules>>;
+}
+
+export function rulesFor(areas: ServerArea[], type: TypeName): TypeRules {
+    return areas.find(({ types }) => types?.[type])?.types?.[type] ?? {};
+}

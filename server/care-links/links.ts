@@ -1,0 +1,92 @@
+import { eq } from 'drizzle-orm';
+
+import type { CareLink } from 'domain/care-links/records';
+import { derivedId } from 'domain/records/derivedId';
+import type { Change } from 'domain/records/registry';
+import type { DataContext } from 'server/context';
+import { publish } from 'server/live/events';
+import { type LockedFolder, withFolder } from 'server/records/folder';
+import { readRecords } from 'server/records/readRecords';
+import { storeChanges } from 'server/records/storeRows';
+import { folders, recordTables } from 'server/records/tables';
+
+type Revision = Partial<Pick<CareLink, 'status' | 'professionalName'>>;
+
+export async function findLink(
+    folder: LockedFolder,
+    professionalId: string,
+): Promise<CareLink | undefined> {
+    return (await readRecords(folder, 'care-links', { topic: professionalId }))[0];
+}
+
+/** A patient and a professional have one link, whose status changes. */
+export async function saveLink(
+    folder: LockedFolder,
+    professionalId: string,
+    revision: Revision,
+    by: string,
+): Promise<CareLink> {
+    const { patientId } = folder;
+    const now = folder.now.toISOString();
+    const held = await findLink(folder, professionalId);
+    const link: CareLink = {
+        professionalId,
+        professionalName: '',
+        status: 'pending',
+        grantedAt: null,
+        id: derivedId('care-link', patientId, professionalId),
+        patientId,
+        createdAt: now,
+        createdBy: by,
+        ...held,
+        ...revision,
+        updatedAt: now,
+        updatedBy: by,
+    };
+    if (link.status === held?.status && link.professionalName === held.professionalName)
+        return held;
+    if (link.status === 'active' && held?.status !== 'active') link.grantedAt = now;
+    await storeChanges(folder, [{ type: 'care-links', record: link }]);
+    return link;
+}
+
+/** Changes a professional's link in every folder that has one. */
+export async function reviseLinksOf(
+    context: DataContext,
+    professionalId: string,
+    revision: Revision,
+): Promise<void> {
+    const table = recordTables['care-links'];
+    const links = await context.database
+        .select({ patientId: table.patientId })
+        .from(table)
+        .where(eq(table.topic, professionalId));
+    for (const { patientId } of links) {
+        await withFolder(context, patientId, (folder) =>
+            saveLink(folder, professionalId, revision, professionalId),
+        );
+    }
+}
+
+export function announceRevoked(
+    { database, patientId }: LockedFolder,
+    professionalId: string,
+): Promise<void> {
+    const to = [patientId, professionalId];
+    return publish(database, { type: 'link.revoked', patientId, professionalId, to });
+}
+
+/** Keeps the folder's `careTeam`, which decides all access, in step with its links. */
+export async function updateCareTeam(folder: LockedFolder, changes: Change[]): Promise<void> {
+    if (!changes.some(({ type }) => type === 'care-links')) return;
+    const { database, patientId, careTeam: before } = folder;
+    const careTeam = (await readRecords(folder, 'care-links'))
+        .filter(({ status }) => status === 'active')
+        .map(({ professionalId }) => professionalId);
+
+    await database.update(folders).set({ careTeam }).where(eq(folders.patientId, patientId));
+    folder.careTeam = careTeam;
+    for (const professionalId of before) {
+        if (!careTeam.includes(professionalId)) await announceRevoked(folder, professionalId);
+    }
+}

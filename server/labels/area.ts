@@ -1,0 +1,3 @@
+import type { ServerArea } from 'server/area';
+
+export const labelsArea: ServerArea = {};

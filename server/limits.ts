@@ -1,0 +1,42 @@
+import { SYNC_BATCH } from 'domain/records/sync';
+import { DAY, HOUR, MINUTE, SECOND } from 'domain/time/units';
+
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const LIMITS = {
+    requestBytes: 64 * KB,
+    /** A sync or a `PUT`. A device's fullest batch fits, even at three bytes a character. */
+    recordRequestBytes: 4 * MB,
+    /** For the whole of a request to arrive, on a weak signal too. */
+    requestTime: 3 * MINUTE,
+    changesPerSync: 2 * SYNC_BATCH.changes,
+    pullPage: { records: 5000, bytes: 2 * MB },
+    listPage: { records: 1000, bytes: 4 * MB },
+    frameBytes: 64 * KB,
+    framesPerMinute: 1200,
+    /** Sent to a socket and not yet taken by it. */
+    unreadSocketBytes: 4 * MB,
+    timeToAuthenticate: 10 * SECOND,
+    /** For each account, or each network address before sign-in, in each server process. */
+    requestsPerMinute: 6000,
+} as const;
+
+/** Counted in PostgreSQL, so that all processes agree. A whole clinic may share one network address. */
+export const ATTEMPTS = {
+    password: { perAccount: 10, perNetwork: 300, within: 15 * MINUTE },
+    mailedCode: { perAccount: 10, perNetwork: 300, within: HOUR },
+    careCode: { perAccount: 20, perNetwork: 300, within: HOUR },
+    mail: { perAccount: 10, perNetwork: 1000, within: HOUR },
+    invitation: { perAccount: 200, perNetwork: 1000, within: HOUR },
+} as const;
+
+export const LIFETIMES = {
+    accessToken: HOUR,
+    /** From its last use. */
+    refreshToken: 90 * DAY,
+    mailedCode: 30 * MINUTE,
+    /** For this long, another code can be asked for without registering again. */
+    registration: 7 * DAY,
+    invite: 14 * DAY,
+} as const;

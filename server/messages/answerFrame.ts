@@ -1,0 +1,77 @@
+import { id } from 'domain/input/fields';
+import type { ClientFrame, ServerFrame } from 'domain/messages/frames';
+import type { Message } from 'domain/messages/records';
+import { derivedId } from 'domain/records/derivedId';
+import type { Caller } from 'server/account/caller';
+import type { Submission } from 'server/area';
+import type { DataContext } from 'server/context';
+import { noAccess, notAllowed, Refusal } from 'server/http/refusal';
+import { type LockedFolder, mayOpen, withFolder } from 'server/records/folder';
+import { readRecords } from 'server/records/readRecords';
+import { submitWhole } from 'server/records/submit';
+
+type Send = Extract<ClientFrame, { type: 'message.send' }>;
+type Read = Extract<ClientFrame, { type: 'message.read' }>;
+
+/** Gives the message if this changed nothing. A change is announced to both sides anyway. */
+async function storeUnlessRepeat(
+    folder: LockedFolder,
+    caller: Caller,
+    record: Submission['record'],
+): Promise<Message | undefined> {
+    const { stamp } = folder;
+    const [kept] = await submitWhole(folder, caller, [{ type: 'messages', record }]);
+    return folder.stamp === stamp ? (kept?.record as Message) : undefined;
+}
+
+function send(context: DataContext, caller: Caller, frame: Send): Promise<Message | undefined> {
+    const { clientId, recipientId, body, writtenAt } = frame;
+    const patientId = caller.role === 'patient' ? caller.id : id.safeParse(recipientId).data;
+    if (!patientId) throw noAccess();
+
+    return withFolder(context, patientId, async (folder) => {
+        const now = folder.now.toISOString();
+        const repeated = await storeUnlessRepeat(folder, caller, {
+            id:
+                id.safeParse(clientId).data ??
+                derivedId('message', caller.id, clientId.toWellFormed()),
+            threadPatientId: patientId,
+            senderId: caller.id,
+            recipientId,
+            body,
+            sentAt: now,
+            createdAt: writtenAt,
+            updatedAt: now,
+        });
+        if (repeated && repeated.senderId !== caller.id) throw notAllowed();
+        return repeated;
+    });
+}
+
+function markRead(context: DataContext, caller: Caller, frame: Read): Promise<Message | undefined> {
+    return withFolder(context, frame.patientId, async (folder) => {
+        if (!mayOpen(caller, folder)) throw noAccess();
+        const [message] = await readRecords(folder, 'messages', { ids: [frame.messageId] });
+        if (message?.recipientId !== caller.id) throw notAllowed();
+        return storeUnlessRepeat(folder, caller, { ...message, readAt: folder.now.toISOString() });
+    });
+}
+
+/** Acts on a frame. Gives the answer for that socket alone: to a repeat, or a refusal. */
+export async function answerFrame(
+    context: DataContext,
+    caller: Caller,
+    frame: Send | Read,
+): Promise<ServerFrame | undefined> {
+    const isSend = frame.type === 'message.send';
+    try {
+        const message = await (isSend
+            ? send(context, caller, frame)
+            : markRead(context, caller, frame));
+        return message && { type: isSend ? 'message.new' : 'message.read', message };
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const messageId = isSend ? frame.clientId : frame.messageId;
+        return { type: 'message.refused', messageId, reason: error.message };
+    }
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { id, instant } from 'domain/input/fields';
+import { mayWrite } from 'domain/records/access';
+import type { Actor, Envelope, Version } from 'domain/records/recordType';
+import { recordType, type TypeName } from 'domain/records/registry';
+import { settle } from 'domain/records/settle';
+import { rulesFor, type Submission } from 'server/area';
+import { invalid, notAllowed } from 'server/http/refusal';
+
+import type { LockedFolder } from './folder';
+
+export interface Writer extends Actor {
+    /** When the database was last restored from a backup. */
+    restoredAt: Date | null;
+}
+
+/** What a writer may say beside a record's own fields. The server has the last word on each. */
+export const claimedEnvelope = z.object({
+    id,
+    patientId: id.optional(),
+    createdAt: instant.optional(),
+    updatedAt: instant,
+    deleted: z.boolean().optional(),
+});
+
+const claimedAuthors = z.object({ createdBy: id, updatedBy: id });
+
+function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+    const result = schema.safeParse(input);
+    if (result.success) return result.data;
+    const { path, message } = result.error.issues[0]!;
+    throw invalid(path.join('.'), message);
+}
+
+const earlier = (one: string, other: string): string => (one < other ? one : other);
+
+/** A wrong clock must not win every later conflict, yet an edit has to outrank what it edits. */
+function latestCredible(now: Date, held: Version | undefined): string {
+    return new Date(
+        Math.max(now.getTime(), held ? Date.parse(held.updatedAt) + 1 : 0),
+    ).toISOString();
+}
+
+/**
+ * After a restore, the patient's device is the only witness to what the care team wrote since the
+ * backup. Its word on authors is taken for that, and for nothing written afterwards.
+ */
+function isGivenBack(writer: Writer, type: TypeName, updatedAt: string): boolean {
+    return (
+        writer.role === 'patient' &&
+        recordType(type).writers.length > 0 &&
+        Date.parse(updatedAt) <= (writer.restoredAt?.getTime() ?? -Infinity)
+    );
+}
+
+/** The version to keep once a submitted change has met the one `held`. Throws a `Refusal`. */
+export function admit(
+    folder: LockedFolder,
+    writer: Writer,
+    { type, record: sent, restored }: Submission & { type: TypeName },
+    held: Version | undefined,
+): Version {
+    const { patientId, now, areas } = folder;
+    const claimed = parse(claimedEnvelope, sent);
+    if ((claimed.patientId ?? patientId) !== patientId) {
+        throw invalid('patientId', 'This record belongs to another patient’s folder');
+    }
+
+    const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt);
+    const authors = givenBack ? parse(claimedAuthors, sent) : undefined;
+    const updatedAt = earlier(claimed.updatedAt, latestCredible(now, held));
+    const envelope: Envelope = {
+        id: claimed.id,
+        patientId,
+        createdAt: held?.createdAt ?? earlier(claimed.createdAt ?? updatedAt, updatedAt),
+        createdBy: held?.createdBy ?? authors?.createdBy ?? writer.id,
+        updatedAt,
+        updatedBy: authors?.updatedBy ?? writer.id,
+    };
+    const record: Version = claimed.deleted
+        ? { ...envelope, deleted: true }
+        : { ...parse(recordType(type).fields, sent), ...envelope };
+    if (givenBack) return settle({ type, record }, held);
+
+    if (!mayWrite(writer, { type, record }, held)) throw notAllowed();
+    const accepted = record.deleted ? record : rulesFor(areas, type).accept?.(folder, record, held);
+    return settle({ type, record: accepted ?? record }, held);
+}

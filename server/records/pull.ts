@@ -1,0 +1,53 @@
+import type { Actor } from 'domain/records/recordType';
+import { TYPE_NAMES, type TypeName } from 'domain/records/registry';
+import type { Database } from 'server/db/database';
+import { LIMITS } from 'server/limits';
+
+import { tableName } from './rows';
+
+/** The stamps above `after`, up to and with `until`. */
+export interface Stamps {
+    after: number;
+    until: number;
+}
+
+export interface Page {
+    /** The changes as JSON text, with commas between them. */
+    changes: string | null;
+    lastStamp: number | null;
+    more: boolean;
+}
+
+const { records, bytes } = LIMITS.pullPage;
+
+// The last condition is `mayRead` of domain/records/access.
+const changesTo = (type: TypeName): string => `(
+    SELECT '${type}' AS type, stamp, bytes, body FROM ${tableName(type)}
+    WHERE patient_id = $1 AND stamp > $3 AND NOT (stamp > $4 AND stamp <= $5)
+      AND (private_to IS NULL OR $2 IN (patient_id, private_to))
+    ORDER BY stamp LIMIT ${records}
+)`;
+
+// One statement is one snapshot. Read table by table, a write could fall between two of them.
+const PULL = `
+    SELECT string_agg('{"type":"' || type || '","record":' || body || '}', ',') AS changes,
+           max(stamp)::float8 AS "lastStamp",
+           count(*) = ${records} OR coalesce(sum(bytes), 0) >= ${bytes} AS more
+    FROM (
+        SELECT *, sum(bytes) OVER (ORDER BY stamp ROWS UNBOUNDED PRECEDING) - bytes AS bytes_before
+        FROM (${TYPE_NAMES.map(changesTo).join(' UNION ALL ')}) AS every_type
+        ORDER BY stamp LIMIT ${records}
+    ) AS page
+    WHERE bytes_before < ${bytes}`;
+
+/** The oldest changes after `since` that `reader` may see, less those that they have just made. */
+export async function pull(
+    database: Database,
+    patientId: string,
+    reader: Actor,
+    since: number,
+    own: Stamps,
+): Promise<Page> {
+    const values = [patientId, reader.id, since, own.after, own.until];
+    return (await database.$client.query<Page>({ name: 'pull', text: PULL, values })).rows[0]!;
+}

@@ -1,0 +1,67 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { mayRead } from 'domain/records/access';
+import type { Change, TypeName } from 'domain/records/registry';
+import { prepared } from 'server/db/database';
+import { type LiveEvent, notification } from 'server/live/events';
+
+import type { LockedFolder } from './folder';
+import { keyOf, readHeld, type Row, rowOf, writeRows } from './rows';
+import { folders } from './tables';
+
+const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links'];
+
+function changesPlan({ type, record }: Change): boolean {
+    return record.updatedBy !== record.patientId && !NOT_THE_PLAN.includes(type);
+}
+
+const advanceQuery = prepared((database) =>
+    database
+        .update(folders)
+        .set({
+            stamp: sql`${sql.placeholder('stamp')}`,
+            planStamp: sql`greatest(${folders.planStamp}, ${sql.placeholder('planStamp')})`,
+        })
+        .where(eq(folders.patientId, sql.placeholder('patientId')))
+        .returning({ notified: notification(sql.placeholder('event')) })
+        .prepare('advance_folder'),
+);
+
+/** A professional is not even told that a thread of someone else's has changed. */
+function folderChanged({ patientId, careTeam }: LockedFolder, changes: Change[]): LiveEvent {
+    const readers = careTeam.filter((id) =>
+        changes.some((change) => mayRead({ id, role: 'professional' }, change)),
+    );
+    return { type: 'folder.changed', patientId, to: [patientId, ...readers] };
+}
+
+/** Where every write ends: stamps the rows, stores them, runs the areas' hooks and tells devices. */
+export async function storeRows(
+    folder: LockedFolder,
+    rows: Row[],
+    held: Map<string, Row>,
+): Promise<void> {
+    if (!rows.length) return;
+    const first = Math.max(folder.now.getTime() * 1000, folder.stamp + 1);
+    const stored = rows.map((row, place) => ({
+        ...row,
+        stamp: first + place,
+        held: held.get(keyOf(row))?.record,
+    }));
+    folder.stamp = first + rows.length - 1;
+
+    await writeRows(folder, stored);
+    for (const area of folder.areas) await area.afterWrite?.(folder, stored);
+    await advanceQuery(folder.database).execute({
+        patientId: folder.patientId,
+        stamp: folder.stamp,
+        planStamp: stored.findLast(changesPlan)?.stamp ?? 0,
+        event: JSON.stringify(folderChanged(folder, stored)),
+    });
+}
+
+/** Stores the server's own changes just as they are, authors and times included. */
+export async function storeChanges(folder: LockedFolder, changes: Change[]): Promise<void> {
+    const lastOfEach = new Map(changes.map((change) => [keyOf(change), rowOf(change)]));
+    await storeRows(folder, [...lastOfEach.values()], await readHeld(folder, changes));
+}

@@ -1,0 +1,105 @@
+import { id } from 'domain/input/fields';
+import { mayRead } from 'domain/records/access';
+import { isTypeName, type TypeName } from 'domain/records/registry';
+import { digest } from 'server/account/secrets';
+import type { Submission } from 'server/area';
+import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
+
+import { admit, type Writer } from './admit';
+import { type LockedFolder, mayOpen } from './folder';
+import { keyOf, readHeld, type Row, rowOf } from './rows';
+import { storeRows } from './storeRows';
+
+/** What became of one submitted change. */
+export interface Outcome {
+    sent: Submission;
+    /** The version that the server has now, if the writer may see it. An older one has a stamp. */
+    kept?: Row & { stamp?: number };
+    /** `kept` is just what was sent, so the writer need not be told. */
+    asSent?: boolean;
+    refusal?: Refusal;
+}
+
+type Addressed = Submission & { type: TypeName };
+
+/** How JSON spells NUL and half a surrogate pair, neither of which PostgreSQL can store. */
+const UNSTORABLE = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
+
+function addressOf(sent: Submission): Addressed | Refusal {
+    const { type, record } = sent;
+    if (!isTypeName(type)) return invalid('type', 'The server does not know this kind of record');
+    const recordId = id.safeParse(record.id).data;
+    if (!recordId) return invalid('id', 'A record’s id has to be a UUID');
+    return { ...sent, type, record: recordId === record.id ? record : { ...record, id: recordId } };
+}
+
+function decide(
+    folder: LockedFolder,
+    writer: Writer,
+    sent: Addressed,
+    held: Row | undefined,
+): Outcome {
+    const sentBody = JSON.stringify(sent.record);
+    // A repeat, as after a lost reply. Judged again, it could be refused or undo a later edit.
+    if (
+        held &&
+        (held.body === sentBody || (held.alteredFrom && held.alteredFrom === digest(sentBody)))
+    ) {
+        return { sent, kept: held, asSent: held.body === sentBody };
+    }
+
+    const row = rowOf({ type: sent.type, record: admit(folder, writer, sent, held?.record) });
+    if (row.body === held?.body) return { sent, kept: held };
+    if (row.body.includes('\\u') && UNSTORABLE.test(row.body)) {
+        throw invalid('record', 'This has a character in it that cannot be stored');
+    }
+    const asSent = row.body === sentBody;
+    row.alteredFrom = asSent ? (held?.alteredFrom ?? null) : digest(sentBody);
+    return { sent, kept: row, asSent };
+}
+
+/** Checks and stores a person's changes, each on its own: one refusal never blocks the rest. */
+export async function submit(
+    folder: LockedFolder,
+    writer: Writer,
+    submissions: Submission[],
+): Promise<Outcome[]> {
+    // Asked again under the lock, because the link may have been revoked since the request came.
+    if (!mayOpen(writer, folder)) throw noAccess();
+
+    const addressed = submissions.map(addressOf);
+    const held = await readHeld(
+        folder,
+        addressed.filter((each): each is Addressed => !(each instanceof Refusal)),
+    );
+    const written = new Map<string, Row>();
+
+    const outcomes = addressed.map((sent, place): Outcome => {
+        if (sent instanceof Refusal) return { sent: submissions[place]!, refusal: sent };
+        const key = keyOf(sent);
+        const current = written.get(key) ?? held.get(key);
+        if (current && !mayRead(writer, current)) return { sent, refusal: notAllowed() };
+        try {
+            const outcome = decide(folder, writer, sent, current);
+            if (outcome.kept && outcome.kept !== current) written.set(key, outcome.kept);
+            return outcome;
+        } catch (error) {
+            if (!(error instanceof Refusal)) throw error;
+            return { sent, kept: current, refusal: error };
+        }
+    });
+    await storeRows(folder, [...written.values()], held);
+    return outcomes;
+}
+
+/** As `submit`, but one refusal is thrown, which undoes them all. Gives the versions kept. */
+export async function submitWhole(
+    folder: LockedFolder,
+    writer: Writer,
+    submissions: Submission[],
+): Promise<Row[]> {
+    return (await submit(folder, writer, submissions)).flatMap(({ kept, refusal }) => {
+        if (refusal) throw refusal;
+        return kept ?? [];
+    });
+}

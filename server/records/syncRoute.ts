@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { id } from 'domain/input/fields';
+import type { DataContext } from 'server/context';
+import type { Api } from 'server/http/api';
+import { LIMITS } from 'server/limits';
+
+import { sync } from './sync';
+
+/** Only what is needed to name a change in a refusal. The rest is checked one change at a time. */
+const record = z
+    .custom<{ id: string }>(
+        (value) => typeof (value as { id?: unknown } | null | undefined)?.id === 'string',
+        'Each record needs an id',
+    )
+    .meta({ type: 'object', description: 'A record of that type, or its tombstone' });
+
+const change = z.object({ type: z.string().max(100), record });
+
+const syncRequest = z.object({
+    since: z.int('Send the "until" of the last reply, or 0').min(0),
+    epoch: z.string().optional(),
+    changes: z
+        .array(change.extend({ restored: z.boolean().optional() }))
+        .max(LIMITS.changesPerSync, `Send at most ${LIMITS.changesPerSync} changes at a time`)
+        .default([]),
+});
+
+const syncReply: z.ZodType = z.object({
+    changes: z.array(change),
+    rejected: z.array(
+        z.object({
+            type: z.string(),
+            id: z.string(),
+            field: z.string().optional(),
+            message: z.string(),
+        }),
+    ),
+    until: z.int(),
+    more: z.boolean(),
+    epoch: z.string(),
+    serverTime: z.iso.datetime(),
+});
+
+export function syncRoute(api: Api, context: DataContext): void {
+    api.post('/patients/:patientId/sync', {
+        bodyLimit: LIMITS.recordRequestBytes,
+        schema: {
+            summary: 'Send a device’s changes, and get the folder’s since the last time',
+            params: z.object({ patientId: id }),
+            body: syncRequest,
+            response: { 200: syncReply },
+        },
+        handler: async ({ caller, body }, reply) => {
+            const json = await sync(context, caller, body);
+            return reply.type('application/json; charset=utf-8').send(json);
+        },
+    });
+}
