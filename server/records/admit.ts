@@ -68,6 +68,8 @@ export function admit(
     }
 
     const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt);
+    if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
+
     const authors = givenBack ? parse(claimedAuthors, sent) : undefined;
     const updatedAt = earlier(claimed.updatedAt, latestCredible(now, held));
     const envelope: Envelope = {

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { id, instant, text } from 'domain/input/fields';
-import { recordType, TYPE_NAMES } from 'domain/records/registry';
+import { TYPE_NAMES } from 'domain/records/registry';
 import { rulesFor } from 'server/area';
 import type { DataContext } from 'server/context';
 import type { Api } from 'server/http/api';
-import { notAllowed } from 'server/http/refusal';
 import { LIMITS } from 'server/limits';
 
 import { withFolder } from './folder';
@@ -66,7 +65,6 @@ export function recordRoutes(api: Api, context: DataContext): void {
             response: { 200: anyRecord },
         },
         handler: ({ caller, params: { patientId, type, recordId }, body }) => {
-            if (!recordType(type).writers.includes(caller.role)) throw notAllowed();
             const rules = rulesFor(areas, type);
             const record = { ...body, id: recordId };
             return withFolder(context, patientId, async (folder) => {
