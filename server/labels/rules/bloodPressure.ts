@@ -1,0 +1,64 @@
+import { avoid, caution, expected, type Rule } from './rule';
+
+export const bloodPressureRules: Rule[] = [
+    avoid(
+        ['nitrate'],
+        ['pde5-inhibitor'],
+        'Together they can make blood pressure collapse, which can kill. If you have chest pain after the erection medicine, use no nitrate: call emergency services.',
+    ),
+    avoid(
+        ['pde5-inhibitor'],
+        ['pde5-inhibitor'],
+        'Two erection medicines together can drop blood pressure and cause an erection that will not go down.',
+    ),
+    caution(
+        ['pde5-inhibitor'],
+        ['alpha-blocker', 'antihypertensive'],
+        'Both lower blood pressure, so you may feel dizzy or faint on standing.',
+    ),
+    caution(
+        ['pde5-inhibitor'],
+        ['strong-cyp3a-inhibitor', 'erythromycin'],
+        'The erection medicine builds up in the body, and can drop blood pressure.',
+    ),
+    caution(
+        ['calcium-blocker', 'alpha-blocker'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
+        'Levels in the blood rise, so blood pressure or the pulse can fall too far.',
+    ),
+    caution(
+        ['dihydropyridine'],
+        ['dihydropyridine'],
+        'These work in the same way, and one normally replaces the other. Blood pressure can fall too far.',
+    ),
+    caution(
+        ['alpha-blocker'],
+        ['alpha-blocker', 'nitrate'],
+        'Together they can make you faint on standing.',
+    ),
+    caution(
+        ['antihypertensive', 'nitrate'],
+        ['decongestant'],
+        'A decongestant narrows blood vessels, which raises blood pressure and works against the heart medicine.',
+    ),
+    caution(
+        ['antihypertensive'],
+        ['nsaid', 'licorice'],
+        'Blood pressure can rise, because the body holds on to salt and water.',
+    ),
+    caution(
+        ['antihypertensive', 'nitrate'],
+        ['hawthorn'],
+        'Hawthorn may lower blood pressure further, and make you dizzy.',
+    ),
+    caution(
+        ['beta-blocker'],
+        ['beta-agonist'],
+        'A beta-blocker can tighten the airways and make the reliever work less well. Report any new wheezing.',
+    ),
+    expected(
+        ['antihypertensive', 'nitrate'],
+        ['antihypertensive', 'nitrate'],
+        'Each lowers blood pressure. Stand up slowly, and tell your care team if you often feel dizzy.',
+    ),
+];

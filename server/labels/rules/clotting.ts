@@ -1,0 +1,164 @@
+import { avoid, caution, expected, type Rule } from './rule';
+
+export const clottingRules: Rule[] = [
+    avoid(
+        ['anticoagulant'],
+        ['anticoagulant'],
+        'Two blood thinners together can cause serious bleeding. They should overlap only in a planned changeover.',
+    ),
+    avoid(
+        ['anticoagulant'],
+        ['nsaid'],
+        'An anti-inflammatory painkiller with a blood thinner can cause serious bleeding, above all in the stomach.',
+    ),
+    avoid(
+        ['p2y12-inhibitor'],
+        ['p2y12-inhibitor'],
+        'These do the same job, and one normally replaces the other. Taking both raises the risk of serious bleeding.',
+    ),
+    avoid(
+        ['nsaid'],
+        ['nsaid'],
+        'Two anti-inflammatory painkillers ease pain no better than one, and add to the risk of stomach bleeding and kidney damage.',
+    ),
+    avoid(
+        ['clopidogrel'],
+        ['omeprazole', 'esomeprazole'],
+        'This stomach medicine makes clopidogrel protect less well against clots. There are others that do not.',
+    ),
+    avoid(
+        ['clopidogrel'],
+        ['enzyme-inducer'],
+        'Clopidogrel can become stronger than intended, which raises the risk of bleeding.',
+    ),
+    avoid(
+        ['ticagrelor'],
+        ['strong-cyp3a-inhibitor'],
+        'Ticagrelor builds up in the body, which can cause serious bleeding.',
+    ),
+    avoid(
+        ['ticagrelor'],
+        ['enzyme-inducer'],
+        'Ticagrelor is cleared too fast to protect you, so a clot could form or a stent could block.',
+    ),
+    avoid(
+        ['direct-anticoagulant', 'coumarin'],
+        ['enzyme-inducer'],
+        'The blood thinner is cleared too fast to protect you, which raises the risk of a stroke or clot.',
+    ),
+    avoid(
+        ['apixaban', 'rivaroxaban'],
+        ['itraconazole', 'ritonavir'],
+        'The blood thinner builds up in the body, which can cause serious bleeding.',
+    ),
+    avoid(
+        ['dabigatran'],
+        ['itraconazole', 'dronedarone', 'cyclosporine'],
+        'Dabigatran builds up in the body, which can cause serious bleeding.',
+    ),
+    avoid(
+        ['coumarin'],
+        ['miconazole', 'fluconazole', 'metronidazole', 'sulfamethoxazole'],
+        'The blood thinner becomes much stronger within days, which can cause serious bleeding. Your INR clinic needs to know now.',
+    ),
+    caution(
+        ['aspirin'],
+        ['nsaid', 'metamizole'],
+        'The painkiller can block aspirin’s protection of the heart, and together they raise the risk of stomach bleeding.',
+    ),
+    caution(
+        ['p2y12-inhibitor'],
+        ['nsaid'],
+        'An anti-inflammatory painkiller with an antiplatelet raises the risk of bleeding, above all in the stomach.',
+    ),
+    caution(
+        ['anticoagulant'],
+        ['antiplatelet'],
+        'Together they raise the risk of bleeding. Cardiologists do prescribe both, often for a set time, so check that yours knows.',
+    ),
+    caution(
+        ['anticoagulant', 'antiplatelet', 'nsaid'],
+        ['ssri', 'snri'],
+        'This kind of antidepressant adds to the risk of bleeding. Report black stools or unusual bruises.',
+    ),
+    caution(
+        ['aspirin', 'nsaid'],
+        ['corticosteroid', 'nicorandil'],
+        'Together they make stomach ulcers and bleeding more likely.',
+    ),
+    caution(
+        ['anticoagulant', 'nsaid'],
+        ['diclofenac'],
+        'A little diclofenac reaches the blood even through the skin, and adds to the risk of bleeding.',
+    ),
+    caution(
+        ['anticoagulant', 'antiplatelet'],
+        ['blood-thinning-supplement'],
+        'The supplement may add to the risk of bleeding. Report unusual bruises or nosebleeds.',
+    ),
+    caution(
+        ['clopidogrel'],
+        ['cyp2c19-inhibitor', 'ritonavir'],
+        'Clopidogrel may protect less well against clots.',
+    ),
+    caution(
+        ['p2y12-inhibitor'],
+        ['opioid'],
+        'Opioids slow the stomach, so the antiplatelet may work later and less well.',
+    ),
+    caution(
+        ['ticagrelor'],
+        ['cyclosporine'],
+        'The level of ticagrelor rises, and with it the risk of bleeding.',
+    ),
+    caution(
+        ['direct-anticoagulant'],
+        ['pgp-inhibitor', 'moderate-cyp3a-inhibitor'],
+        'The level of the blood thinner can rise, above all with weak kidneys. Watch for bleeding.',
+    ),
+    caution(
+        ['coumarin'],
+        ['vitamin K', 'coenzyme Q10', 'ginseng'],
+        'The supplement can weaken the blood thinner, and leave you open to clots. Tell your INR clinic.',
+    ),
+    caution(
+        ['coumarin'],
+        ['acetaminophen'],
+        'Now and then this is fine, but regular use of the painkiller can strengthen the blood thinner. Tell your INR clinic.',
+    ),
+    caution(
+        ['coumarin'],
+        ['nicotine', 'varenicline', 'bupropion'],
+        'Stopping smoking can strengthen the blood thinner. You may need an extra INR test.',
+    ),
+    caution(
+        ['coumarin'],
+        ['amiodarone', 'fibrate'],
+        'The blood thinner becomes stronger, sometimes over weeks, and often has to be adjusted. Keep every INR test.',
+    ),
+    caution(
+        ['coumarin'],
+        [
+            'antibiotic',
+            'azole',
+            'terbinafine',
+            'strong-cyp3a-inhibitor',
+            'moderate-cyp3a-inhibitor',
+            'corticosteroid',
+            'proton-pump-inhibitor',
+            'rosuvastatin',
+            'simvastatin',
+            'red yeast rice',
+            'tramadol',
+            'allopurinol',
+            'levothyroxine',
+            'mirtazapine',
+        ],
+        'The effect of the blood thinner can change. Ask about an extra INR test when the other medicine starts or stops.',
+    ),
+    expected(
+        ['aspirin'],
+        ['p2y12-inhibitor'],
+        'Two antiplatelets are the usual protection after a heart attack or a stent. You may bruise more easily. Report black stools or bleeding that will not stop.',
+    ),
+];

@@ -1,0 +1,101 @@
+import { avoid, caution, type Rule } from './rule';
+
+export const heartRhythmRules: Rule[] = [
+    avoid(
+        ['beta-blocker'],
+        ['verapamil'],
+        'Together they can slow and weaken the heartbeat dangerously.',
+    ),
+    avoid(
+        ['beta-blocker'],
+        ['beta-blocker'],
+        'Both are beta-blockers, and one normally replaces the other. Together they can slow the heart too far.',
+    ),
+    avoid(
+        ['diltiazem'],
+        ['verapamil'],
+        'Both slow the heart in the same way, and together they can block its beat.',
+    ),
+    avoid(
+        ['ivabradine'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
+        'Ivabradine builds up in the body, and can slow the heart too far.',
+    ),
+    avoid(
+        ['ranolazine'],
+        ['strong-cyp3a-inhibitor'],
+        'Ranolazine builds up in the body, and can upset the heart’s rhythm.',
+    ),
+    avoid(
+        ['antiarrhythmic'],
+        ['qt-prolonging'],
+        'Both affect the heart’s electrical timing. Together they can set off a dangerous rhythm.',
+    ),
+    avoid(
+        ['amiodarone', 'dronedarone', 'flecainide'],
+        ['strong-cyp3a-inhibitor'],
+        'The rhythm medicine can build up in the body, and set off a dangerous rhythm.',
+    ),
+    caution(
+        ['beta-blocker'],
+        ['diltiazem', 'amiodarone', 'dronedarone', 'flecainide', 'digoxin', 'ivabradine'],
+        'Both slow the heart. Report dizziness, faintness or a very slow pulse.',
+    ),
+    caution(
+        ['digoxin'],
+        ['pgp-inhibitor', 'macrolide'],
+        'Digoxin can build up to a harmful level. Report nausea, confusion, changes in sight or a very slow pulse.',
+    ),
+    caution(
+        ['digoxin'],
+        ['loop-diuretic', 'thiazide', 'corticosteroid', 'licorice', 'beta-agonist'],
+        'Potassium can fall, and digoxin is then more likely to upset the heart’s rhythm. Blood tests check for this.',
+    ),
+    caution(
+        ['digoxin'],
+        ['calcium', 'vitamin D'],
+        'If calcium rises too high, digoxin is more likely to upset the heart’s rhythm.',
+    ),
+    caution(
+        ['digoxin', 'ivabradine', 'amiodarone', 'dronedarone', 'flecainide'],
+        ['rate-slowing-calcium-blocker', 'digoxin', 'ivabradine'],
+        'Together they can slow the heart too far. Report dizziness, faintness or a very slow pulse.',
+    ),
+    caution(
+        ['digoxin'],
+        [
+            'nsaid',
+            'atorvastatin',
+            'simvastatin',
+            'ticagrelor',
+            'telmisartan',
+            'spironolactone',
+            'nifedipine',
+            'proton-pump-inhibitor',
+            'trimethoprim',
+            'tetracycline',
+            'hawthorn',
+        ],
+        'The effect of digoxin can grow. Its level may need checking when the other medicine starts or stops.',
+    ),
+    caution(
+        ['decongestant', 'beta-agonist'],
+        ['digoxin', 'tricyclic', 'decongestant'],
+        'Together they can make the heart race or beat unevenly.',
+    ),
+    caution(
+        ['qt-prolonging'],
+        ['qt-prolonging'],
+        'Both affect the heart’s electrical timing, which makes a dangerous rhythm more likely. Get help if you faint or your heart races.',
+    ),
+    caution(
+        ['antiarrhythmic'],
+        ['loop-diuretic', 'thiazide', 'licorice'],
+        'Potassium can fall, which makes a dangerous rhythm more likely. Blood tests check for this.',
+    ),
+    caution(
+        ['metoprolol', 'carvedilol', 'nebivolol', 'propranolol', 'flecainide'],
+        ['cyp2d6-inhibitor'],
+        'The heart medicine can build up, and slow the pulse or lower blood pressure too far.',
+    ),
+];

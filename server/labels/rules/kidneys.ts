@@ -1,0 +1,99 @@
+import { avoid, caution, expected, type Rule } from './rule';
+
+export const kidneyRules: Rule[] = [
+    avoid(
+        ['neprilysin-inhibitor'],
+        ['ace-inhibitor'],
+        'Together they can make the face and throat swell dangerously. One replaces the other, with a gap between them.',
+    ),
+    avoid(
+        ['ace-inhibitor', 'arb'],
+        ['ace-inhibitor', 'arb'],
+        'These work in the same way, and one normally replaces the other. Together they can harm the kidneys and raise potassium.',
+    ),
+    avoid(
+        ['aldosterone-blocker'],
+        ['aldosterone-blocker', 'potassium-supplement'],
+        'Potassium can rise high enough to upset the heart. They are combined only under close blood tests.',
+    ),
+    avoid(
+        ['eplerenone'],
+        ['strong-cyp3a-inhibitor'],
+        'Eplerenone builds up in the body, and potassium can rise dangerously.',
+    ),
+    avoid(
+        ['lithium'],
+        ['thiazide', 'loop-diuretic'],
+        'The water tablet makes the kidneys hold on to lithium, which can reach a poisonous level.',
+    ),
+    avoid(
+        ['methotrexate'],
+        ['trimethoprim'],
+        'Together they can stop the bone marrow from making blood cells.',
+    ),
+    caution(
+        ['ace-inhibitor', 'arb'],
+        ['aldosterone-blocker'],
+        'They are often prescribed together for a weak heart, but potassium can rise too far. Keep every blood test.',
+    ),
+    caution(
+        ['ace-inhibitor', 'arb', 'aldosterone-blocker'],
+        ['potassium-supplement', 'trimethoprim', 'cyclosporine', 'enoxaparin'],
+        'Potassium can rise high enough to upset the heart. Ask whether you need a blood test.',
+    ),
+    caution(
+        ['potassium-supplement'],
+        ['trimethoprim', 'cyclosporine', 'nsaid'],
+        'The kidneys clear potassium less well, so it can rise too far.',
+    ),
+    caution(
+        ['ace-inhibitor', 'arb', 'diuretic', 'cyclosporine'],
+        ['nsaid'],
+        'The anti-inflammatory painkiller can harm the kidneys with this, and can raise blood pressure and hold fluid in the body.',
+    ),
+    caution(
+        ['lithium'],
+        [
+            'ace-inhibitor',
+            'arb',
+            'aldosterone-blocker',
+            'nsaid',
+            'metronidazole',
+            'rate-slowing-calcium-blocker',
+        ],
+        'Lithium can become poisonous. Its level needs checking. Report shaking, vomiting or confusion.',
+    ),
+    caution(
+        ['methotrexate'],
+        [
+            'nsaid',
+            'aspirin',
+            'metamizole',
+            'amoxicillin',
+            'ciprofloxacin',
+            'proton-pump-inhibitor',
+            'loop-diuretic',
+        ],
+        'Methotrexate can do more harm to the blood and kidneys. Report mouth sores, fever or bruising.',
+    ),
+    caution(
+        ['loop-diuretic', 'thiazide'],
+        ['loop-diuretic', 'thiazide'],
+        'Two water tablets can drain too much water and salt. Blood tests check for this.',
+    ),
+    caution(
+        ['loop-diuretic', 'thiazide'],
+        ['corticosteroid', 'licorice', 'beta-agonist'],
+        'Both lower potassium, which can cause weakness or an uneven pulse.',
+    ),
+    caution(
+        ['loop-diuretic', 'thiazide'],
+        ['ssri', 'snri'],
+        'Sodium can fall too low, above all in older people. Report confusion or unsteadiness.',
+    ),
+    expected(
+        ['sglt2-inhibitor'],
+        ['diuretic'],
+        'Both help a weak heart by clearing fluid. Ask for advice if you feel dizzy or cannot drink enough.',
+    ),
+];

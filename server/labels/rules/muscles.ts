@@ -1,0 +1,52 @@
+import { avoid, caution, expected, type Rule } from './rule';
+
+const STATIN_RISES =
+    'The level of the statin can rise, so the prescriber may limit it. Report muscle pain, weakness or dark urine.';
+
+export const muscleRules: Rule[] = [
+    avoid(
+        ['statin'],
+        ['statin'],
+        'Both are statins or contain one. Together they raise the risk of muscle and liver damage.',
+    ),
+    avoid(
+        ['simvastatin', 'red yeast rice'],
+        ['strong-cyp3a-inhibitor', 'erythromycin', 'miconazole'],
+        'The statin builds up many times over, which can break down muscle and harm the kidneys.',
+    ),
+    avoid(
+        ['statin'],
+        ['gemfibrozil', 'cyclosporine'],
+        'The statin builds up in the body, which can cause serious muscle damage.',
+    ),
+    caution(['atorvastatin'], ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'], STATIN_RISES),
+    caution(
+        ['simvastatin', 'red yeast rice'],
+        [
+            'moderate-cyp3a-inhibitor',
+            'amiodarone',
+            'amlodipine',
+            'ranolazine',
+            'ticagrelor',
+            'bempedoic acid',
+        ],
+        STATIN_RISES,
+    ),
+    caution(
+        ['rosuvastatin'],
+        ['ticagrelor', 'clopidogrel', 'ritonavir', 'febuxostat'],
+        STATIN_RISES,
+    ),
+    caution(['pravastatin'], ['macrolide', 'bempedoic acid'], STATIN_RISES),
+    caution(
+        ['statin', 'fibrate'],
+        ['fibrate', 'colchicine'],
+        'Each can harm the muscles, and more so together. Report muscle pain, weakness or dark urine.',
+    ),
+    caution(['ezetimibe'], ['fibrate'], 'Together they make gallstones more likely.'),
+    expected(
+        ['statin'],
+        ['ezetimibe', 'evolocumab', 'alirocumab'],
+        'They lower cholesterol in different ways, and work better together. Report muscle pain that you cannot explain.',
+    ),
+];
