@@ -41,7 +41,7 @@ const config: ExpoConfig = {
     },
     web: { output: 'single', favicon: './assets/favicon.png', lang: 'en' },
     plugins: [
-        'expo-router',
+        ['expo-router', { sitemap: false }],
         ['expo-build-properties', { android: { minSdkVersion: 26 } }],
         [
             'expo-splash-screen',

@@ -1,10 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { useCatalogue } from 'src/features/labels/useCatalogue';
+
+import { HealthStoreCopier } from '../measurements/HealthStoreCopier';
+import { Reminders } from '../reminders/Reminders';
+import { TrainingProvider } from '../training/TrainingProvider';
+
 interface Props {
     children: ReactNode;
 }
 
 /** What runs behind all of a patient's screens. */
 export function PatientServices({ children }: Props): ReactNode {
-    return children;
+    // Fetched now, so that search and interaction warnings work when the phone is next offline.
+    useCatalogue();
+    return (
+        <Reminders>
+            <HealthStoreCopier />
+            <TrainingProvider>{children}</TrainingProvider>
+        </Reminders>
+    );
 }
