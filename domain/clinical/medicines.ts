@@ -6,3 +6,6 @@ export const REFILL_LEAD_DAYS = 7;
  * offers to leave the second out. For a smaller shift, going without would do more harm.
  */
 export const CROWDED_SHARE_OF_GAP = 0.5;
+
+/** More tablets, capsules or patches at once than this is more likely a slip, so the app asks. */
+export const USUAL_MOST_PIECES = 4;

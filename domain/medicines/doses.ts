@@ -19,6 +19,7 @@ export interface PlannedDose {
     unit: string;
     strength: string;
     form: string;
+    instructions: string;
     /** When the medicine was stopped or paused soon after this fell due. Don't ask for it then. */
     withdrawnAt: string | null;
 }
@@ -49,6 +50,7 @@ function dosesUnder({ regimen, change }: Period, date: string, idStem: string): 
         unit,
         strength,
         form,
+        instructions: regimen.instructions,
         withdrawnAt: null,
     }));
 }

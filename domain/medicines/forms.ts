@@ -35,3 +35,14 @@ export function isUnit(unit: string): unit is Unit {
 export function unitsOf(form: string): readonly [Unit, ...Unit[]] {
     return UNITS_BY_FORM[isForm(form) ? form : 'other'];
 }
+
+/** Parts `2 puffs` into `2` and `puff`. A unit that is not one of ours is left as it was typed. */
+export function splitAmount(typed: string): { number: string; unit: string } {
+    const [number = ''] = /^[\d\s.,/¼-¾⅐-⅞]*/.exec(typed) ?? [];
+    const words = typed.slice(number.length).trim();
+    const singular = words
+        .toLowerCase()
+        .replace(/ies$/, 'y')
+        .replace(/(?<=ch)es$|s$/, '');
+    return { number: number.trim(), unit: isUnit(singular) ? singular : words };
+}

@@ -26,17 +26,20 @@ const repeat = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('cycle'), on: dayCount, off: dayCount, firstDay: calendarDate }),
 ]);
 
-const asNeeded = z.object({
+const USES_RANGE = 'Enter a whole number from 1 to 100';
+const GAP_RANGE = 'Enter a gap from 1 minute to 7 days';
+
+export const asNeeded = z.object({
     amount: doseAmount.nullable(),
     /** The most uses in any 24 hours. */
-    dailyMax: z.int().min(1).max(100).nullable(),
-    minGapMinutes: z.int().min(1).max(10_080).nullable(),
+    dailyMax: z.int(USES_RANGE).min(1, USES_RANGE).max(100, USES_RANGE).nullable(),
+    minGapMinutes: z.int(GAP_RANGE).min(1, GAP_RANGE).max(10_080, GAP_RANGE).nullable(),
 });
 
 const distinct = (values: unknown[]): boolean => new Set(values).size === values.length;
 
 /** How much to take, and when. */
-const dosing = z
+export const dosing = z
     .object({
         strength: text(60),
         form: text(60),

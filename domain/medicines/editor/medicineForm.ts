@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+import { calendarDate } from 'domain/input/fields';
+
+import { type Medicine, medicineFields } from '../records';
+import { type Dosing, regimen, type Regimen } from '../regimen';
+import { dosingAnswers, dosingOf, optionalDate, withoutHiddenFields } from './dosingForm';
+import { BLANK_DOSING, dosingValues, type DosingValues } from './dosingValues';
+import { draftStep, type DraftStep } from './stepForm';
+
+type Details = z.output<typeof medicineFields>;
+
+export interface MedicineValues extends DosingValues, Details {
+    instructions: string;
+    steps: DraftStep[];
+    startDate: string;
+    endDate: string;
+    /** Whether a change of dosing waits for `changeFrom`. */
+    changeLater: boolean;
+    changeFrom: string;
+}
+
+/** What the editor's fields say, once each has been read. */
+export interface MedicineDraft extends Pick<Regimen, 'instructions' | 'startDate' | 'endDate'> {
+    details: Details;
+    dosing: Dosing;
+    /** The later day on which `dosing` takes over. */
+    changeFrom: string | null;
+    steps: DraftStep[];
+}
+
+export function blankValues(today: string): MedicineValues {
+    return {
+        ...dosingValues(BLANK_DOSING, 'drug'),
+        name: '',
+        labelSetId: null,
+        reason: '',
+        instructions: '',
+        steps: [],
+        startDate: today,
+        endDate: '',
+        changeLater: false,
+        changeFrom: '',
+    };
+}
+
+export function editValues(medicine: Medicine, current: Regimen): MedicineValues {
+    return {
+        ...blankValues(current.startDate),
+        ...dosingValues(current.dosing, medicine.kind),
+        ...medicineFields.parse(medicine),
+        instructions: current.instructions,
+        steps: current.steps.map((step) => draftStep(step, current.dosing.slots)),
+        endDate: current.endDate ?? '',
+    };
+}
+
+export function restartValues(medicine: Medicine, last: Regimen, today: string): MedicineValues {
+    const afresh = { ...last, steps: [], startDate: today, endDate: null };
+    return { ...editValues(medicine, afresh), firstDay: '' };
+}
+
+const medicineAnswers = dosingAnswers.safeExtend({
+    ...medicineFields.shape,
+    instructions: regimen.shape.instructions,
+    steps: z.array(z.custom<DraftStep>()),
+    startDate: calendarDate,
+    endDate: optionalDate,
+    changeFrom: calendarDate.nullable(),
+});
+
+type Answers = z.output<typeof medicineAnswers>;
+
+function checkDates(answers: Answers, today: string, context: z.RefinementCtx): void {
+    const { startDate, endDate, changeFrom, steps } = answers;
+    const refuse = (field: keyof Answers, message: string): void =>
+        context.addIssue({ code: 'custom', path: [field], message });
+    const isOutside = (date: string): boolean => date <= startDate || date > (endDate ?? date);
+
+    if (endDate && endDate < startDate) refuse('endDate', 'The end cannot be before the start');
+    if (changeFrom && (changeFrom <= today || isOutside(changeFrom))) {
+        refuse('changeFrom', 'Choose a day after today, between the start and end dates');
+    }
+    if (steps.some(({ from }) => isOutside(from))) {
+        refuse('steps', 'Each step must begin after the start date, and by the end date');
+    }
+}
+
+/** `isUnderWay` is for a medicine that is being changed, rather than begun or restarted. */
+export function medicineForm(
+    today: string,
+    isUnderWay: boolean,
+): z.ZodType<MedicineDraft, MedicineValues> {
+    return z
+        .custom<MedicineValues>()
+        .transform((values): z.input<typeof medicineAnswers> => ({
+            ...withoutHiddenFields(values),
+            labelSetId: values.kind === 'drug' ? values.labelSetId : null,
+            changeFrom: values.changeLater ? values.changeFrom : null,
+        }))
+        .pipe(
+            medicineAnswers.superRefine((answers, context) => checkDates(answers, today, context)),
+        )
+        .transform((answers) => {
+            const { instructions, startDate, endDate, changeFrom, steps } = answers;
+            const startsOn = changeFrom ?? (isUnderWay && today > startDate ? today : startDate);
+            const details = medicineFields.parse(answers);
+            const dosing = dosingOf(answers, startsOn);
+            return { details, dosing, instructions, startDate, endDate, changeFrom, steps };
+        });
+}

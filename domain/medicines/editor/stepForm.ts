@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { calendarDate } from 'domain/input/fields';
+
+import type { Step } from '../regimen';
+import { dosingAnswers, dosingOf, withoutHiddenFields } from './dosingForm';
+import type { DosingValues } from './dosingValues';
+
+export interface StepValues extends DosingValues {
+    from: string;
+}
+
+/** A step as the editor holds it. */
+export interface DraftStep extends Step {
+    /** It has the same times as the first dosing, so it goes along when those move. */
+    sharesTimes: boolean;
+}
+
+export function draftStep(step: Step, firstTimes: { time: string }[]): DraftStep {
+    const { slots } = step.dosing;
+    const sharesTimes =
+        slots.length === firstTimes.length &&
+        slots.every((slot) => firstTimes.some(({ time }) => time === slot.time));
+    return { ...step, sharesTimes };
+}
+
+/** A step begins after the day `after`, on a date that none of `others` has. */
+export function stepForm(after: string, others: Step[]): z.ZodType<Step, StepValues> {
+    const from = calendarDate
+        .refine((date) => date > after, 'Choose a day after today, and after the start date')
+        .refine((date) => others.every((step) => step.from !== date), 'Another step has this date');
+    return z
+        .custom<StepValues>()
+        .transform(withoutHiddenFields)
+        .pipe(dosingAnswers.safeExtend({ from }))
+        .transform((answers) => ({ from: answers.from, dosing: dosingOf(answers, answers.from) }));
+}
