@@ -4,7 +4,8 @@ import { derivedId } from 'domain/records/derivedId';
 import type { Actor } from 'domain/records/recordType';
 import { put, type Write } from 'domain/records/writes';
 
-import type { MedicinePlan, Period } from './plan';
+import { changedGaps, type Gap } from './gaps';
+import { currentRegimen, type MedicinePlan, type Period } from './plan';
 import type { RegimenChange, RegimenCheck } from './records';
 
 export type ChangeKind =
@@ -20,11 +21,21 @@ export function changeKind({ regimen, replaces }: RegimenChange): ChangeKind {
     return dequal(regimen, { ...replaces, zone: regimen.zone }) ? 'moved' : 'changed';
 }
 
+/** The stop or the pause that stands, if there is one. */
+export function haltOf(plan: MedicinePlan, now: Date): RegimenChange | undefined {
+    const { stops, pause } = currentRegimen(plan, now);
+    const isHalt = (change: RegimenChange): boolean =>
+        stops[0]
+            ? changeKind(change) === 'stopped' && change.regimen.stops.includes(stops[0])
+            : changeKind(change) === 'paused' && pause !== null;
+    return plan.periods.findLast(({ change }) => isHalt(change))?.change;
+}
+
 /** Changes to one medicine that someone has yet to look at. */
 export interface UncheckedChanges {
     plan: MedicinePlan;
-    /** Oldest first, and never empty. */
-    periods: Period[];
+    /** Oldest first. */
+    periods: [Period, ...Period[]];
     /** Record that they have been looked at. */
     writes: Write[];
 }
@@ -48,10 +59,21 @@ export function changesToCheck(
         !checked.has(`${change.id}${conflict}`);
 
     return plans.flatMap((plan) => {
-        const periods = plan.periods.filter(isNews);
-        const writes = periods.map(({ change, conflict }) =>
-            checkOf(change.id, conflict, viewer.id),
+        const [first, ...rest] = plan.periods.filter(isNews);
+        if (!first) return [];
+        const writes = [first, ...rest].map((one) =>
+            checkOf(one.change.id, one.conflict, viewer.id),
         );
-        return periods.length ? [{ plan, periods, writes }] : [];
+        return [{ plan, periods: [first, ...rest], writes }];
     });
+}
+
+/** The shortest gap still to come that any of these changes has shortened. */
+export function gapAhead(
+    plan: MedicinePlan,
+    [first]: UncheckedChanges['periods'],
+    now: Date,
+): Gap | null {
+    const without = { ...plan, periods: plan.periods.slice(0, plan.periods.indexOf(first)) };
+    return changedGaps(without, plan, now).shortened;
 }

@@ -1,9 +1,9 @@
 import { derivedId } from 'domain/records/derivedId';
 import { addDays, datesFrom } from 'domain/time/calendar';
-import { instantAt } from 'domain/time/zone';
+import { instantAt, localDate } from 'domain/time/zone';
 
-import type { MedicinePlan, Period } from './plan';
-import { dosingOn, slotsOn, stateOn } from './schedule';
+import { currentRegimen, type MedicinePlan, type Period } from './plan';
+import { daysInRound, dosingOn, slotsOn, stateOn } from './schedule';
 
 export interface PlannedDose {
     /** The same on every device, for one medicine, date and slot. */
@@ -93,4 +93,12 @@ export function plannedDoses(plan: MedicinePlan, first: string, last: string): P
     return datesFrom(first, last)
         .flatMap((date) => dosesOn(periods, date, idStem))
         .sort((a, b) => (a.dueAt + a.id < b.dueAt + b.id ? -1 : 1));
+}
+
+/** The first dose to fall due within one round of the schedule. */
+export function nextDose(plan: MedicinePlan, now: Date): PlannedDose | undefined {
+    const { dosing, zone } = currentRegimen(plan, now);
+    const today = localDate(now, zone);
+    const doses = plannedDoses(plan, today, addDays(today, daysInRound(dosing.repeat)));
+    return doses.find(({ dueAt }) => dueAt > now.toISOString());
 }

@@ -1,9 +1,10 @@
 import { CROWDED_SHARE_OF_GAP } from 'domain/clinical/medicines';
 import { addDays } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from './doses';
-import type { MedicinePlan, Period } from './plan';
+import { currentRegimen, type MedicinePlan } from './plan';
 import { daysInRound } from './schedule';
 
 /** The time between two doses that follow each other, where a change has altered it. */
@@ -44,13 +45,14 @@ function settledMinutes(doses: PlannedDose[], after: string): number {
 
 function gapsAround(
     date: string,
-    [without, withChange]: [MedicinePlan, MedicinePlan],
-    { change, before, regimen }: Period,
+    plans: [before: MedicinePlan, after: MedicinePlan],
+    now: Date,
 ): { gaps: Gap[]; crowded: PlannedDose[] } {
-    const dosings = [regimen, ...regimen.steps, before ?? regimen].map(({ dosing }) => dosing);
-    const round = Math.max(...dosings.map(({ repeat }) => daysInRound(repeat)));
-    const range = [addDays(date, -round - 2), addDays(date, 3 * round + 3)] as const;
-    const [old, doses] = [plannedDoses(without, ...range), plannedDoses(withChange, ...range)];
+    const regimens = plans.map((plan) => currentRegimen(plan, now));
+    const stages = regimens.flatMap((regimen) => [regimen, ...regimen.steps]);
+    const round = Math.max(...stages.map(({ dosing }) => daysInRound(dosing.repeat)));
+    const range = [addDays(date, -2 * round - 2), addDays(date, 3 * round + 3)] as const;
+    const [old, doses] = [plannedDoses(plans[0], ...range), plannedDoses(plans[1], ...range)];
     const settled = settledMinutes(doses, addDays(date, 2));
 
     const gaps: Gap[] = [];
@@ -58,7 +60,7 @@ function gapsAround(
     for (const [index, later] of doses.entries()) {
         const earlier = doses[index - 1];
         const minutes = minutesBetween(earlier, later);
-        if (!earlier || minutes === undefined || later.dueAt <= change.from) continue;
+        if (!earlier || minutes === undefined || later.dueAt <= now.toISOString()) continue;
         const usualMinutes =
             gapBefore(old, ({ id }) => id === later.id) ??
             gapBefore(old, ({ dueAt }) => dueAt > earlier.dueAt) ??
@@ -71,15 +73,11 @@ function gapsAround(
     return { gaps, crowded };
 }
 
-/** What a plan's last change does to the time between its doses, at once and at each step. */
-export function changedGaps(plan: MedicinePlan): ChangedGaps {
-    const period = plan.periods.at(-1);
-    if (!period?.before) return { shortened: null, lengthened: null, crowded: [] };
-
-    const without = { ...plan, periods: plan.periods.slice(0, -1) };
-    const found = [period.change, ...period.regimen.steps].map(({ from }) =>
-        gapsAround(from.slice(0, 10), [without, plan], period),
-    );
+/** What a change does to the time before each dose still to come, at once and at each step. */
+export function changedGaps(before: MedicinePlan, after: MedicinePlan, now: Date): ChangedGaps {
+    const { steps, zone } = currentRegimen(after, now);
+    const dates = [localDate(now, zone), ...steps.map(({ from }) => from)];
+    const found = dates.map((date) => gapsAround(date, [before, after], now));
     const gaps = found.flatMap((one) => one.gaps).sort((a, b) => a.minutes - b.minutes);
     const crowded = new Map(found.flatMap((one) => one.crowded).map((dose) => [dose.id, dose]));
     return {

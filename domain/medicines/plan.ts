@@ -66,6 +66,13 @@ export function plansOf(medicines: Medicine[], changes: RegimenChange[]): Medici
     return medicines.map((medicine) => planOf(medicine, byMedicine.get(medicine.id) ?? []));
 }
 
+/** What a new medicine's first regimen is worked out on, before either is saved. */
+export function unsavedPlan(id: string, now: Date): MedicinePlan {
+    const times = { createdAt: now.toISOString(), updatedAt: now.toISOString() };
+    const envelope = { id, patientId: '', createdBy: '', updatedBy: '', ...times };
+    return planOf({ ...envelope, name: '', kind: 'drug', labelSetId: null, reason: '' }, []);
+}
+
 /** Stands in until a medicine's first regimen has arrived. */
 function unscheduled({ createdAt }: Medicine): Regimen {
     const blank = { strength: '', form: '', unit: '' };

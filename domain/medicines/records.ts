@@ -13,8 +13,6 @@ export const medicineFields = z.object({
     reason: text(500).default(''),
 });
 
-export const changeReason = text(500);
-
 /** One decision about a medicine: the regimen that its author wanted, and the one they saw. */
 const regimenFields = z.object({
     medicineId: id,
@@ -32,15 +30,17 @@ const regimenFields = z.object({
         .max(100)
         .default([]),
     /** Why it was stopped or paused. */
-    reason: changeReason.default(''),
+    reason: text(500).default(''),
 });
 
 /** Says that its author has looked at a change, and whether it was then known to be in conflict. */
 const checkFields = z.object({ regimenId: id, conflict: z.boolean() });
 
-export const recommendationText = requiredText(2000, 'Type the recommendation');
-
-const recommendationFields = z.object({ medicineId: id, authorId: id, text: recommendationText });
+export const recommendationFields = z.object({
+    medicineId: id,
+    authorId: id,
+    text: requiredText(2000, 'Type the recommendation'),
+});
 
 export const MOST_SUPPLY = 1_000_000;
 

@@ -88,3 +88,6 @@ export type Dosing = z.output<typeof dosing>;
 export type Regimen = z.output<typeof regimen>;
 export type Step = Regimen['steps'][number];
 export type Pause = NonNullable<Regimen['pause']>;
+
+/** The part of a regimen that the editor sets. */
+export type Schedule = Omit<Regimen, 'zone' | 'pause' | 'stops'>;

@@ -1,6 +1,9 @@
+import { z } from 'zod';
+
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { MISSED_AFTER } from 'domain/clinical/agenda';
 import { REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
+import { typedNumber } from 'domain/input/amount';
 import { put, type Write } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
@@ -8,7 +11,7 @@ import { localDate } from 'domain/time/zone';
 
 import { plannedDoses } from './doses';
 import { currentRegimen, type MedicinePlan } from './plan';
-import type { Supply } from './records';
+import { MOST_SUPPLY, type Supply } from './records';
 import { slotsOn } from './schedule';
 
 export interface SupplyOutlook {
@@ -64,6 +67,10 @@ export function supplyOutlook(
     const oneDayOfUse = asNeeded ? total([asNeeded]) * (asNeeded.dailyMax ?? 1) : 0;
     return { left, runsOut: null, refillDue: left < oneDayOfUse };
 }
+
+export const supplyForm = z.object({
+    count: typedNumber().pipe(z.number().max(MOST_SUPPLY, `Enter ${MOST_SUPPLY} or less`)),
+});
 
 export function countSupply(medicineId: string, count: number, now: Date): Write {
     return put('supplies', medicineId, { count, countedAt: now.toISOString() });

@@ -21,7 +21,7 @@ export function moveToZone(plans: MedicinePlan[], zone: string, now: Date): Zone
         .filter((plan) => currentRegimen(plan, now).zone !== zone)
         .map((plan) => {
             const moved = revise(plan, { zone }, now);
-            const gaps = changedGaps(moved.plan);
+            const gaps = changedGaps(plan, moved.plan, now);
             return {
                 gaps: { ...gaps, medicine: plan.medicine },
                 write: moved.write,

@@ -1,10 +1,8 @@
 import { realSteps } from '../merge';
-import type { Dosing, Regimen, Step } from '../regimen';
+import type { Dosing, Regimen, Schedule, Step } from '../regimen';
 import { identifySlots, withMovedTimes } from '../slots';
 import type { MedicineDraft } from './medicineForm';
 import type { DraftStep } from './stepForm';
-
-export type Schedule = Omit<Regimen, 'zone' | 'pause' | 'stops'>;
 
 export function continuing(dosing: Dosing, former: Dosing | undefined): Dosing {
     return { ...dosing, slots: identifySlots(dosing.slots, former?.slots ?? []) };

@@ -102,7 +102,7 @@ async function nextRegimen(
     const adds = added.length && mode === 'edit' ? await ask.addedToday(added) : unasked;
     if (!adds) return undefined;
 
-    const { shortened, crowded } = changedGaps(revised({ adds }).plan);
+    const { shortened, crowded } = changedGaps(plan, revised({ adds }).plan, now);
     const answer = shortened ? await ask.shorterGap(shortened, crowded) : 'keep';
     return answer && [revised({ adds, leftOut: answer === 'leaveOut' ? crowded : [] }).write];
 }

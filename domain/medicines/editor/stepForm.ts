@@ -24,10 +24,9 @@ export function draftStep(step: Step, firstTimes: { time: string }[]): DraftStep
     return { ...step, sharesTimes };
 }
 
-/** A step begins after the day `after`, on a date that none of `others` has. */
-export function stepForm(after: string, others: Step[]): z.ZodType<Step, StepValues> {
+export function stepForm(today: string, others: Step[]): z.ZodType<Step, StepValues> {
     const from = calendarDate
-        .refine((date) => date > after, 'Choose a day after today, and after the start date')
+        .refine((date) => date > today, 'Choose a day after today')
         .refine((date) => others.every((step) => step.from !== date), 'Another step has this date');
     return z
         .custom<StepValues>()

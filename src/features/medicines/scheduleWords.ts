@@ -1,4 +1,4 @@
-import type { AsNeeded, Dosing, Regimen, Repeat } from 'domain/medicines/regimen';
+import type { AsNeeded, Dosing, Repeat, Schedule, Step } from 'domain/medicines/regimen';
 import { daysBetween } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
@@ -65,8 +65,13 @@ export function strengthAndDosingWords(dosing: Dosing): string {
     return dosing.strength ? t('schedule.ofStrength', words) : words.dosing;
 }
 
+/** From 21 January, 5 mg: 1 capsule at 20:00, every day */
+export function stepWords({ from, dosing }: Step, today: string): string {
+    return clauses(t('steps.from', { day: dayWords(from, today) }), strengthAndDosingWords(dosing));
+}
+
 /** A whole regimen as one sentence: 1 tablet at 08:00, every day, from today until 12 January. */
-export function regimenSentence(regimen: Regimen, today: string): string {
+export function regimenSentence(regimen: Schedule, today: string): string {
     const { dosing, steps, startDate, endDate } = regimen;
     const strengthChanges = steps.some((step) => step.dosing.strength !== dosing.strength);
     const words = strengthChanges ? strengthAndDosingWords : dosingWords;

@@ -1,0 +1,1 @@
+export { AddMedicineScreen as default } from 'src/components/medicines/AddMedicineScreen';

@@ -1,0 +1,1 @@
+export { EditMedicineScreen as default } from 'src/components/medicines/EditMedicineScreen';

@@ -1,0 +1,1 @@
+export { MedicineScreen as default } from 'src/components/medicines/MedicineScreen';

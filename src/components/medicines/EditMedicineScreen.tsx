@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+
+import { editValues, restartValues } from 'domain/medicines/editor/medicineForm';
+import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import { isActive } from 'domain/medicines/schedule';
+import { useToday } from 'src/features/medicines/useToday';
+
+import { MedicineEditor } from './editor/MedicineEditor';
+import { RoutedMedicine } from './RoutedMedicine';
+
+function OpenedEditor({ plan }: { plan: MedicinePlan }): ReactNode {
+    const today = useToday();
+    // Settled on opening. If a stop arrives meanwhile, saving an edit must not become a restart.
+    const [{ mode, ...opened }] = useState(() => ({
+        mode: isActive(currentState(plan, new Date())) ? ('edit' as const) : ('restart' as const),
+        details: plan.medicine,
+        regimen: currentRegimen(plan, new Date()),
+    }));
+    const { details, regimen } = opened;
+    return (
+        <MedicineEditor
+            {...{ mode, plan, opened }}
+            values={
+                mode === 'edit'
+                    ? editValues(details, regimen)
+                    : restartValues(details, regimen, today)
+            }
+            parent={`/medicines/${details.id}`}
+        />
+    );
+}
+
+/** Changes a current medicine, or restarts a past one. */
+export function EditMedicineScreen(): ReactNode {
+    return <RoutedMedicine>{(plan) => <OpenedEditor plan={plan} />}</RoutedMedicine>;
+}

@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { haltOf } from 'domain/medicines/changes';
+import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import { resumeMedicine } from 'domain/medicines/revise';
+import { isActive } from 'domain/medicines/schedule';
+import { Button, Column, Grid, useCommand, useDialog, useToast } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { changeWords } from 'src/features/medicines/changeWords';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+
+import { HaltSheet } from './HaltSheet';
+
+interface Props {
+    plan: MedicinePlan;
+    now: Date;
+}
+
+export function MedicineActions({ plan, now }: Props): ReactNode {
+    const { t } = useTranslation(['medicines', 'common']);
+    const { records, viewer } = useFolder();
+    const router = useFolderRouter();
+    const dialog = useDialog();
+    const toast = useToast();
+    const authorName = useAuthorName();
+    const [halting, setHalting] = useState<'pause' | 'stop'>();
+    const { id, name } = plan.medicine;
+
+    /** A patient may undo the care team's pause or stop, but not by a slip of the thumb. */
+    async function mayGoOn(): Promise<boolean> {
+        const halt = haltOf(plan, now);
+        if (viewer.role !== 'patient' || !halt || halt.createdBy === viewer.id) return true;
+        return dialog.confirm({
+            title: changeWords(halt, authorName(halt.createdBy)),
+            message: t('actions.teamHalted'),
+            confirm: t('common:continue'),
+            danger: true,
+        });
+    }
+    const edit = (): void => router.push(`/medicines/${id}/edit`);
+    const restart = useCommand(async () => (await mayGoOn()) && edit());
+    const resume = useCommand(async () => {
+        if (!(await mayGoOn())) return;
+        await records.save(resumeMedicine(plan, new Date()));
+        toast(t('actions.resumed', { name }));
+    });
+
+    const state = currentState(plan, now);
+    if (!isActive(state)) {
+        return <Button icon="refresh" label={t('actions.restart')} onPress={restart.run} />;
+    }
+    const { pause } = currentRegimen(plan, now);
+    return (
+        <Column gap="sm">
+            {pause && (
+                <Button
+                    icon="play"
+                    label={t(state === 'paused' ? 'actions.resume' : 'actions.cancelPause')}
+                    onPress={resume.run}
+                />
+            )}
+            <Button
+                kind={pause ? 'secondary' : 'primary'}
+                icon="create-outline"
+                label={t('common:edit')}
+                onPress={edit}
+            />
+            <Grid minWidth={pause ? 170 : 115} gap="sm">
+                <Button
+                    kind="secondary"
+                    icon="pause"
+                    label={t(pause ? 'actions.changePause' : 'actions.pause')}
+                    onPress={() => setHalting('pause')}
+                />
+                <Button
+                    kind="secondary"
+                    icon="stop"
+                    label={t('actions.stop')}
+                    onPress={() => setHalting('stop')}
+                />
+            </Grid>
+            {halting && (
+                <HaltSheet halt={halting} plan={plan} onClose={() => setHalting(undefined)} />
+            )}
+        </Column>
+    );
+}

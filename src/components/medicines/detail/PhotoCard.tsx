@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import type { Medicine } from 'domain/medicines/records';
+import { put, remove } from 'domain/records/writes';
+import { Button, Card, Grid, makeStyles, Text, useCommand, useDialog } from 'src/components/ui';
+import { useDevice } from 'src/context/device';
+import { useFolder } from 'src/context/folder';
+import { useMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
+import type { PhotoSource } from 'src/services/photos/photos';
+
+interface Props {
+    medicine: Medicine;
+}
+
+export function PhotoCard({ medicine }: Props): ReactNode {
+    const { t } = useTranslation(['medicines', 'common']);
+    const styles = useStyles();
+    const { photos } = useDevice();
+    const { records, viewer } = useFolder();
+    const dialog = useDialog();
+    const photo = useMedicinePhoto(medicine.id);
+
+    const choose = useCommand(async (source: PhotoSource) => {
+        const chosen = await photos.choose(source);
+        if (typeof chosen === 'object') {
+            await records.save(put('medicine-photos', medicine.id, chosen));
+        } else if (chosen === 'unreadable') {
+            await dialog.tell(t('photo.unreadable', { returnObjects: true }));
+        } else if (chosen === 'denied') {
+            const agreed = await dialog.confirm(t('photo.denied', { returnObjects: true }));
+            if (agreed) await Linking.openSettings();
+        }
+    });
+    const discard = useCommand(async () => {
+        const question = { ...t('photo.discard', { returnObjects: true }), danger: true };
+        if (await dialog.confirm(question))
+            await records.save(remove('medicine-photos', medicine.id));
+    });
+
+    const isPatient = viewer.role === 'patient';
+    if (!photo && !isPatient) return null;
+    return (
+        <Card
+            title={t(`photo.title.${viewer.role}`)}
+            aside={
+                photo && isPatient ? (
+                    <Button compact kind="link" label={t('photo.remove')} onPress={discard.run} />
+                ) : null
+            }
+        >
+            {photo ? (
+                <Image
+                    source={photo}
+                    alt={t('photo.alt', { name: medicine.name })}
+                    contentFit="contain"
+                    // The database is encrypted, and the picture cache on disk is not.
+                    cachePolicy="memory"
+                    style={styles.photo}
+                />
+            ) : (
+                <Text variant="caption">{t(`photo.invitation.${medicine.kind}`)}</Text>
+            )}
+            {isPatient && (
+                <Grid minWidth={190} gap="sm">
+                    <Button
+                        kind="secondary"
+                        icon="camera-outline"
+                        label={t('photo.camera')}
+                        onPress={() => choose.run('camera')}
+                    />
+                    <Button
+                        kind="secondary"
+                        icon="images-outline"
+                        label={t('photo.library')}
+                        onPress={() => choose.run('library')}
+                    />
+                </Grid>
+            )}
+        </Card>
+    );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+    photo: {
+        width: '100%',
+        aspectRatio: 4 / 3,
+        borderRadius: radius.control,
+        backgroundColor: colors.row,
+    },
+}));

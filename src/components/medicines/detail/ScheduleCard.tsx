@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { haltOf } from 'domain/medicines/changes';
+import { nextDose } from 'domain/medicines/doses';
+import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import { isActive } from 'domain/medicines/schedule';
+import { localDate } from 'domain/time/zone';
+import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
+import { Card, Column, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { capitalised, dosingWords, stepWords } from 'src/features/medicines/scheduleWords';
+import { pauseWords, stateWords, zoneWords } from 'src/features/medicines/stateWords';
+import { formatDate, formatRelativeDay } from 'src/locales/format';
+
+import { STATE_LOOKS } from '../stateLooks';
+import { MedicineActions } from './MedicineActions';
+
+interface Props {
+    plan: MedicinePlan;
+    now: Date;
+}
+
+function Fact({ label, value }: { label: string; value?: string | false | null }): ReactNode {
+    if (!value) return null;
+    return (
+        <Column gap="none">
+            <Text variant="caption">{label}</Text>
+            <Text color="ink">{value}</Text>
+        </Column>
+    );
+}
+
+export function ScheduleCard({ plan, now }: Props): ReactNode {
+    const { t } = useTranslation('medicines');
+    const { zone } = useFolder();
+    const today = localDate(now, zone);
+    const regimen = currentRegimen(plan, now);
+    const state = currentState(plan, now);
+    const { dosing, steps, pause, startDate, endDate } = regimen;
+    const schedule = capitalised(dosingWords(dosing));
+    const next = dosing.repeat.kind !== 'daily' && nextDose(plan, now);
+    const dates = { start: formatDate(startDate), end: endDate && formatDate(endDate) };
+
+    return (
+        <Card tab={{ ...STATE_LOOKS[state], label: stateWords(plan, now) }}>
+            {isActive(state) && state !== 'paused' ? (
+                <Text variant="heading">{schedule}</Text>
+            ) : (
+                <Fact
+                    label={t(isActive(state) ? 'detail.afterPause' : 'detail.lastSchedule')}
+                    value={schedule}
+                />
+            )}
+            <AsNeededLog plan={plan} />
+            <Fact label={t('detail.why')} value={haltOf(plan, now)?.reason} />
+            <Fact label={t('editor.instructions')} value={regimen.instructions} />
+            <Fact label={t('detail.next')} value={next && formatRelativeDay(next.date, today)} />
+            <Fact
+                label={t('changes.topic.steps')}
+                value={steps.map((step) => stepWords(step, today)).join('\n')}
+            />
+            <Fact
+                label={t('detail.plannedPause')}
+                value={pause && pause.from > today && pauseWords(pause, today)}
+            />
+            <Fact
+                label={t('changes.topic.zone')}
+                value={regimen.zone !== zone && zoneWords(regimen.zone)}
+            />
+            <Fact label={t('editor.reason')} value={plan.medicine.reason} />
+            <Fact
+                label={t('detail.dates')}
+                value={t(endDate ? 'detail.fromTo' : 'detail.from', dates)}
+            />
+            <MedicineActions plan={plan} now={now} />
+        </Card>
+    );
+}

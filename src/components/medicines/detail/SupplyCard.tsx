@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
+import { supplyOutlook } from 'domain/medicines/supply';
+import { Banner, Button, Card, Grid, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { amountWords } from 'src/features/medicines/doseWords';
+import { refillWords } from 'src/features/medicines/stateWords';
+import { useSupplies } from 'src/features/medicines/useSupplies';
+import { formatDate } from 'src/locales/format';
+
+import { SupplySheet } from './SupplySheet';
+
+interface Props {
+    plan: MedicinePlan;
+    now: Date;
+}
+
+export function SupplyCard({ plan, now }: Props): ReactNode {
+    const { t } = useTranslation('medicines');
+    const isPatient = useFolder().viewer.role === 'patient';
+    const supplies = useSupplies().data;
+    const [task, setTask] = useState<'count' | 'add'>();
+    const counted = supplies?.get(plan.medicine.id);
+    if (!supplies || !(counted || isPatient)) return null;
+
+    const { unit } = currentRegimen(plan, now).dosing;
+    const outlook = counted && supplyOutlook(plan, counted.supply, counted.acts, now);
+    return (
+        <Card title={t('supply.title')}>
+            {outlook ? (
+                <Text variant="figure">
+                    {t('supply.left', { amount: amountWords({ amount: outlook.left, unit }) })}
+                </Text>
+            ) : (
+                <Text variant="caption">{t('supply.invitation')}</Text>
+            )}
+            {outlook?.refillDue && (
+                <Banner
+                    tone="warning"
+                    icon="hourglass-outline"
+                    title={refillWords(outlook)}
+                    message={isPatient ? t('supply.refillAdvice') : undefined}
+                />
+            )}
+            {outlook?.runsOut && !outlook.refillDue && (
+                <Text>
+                    {t('supply.lasts', {
+                        count: outlook.runsOut.inDays,
+                        date: formatDate(outlook.runsOut.refillOn, 'dayMonth'),
+                    })}
+                </Text>
+            )}
+            {isPatient && (
+                <Grid minWidth={145} gap="sm">
+                    {counted && (
+                        <Button
+                            kind="secondary"
+                            label={t('supply.add.title')}
+                            onPress={() => setTask('add')}
+                        />
+                    )}
+                    <Button
+                        kind="secondary"
+                        label={t(counted ? 'supply.recount' : 'supply.count.title')}
+                        onPress={() => setTask('count')}
+                    />
+                </Grid>
+            )}
+            {task && (
+                <SupplySheet
+                    {...{ task, unit, counted }}
+                    medicineId={plan.medicine.id}
+                    onClose={() => setTask(undefined)}
+                />
+            )}
+        </Card>
+    );
+}

@@ -1,0 +1,144 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
+import type { Saving } from 'domain/medicines/editor/saveDraft';
+import { addDays } from 'domain/time/calendar';
+import {
+    Button,
+    DateField,
+    Grid,
+    InputField,
+    RadioField,
+    SaveButton,
+    Screen,
+    useSaveForm,
+    useToast,
+} from 'src/components/ui';
+import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
+import { useToday } from 'src/features/medicines/useToday';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+
+import { DaysFields } from './DaysFields';
+import { NameFields } from './NameFields';
+import { ReadBack } from './ReadBack';
+import { StepsField } from './StepsField';
+import { StrengthFields } from './StrengthFields';
+import { TimesFields } from './TimesFields';
+import { useSaveQuestions } from './useSaveQuestions';
+
+interface Props extends Pick<Saving, 'mode' | 'plan' | 'opened'> {
+    values: MedicineValues;
+    /** Where Back leads when the page was opened by its address. */
+    parent: string;
+}
+
+export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode {
+    const { mode, plan, opened } = editing;
+    const { t } = useTranslation('medicines');
+    const router = useFolderRouter();
+    const toast = useToast();
+    const today = useToday();
+    const saveDraft = useSaveDraft();
+    const questionsFor = useSaveQuestions();
+    const schema = useMemo(() => medicineForm(today, mode === 'edit'), [today, mode]);
+    const form = useSaveForm({
+        schema,
+        defaultValues: values,
+        onSave: async (draft) => {
+            const ask = questionsFor(draft.details.kind);
+            if (!(await saveDraft(draft, { ...editing, ask }))) return false;
+            toast(t('editor.saved', { name: draft.details.name }));
+            router.back(parent);
+        },
+    });
+    const { control } = form;
+    const [kind, labelSetId, changeLater] = useWatch({
+        control,
+        name: ['kind', 'labelSetId', 'changeLater'],
+    });
+    const [unfolded, setUnfolded] = useState(
+        values.repeat !== 'daily' || values.steps.length > 0 || values.instructions !== '',
+    );
+    const instructions = (
+        <InputField
+            optional
+            multiline
+            control={control}
+            name="instructions"
+            label={t('editor.instructions')}
+            hint={t(`editor.instructionsHint.${kind}`)}
+        />
+    );
+
+    return (
+        <FormProvider {...form}>
+            <Screen
+                title={t(`editor.title.${mode}.${kind}`)}
+                onBack={() => router.back(parent)}
+                footer={
+                    <>
+                        <ReadBack schema={schema} seen={opened?.regimen} today={today} />
+                        <SaveButton form={form} label={t(`editor.save.${kind}`)} />
+                    </>
+                }
+            >
+                <NameFields medicineId={plan.medicine.id} isNew={mode === 'add'} />
+                {kind === 'drug' ? <StrengthFields labelSetId={labelSetId} /> : instructions}
+                <TimesFields />
+                {mode === 'edit' && (
+                    <RadioField
+                        compact
+                        control={control}
+                        name="changeLater"
+                        label={t(`editor.applies.${kind}`)}
+                        options={[
+                            { value: false, label: t('editor.fromNow') },
+                            { value: true, label: t('editor.fromLater') },
+                        ]}
+                    />
+                )}
+                {changeLater && (
+                    <DateField
+                        control={control}
+                        name="changeFrom"
+                        label={t('editor.changeFrom')}
+                        min={addDays(today, 1)}
+                    />
+                )}
+                <Grid minWidth={165}>
+                    <DateField control={control} name="startDate" label={t('editor.startDate')} />
+                    <DateField
+                        optional
+                        control={control}
+                        name="endDate"
+                        label={t('editor.endDate')}
+                    />
+                </Grid>
+                <InputField
+                    optional
+                    control={control}
+                    name="reason"
+                    label={t('editor.reason')}
+                    hint={t('editor.reasonHint')}
+                />
+                {unfolded ? (
+                    <>
+                        <DaysFields />
+                        <StepsField today={today} />
+                        {kind === 'drug' && instructions}
+                    </>
+                ) : (
+                    <Button
+                        kind="link"
+                        icon="chevron-down"
+                        label={t('editor.more')}
+                        aria-expanded={false}
+                        onPress={() => setUnfolded(true)}
+                    />
+                )}
+            </Screen>
+        </FormProvider>
+    );
+}

@@ -1,0 +1,71 @@
+import { type ReactNode, useDeferredValue } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { MedicineValues } from 'domain/medicines/editor/medicineForm';
+import { unitsOf } from 'domain/medicines/forms';
+import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
+import { MedicineNameField } from 'src/components/labels/MedicineNameField';
+import { InputField, Segments } from 'src/components/ui';
+import type { LabelChoice } from 'src/features/labels/useLabelChoices';
+import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
+
+import { useAnswer } from './useAnswer';
+
+const KINDS = ['drug', 'otherTreatment'] as const;
+
+interface Props {
+    medicineId: string;
+    isNew: boolean;
+}
+
+/** What it is, and what it may clash with. */
+export function NameFields({ medicineId, isNew }: Props): ReactNode {
+    const { t } = useTranslation('medicines');
+    const { control } = useFormContext<MedicineValues>();
+    const answer = useAnswer<MedicineValues>();
+    const [kind, typed, labelSetId] = useWatch({ control, name: ['kind', 'name', 'labelSetId'] });
+    const name = useDeferredValue(typed.trim());
+    const checks = useMedicineChecks({ id: medicineId, name, labelSetId });
+
+    function choose(choice: LabelChoice | null): void {
+        answer('labelSetId', choice?.labelSetId ?? null);
+        if (choice?.strength) answer('strength', choice.strength);
+        const form = choice?.forms[0];
+        if (!form || !isNew) return;
+        answer('form', form);
+        answer('unit', unitsOf(form)[0]);
+    }
+
+    return (
+        <>
+            {isNew && (
+                <Segments
+                    label={t('editor.kind')}
+                    options={KINDS.map((value) => ({ value, label: t(`kind.${value}`) }))}
+                    value={kind}
+                    onChange={(chosen) => answer('kind', chosen)}
+                />
+            )}
+            {kind === 'drug' ? (
+                <>
+                    <MedicineNameField
+                        control={control}
+                        name="name"
+                        autoFocus={isNew}
+                        onChoose={choose}
+                    />
+                    <InteractionWarnings check={checks?.get(medicineId)} />
+                </>
+            ) : (
+                <InputField
+                    control={control}
+                    name="name"
+                    label={t('editor.treatmentName')}
+                    hint={t('editor.treatmentHint')}
+                    autoFocus={isNew}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,65 @@
+import { changeKind } from 'domain/medicines/changes';
+import type { Gap } from 'domain/medicines/gaps';
+import type { RegimenChange } from 'domain/medicines/records';
+import type { Regimen } from 'domain/medicines/regimen';
+import { MINUTE } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
+import { formatDate, formatDuration, formatTime } from 'src/locales/format';
+import { i18n } from 'src/locales/i18n';
+
+import { formWords } from './doseWords';
+import { capitalised, dayWords, stepWords, strengthAndDosingWords } from './scheduleWords';
+import { pauseWords, zoneWords } from './stateWords';
+
+const t = i18n.getFixedT(null, 'medicines');
+
+/** Stopped or, given an author, Stopped by Sample Nurse */
+export function changeWords(change: RegimenChange, author?: string): string {
+    const what = t(`changes.kind.${changeKind(change)}`);
+    return author ? t('changes.by', { what, author }) : what;
+}
+
+/** tomorrow at 00:30 */
+export function momentWords(instant: string, zone: string, today: string): string {
+    const day = dayWords(localDate(instant, zone), today);
+    return t('schedule.moment', { day, time: formatTime(instant, zone) });
+}
+
+export function gapWords(gap: Gap, zone: string, today: string): string {
+    return t('ask.gap.message', {
+        earlier: momentWords(gap.earlier.dueAt, zone, today),
+        later: momentWords(gap.later.dueAt, zone, today),
+        gap: formatDuration(gap.minutes * MINUTE),
+        usual: formatDuration(gap.usualMinutes * MINUTE),
+    });
+}
+
+export interface Difference {
+    topic: string;
+    before: string;
+    after: string;
+}
+
+type Words = (regimen: Regimen, today: string) => string | false | null;
+
+const TOPICS = {
+    dosing: ({ dosing }) => capitalised(strengthAndDosingWords(dosing)),
+    form: ({ dosing }) => formWords(dosing.form),
+    firstDay: ({ dosing: { repeat } }) => 'firstDay' in repeat && formatDate(repeat.firstDay),
+    steps: ({ steps }, today) => steps.map((step) => stepWords(step, today)).join('\n'),
+    instructions: ({ instructions }) => instructions,
+    startDate: ({ startDate }) => formatDate(startDate),
+    endDate: ({ endDate }) => endDate && formatDate(endDate),
+    pause: ({ pause }, today) => pause && pauseWords(pause, today),
+    zone: ({ zone }) => zoneWords(zone),
+} satisfies Record<string, Words>;
+
+export function differencesBetween(before: Regimen, after: Regimen, today: string): Difference[] {
+    return (Object.keys(TOPICS) as (keyof typeof TOPICS)[])
+        .map((topic) => ({
+            topic: t(`changes.topic.${topic}`),
+            before: TOPICS[topic](before, today) || t('changes.none'),
+            after: TOPICS[topic](after, today) || t('changes.none'),
+        }))
+        .filter((difference) => difference.before !== difference.after);
+}

@@ -1,0 +1,8 @@
+import { localDate } from 'domain/time/zone';
+import { useFolder } from 'src/context/folder';
+import { useNow } from 'src/features/records/useNow';
+
+/** The date on the patient's clocks. */
+export function useToday(): string {
+    return localDate(useNow(), useFolder().zone);
+}
