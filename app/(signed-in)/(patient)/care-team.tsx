@@ -1,0 +1,1 @@
+export { CareTeamScreen as default } from 'src/components/care-links/CareTeamScreen';
