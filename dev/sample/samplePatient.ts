@@ -23,7 +23,7 @@ export function sampleId({ patientId }: SamplePatient, ...parts: (string | numbe
 
 /** A write as if `by` had made it at that time. */
 export function sampleChange(
-    { patientId }: SamplePatient,
+    { patientId }: Pick<SamplePatient, 'patientId'>,
     { type, id, fields }: Write,
     at: Date,
     by = patientId,

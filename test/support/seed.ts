@@ -1,6 +1,8 @@
+import { storeHistory } from 'dev/sample/history';
 import type { Write } from 'domain/records/writes';
 
 import type { TestAccount } from './accounts';
+import type { TestServer } from './server';
 import { openTestStore } from './store';
 
 /** Saves writes as if on another device of this account, and syncs them. */
@@ -17,4 +19,15 @@ export async function seed(account: TestAccount, patientId: string, ...writes: W
     await store.folder(patientId).save(...writes);
     await sync();
     await store.close();
+}
+
+/** Gives a patient in Madrid a made-up history of every kind of record, and returns it. */
+export function seedHistory(
+    server: TestServer,
+    patient: TestAccount,
+    professional: TestAccount,
+    days: number,
+) {
+    const ids = { patientId: patient.user.id, professionalId: professional.user.id };
+    return storeHistory(server, { ...ids, zone: 'Europe/Madrid', days });
 }

@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { Root } from 'src/Root';
+import { createDevice } from 'src/services/createDevice';
+
+import { createSimulatedStrap } from './strap/simulatedStrap';
+import { StrapPanel } from './strap/StrapPanel';
+
+// A phone finds the server on the computer that it loaded this bundle from.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const real = createDevice(`http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`);
+
+const strap = createSimulatedStrap();
+const device = { ...real, monitors: [...real.monitors, strap.source] };
+
+registerRootComponent(() => (
+    <>
+        <Root device={device} />
+        <StrapPanel strap={strap} />
+    </>
+));

@@ -1,0 +1,40 @@
+import type { Change } from 'domain/records/registry';
+import { localDate } from 'domain/time/zone';
+import type { DataContext } from 'server/context';
+import { withFolder } from 'server/records/folder';
+import { storeChanges } from 'server/records/storeRows';
+
+import { seededRandom } from '../seededRandom';
+import { sampleAgenda } from './agenda';
+import { sampleMeasurements } from './measurements';
+import { sampleMedicines } from './medicines';
+import { sampleMessages } from './messages';
+import { sampleQuestionnaires } from './questionnaires';
+import type { SamplePatient } from './samplePatient';
+import { sampleTraining } from './training';
+
+const AREAS = [
+    sampleMedicines,
+    sampleAgenda,
+    sampleMeasurements,
+    sampleTraining,
+    sampleQuestionnaires,
+    sampleMessages,
+];
+
+/** Makes up `days` of a patient's recovery, up to now, and stores it on the server. */
+export async function storeHistory(
+    context: DataContext,
+    who: Pick<SamplePatient, 'patientId' | 'professionalId' | 'zone' | 'days'>,
+): Promise<Change[]> {
+    const now = context.clock.now();
+    const patient = {
+        ...who,
+        now,
+        today: localDate(now, who.zone),
+        random: seededRandom(who.days),
+    };
+    const changes = AREAS.flatMap((sample) => sample(patient));
+    await withFolder(context, who.patientId, (folder) => storeChanges(folder, changes));
+    return changes;
+}
