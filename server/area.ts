@@ -6,7 +6,7 @@ import type { Change, TypeName } from 'domain/records/registry';
 import type { DataContext, ServerContext } from './context';
 import type { Api } from './http/api';
 import type { Folder, LockedFolder } from './records/folder';
-import type { RecordFilter } from './records/readRecords';
+import type { PageQuery, RecordFilter, RecordPage } from './records/readRecords';
 
 /** A change as it was stored, with the version that it replaced. */
 export interface StoredChange extends Change {
@@ -22,7 +22,9 @@ export interface Submission {
 
 /** Where the server treats one record type differently from the rest. */
 export interface TypeRules {
-    /** Turns a page of stored records into what `GET` shows. `after` is set on later pages. */
+    /** In place of `readPage`, for a list that holds more than what is stored. */
+    page?(folder: Folder, reader: Actor, query: PageQuery): Promise<RecordPage>;
+    /** Turns stored records into what `GET` and the reply to a `PUT` show. */
     get?(
         folder: Folder,
         records: Stored<object>[],
@@ -30,6 +32,8 @@ export interface TypeRules {
     ): Promise<object[]> | object[];
     /** Turns the body of a `PUT` into changes, which are checked and stored all or none. */
     put?(folder: LockedFolder, sent: Submission['record'], writer: Actor): Promise<Submission[]>;
+    /** The same for a `DELETE`, given the tombstone that it would leave. */
+    remove?(folder: LockedFolder, sent: Submission['record']): Promise<Submission[]>;
     /** Sets what only the server knows on a valid and permitted write, or throws a `Refusal`. */
     accept?(folder: LockedFolder, record: Stored<object>, held: Version | undefined): Version;
 }

@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
 
-import type { Actor } from 'domain/records/recordType';
+import type { Actor, Stored } from 'domain/records/recordType';
 import type { RecordOf, TypeName } from 'domain/records/registry';
 import { LIMITS } from 'server/limits';
 
@@ -15,6 +15,16 @@ export interface RecordFilter {
     to?: string;
     /** The last record of the page before. */
     after?: { at: string; id: string };
+}
+
+export interface PageQuery extends RecordFilter {
+    limit: number;
+}
+
+export interface RecordPage {
+    records: Stored<object>[];
+    /** The `after` of the next page, if there is one. */
+    next: RecordFilter['after'];
 }
 
 function matching(table: RecordTable, patientId: string, filter: RecordFilter): SQL | undefined {
@@ -45,13 +55,13 @@ export async function readRecords<Name extends TypeName>(
     return rows.map(({ body }) => body as RecordOf<Name>);
 }
 
-/** One page of what `reader` may see, oldest first, and where the next page starts. */
+/** One page of what `reader` may see, oldest first. */
 export async function readPage(
     { database, patientId }: Folder,
     reader: Actor,
     type: TypeName,
-    { limit, ...filter }: RecordFilter & { limit: number },
-): Promise<{ records: RecordOf<TypeName>[]; next: RecordFilter['after'] }> {
+    { limit, ...filter }: PageQuery,
+): Promise<RecordPage> {
     const table = tableOf(type);
     const { id, at, body, bytes, privateTo } = table;
     const readable =

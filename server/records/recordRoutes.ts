@@ -48,9 +48,11 @@ export function recordRoutes(api: Api, context: DataContext): void {
         },
         handler: async ({ caller, params: { patientId, type }, query }) => {
             const folder = { database, patientId, now: clock.now() };
-            const { records, next } = await readPage(folder, caller, type, query);
+            const rules = rulesFor(areas, type);
+            const { records, next } = await (rules.page?.(folder, caller, query) ??
+                readPage(folder, caller, type, query));
             return {
-                records: (await rulesFor(areas, type).get?.(folder, records, query)) ?? records,
+                records: (await rules.get?.(folder, records, query)) ?? records,
                 next: next ? `${next.at}_${next.id}` : null,
             };
         },
@@ -88,10 +90,11 @@ export function recordRoutes(api: Api, context: DataContext): void {
             response: { 204: z.undefined() },
         },
         handler: async ({ caller, params: { patientId, type, recordId }, body }, reply) => {
-            await withFolder(context, patientId, (folder) => {
+            await withFolder(context, patientId, async (folder) => {
                 const updatedAt = body?.updatedAt ?? folder.now.toISOString();
                 const record = { id: recordId, updatedAt, deleted: true };
-                return submitWhole(folder, caller, [{ type, record }]);
+                const changes = await rulesFor(areas, type).remove?.(folder, record);
+                await submitWhole(folder, caller, changes ?? [{ type, record }]);
             });
             return reply.code(204).send();
         },
