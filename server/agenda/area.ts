@@ -1,3 +1,11 @@
 import type { ServerArea } from 'server/area';
 
-export const agendaArea: ServerArea = {};
+import { followChanges } from './followChanges';
+import { occurrenceRules } from './occurrenceRules';
+import { rollOn } from './rollOn';
+
+export const agendaArea: ServerArea = {
+    afterWrite: followChanges,
+    job: rollOn,
+    types: { occurrences: occurrenceRules },
+};

@@ -63,6 +63,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_care_code_unique" UNIQUE("care_code")
 );
 --> statement-breakpoint
+CREATE TABLE "agenda_rolls" (
+	"patient_id" uuid PRIMARY KEY NOT NULL,
+	"rolled_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "open_occurrences" (
+	"patient_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"missed_at" timestamp with time zone,
+	"body" jsonb NOT NULL,
+	CONSTRAINT "open_occurrences_patient_id_id_pk" PRIMARY KEY("patient_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "clinic" (
 	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -368,6 +384,8 @@ CREATE TABLE "messages" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agenda_rolls" ADD CONSTRAINT "agenda_rolls_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_occurrences" ADD CONSTRAINT "open_occurrences_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_links" ADD CONSTRAINT "care_links_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -388,6 +406,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_patient_id_folders_patient_id_fk
 CREATE INDEX "registrations_email_index" ON "registrations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_sign_in_id_index" ON "tokens" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "agenda_rolls_rolled_at_index" ON "agenda_rolls" USING btree ("rolled_at");--> statement-breakpoint
+CREATE INDEX "missed_doses" ON "open_occurrences" USING btree ("patient_id","missed_at","date") WHERE "open_occurrences"."missed_at" is not null;--> statement-breakpoint
 CREATE INDEX "folders_care_team_index" ON "folders" USING gin ("care_team");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_stamp_index" ON "profiles" USING btree ("patient_id","stamp");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_at_index" ON "profiles" USING btree ("patient_id","at");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { calendarDate } from 'domain/input/fields';
 import { daysBetween } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
+import { ChangesToCheck } from 'src/components/medicines/ChangesToCheck';
 import { PendingQuestionnaires } from 'src/components/questionnaires/PendingQuestionnaires';
 import { BrowserReminderNote, ReminderBanner } from 'src/components/reminders/ReminderBanner';
 import {
@@ -74,6 +75,7 @@ export function AgendaScreen(): ReactNode {
                 />
             </Inline>
             {isPatient && <ReminderBanner />}
+            <ChangesToCheck />
             <TravelNotice now={now} />
             <Grid minWidth={280} gap="lg">
                 {view === 'month' && (
