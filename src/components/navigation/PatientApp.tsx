@@ -4,6 +4,7 @@ import { SignOutButton } from 'src/components/account/SignOutButton';
 import { HelpButton } from 'src/components/help/HelpButton';
 import { OnboardingScreen } from 'src/components/onboarding/OnboardingScreen';
 import { SyncLine } from 'src/components/sync/SyncLine';
+import { TrainingBar } from 'src/components/training/TrainingBar';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useSession } from 'src/context/account/AccountProvider';
 
@@ -11,7 +12,15 @@ import { OpenedFolder } from './OpenedFolder';
 import { PatientServices } from './PatientServices';
 import { Workspace } from './Workspace';
 
-const extras = { notice: <SyncLine />, helpButton: <HelpButton /> };
+const extras = {
+    notice: (
+        <>
+            <TrainingBar />
+            <SyncLine />
+        </>
+    ),
+    helpButton: <HelpButton />,
+};
 
 export function PatientApp(): ReactNode {
     return (

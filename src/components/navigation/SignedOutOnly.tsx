@@ -1,6 +1,7 @@
 import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AuthFrame } from 'src/components/auth/AuthFrame';
 import { Notices } from 'src/components/ui/Notices';
 import { useAccountState } from 'src/context/account/AccountProvider';
 import { ownAddress } from 'src/features/auth/ownAddress';
@@ -14,7 +15,9 @@ export function SignedOutOnly(): ReactNode {
     if (status === 'signed-in') return <Redirect href={ownAddress(next)} />;
     return (
         <Notices>
-            <Stack screenOptions={{ headerShown: false }} />
+            <AuthFrame>
+                <Stack screenOptions={{ headerShown: false }} />
+            </AuthFrame>
         </Notices>
     );
 }

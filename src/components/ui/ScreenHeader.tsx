@@ -12,6 +12,8 @@ import { useTextScale } from './useWindow';
 
 export interface HeaderProps {
     title: string;
+    /** Stands above everything else, such as the app's name. */
+    masthead?: ReactNode;
     /** A short line above the title. */
     eyebrow?: string;
     subtitle?: string;
@@ -27,13 +29,14 @@ export interface HeaderProps {
 const TITLE_WIDTH = 136;
 
 export function ScreenHeader(props: HeaderProps): ReactNode {
-    const { title, eyebrow, subtitle, onBack, help, actions, plain } = props;
+    const { title, masthead, eyebrow, subtitle, onBack, help, actions, plain } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const { notice, helpButton } = use(ScreenExtrasContext);
     const flexBasis = TITLE_WIDTH * useTextScale();
     return (
         <Column gap="sm" style={styles.header}>
+            {masthead ? <View style={styles.masthead}>{masthead}</View> : null}
             <Inline wrap>
                 <Inline gap="none" style={[styles.lead, { flexBasis }]}>
                     {onBack && (
@@ -63,6 +66,7 @@ export function ScreenHeader(props: HeaderProps): ReactNode {
 
 const useStyles = makeStyles(({ size, space }) => ({
     header: { paddingTop: space.gutter, paddingBottom: space.sm },
+    masthead: { paddingTop: space.md, paddingBottom: space.xl },
     lead: { flexGrow: 1, flexShrink: 1, minHeight: size.control },
     back: { marginLeft: -space.md },
     actions: { maxWidth: '100%' },
