@@ -1,0 +1,1 @@
+export { SummaryRangeScreen as default } from 'src/components/folder/SummaryRangeScreen';

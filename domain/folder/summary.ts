@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { type Adherence, adherence } from 'domain/agenda/adherence';
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { calendarDate } from 'domain/input/fields';
+import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import type { Medicine, RegimenChange } from 'domain/medicines/records';
+import type { Regimen } from 'domain/medicines/regimen';
+import { isActive, type MedicineState } from 'domain/medicines/schedule';
+import { daysBetween } from 'domain/time/calendar';
+
+import type { DateRange } from './dateRange';
+
+const LONGEST_DAYS = 731;
+
+export function summaryRange(today: string): z.ZodType<DateRange, DateRange> {
+    return z.object({ first: calendarDate, last: calendarDate }).superRefine((range, context) => {
+        const refuse = (field: keyof DateRange, message: string): void =>
+            context.addIssue({ code: 'custom', path: [field], message });
+
+        const days = daysBetween(range.first, range.last);
+        if (range.last > today) refuse('last', 'This is in the future');
+        if (days < 0) refuse('last', 'The last day cannot be before the first');
+        if (days > LONGEST_DAYS) refuse('first', 'A summary covers two years at most');
+    });
+}
+
+/** A medicine as it stood at the end of a period, and how it was taken during it. */
+export interface MedicineSummary {
+    medicine: Medicine;
+    regimen: Regimen;
+    state: MedicineState;
+    changes: RegimenChange[];
+    doses: Adherence;
+    asNeededUses: number;
+}
+
+/** Those still in use come first. One that ended before the period is left out. */
+export function summariseMedicines(
+    plans: MedicinePlan[],
+    occurrences: Occurrence[],
+    period: { from: string; to: string },
+    now: Date,
+): MedicineSummary[] {
+    const end = new Date(Date.parse(period.to) - 1);
+    const summaries = plans.flatMap(({ medicine, periods }) => {
+        const plan = { medicine, periods: periods.filter(({ change }) => change.from < period.to) };
+        const own = occurrences.filter(({ taskId }) => taskId === medicine.id);
+        const changes = plan.periods
+            .map(({ change }) => change)
+            .filter(({ from }) => from >= period.from);
+        const state = currentState(plan, end);
+        if (!plan.periods.length || !(isActive(state) || own.length || changes.length)) return [];
+
+        const uses = own.filter(({ dose, status }) => dose?.asNeeded && status === 'done');
+        const regimen = currentRegimen(plan, end);
+        return {
+            medicine,
+            regimen,
+            state,
+            changes,
+            doses: adherence(own, now),
+            asNeededUses: uses.length,
+        };
+    });
+    const rank = ({ state }: MedicineSummary): number => Number(!isActive(state));
+    return summaries.sort(
+        (a, b) => rank(a) - rank(b) || a.medicine.name.localeCompare(b.medicine.name),
+    );
+}

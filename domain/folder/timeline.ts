@@ -1,0 +1,74 @@
+import { isDrug, statusAt } from 'domain/agenda/status';
+import { type Entry, indexOf, type TypeName } from 'domain/records/registry';
+
+export const SUBJECTS = [
+    'readings',
+    'agenda',
+    'medicines',
+    'training',
+    'questionnaires',
+    'messages',
+    'access',
+] as const;
+
+/** What the timeline can be narrowed to. */
+export type Subject = (typeof SUBJECTS)[number];
+
+/** A medicine shows through its regimens, and having looked at a change is not an event. */
+type Unlisted = 'medicines' | 'regimen-checks';
+
+export type TimelineType = Exclude<TypeName, Unlisted>;
+
+const SUBJECT_OF: Record<TimelineType, Subject> = {
+    measurements: 'readings',
+    occurrences: 'agenda',
+    tasks: 'agenda',
+    regimens: 'medicines',
+    recommendations: 'medicines',
+    supplies: 'medicines',
+    'medicine-photos': 'medicines',
+    'training-sessions': 'training',
+    'training-plans': 'training',
+    assignments: 'questionnaires',
+    answers: 'questionnaires',
+    messages: 'messages',
+    'care-links': 'access',
+    profiles: 'access',
+};
+
+export function typesAbout(subject: Subject | 'all'): TimelineType[] {
+    const types = Object.keys(SUBJECT_OF) as TimelineType[];
+    return types.filter((type) => subject === 'all' || SUBJECT_OF[type] === subject);
+}
+
+/** One line of the timeline: a record, or the doses that were due and taken together. */
+export type Happening = {
+    [Type in TimelineType]: Entry<Type> & { at: string; alongWith: Entry<Type>['record'][] };
+}[TimelineType];
+
+function isListed({ type, record }: Entry<TimelineType>): boolean {
+    if (type === 'occurrences') return record.status === 'done' || record.status === 'skipped';
+    // A workout shows as its session.
+    return type !== 'measurements' || !record.sessionId;
+}
+
+function lineOf({ type, record }: Entry<TimelineType>): string {
+    if (type !== 'occurrences' || !isDrug(record)) return `${type}/${record.id}`;
+    return `${record.dueAt}/${statusAt(record, new Date(record.dueAt))}`;
+}
+
+/**
+ * `entries` are newest first. When they were `cutShort`, those of the last instant wait for the
+ * next page, since a part of the doses taken together would read as all of them.
+ */
+export function happeningsIn(entries: Entry<TimelineType>[], cutShort: boolean): Happening[] {
+    const lines = new Map<string, Entry & { at: string; alongWith: Entry['record'][] }>();
+    for (const entry of entries.filter(isListed)) {
+        const line = lines.get(lineOf(entry));
+        if (line) line.alongWith.push(entry.record);
+        else lines.set(lineOf(entry), { ...entry, at: indexOf(entry).at ?? '', alongWith: [] });
+    }
+    const last = entries.at(-1);
+    const cutAt = cutShort && last ? indexOf(last).at : null;
+    return [...lines.values()].filter(({ at }) => at !== cutAt) as Happening[];
+}

@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Pdf from 'react-native-pdf';
+
+import { Banner, makeStyles } from '../ui';
+
+export interface PreviewProps {
+    /** From a prepared document. */
+    source: string;
+    title: string;
+}
+
+export function DocumentPreview({ source, title }: PreviewProps): ReactNode {
+    const { t } = useTranslation('folder');
+    const styles = useStyles();
+    const [failed, setFailed] = useState(false);
+    if (failed) return <Banner tone="warning" message={t('summary.noPreview')} />;
+    return (
+        <View role="document" aria-label={title} style={styles.frame}>
+            <Pdf source={{ uri: source }} onError={() => setFailed(true)} style={styles.pages} />
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+    frame: { flex: 1, overflow: 'hidden', borderRadius: radius.control },
+    pages: { flex: 1, backgroundColor: colors.line },
+}));

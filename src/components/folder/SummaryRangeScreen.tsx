@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { daysUpTo } from 'domain/folder/dateRange';
+import { summaryRange } from 'domain/folder/summary';
+import { localDate } from 'domain/time/zone';
+import { useFolder } from 'src/context/folder';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+
+import { Bullets, Card, DateField, Grid, SaveButton, Screen, Text, useSaveForm } from '../ui';
+
+/** The length of a usual rehabilitation programme. */
+const TWELVE_WEEKS = 84;
+
+export function SummaryRangeScreen(): ReactNode {
+    const { t } = useTranslation('folder');
+    const router = useFolderRouter();
+    const today = localDate(useNow(), useFolder().zone);
+    const form = useSaveForm({
+        schema: summaryRange(today),
+        defaultValues: daysUpTo(today, TWELVE_WEEKS),
+        guardLeaving: false,
+        onSave: ({ first, last }) =>
+            Promise.resolve(router.push(`/summary/preview?first=${first}&last=${last}`)),
+    });
+
+    return (
+        <Screen
+            title={t('summary.title')}
+            onBack={() => router.back('/folder')}
+            footer={<SaveButton form={form} label={t('summary.show')} />}
+        >
+            <Text>{t('summary.choose')}</Text>
+            <Grid minWidth={160}>
+                <DateField
+                    control={form.control}
+                    name="first"
+                    label={t('range.first')}
+                    max={today}
+                />
+                <DateField control={form.control} name="last" label={t('range.last')} max={today} />
+            </Grid>
+            <Card title={t('summary.holds')}>
+                <Bullets items={t('summary.contents', { returnObjects: true })} />
+                <Text variant="caption">{t('summary.privacy')}</Text>
+            </Card>
+        </Screen>
+    );
+}

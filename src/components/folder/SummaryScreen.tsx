@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DateRange } from 'domain/folder/dateRange';
+import { summaryRange } from 'domain/folder/summary';
+import { localDate } from 'domain/time/zone';
+import { useDevice } from 'src/context/device';
+import { useFolder } from 'src/context/folder';
+import { readSummary } from 'src/features/folder/readSummary';
+import { useReadingWords } from 'src/features/measurements/useReadingWords';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+import { useSessionWords } from 'src/features/training/useSessionWords';
+
+import { Button, Loaded, NotFoundScreen, Screen, useCommand } from '../ui';
+import { DocumentPreview } from './DocumentPreview';
+import { summaryPage } from './summary/summaryPage';
+
+export function SummaryScreen(): ReactNode {
+    const today = localDate(useNow(), useFolder().zone);
+    const range = summaryRange(today).safeParse(useLocalSearchParams()).data;
+    return range ? <SummaryOf range={range} /> : <NotFoundScreen />;
+}
+
+function SummaryOf({ range }: { range: DateRange }): ReactNode {
+    const { t } = useTranslation('folder');
+    const { documents } = useDevice();
+    const folder = useFolder();
+    const router = useFolderRouter();
+    const words = { readings: useReadingWords(), sessions: useSessionWords() };
+
+    // Made once for each visit, so that what is shared is exactly what was looked at.
+    const prepared = useQuery({
+        queryKey: ['folder', folder.patientId, 'summary', range],
+        queryFn: async () => {
+            const summary = await readSummary(folder, range, new Date());
+            return documents.prepare(summaryPage(summary, words), t('summary.name', { ...range }));
+        },
+        staleTime: Infinity,
+        gcTime: 0,
+    });
+    const handOn = useCommand(async () => prepared.data?.handOn());
+
+    return (
+        <Screen
+            wide
+            scroll={false}
+            title={t('summary.title')}
+            onBack={() => router.back('/summary')}
+            footer={
+                <Button
+                    icon={documents.handsOnBy === 'sharing' ? 'share-outline' : 'print-outline'}
+                    label={t(`summary.${documents.handsOnBy}`)}
+                    disabled={!prepared.data}
+                    busy={handOn.busy}
+                    onPress={handOn.run}
+                />
+            }
+        >
+            <Loaded query={prepared}>
+                {({ source }) => <DocumentPreview source={source} title={t('summary.title')} />}
+            </Loaded>
+        </Screen>
+    );
+}

@@ -1,0 +1,50 @@
+import { memo, type ReactNode } from 'react';
+
+import { urgencyOf } from 'domain/measurements/urgency';
+import { localDate } from 'domain/time/zone';
+import { useFolder } from 'src/context/folder';
+import type { Timeline } from 'src/features/folder/useTimeline';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { formatFacts, formatRelativeDay, formatTime } from 'src/locales/format';
+
+import { UrgencyChip } from '../measurements/UrgencyChip';
+import { Row, Section, Text } from '../ui';
+import { useHappeningWords } from './useHappeningWords';
+
+interface Props {
+    timeline: Timeline;
+    today: string;
+}
+
+export const TimelineDays = memo(function TimelineDays({ timeline, today }: Props): ReactNode {
+    const { zone } = useFolder();
+    const router = useFolderRouter();
+    const wordsOf = useHappeningWords(timeline.medicines);
+
+    const days = new Map<string, ReactNode[]>();
+    for (const happening of timeline.happenings) {
+        const { type, record, at } = happening;
+        const { fact, text, path, ...row } = wordsOf(happening);
+        const date = localDate(at, zone);
+        days.set(date, [
+            ...(days.get(date) ?? []),
+            <Row
+                key={type + record.id}
+                {...row}
+                // A questionnaire is due on a day, not at a time.
+                detail={formatFacts(type !== 'assignments' && formatTime(at, zone), fact)}
+                trailing={
+                    type === 'measurements' && urgencyOf(record) && <UrgencyChip reading={record} />
+                }
+                onPress={path ? () => router.push(path) : undefined}
+            >
+                {text ? <Text numberOfLines={3}>{text}</Text> : null}
+            </Row>,
+        ]);
+    }
+    return [...days].map(([date, rows]) => (
+        <Section key={date} title={formatRelativeDay(date, today)}>
+            {rows}
+        </Section>
+    ));
+});

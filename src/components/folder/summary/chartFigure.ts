@@ -1,0 +1,44 @@
+import { lightColors as colors } from 'designs/colors';
+import type { ChartData } from 'src/components/chart/chartData';
+import { chartPaints } from 'src/components/chart/chartPaints';
+import { CHART_LAYERS, type ChartLayer, layOutChart } from 'src/components/chart/layOutChart';
+import { disc, square } from 'src/components/chart/paths';
+import type { KeyLine } from 'src/components/measurements/plotReadings';
+
+import { type Content, type Html, html } from './html';
+
+const SIZE = { width: 680, height: 170, fontSize: 12 };
+const PAINTS = chartPaints(colors);
+
+function path(layer: ChartLayer, d: string): Content {
+    const { fill, stroke = 'none', strokeWidth = 0, strokeDasharray = 'none' } = PAINTS[layer];
+    const line = html`stroke="${stroke}" stroke-width="${strokeWidth}"`;
+    return (
+        d && html`<path d="${d}" fill="${fill}" ${line} stroke-dasharray="${strokeDasharray}" />`
+    );
+}
+
+function keyEntry({ sign, text }: KeyLine): Html {
+    const mark = sign && path(sign, (sign === 'marks' ? disc : square)({ x: 5, y: 5 }, 4));
+    return html`<span>${mark && html`<svg width="14" height="10">${mark}</svg>`}${text}</span>`;
+}
+
+export function chartFigure(
+    title: string,
+    { data, key }: { data: ChartData; key: KeyLine[] },
+): Html {
+    const size = data.bars ? { ...SIZE, height: 120 } : SIZE;
+    const { paths, texts } = layOutChart(data, size);
+    const labels = texts.map(
+        ({ x, y, anchor, text }) =>
+            html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`,
+    );
+    return html`<figure>
+        <h3>${title}</h3>
+        <svg aria-hidden="true" viewBox="0 0 ${size.width} ${size.height}" stroke-linejoin="round">
+            ${CHART_LAYERS.map((layer) => path(layer, paths[layer]))}
+            <g font-size="${size.fontSize}" fill="${colors.muted}">${labels}</g>
+        </svg>
+        <figcaption>${key.map(keyEntry)}</figcaption>
+    </figure>`;
+}

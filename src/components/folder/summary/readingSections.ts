@@ -1,0 +1,106 @@
+import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
+import type { Measurement } from 'domain/measurements/records';
+import { type Comparable, comparableSets } from 'domain/measurements/series';
+import { urgencyOf } from 'domain/measurements/urgency';
+import { localDate } from 'domain/time/zone';
+import { plotReadings } from 'src/components/measurements/plotReadings';
+import type { Summary } from 'src/features/folder/readSummary';
+import type { ReadingWords } from 'src/features/measurements/useReadingWords';
+import { formatDate, formatDateTime, formatFacts, formatTime } from 'src/locales/format';
+import { i18n } from 'src/locales/i18n';
+
+import { remark, section, t, table } from './blocks';
+import { chartFigure } from './chartFigure';
+import { type Content, type Html, html } from './html';
+
+const titled = (title: string, content: Content): Content =>
+    content && [html`<h3>${title}</h3>`, content];
+
+function flaggedTable(readings: Measurement[], zone: string, words: ReadingWords): Content {
+    const rows = readings.flatMap((reading) => {
+        const urgency = urgencyOf(reading);
+        if (!urgency) return [];
+        const flag = html`<b>${i18n.t(`measurements:flag.${urgency}`)}</b>`;
+        return [
+            [
+                formatDateTime(reading.takenAt, zone),
+                formatFacts(words.name(reading), words.value(reading)),
+                flag,
+            ],
+        ];
+    });
+    return table(
+        [
+            [t('when'), 28],
+            [t('readings.reading'), 50],
+            [t('readings.flag'), 22],
+        ],
+        rows,
+    );
+}
+
+/** Results are few and months apart, so a table says more than a chart would. */
+function labTable(sets: Comparable[], zone: string, words: ReadingWords): Content {
+    const result = (reading: Measurement): Html =>
+        html`<p>
+            ${formatFacts(formatDate(localDate(reading.takenAt, zone), 'medium'), words.value(reading))}
+        </p>`;
+    return table(
+        [
+            [t('readings.test'), 28],
+            [t('readings.results'), 72],
+        ],
+        sets
+            .filter(([{ kind }]) => kind === 'lab')
+            .map((set) => [words.name(set[0]), set.map(result)]),
+    );
+}
+
+export function chartsSection({ readings, range, profile }: Summary, words: ReadingWords): Html {
+    const sets = comparableSets(readings);
+    const charts = MEASUREMENT_KINDS.map((kind) => {
+        const set = sets.get(kind);
+        return set && chartFigure(words.kind(kind), plotReadings(set, range, profile));
+    });
+    return section(
+        t('readings.title'),
+        readings.length > 0 && [
+            titled(t('readings.flagged'), flaggedTable(readings, profile.timeZone, words)),
+            charts,
+            titled(words.kind('lab'), labTable([...sets.values()], profile.timeZone, words)),
+        ],
+    );
+}
+
+/** Every reading, a day to a row. */
+export function diarySection({ readings, profile }: Summary, words: ReadingWords): Content {
+    const days = new Map<string, string[]>();
+    for (const reading of readings) {
+        const date = localDate(reading.takenAt, profile.timeZone);
+        const note = reading.kind === 'diet' ? reading.values.note : '';
+        const entry = t(note ? 'diary.entryWithNote' : 'diary.entry', {
+            time: formatTime(reading.takenAt, profile.timeZone),
+            name: words.name(reading),
+            value: words.value(reading),
+            note,
+        });
+        days.set(date, [...(days.get(date) ?? []), entry]);
+    }
+    const rows = [...days].map(([date, entries]) => [
+        formatDate(date, 'medium'),
+        remark(formatFacts(...entries)),
+    ]);
+    return (
+        rows.length > 0 &&
+        section(
+            t('diary.title'),
+            table(
+                [
+                    [t('diary.day'), 16],
+                    [t('diary.entries'), 84],
+                ],
+                rows,
+            ),
+        )
+    );
+}

@@ -1,0 +1,103 @@
+import { outcomeOf } from 'domain/questionnaires/outcome';
+import { sessionConcerns } from 'domain/training/concerns';
+import { sessionMinutes } from 'domain/training/duration';
+import type { Summary } from 'src/features/folder/readSummary';
+import type { ReadingWords } from 'src/features/measurements/useReadingWords';
+import type { SessionWords } from 'src/features/training/useSessionWords';
+import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
+import { i18n } from 'src/locales/i18n';
+
+import { remark, section, t, table } from './blocks';
+import { type Html, html } from './html';
+import { medicinesSection } from './medicinesSection';
+import { chartsSection, diarySection } from './readingSections';
+import { STYLE_SHEET } from './styleSheet';
+
+function heading({ profile, range, madeAt }: Summary): Html {
+    const { displayName, birthYear, eventDate, timeZone: zone } = profile;
+    return html`<header>
+        <b class="brand">${t('brand')}</b>
+        <h1>${displayName}</h1>
+        <p>${t('patient', { birthYear, event: formatDate(eventDate) })}</p>
+        <b>${t('period', { first: formatDate(range.first), last: formatDate(range.last) })}</b>
+        ${remark(t('made', { when: formatDateTime(madeAt, zone), zone }))}
+    </header>`;
+}
+
+function trainingSection({ sessions, profile }: Summary, words: SessionWords): Html {
+    const minutes = sessions.reduce((sum, session) => sum + sessionMinutes(session), 0);
+    const rows = sessions.map((session) => [
+        formatDateTime(session.startedAt, profile.timeZone),
+        words.title(session),
+        [
+            words.detail(session),
+            sessionConcerns(session).map((one) => html`<p><b>${words.concern(one)}</b></p>`),
+            remark(session.note),
+        ],
+    ]);
+    return section(
+        t('training.title'),
+        rows.length > 0 && [
+            html`<p>${t('training.total', { count: rows.length, minutes })}</p>`,
+            table(
+                [
+                    [t('when'), 20],
+                    [t('training.session'), 22],
+                    [t('training.how'), 58],
+                ],
+                rows,
+            ),
+        ],
+    );
+}
+
+function questionnairesSection({ answers, profile }: Summary): Html {
+    const outcomes = answers.map((sheet) => ({ ...outcomeOf(sheet), at: sheet.completedAt }));
+    const articles = outcomes.map(({ title, leadIn, lines, score, at }) => {
+        const rows = lines.map(({ question, answer, urgent }) => [
+            question,
+            urgent
+                ? html`<b>${formatFacts(answer, i18n.t('questionnaires:urgentAnswer'))}</b>`
+                : (answer ?? i18n.t('questionnaires:noAnswer')),
+        ]);
+        return html`<article>
+            <h3>${formatFacts(title, formatDateTime(at, profile.timeZone))}</h3>
+            <p>${score && i18n.t('questionnaires:score', { ...score })}</p>
+            ${table(
+                [
+                    [leadIn || t('questionnaires.question'), 68],
+                    [t('questionnaires.answer'), 32],
+                ],
+                rows,
+            )}
+        </article>`;
+    });
+    const credits = [...new Set(outcomes.map(({ credit }) => credit))].map(remark);
+    return section(t('questionnaires.title'), articles.length > 0 && [articles, credits]);
+}
+
+/** The whole summary as one page of HTML that needs nothing from outside itself. */
+export function summaryPage(
+    summary: Summary,
+    words: { readings: ReadingWords; sessions: SessionWords },
+): string {
+    const sections = [
+        heading(summary),
+        medicinesSection(summary),
+        chartsSection(summary, words.readings),
+        trainingSection(summary, words.sessions),
+        questionnairesSection(summary),
+        diarySection(summary, words.readings),
+    ];
+    return html`<!doctype html>
+        <html lang="${i18n.language}">
+            <head>
+                <meta charset="utf-8" />
+                <title>${i18n.t('folder:summary.name', { ...summary.range })}</title>
+                ${STYLE_SHEET}
+            </head>
+            <body>
+                ${sections}
+            </body>
+        </html>`.markup;
+}

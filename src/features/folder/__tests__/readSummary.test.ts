@@ -1,0 +1,95 @@
+import { confirm } from 'domain/agenda/acts';
+import { summaryRange } from 'domain/folder/summary';
+import { revise } from 'domain/medicines/revise';
+import { put } from 'domain/records/writes';
+import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
+import { openTestStore } from 'test/support/store';
+
+import { readSummary } from '../readSummary';
+
+const zone = 'Europe/Madrid';
+let records;
+
+const summary = (first, last) =>
+    readSummary({ records, zone }, { first, last }, new Date('2027-03-01T12:00Z'));
+
+async function changeOn(date, regimen) {
+    const [plan] = (await readCarePlan(records, zone)).medicines;
+    await records.save(revise(plan, regimen, new Date(`${date}T01:00Z`)).write);
+}
+
+const daily = (strength) => ({
+    strength,
+    form: 'tablet',
+    unit: 'tablet',
+    slots: [{ id: 0, time: '08:00', amount: 1 }],
+    repeat: { kind: 'daily' },
+    asNeeded: null,
+});
+
+beforeAll(async () => {
+    const id = crypto.randomUUID();
+    records = (await openTestStore({ id, role: 'patient' })).folder(id);
+    await records.save(put('medicines', crypto.randomUUID(), { name: 'Ramipril' }));
+    await changeOn('2026-12-31', { dosing: daily('5 mg'), startDate: '2027-01-01', zone });
+    await changeOn('2027-01-11', { dosing: daily('10 mg') });
+    await changeOn('2027-01-21', { stops: ['2027-01-21T01:00:00.000Z'] });
+
+    const doses = await readOccurrences(
+        records,
+        await readCarePlan(records, zone),
+        '2027-01-04',
+        '2027-01-18',
+    );
+    await records.save(...doses.map((dose) => confirm(dose, new Date(dose.dueAt))));
+});
+
+test('a medicine is shown as it stood on the last day of the period', async () => {
+    expect((await summary('2027-01-01', '2027-01-10')).medicines).toMatchObject([
+        {
+            state: 'taking',
+            regimen: { dosing: { strength: '5 mg' } },
+            doses: { confirmed: 7, due: 10 },
+        },
+    ]);
+    expect((await summary('2027-01-01', '2027-02-28')).medicines).toMatchObject([
+        {
+            state: 'stopped',
+            regimen: { dosing: { strength: '10 mg' } },
+            doses: { confirmed: 15, due: 20 },
+        },
+    ]);
+});
+
+test('a medicine is left out of periods before it was added and after it was stopped', async () => {
+    expect((await summary('2026-12-01', '2026-12-30')).medicines).toEqual([]);
+    expect((await summary('2027-01-22', '2027-02-28')).medicines).toEqual([]);
+});
+
+test("a period runs from midnight to midnight in the patient's zone", async () => {
+    const times = ['01-31T22:59', '01-31T23:00', '02-02T22:59', '02-02T23:00'];
+    await records.save(
+        ...times.map((time, index) =>
+            put('measurements', crypto.randomUUID(), {
+                kind: 'hr',
+                values: { bpm: 60 + index },
+                takenAt: `2027-${time}:00Z`,
+            }),
+        ),
+    );
+    const { readings } = await summary('2027-02-01', '2027-02-02');
+    expect(readings.map(({ values }) => values.bpm)).toEqual([61, 62]);
+});
+
+test.each([
+    ['2027-03-01', '2027-03-01', undefined],
+    ['2027-03-01', '2027-02-28', 'The last day cannot be before the first'],
+    ['2027-03-01', '2027-03-02', 'This is in the future'],
+    ['2025-02-28', '2027-03-01', undefined],
+    ['2025-02-27', '2027-03-01', 'A summary covers two years at most'],
+    ['', '2027-03-01', 'Enter a date'],
+])('asking for "%s" to %s gives the message %s', (first, last, message) => {
+    expect(summaryRange('2027-03-01').safeParse({ first, last }).error?.issues[0].message).toBe(
+        message,
+    );
+});

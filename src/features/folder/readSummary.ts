@@ -1,0 +1,38 @@
+import type { Profile } from 'domain/account/records';
+import { type DateRange, instantsOf } from 'domain/folder/dateRange';
+import { type MedicineSummary, summariseMedicines } from 'domain/folder/summary';
+import type { Measurement } from 'domain/measurements/records';
+import type { Answers } from 'domain/questionnaires/records';
+import type { TrainingSession } from 'domain/training/records';
+import type { OpenFolder } from 'src/context/folder';
+
+import { readOccurrences } from '../agenda/readOccurrences';
+import { readMedicinePlans } from '../medicines/useMedicinePlans';
+
+/** Everything in a printed summary. Lists are oldest first. */
+export interface Summary {
+    profile: Profile;
+    range: DateRange;
+    madeAt: Date;
+    medicines: MedicineSummary[];
+    readings: Measurement[];
+    sessions: TrainingSession[];
+    answers: Answers[];
+}
+
+export async function readSummary(
+    { profile, records, zone }: OpenFolder,
+    range: DateRange,
+    now: Date,
+): Promise<Summary> {
+    const period = instantsOf(range, zone);
+    const plan = { medicines: await readMedicinePlans(records), tasks: [], zone };
+    const [doses, readings, sessions, answers] = await Promise.all([
+        readOccurrences(records, plan, range.first, range.last),
+        records.list('measurements', period),
+        records.list('training-sessions', period),
+        records.list('answers', period),
+    ]);
+    const medicines = summariseMedicines(plan.medicines, doses, period, now);
+    return { profile, range, madeAt: now, medicines, readings, sessions, answers };
+}

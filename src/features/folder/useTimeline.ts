@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { type DateRange, instantsOf } from 'domain/folder/dateRange';
+import { type Happening, happeningsIn, type Subject, typesAbout } from 'domain/folder/timeline';
+import type { Medicine } from 'domain/medicines/records';
+import { useFolder } from 'src/context/folder';
+
+import { useFolderQuery } from '../records/useFolderQuery';
+
+export interface TimelineFilter extends DateRange {
+    subject: Subject | 'all';
+}
+
+export interface Timeline {
+    happenings: Happening[];
+    /** For the names of the medicines that the happenings speak of. */
+    medicines: Medicine[];
+    more: boolean;
+}
+
+/** The newest `limit` records that pass the filter. */
+export function useTimeline(filter: TimelineFilter, limit: number): UseQueryResult<Timeline> {
+    const slice = { ...instantsOf(filter, useFolder().zone), newestFirst: true, limit };
+    const types = typesAbout(filter.subject);
+    return useFolderQuery(
+        ['timeline', filter.subject, slice],
+        [...types, 'medicines'],
+        async (records) => {
+            const [entries, medicines] = await Promise.all([
+                records.entries(types, slice),
+                records.list('medicines'),
+            ]);
+            const more = entries.length === limit;
+            return { happenings: happeningsIn(entries, more), medicines, more };
+        },
+        { keepPrevious: true },
+    );
+}
