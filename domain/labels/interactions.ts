@@ -45,7 +45,7 @@ function worstWarning(one: LabelFacts, other: LabelFacts): Finding | undefined {
 
 function mentionOf(other: LabelFacts, label: CheckableLabel): Finding | undefined {
     if (!('origin' in label) || label.origin !== 'imported') return undefined;
-    const reason = findMention(label.sections, other.knownAs);
+    const reason = findMention(label, other);
     return reason ? { level: 'mentioned', reason, quotedFrom: label.title } : undefined;
 }
 

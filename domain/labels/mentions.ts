@@ -1,5 +1,5 @@
-import type { Sections } from './label';
-import { phraseOf } from './words';
+import type { Label, LabelFacts, Sections } from './label';
+import { phraseOf, wordsOf } from './words';
 
 const SENTENCE_END = /([^.]{3}\.)\s+(?=[A-Z])/g;
 
@@ -17,35 +17,52 @@ const REASSURES = new RegExp(
 const WARNS =
     /\b(avoid|caution|contraindicated|monitor|not recommended|(do|should) not (use|take|be))/;
 
-export interface Sentence {
+/** Anything shorter is a heading or a table cell, which says nothing either way. */
+const FEWEST_WORDS = 6;
+
+interface Sentence {
     text: string;
     /** Its words, with a space at each end. */
     words: string;
+    kind: 'warning' | 'reassurance' | 'heading';
 }
 
-/** Leaves out the sentences that only say there is no interaction. */
-export function warningSentences(paragraphs: string[]): Sentence[] {
+function sentenceOf(text: string): Sentence {
+    const all = wordsOf(text);
+    const words = ` ${all.join(' ')} `;
+    if (WARNS.test(words)) return { text, words, kind: 'warning' };
+    if (REASSURES.test(words)) return { text, words, kind: 'reassurance' };
+    return { text, words, kind: all.length < FEWEST_WORDS ? 'heading' : 'warning' };
+}
+
+function sentencesOf(paragraphs: string[]): Sentence[] {
     return paragraphs
         .flatMap((paragraph) => paragraph.replace(SENTENCE_END, '$1\n').split('\n'))
-        .map((text) => ({ text, words: ` ${phraseOf(text)} ` }))
-        .filter(({ words }) => WARNS.test(words) || !REASSURES.test(words));
+        .map((text) => sentenceOf(text.replace(/^• /, '')));
 }
 
-export function sentencesNaming(sentences: Sentence[], knownAs: string[]): string[] {
+/** A heading that names the medicine counts too, unless the text goes on to clear it. */
+function warningOf(knownAs: string[], sentences: Sentence[]): string | undefined {
     const spellings = knownAs.map(phraseOf).flatMap((name) => [` ${name} `, ` ${name}s `]);
-    return sentences
-        .filter(({ words }) => spellings.some((spelling) => words.includes(spelling)))
-        .map(({ text }) => text);
+    const naming = sentences.filter(({ words }) => spellings.some((name) => words.includes(name)));
+    const first = (wanted: Sentence['kind']): string | undefined =>
+        naming.find(({ kind }) => kind === wanted)?.text;
+    return first('warning') ?? (first('reassurance') ? undefined : first('heading'));
 }
 
 /** A label is searched for each other medicine, and again at each key typed in the editor. */
 const alreadySplit = new WeakMap<Sections, Sentence[]>();
 
-/** The sentence in which an official label warns of a medicine, if it does. */
-export function findMention(sections: Sections, knownAs: string[]): string | undefined {
+/** The sentence in which an official label warns of another medicine, if it does. */
+export function findMention(label: Label, other: LabelFacts): string | undefined {
+    const { sections } = label;
     // Labels of medicines sold without a prescription name the others among their warnings.
     const paragraphs = sections.interactions.length ? sections.interactions : sections.precautions;
-    const sentences = alreadySplit.get(sections) ?? warningSentences(paragraphs);
+    const sentences = alreadySplit.get(sections) ?? sentencesOf(paragraphs);
     alreadySplit.set(sections, sentences);
-    return sentencesNaming(sentences, knownAs)[0];
+    // A label that names its own class is speaking of itself.
+    return warningOf(
+        other.knownAs.filter((name) => !label.knownAs.includes(name)),
+        sentences,
+    );
 }

@@ -1,3 +1,6 @@
 import type { ServerArea } from 'server/area';
 
-export const labelsArea: ServerArea = {};
+import { labelCommands } from './commands';
+import { labelRoutes } from './routes';
+
+export const labelsArea: ServerArea = { routes: labelRoutes, commands: labelCommands };

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export const MEDIA_TYPES = { jpg: 'image/jpeg', png: 'image/png', svg: 'image/svg+xml' };
+const MEDIA_TYPES = { jpg: 'image/jpeg', png: 'image/png', svg: 'image/svg+xml' };
 
 export interface PictureFile {
     name: string;

@@ -85,6 +85,35 @@ CREATE TABLE "clinic" (
 	"restored_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "imported_labels" (
+	"set_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"product" text NOT NULL,
+	"strength_count" integer NOT NULL,
+	"facts" jsonb NOT NULL,
+	"openings" jsonb NOT NULL,
+	"sections" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "label_picture_files" (
+	"name" text PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"bytes" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "label_pictures" (
+	"subject" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"caption" text NOT NULL,
+	CONSTRAINT "label_pictures_subject_name_pk" PRIMARY KEY("subject","name")
+);
+--> statement-breakpoint
+CREATE TABLE "label_products" (
+	"product" text PRIMARY KEY NOT NULL,
+	"search_keys" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "folders" (
 	"patient_id" uuid PRIMARY KEY NOT NULL,
 	"care_team" uuid[] DEFAULT '{}' NOT NULL,
@@ -386,6 +415,7 @@ ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_f
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agenda_rolls" ADD CONSTRAINT "agenda_rolls_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_occurrences" ADD CONSTRAINT "open_occurrences_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "label_pictures" ADD CONSTRAINT "label_pictures_name_label_picture_files_name_fk" FOREIGN KEY ("name") REFERENCES "public"."label_picture_files"("name") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_links" ADD CONSTRAINT "care_links_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -408,6 +438,9 @@ CREATE INDEX "tokens_user_id_index" ON "tokens" USING btree ("user_id");--> stat
 CREATE INDEX "tokens_sign_in_id_index" ON "tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "agenda_rolls_rolled_at_index" ON "agenda_rolls" USING btree ("rolled_at");--> statement-breakpoint
 CREATE INDEX "missed_doses" ON "open_occurrences" USING btree ("patient_id","missed_at","date") WHERE "open_occurrences"."missed_at" is not null;--> statement-breakpoint
+CREATE INDEX "imported_labels_product" ON "imported_labels" USING btree ("product","strength_count");--> statement-breakpoint
+CREATE INDEX "label_pictures_name" ON "label_pictures" USING btree ("name");--> statement-breakpoint
+CREATE INDEX "label_products_search" ON "label_products" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "folders_care_team_index" ON "folders" USING gin ("care_team");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_stamp_index" ON "profiles" USING btree ("patient_id","stamp");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_at_index" ON "profiles" USING btree ("patient_id","at");--> statement-breakpoint

@@ -38,7 +38,9 @@ export function InteractionWarnings({ check }: Props): ReactNode {
                     {t('notCheckedWith', { names: formatList(notCheckedWith) })}
                 </Text>
             )}
-            <Text variant="caption">{t('informationOnly', { names: formatList(checkedAs) })}</Text>
+            <Text variant="caption">
+                {t('checkedAs', { names: formatList(checkedAs) })} {t('informationOnly')}
+            </Text>
         </Column>
     );
 }
