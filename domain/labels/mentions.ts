@@ -1,7 +1,8 @@
 import type { Label, LabelFacts, Sections } from './label';
 import { phraseOf, wordsOf } from './words';
 
-const SENTENCE_END = /([^.]{3}\.)\s+(?=[A-Z])/g;
+/** Not the stops of "e.g." or "St. John's wort". */
+const SENTENCE_END = /((?:\b(?!St\.)\w{2,}|[)\]% ])\.)\s+(?=[A-Z])/g;
 
 /** How labels say that two medicines do not interact. */
 const REASSURES = new RegExp(

@@ -16,9 +16,14 @@ export const bloodPressureRules: Rule[] = [
         ['alpha-blocker', 'antihypertensive'],
         'Both lower blood pressure, so you may feel dizzy or faint on standing.',
     ),
+    avoid(
+        ['avanafil', 'vardenafil'],
+        ['strong-cyp3a-inhibitor'],
+        'The erection medicine builds up many times over, and blood pressure can drop dangerously.',
+    ),
     caution(
         ['pde5-inhibitor'],
-        ['strong-cyp3a-inhibitor', 'erythromycin'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
         'The erection medicine builds up in the body, and can drop blood pressure.',
     ),
     caution(
@@ -60,5 +65,10 @@ export const bloodPressureRules: Rule[] = [
         ['antihypertensive', 'nitrate'],
         ['antihypertensive', 'nitrate'],
         'Each lowers blood pressure. Stand up slowly, and tell your care team if you often feel dizzy.',
+    ),
+    expected(
+        ['nitroglycerin'],
+        ['aspirin'],
+        'Heart-strength aspirin seldom matters, but the larger amounts used for pain can add to headache and dizziness.',
     ),
 ];

@@ -17,9 +17,14 @@ export const bloodSugarRules: Rule[] = [
         'Blood sugar can fall too low. Test it more often, and carry something sweet.',
     ),
     caution(
+        ['insulins'],
+        ['nicotine', 'varenicline'],
+        'Stopping smoking can lower your need for insulin. Test your blood sugar more often.',
+    ),
+    caution(
         ['diabetes-medicine'],
-        ['corticosteroid'],
-        'Steroids raise blood sugar. If you have diabetes, test it more often.',
+        ['corticosteroid', 'decongestant'],
+        'Steroids and decongestants raise blood sugar. If you have diabetes, test it more often.',
     ),
     caution(
         ['metformin'],
@@ -28,7 +33,7 @@ export const bloodSugarRules: Rule[] = [
     ),
     expected(
         ['diabetes-medicine'],
-        ['ace-inhibitor', 'arb', 'beta-blocker', 'diuretic', 'aspirin'],
-        'The heart medicine can shift blood sugar a little. If you have diabetes, test it more often after a change.',
+        ['antihypertensive', 'aspirin', 'levothyroxine'],
+        'Blood sugar can shift a little. If you have diabetes, test it more often after a change.',
     ),
 ];

@@ -17,6 +17,21 @@ export const brainRules: Rule[] = [
         'Both raise serotonin. Get help for agitation, sweating, fever or twitching.',
     ),
     caution(
+        ['ssri', 'snri'],
+        ['opioid'],
+        'Rarely, they cause a serotonin reaction together. Get help for agitation, sweating, fever or twitching.',
+    ),
+    caution(
+        ['diazepam', 'oxycodone', 'zolpidem'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
+        'The medicine that makes you drowsy can build up and last longer. Take care over falls and driving.',
+    ),
+    caution(
+        ['diazepam'],
+        ['cyp2c19-inhibitor', 'sertraline'],
+        'Diazepam can last longer, and leave you drowsy the next day.',
+    ),
+    caution(
         ['opioid', 'sedative'],
         ['opioid', 'sedative'],
         'Together they add to drowsiness and the risk of falls, and can slow your breathing.',
@@ -28,7 +43,7 @@ export const brainRules: Rule[] = [
     ),
     caution(
         ['varenicline'],
-        ['nicotine'],
-        'Together they cause more nausea, headache and dizziness.',
+        ['nicotine', 'bupropion'],
+        'Two aids to stopping smoking can cause more nausea, headache and dizziness than one.',
     ),
 ];

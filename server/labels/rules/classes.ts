@@ -9,7 +9,7 @@ export const CLASS_WORDS = {
     antacid: ['antacid'],
     antiarrhythmic: ['antiarrhythmic'],
     antibiotic: ['antibiotics and antifungals'],
-    anticoagulant: ['anticoagulant', 'blood thinning'],
+    anticoagulant: ['anticoagulant'],
     antihypertensive: ['antihypertensive', 'anti-hypertensive'],
     antiplatelet: ['antiplatelet', 'platelet aggregation inhibitor'],
     arb: ['ARB', 'angiotensin receptor blocker', 'angiotensin II receptor'],

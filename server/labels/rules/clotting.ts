@@ -144,6 +144,8 @@ export const clottingRules: Rule[] = [
             'terbinafine',
             'strong-cyp3a-inhibitor',
             'moderate-cyp3a-inhibitor',
+            'cyclosporine',
+            'ranolazine',
             'corticosteroid',
             'proton-pump-inhibitor',
             'rosuvastatin',
@@ -155,6 +157,21 @@ export const clottingRules: Rule[] = [
             'mirtazapine',
         ],
         'The effect of the blood thinner can change. Ask about an extra INR test when the other medicine starts or stops.',
+    ),
+    caution(
+        ['aspirin'],
+        ['verapamil'],
+        'A few people have bled for longer on both than on aspirin alone. Report unusual bruises.',
+    ),
+    expected(
+        ['coumarin'],
+        ['atorvastatin', 'amlodipine', 'propranolol', 'famotidine'],
+        'The effect of the blood thinner can shift a little. Tell your INR clinic when the other medicine starts or stops.',
+    ),
+    expected(
+        ['clopidogrel'],
+        ['pantoprazole', 'lansoprazole'],
+        'This protects the stomach, and affects clopidogrel far less than omeprazole does.',
     ),
     expected(
         ['aspirin'],

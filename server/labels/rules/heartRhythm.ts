@@ -1,4 +1,4 @@
-import { avoid, caution, type Rule } from './rule';
+import { avoid, caution, expected, type Rule } from './rule';
 
 export const heartRhythmRules: Rule[] = [
     avoid(
@@ -74,9 +74,12 @@ export const heartRhythmRules: Rule[] = [
             'proton-pump-inhibitor',
             'trimethoprim',
             'tetracycline',
+            'metformin',
+            'levothyroxine',
             'hawthorn',
+            'ginseng',
         ],
-        'The effect of digoxin can grow. Its level may need checking when the other medicine starts or stops.',
+        'The effect of digoxin, or its blood test, can change. Its level may need checking when the other medicine starts or stops.',
     ),
     caution(
         ['decongestant', 'beta-agonist'],
@@ -89,13 +92,38 @@ export const heartRhythmRules: Rule[] = [
         'Both affect the heart’s electrical timing, which makes a dangerous rhythm more likely. Get help if you faint or your heart races.',
     ),
     caution(
+        ['sertraline'],
+        ['antiarrhythmic', 'erythromycin'],
+        'Together they can affect the heart’s electrical timing. Get help if you faint or your heart races.',
+    ),
+    caution(
         ['antiarrhythmic'],
-        ['loop-diuretic', 'thiazide', 'licorice'],
+        ['loop-diuretic', 'thiazide', 'corticosteroid', 'licorice'],
         'Potassium can fall, which makes a dangerous rhythm more likely. Blood tests check for this.',
     ),
     caution(
         ['metoprolol', 'carvedilol', 'nebivolol', 'propranolol', 'flecainide'],
         ['cyp2d6-inhibitor'],
         'The heart medicine can build up, and slow the pulse or lower blood pressure too far.',
+    ),
+    caution(
+        ['carvedilol', 'amiodarone', 'ivabradine'],
+        ['azole'],
+        'The antifungal can raise the level of the heart medicine. Report faintness or a very slow or uneven pulse.',
+    ),
+    caution(
+        ['amiodarone'],
+        ['loratadine'],
+        'Rhythm problems have been reported with these together. Get help if you faint or your heart races.',
+    ),
+    expected(
+        ['metoprolol', 'nebivolol'],
+        ['sertraline'],
+        'The level of the beta-blocker can rise a little. Report dizziness or a very slow pulse.',
+    ),
+    expected(
+        ['digoxin'],
+        ['ace-inhibitor', 'arb', 'amlodipine'],
+        'Your pulse and kidneys are checked now and then, since digoxin builds up when the kidneys slow down.',
     ),
 ];

@@ -87,7 +87,17 @@ export const kidneyRules: Rule[] = [
         'Both lower potassium, which can cause weakness or an uneven pulse.',
     ),
     caution(
+        ['lithium'],
+        ['sglt2-inhibitor'],
+        'The level of lithium can fall, so it needs checking after any change.',
+    ),
+    caution(
         ['loop-diuretic', 'thiazide'],
+        ['cyclosporine'],
+        'Together they raise uric acid, which can bring on gout.',
+    ),
+    caution(
+        ['diuretic'],
         ['ssri', 'snri'],
         'Sodium can fall too low, above all in older people. Report confusion or unsteadiness.',
     ),
@@ -95,5 +105,15 @@ export const kidneyRules: Rule[] = [
         ['sglt2-inhibitor'],
         ['diuretic'],
         'Both help a weak heart by clearing fluid. Ask for advice if you feel dizzy or cannot drink enough.',
+    ),
+    expected(
+        ['diuretic'],
+        ['proton-pump-inhibitor'],
+        'Over months, magnesium can fall. Your care team may add it to your blood tests.',
+    ),
+    expected(
+        ['diuretic'],
+        ['aspirin'],
+        'Heart-strength aspirin seldom matters, but the larger amounts used for pain can weaken a water tablet.',
     ),
 ];

@@ -1,4 +1,4 @@
-import { avoid, caution, type Rule } from './rule';
+import { avoid, caution, expected, type Rule } from './rule';
 
 export const levelRules: Rule[] = [
     avoid(
@@ -13,9 +13,13 @@ export const levelRules: Rule[] = [
             'dronedarone',
             'eplerenone',
             'nifedipine',
+            'diltiazem',
             'cyclosporine',
             'itraconazole',
             'nirmatrelvir',
+            'omeprazole',
+            'esomeprazole',
+            'lansoprazole',
         ],
         ['enzyme-inducer'],
         'One makes the body clear the other so fast that it may not work at all.',
@@ -24,6 +28,16 @@ export const levelRules: Rule[] = [
         ['colchicine'],
         ['moderate-cyp3a-inhibitor', 'pgp-inhibitor'],
         'Colchicine can build up. Get advice at once for vomiting, diarrhoea or muscle weakness.',
+    ),
+    caution(
+        ['clarithromycin', 'carbamazepine'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
+        'One slows the clearing of the other, so side effects are more likely. The prescriber may need to make a change.',
+    ),
+    caution(
+        ['cyclosporine'],
+        ['corticosteroid'],
+        'Each can raise the level of the other, and seizures have been reported.',
     ),
     caution(
         ['ranolazine', 'eplerenone'],
@@ -77,7 +91,7 @@ export const levelRules: Rule[] = [
         'Minerals and antacids block the medicine’s uptake. Ask a pharmacist how far apart to take them.',
     ),
     caution(
-        ['rosuvastatin', 'digoxin', 'iron'],
+        ['rosuvastatin', 'digoxin', 'naproxen', 'iron'],
         ['antacid'],
         'An antacid taken at the same time reduces uptake. Ask a pharmacist how far apart to take them.',
     ),
@@ -90,5 +104,15 @@ export const levelRules: Rule[] = [
         ['levothyroxine'],
         ['amiodarone', 'semaglutide'],
         'Thyroid levels can change, and may need checking.',
+    ),
+    expected(
+        ['levothyroxine'],
+        ['furosemide'],
+        'Large amounts of furosemide can change the results of thyroid tests.',
+    ),
+    expected(
+        ['clarithromycin'],
+        ['proton-pump-inhibitor'],
+        'Each can raise the level of the other a little. They are paired on purpose against the stomach germ Helicobacter.',
     ),
 ];

@@ -19,7 +19,11 @@ export const muscleRules: Rule[] = [
         ['gemfibrozil', 'cyclosporine'],
         'The statin builds up in the body, which can cause serious muscle damage.',
     ),
-    caution(['atorvastatin'], ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'], STATIN_RISES),
+    caution(
+        ['atorvastatin'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor', 'macrolide', 'azole', 'amiodarone'],
+        STATIN_RISES,
+    ),
     caution(
         ['simvastatin', 'red yeast rice'],
         [
@@ -42,6 +46,11 @@ export const muscleRules: Rule[] = [
         ['statin', 'fibrate'],
         ['fibrate', 'colchicine'],
         'Each can harm the muscles, and more so together. Report muscle pain, weakness or dark urine.',
+    ),
+    caution(
+        ['colchicine'],
+        ['digoxin'],
+        'Muscle damage has been reported with these together. Report muscle pain, weakness or dark urine.',
     ),
     caution(['ezetimibe'], ['fibrate'], 'Together they make gallstones more likely.'),
     expected(
