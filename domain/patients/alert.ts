@@ -39,3 +39,11 @@ export type Alert = ((Finding & { recordId: string }) | Tally) & {
 };
 
 export type AlertKind = Alert['kind'];
+
+export type TallyKind = Tally['kind'];
+
+/** Among equally grave alerts, the latest comes first. */
+export function gravestFirst(a: Alert, b: Alert): number {
+    const graver = SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
+    return graver || Date.parse(b.at) - Date.parse(a.at);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, text } from 'domain/input/fields';
+import { id, instant } from 'domain/input/fields';
 import type { Message } from 'domain/messages/records';
 import { daysBetween } from 'domain/time/calendar';
 
@@ -29,7 +29,12 @@ export interface InboxThread {
 /** Names the alerts as they were seen, so that one raised meanwhile is not reviewed with them. */
 export const reviewRequest = z.object({
     alerts: z
-        .array(z.object({ id: text(36), at: instant }))
+        .array(
+            z.object({
+                id: z.union([id, z.enum(['missed-doses', 'unread-messages'])]),
+                at: instant,
+            }),
+        )
         .min(1)
         .max(1000),
     /** `false` takes a review back. */

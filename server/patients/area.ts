@@ -1,3 +1,6 @@
 import type { ServerArea } from 'server/area';
 
-export const patientsArea: ServerArea = {};
+import { raiseAlerts } from './raiseAlerts';
+import { patientRoutes } from './routes';
+
+export const patientsArea: ServerArea = { routes: patientRoutes, afterWrite: raiseAlerts };

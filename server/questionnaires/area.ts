@@ -1,3 +1,32 @@
+import { z } from 'zod';
+
+import { id } from 'domain/input/fields';
+import { QUESTIONNAIRES } from 'domain/questionnaires/catalogue';
 import type { ServerArea } from 'server/area';
 
-export const questionnairesArea: ServerArea = {};
+import { answerInTime, presentAssignments, splitAssignment } from './assignments';
+
+const question = z.object({
+    id: z.string(),
+    text: z.string(),
+    type: z.enum(['scale', 'choice', 'text']),
+    options: z.array(z.string()).readonly().optional().describe('An answer is a position, from 0'),
+});
+
+const questionnaire = z.object({ id, title: z.string(), questions: z.array(question).readonly() });
+
+export const questionnairesArea: ServerArea = {
+    routes(api) {
+        api.get('/questionnaires', {
+            schema: {
+                summary: 'The questionnaires that can be assigned',
+                response: { 200: z.object({ questionnaires: z.array(questionnaire).readonly() }) },
+            },
+            handler: () => ({ questionnaires: QUESTIONNAIRES }),
+        });
+    },
+    types: {
+        assignments: { get: presentAssignments, put: splitAssignment },
+        answers: { put: answerInTime },
+    },
+};

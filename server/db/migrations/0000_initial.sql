@@ -1,3 +1,4 @@
+CREATE TYPE "public"."severity" AS ENUM('urgent', 'warning', 'notice');--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" smallint NOT NULL,
@@ -112,6 +113,26 @@ CREATE TABLE "label_pictures" (
 CREATE TABLE "label_products" (
 	"product" text PRIMARY KEY NOT NULL,
 	"search_keys" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"patient_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"severity" "severity" NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"finding" jsonb NOT NULL,
+	"reviewed_by" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "alerts_patient_id_id_pk" PRIMARY KEY("patient_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tally_reviews" (
+	"patient_id" uuid NOT NULL,
+	"professional_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"until" timestamp with time zone NOT NULL,
+	CONSTRAINT "tally_reviews_patient_id_professional_id_kind_until_pk" PRIMARY KEY("patient_id","professional_id","kind","until")
 );
 --> statement-breakpoint
 CREATE TABLE "folders" (
@@ -416,6 +437,9 @@ ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "agenda_rolls" ADD CONSTRAINT "agenda_rolls_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_occurrences" ADD CONSTRAINT "open_occurrences_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "label_pictures" ADD CONSTRAINT "label_pictures_name_label_picture_files_name_fk" FOREIGN KEY ("name") REFERENCES "public"."label_picture_files"("name") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tally_reviews" ADD CONSTRAINT "tally_reviews_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tally_reviews" ADD CONSTRAINT "tally_reviews_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_links" ADD CONSTRAINT "care_links_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

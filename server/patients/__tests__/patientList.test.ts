@@ -1,0 +1,73 @@
+import { bodyOf, link, newAccount } from 'test/support/accounts';
+import { startTestServer } from 'test/support/server';
+
+import { linkedPatient } from './linkedPatient';
+
+let server;
+
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.stop());
+
+const listOf = async ({ api }) => bodyOf(await api.get('patients')).patients;
+const named = (letter) => ({ displayName: `Sample Patient ${letter}` });
+
+test('the list holds linked patients only, gravest first, with one alert of each kind', async () => {
+    const { nurse } = await linkedPatient(server, named('A'));
+    const [wrote, low, urgent, left] = await Promise.all(
+        [...'BCDE'].map((letter) => linkedPatient(server, named(letter), nurse)),
+    );
+    await linkedPatient(server, named('F'));
+    await wrote.say('Hello');
+    await low.measure('hr', { bpm: 40 });
+    await low.measure('hr', { bpm: 41 });
+    await urgent.measure('hr', { bpm: 121 });
+    await left.patient.api.delete(`care-links/${left.careLink.id}`);
+
+    expect(await listOf(nurse)).toMatchObject([
+        { ...named('D'), alerts: [{ kind: 'urgent-reading' }] },
+        { ...named('C'), alerts: [{ count: 2, reading: { values: { bpm: 41 } } }] },
+        { ...named('B'), alerts: [{ kind: 'unread-messages' }] },
+        { ...named('A'), alerts: [] },
+    ]);
+});
+
+test('a patient who has not finished onboarding is listed without a week', async () => {
+    const { nurse } = await linkedPatient(server);
+    await link(await newAccount(server, 'patient'), nurse);
+    expect((await listOf(nurse)).map(({ week }) => week)).toEqual([null, expect.any(Number)]);
+});
+
+test('a change is undelivered until the patient’s device shows that it holds it', async () => {
+    const { patient, nurse, folder, save } = await linkedPatient(server);
+    const sync = async (since) =>
+        bodyOf(await patient.api.post(`${folder}/sync`, { since, changes: [] }));
+    await save('tasks', { type: 'other', title: 'Walk', startAt: server.clock.now() }, nurse);
+    expect(await listOf(nurse)).toMatchObject([{ changeUndelivered: true }]);
+
+    const { until } = await sync(0);
+    expect(await listOf(nurse)).toMatchObject([{ changeUndelivered: true }]);
+    await sync(until);
+    expect(await listOf(nurse)).toMatchObject([
+        { changeUndelivered: false, lastSyncAt: expect.any(String) },
+    ]);
+});
+
+test('the inbox holds the caller’s own threads with linked patients, unread first', async () => {
+    const waiting = await linkedPatient(server, named('A'));
+    const { nurse } = waiting;
+    const answered = await linkedPatient(server, named('B'), nurse);
+    const left = await linkedPatient(server, named('C'), nurse);
+    const shared = await linkedPatient(server, named('D'));
+    await link(shared.patient, nurse);
+
+    await waiting.say('Is a bath all right?');
+    await answered.say('See you on Monday', nurse, answered.patient);
+    await shared.say('For the other nurse');
+    await left.say('Goodbye');
+    await left.patient.api.delete(`care-links/${left.careLink.id}`);
+
+    expect(bodyOf(await nurse.api.get('inbox')).threads).toMatchObject([
+        { ...named('A'), unread: 1, lastMessage: { body: 'Is a bath all right?' } },
+        { ...named('B'), unread: 0, lastMessage: { senderId: nurse.user.id } },
+    ]);
+});
