@@ -1,3 +1,6 @@
+// Expo compiles this file alone. The hook lets it import other TypeScript.
+import 'tsx/cjs';
+
 import config from '../app.config';
 
 export default {
