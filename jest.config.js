@@ -5,6 +5,15 @@ const phoneProject = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx'],
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            {
+                presets: ['expo/internal/babel-preset'],
+                caller: { name: 'metro', bundler: 'metro', platform },
+            },
+        ],
+    },
     moduleNameMapper,
 });
 
