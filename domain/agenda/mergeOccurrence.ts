@@ -1,31 +1,31 @@
+import { dequal } from 'dequal';
+
 import type { Version } from 'domain/records/recordType';
 
 import { MAX_TAPS, NOT_ACTED_ON, type OccurrenceFields } from './occurrence';
 
-type Held = Version<OccurrenceFields>;
+type Act = Version<OccurrenceFields>;
 
-function tapsIn(versions: Held[], list: 'confirmations' | 'undone'): string[] {
-    const taps = versions.flatMap((version) => (version.deleted ? [] : version[list]));
-    return [...new Set(taps)].sort().slice(-MAX_TAPS);
-}
+const union = (some: string[], others: string[]): string[] =>
+    [...new Set([...some, ...others])].sort().slice(-MAX_TAPS);
 
 /**
  * A confirmation stands until a write names it as undone, which only someone who saw it can do.
- * The last write decides the rest.
+ * The last write decides the rest. A tombstone would forget both lists, so it never wins.
  */
-export function mergeOccurrence(held: Held, incoming: Held, latest: Held): Held {
-    const versions = [latest, latest === held ? incoming : held];
-    const undone = tapsIn(versions, 'undone');
-    const stands = (tap: string): boolean => !undone.includes(tap);
-    const confirmations = tapsIn(versions, 'confirmations').filter(stands);
+export function mergeOccurrence(held: Act, incoming: Act, latest: Act): Act {
+    if (incoming.deleted) return held;
+    if (held.deleted) return incoming;
 
-    const kept =
-        versions.find((version) => !version.deleted && version.confirmations.some(stands)) ??
-        versions.find((version) => version.deleted || version.status !== 'done') ??
-        latest;
-    if (kept.deleted) return kept;
-    if (kept.confirmations.join() === confirmations.join()) {
-        return kept.undone.join() === undone.join() ? kept : { ...kept, undone };
-    }
-    return { ...kept, ...(confirmations.length ? {} : NOT_ACTED_ON), confirmations, undone };
+    const undone = union(held.undone, incoming.undone);
+    const stands = (tap: string): boolean => !undone.includes(tap);
+    const confirmations = union(held.confirmations, incoming.confirmations).filter(stands);
+
+    const [later, earlier] = latest === held ? [held, incoming] : [incoming, held];
+    const kept = [later, earlier].find((act) =>
+        confirmations.length ? act.confirmations.some(stands) : act.status !== 'done',
+    );
+    if (!kept) return { ...later, ...NOT_ACTED_ON, undone };
+    const merged = { ...kept, confirmations, undone };
+    return dequal(merged, kept) ? kept : merged;
 }

@@ -76,9 +76,9 @@ export function planReminders(sources: ReminderSources, now: Date): Reminder[] {
         id: `refill/${refill.medicineId}/${refill.at}`,
         kind: 'refill',
     }));
-    const all = [...sharedReminders(sources, now), ...refills].sort(
-        (a, b) => Date.parse(a.at) - Date.parse(b.at),
-    );
+    const all = [...sharedReminders(sources, now), ...refills]
+        .filter(({ at }) => sources.knownUntil === null || at < sources.knownUntil)
+        .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
     const passed = all.filter(({ at }) => new Date(at) <= now).length;
     const kept = all.slice(0, passed + MOST_WAITING - 1);

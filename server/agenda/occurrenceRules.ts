@@ -44,7 +44,7 @@ async function readCurrent(folder: Folder, id: string): Promise<Occurrence | und
 
 /** One that was opened again is listed from the plan. One without a title was never in a plan. */
 function isListed({ status, title }: Occurrence): boolean {
-    return status !== 'scheduled' || title === '';
+    return status === 'scheduled' ? title === '' : status !== 'removed';
 }
 
 /** Over plain HTTP, acts and generated occurrences are one list with the specification's fields. */

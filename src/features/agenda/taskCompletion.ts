@@ -21,7 +21,8 @@ export interface Logged {
 function asksFor(task: Task, { what, taskId }: Logged): boolean {
     if (taskId !== undefined && task.id !== taskId) return false;
     if (what === 'training') return task.type === 'training';
-    return task.type === 'measurement' && (task.id === taskId || task.measurementKind === what);
+    if (task.type !== 'measurement') return false;
+    return task.measurementKind === null ? task.id === taskId : task.measurementKind === what;
 }
 
 /**

@@ -27,12 +27,12 @@ export async function readNotices(store: Store, snoozes: Snoozes, now: Date): Pr
     const last = addDays(localDate(now, zone), DAYS_AHEAD);
     const plan = await readCarePlan(records, zone);
     const sources = {
-        occurrences: await readOccurrences(records, plan, first, last),
+        occurrences: await readOccurrences(records, plan, first, addDays(last, 1)),
         snoozes,
         refills: refillDays(plan.medicines, await readSupplies(records), now).map(
             ({ date, ...refill }) => ({ ...refill, at: morningOf(date) }),
         ),
-        knownUntil: plan.medicines.length || plan.tasks.length ? morningOf(addDays(last, 1)) : null,
+        knownUntil: plan.medicines.length || plan.tasks.length ? morningOf(last) : null,
     };
     return planReminders(sources, now).map((one) => noticeFor(one, profile.remindersNameMedicines));
 }

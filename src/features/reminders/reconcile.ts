@@ -10,6 +10,7 @@ export async function reconcile(
     notifier: Notifier,
     wanted: Notice[],
     armed: Map<string, Notice>,
+    isStillWanted: () => boolean,
 ): Promise<void> {
     const wantedIds = new Set(wanted.map(({ id }) => id));
     // Cancelling comes first, to stay under the device's limit throughout.
@@ -19,6 +20,8 @@ export async function reconcile(
         await notifier.cancel(id);
     }
 
+    // Whatever were set after a sign-out would stay on the device with nobody to cancel it.
+    if (!isStillWanted()) return;
     const changed = wanted.filter(
         (notice) => Date.parse(notice.at) > Date.now() && !dequal(notice, armed.get(notice.id)),
     );

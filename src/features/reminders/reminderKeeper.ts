@@ -54,6 +54,7 @@ export function createReminderKeeper(
     const obstacle = createObservable<Obstacle | null>(null);
     const armed = new Map<string, Notice>();
     const inTurn = createQueue();
+    let running = false;
     const readSnoozes = async (): Promise<Snoozes> => (await store.values.get(SNOOZES)) ?? {};
 
     async function pass(): Promise<Obstacle | null> {
@@ -61,7 +62,7 @@ export function createReminderKeeper(
         const snoozes = await readSnoozes();
         // Without permission the old ones still go, or they would fire outdated once it is given.
         const wanted = canRemind(found) ? await readNotices(store, snoozes, new Date()) : [];
-        await reconcile(notifier, wanted, armed);
+        await reconcile(notifier, wanted, armed, () => running);
         return found;
     }
 
@@ -100,7 +101,9 @@ export function createReminderKeeper(
             onWake(() => void renew()),
             () => clearTimeout(soon),
             () => clearInterval(hourly),
+            () => (running = false),
         ];
+        running = true;
         void renew();
         return () => stops.forEach((stop) => stop());
     }

@@ -1,0 +1,31 @@
+import { taskFields } from '../task';
+import { asTyped, blankTask, taskForm } from '../taskForm';
+
+const ZONE = 'Europe/Madrid';
+const walk = { ...blankTask('2027-01-11'), type: 'training', title: 'Walk', time: '11:00' };
+const read = (typed) => taskForm(ZONE).safeParse({ ...walk, ...typed });
+
+it.each([
+    [{ repeat: 'none' }, null],
+    [{ repeat: 'daily', endDate: '2027-01-11' }, 'daily'],
+    [{ repeat: 'weekdays' }, 'weekdays'],
+    [{ repeat: 'weekdays', weekdays: [2, 7] }, 'tue,sun'],
+    [{ repeat: 'interval', everyDays: '3' }, 'every 3 days'],
+])('saves %j and shows it again as it was typed', (typed, repeatRule) => {
+    const { data } = read(typed);
+    expect(data).toMatchObject({ repeatRule, startAt: '2027-01-11T10:00:00.000Z' });
+    expect(asTyped(taskFields.parse(data), ZONE)).toEqual({ ...walk, ...typed });
+});
+
+it.each([
+    ['type', { type: '' }],
+    ['title', { title: '  ' }],
+    ['date', { date: '9999-01-01' }],
+    ['time', { time: '' }],
+    ['weekdays', { repeat: 'weekdays', weekdays: [] }],
+    ['everyDays', { repeat: 'interval', everyDays: '' }],
+    ['everyDays', { repeat: 'interval', everyDays: '1,5' }],
+    ['endDate', { repeat: 'daily', endDate: '2027-01-10' }],
+])('puts the error on %s for %j', (field, typed) => {
+    expect(read(typed).error.issues.map(({ path }) => path)).toEqual([[field]]);
+});

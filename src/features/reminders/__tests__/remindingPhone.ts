@@ -1,0 +1,43 @@
+import { DAY } from 'domain/time/units';
+import { localTime } from 'domain/time/zone';
+import { openPhone } from 'src/features/agenda/__tests__/phone';
+import { createSignal } from 'src/utils/signal';
+import { createFakeNotifier } from 'test/fakes/notifier';
+import { at, MADRID } from 'test/support/agenda';
+
+import { createReminderKeeper } from '../reminderKeeper';
+
+/** Lets the keeper finish what a change has set off. */
+export const settled = () => jest.advanceTimersByTimeAsync(500);
+
+export async function remindingPhone(writes, notifier = createFakeNotifier()) {
+    const phone = await openPhone(...writes);
+    const [wakes, frames] = [createSignal(), createSignal()];
+    const sync = { now: jest.fn() };
+    async function launch() {
+        const session = { store: phone.store, socket: { onFrame: frames.subscribe }, sync };
+        const keeper = createReminderKeeper({ notifier, onWake: wakes.subscribe }, session);
+        const quit = keeper.start();
+        await settled();
+        return { keeper, quit };
+    }
+
+    /** One day's waiting reminders, each as its time and text. */
+    const waitingOn = (count = 0) =>
+        notifier
+            .waiting()
+            .filter((notice) => Math.floor((Date.parse(notice.at) - at('00:00')) / DAY) === count)
+            .map((notice) => `${localTime(notice.at, MADRID)} ${notice.body}`);
+
+    return {
+        ...phone,
+        ...(await launch()),
+        save: (...changes) => phone.save(...changes).then(settled),
+        notifier,
+        launch,
+        wakes,
+        frames,
+        sync,
+        waitingOn,
+    };
+}
