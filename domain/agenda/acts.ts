@@ -5,10 +5,10 @@ import { MAX_TAPS, NOT_ACTED_ON, type Occurrence, type SkipReason } from './occu
 
 type Details = Partial<Pick<Occurrence, 'doneAt' | 'note' | 'recordId'>>;
 
-/** Later than every tap taken back, so that a clock which was set back cannot repeat one. */
-function newTap({ undone }: Occurrence, now: Date): string {
-    const afterUndone = undone.map((tap) => Date.parse(tap) + 1);
-    return new Date(Math.max(now.getTime(), ...afterUndone)).toISOString();
+/** A clock that was set back must not give a tap the name of one that was undone. */
+function newTap(occurrence: Occurrence, now: Date): string {
+    const tap = now.toISOString();
+    return occurrence.undone.includes(tap) ? newTap(occurrence, new Date(now.getTime() + 1)) : tap;
 }
 
 /** Marks it done. When it already is, only `details` change. */
