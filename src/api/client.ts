@@ -3,7 +3,6 @@ import axiosRetry from 'axios-retry';
 
 import { COOKIE_HEADER } from 'domain/account/user';
 import { SECOND } from 'domain/time/units';
-import type { Device } from 'src/services/device';
 import { backoff } from 'src/utils/backoff';
 
 import type { AccessTokens } from './accessTokens';
@@ -38,7 +37,7 @@ function authorise(api: Api, tokens: AccessTokens): void {
 
 /** Without `tokens` it is good for the routes that need no sign-in. */
 export function createApi(
-    { serverUrl, credentials }: Pick<Device, 'serverUrl' | 'credentials'>,
+    { serverUrl, credentials }: { serverUrl: string; credentials: { usesCookie: boolean } },
     tokens?: AccessTokens,
 ): Api {
     const api = axios.create({
