@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -18,6 +19,7 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
+        infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
         entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
@@ -33,6 +35,8 @@ const config: ExpoConfig = {
             'android.permission.health.WRITE_WEIGHT',
         ],
         blockedPermissions: [
+            'android.permission.ACCESS_NOTIFICATION_POLICY',
+            'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
@@ -85,4 +89,8 @@ const config: ExpoConfig = {
     ],
 };
 
-export default config;
+// expo-notifications asks for remote push, and every reminder of ours is local.
+export default withEntitlementsPlist(config, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+});

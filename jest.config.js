@@ -17,26 +17,29 @@ const phoneProject = (platform) => ({
     moduleNameMapper,
 });
 
+const nodeProject = (displayName, files) => ({
+    displayName,
+    testEnvironment: 'node',
+    testMatch: [`<rootDir>/${files}`],
+    transform: {
+        '\\.tsx?$': [
+            'babel-jest',
+            {
+                configFile: false,
+                presets: ['@babel/preset-typescript'],
+                plugins: ['@babel/plugin-transform-modules-commonjs'],
+            },
+        ],
+    },
+    moduleNameMapper,
+});
+
 module.exports = {
     testTimeout: 60_000,
     projects: [
-        {
-            displayName: 'node',
-            testEnvironment: 'node',
-            testMatch: ['<rootDir>/**/__tests__/**/*.test.ts'],
-            transform: {
-                '\\.tsx?$': [
-                    'babel-jest',
-                    {
-                        configFile: false,
-                        presets: ['@babel/preset-typescript'],
-                        plugins: ['@babel/plugin-transform-modules-commonjs'],
-                    },
-                ],
-            },
-            moduleNameMapper,
-        },
+        nodeProject('node', '**/__tests__/**/*.test.ts'),
         phoneProject('ios'),
         phoneProject('android'),
+        nodeProject('release', 'test/release/*.test.ts'),
     ],
 };
