@@ -31,6 +31,8 @@ export interface MedicineSummary {
     regimen: Regimen;
     state: MedicineState;
     changes: RegimenChange[];
+    /** The first dose of each new strength, which a planned step brings without any change. */
+    newStrengths: Occurrence[];
     doses: Adherence;
     asNeededUses: number;
 }
@@ -59,6 +61,9 @@ export function summariseMedicines(
             regimen,
             state,
             changes,
+            newStrengths: own
+                .slice(1)
+                .filter(({ dose }, index) => dose?.strength !== own[index]?.dose?.strength),
             doses: adherence(own, now),
             asNeededUses: uses.length,
         };

@@ -46,10 +46,11 @@ export type Happening = {
     [Type in TimelineType]: Entry<Type> & { at: string; alongWith: Entry<Type>['record'][] };
 }[TimelineType];
 
+/** A session makes a reading, and either can complete a task, but each event is listed once. */
 function isListed({ type, record }: Entry<TimelineType>): boolean {
-    if (type === 'occurrences') return record.status === 'done' || record.status === 'skipped';
-    // A workout shows as its session.
-    return type !== 'measurements' || !record.sessionId;
+    if (type === 'measurements') return !record.sessionId;
+    if (type !== 'occurrences') return true;
+    return record.status === 'skipped' || (record.status === 'done' && !record.recordId);
 }
 
 function lineOf({ type, record }: Entry<TimelineType>): string {

@@ -79,13 +79,13 @@ export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
 
     const top = fontSize * 0.75;
     const bottom = height - (labels.length ? fontSize * 2 : top);
-    const axis = valueAxis(data, Math.max(2, Math.floor((bottom - top) / (fontSize * 2))));
+    const axis = valueAxis(data, Math.max(4, Math.floor((bottom - top) / (fontSize * 2))));
     const y = (value: number): number =>
         bottom - ((value - axis.min) / (axis.max - axis.min)) * (bottom - top);
     // The band's ends and the target come first, so a round number gives way to them.
     const levels = withoutClashes(
         [band?.high, band?.low, target, ...axis.ticks].filter((level) => level !== undefined),
-        (a, b) => Math.abs(y(a) - y(b)) < fontSize * 1.2,
+        (a, b) => Math.abs(y(a) - y(b)) < fontSize * 1.5,
     );
 
     const left = Math.max(...levels.map((level) => widthOf(`${level}`, fontSize))) + GAP + 2;
@@ -109,7 +109,7 @@ export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
 
     function trace(line: ChartLine | undefined, mark: typeof disc): [string, string] {
         const runs = line ? unbrokenRuns(line).map((run) => run.map(place)) : [];
-        const roomy = runs.flat().length * MARK_RADIUS * 3 <= right - left;
+        const roomy = runs.flat().length * MARK_RADIUS * 2.5 <= right - left;
         const marked = runs.filter((run) => roomy || run.length === 1).flat();
         return [runs.map(polyline).join(''), marked.map((at) => mark(at, MARK_RADIUS)).join('')];
     }

@@ -57,9 +57,9 @@ export function FolderScreen(): ReactNode {
         <Screen
             wide
             title={t('title')}
-            onBack={isPatient ? undefined : () => router.back('')}
             actions={
-                isPatient && (
+                isPatient &&
+                !wide && (
                     <Button
                         kind="pill"
                         icon="person-outline"

@@ -4,7 +4,7 @@ import { type Control, useController } from 'react-hook-form';
 import type { ReadingForm, TimedReading } from 'domain/measurements/readingForm';
 import { sentence } from 'src/locales/i18n';
 
-import { Input, Radios } from '../ui';
+import { Input, Radios, Select } from '../ui';
 
 const OWN = 'own';
 
@@ -31,10 +31,10 @@ export function ChoiceOrOwn({ control, name, words, options, onPick }: Props): R
         onPick?.(next);
     }
 
+    const Picker = options.length > 2 ? Select : Radios;
     return (
         <>
-            <Radios
-                compact
+            <Picker
                 label={words.label}
                 options={[...options, { value: OWN, label: words.other }]}
                 value={own ? OWN : value}

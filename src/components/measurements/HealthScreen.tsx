@@ -41,7 +41,7 @@ export function HealthScreen(): ReactNode {
     );
     if (viewer.role === 'professional') {
         return (
-            <Screen wide title={t('health.readings')} onBack={() => router.back('')}>
+            <Screen wide title={t('health.readings')}>
                 {cards}
             </Screen>
         );

@@ -6,7 +6,7 @@ import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import type { KindOverview } from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { formatFacts, formatRelativeDay } from 'src/locales/format';
+import { formatRelativeDay } from 'src/locales/format';
 
 import { Card, Column, Icon, IconTile, Inline, Text } from '../ui';
 import { KIND_ICONS } from './kindIcons';
@@ -24,10 +24,7 @@ export const KindCard = memo(function KindCard(props: Props): ReactNode {
     const startsEntry = !latest && viewer.role === 'patient';
 
     const caption = latest
-        ? formatFacts(
-              latest.kind === 'lab' && latest.values.test,
-              formatRelativeDay(localDate(latest.takenAt, zone), range.last),
-          )
+        ? formatRelativeDay(localDate(latest.takenAt, zone), range.last)
         : t(startsEntry ? 'card.addFirst' : 'card.none');
     return (
         <Card grow onPress={() => router.push(`/measurements/${kind}${startsEntry ? '/new' : ''}`)}>

@@ -32,7 +32,7 @@ export function LabFields({ form }: { form: SaveForm<ReadingForm, TimedReading> 
                 onPick={resetUnit}
             />
             <NumberField control={control} name="values.value" label={t('fields.result')} />
-            {units.length ? (
+            {units.length > 0 && (
                 <ChoiceOrOwn
                     key={test}
                     control={control}
@@ -40,7 +40,8 @@ export function LabFields({ form }: { form: SaveForm<ReadingForm, TimedReading> 
                     words={t('fields.unit', { returnObjects: true })}
                     options={units.map(asOption)}
                 />
-            ) : (
+            )}
+            {test !== '' && !units.length && (
                 <InputField
                     optional
                     control={control}

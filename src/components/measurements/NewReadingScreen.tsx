@@ -29,9 +29,9 @@ export function NewReadingScreen(): ReactNode {
     async function save(reading: TimedReading): Promise<void> {
         const logged = { recordId: id, at: reading.takenAt, what: reading.kind };
         await records.save(put('measurements', id, reading), ...(await completeTask(logged)));
-        if (urgencyOf(reading)) return router.replace(`/measurements/${reading.kind}/${id}`);
         toast(t('entry.saved', { value: words.value(reading) }));
-        router.back('/health');
+        if (urgencyOf(reading)) router.replace(`/measurements/${reading.kind}/${id}`);
+        else router.back('/health');
     }
 
     if (!isMeasurementKind(kind)) return <NotFoundScreen />;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Measurement } from 'domain/measurements/records';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 
-import { Inline, Text } from '../ui';
+import { Chip, Inline, Text } from '../ui';
 import { UrgencyChip } from './UrgencyChip';
 
 export function ReadingFigure({ reading }: { reading: Measurement }): ReactNode {
@@ -14,6 +14,7 @@ export function ReadingFigure({ reading }: { reading: Measurement }): ReactNode 
                 {figure} <Text>{unit}</Text>
             </Text>
             <UrgencyChip reading={reading} />
+            {reading.kind === 'lab' && <Chip label={reading.values.test} />}
         </Inline>
     );
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { tones } from 'designs/colors';
 import type { Reading } from 'domain/measurements/readings';
 import { urgencyOf } from 'domain/measurements/urgency';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 
 import { CallButton } from '../help/CallButton';
-import { Banner } from '../ui';
+import { Banner, Column, Text } from '../ui';
 
 /** Tells the patient what to do about a very high or a low reading. It needs no connection. */
 export function ReadingNotice({ reading }: { reading: Reading }): ReactNode {
@@ -17,14 +18,21 @@ export function ReadingNotice({ reading }: { reading: Reading }): ReactNode {
     const urgency = urgencyOf(reading);
     if (!urgency || user.role !== 'patient') return null;
 
-    const facts = { value: words.value(reading), number: clinic.emergencyNumber };
+    const tone = urgency === 'urgent' ? 'urgent' : 'warning';
+    const color = tones[tone].ink;
     return (
-        <Banner
-            tone={urgency === 'urgent' ? 'urgent' : 'warning'}
-            title={t(`notice.${urgency}.title`)}
-            message={t(`notice.${urgency}.message`, facts)}
-        >
-            {urgency === 'urgent' && <CallButton kind="pill" />}
+        <Banner tone={tone} title={t(`notice.${urgency}.title`)}>
+            <Column>
+                <Text variant="label" color={color}>
+                    {words.value(reading)}
+                </Text>
+                {(['first', 'then'] as const).map((step) => (
+                    <Text key={step} variant="caption" color={color}>
+                        {t(`notice.${urgency}.${step}`, { number: clinic.emergencyNumber })}
+                    </Text>
+                ))}
+                {urgency === 'urgent' && <CallButton kind="pill" />}
+            </Column>
         </Banner>
     );
 }

@@ -33,9 +33,10 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
     const deletion = useCommand(async () => {
         const question = t('reading.deletion', { returnObjects: true, value });
         if (!(await dialog.confirm({ ...question, danger: true }))) return;
+        // Leaves first, or the screen would turn to "not found" on its way out.
+        router.back(trend);
         await deleteReading(records, reading);
         toast(t('reading.deleted'));
-        router.back(trend);
     });
 
     return (

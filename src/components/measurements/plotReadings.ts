@@ -74,8 +74,6 @@ export function plotReadings(
     const drawn = isDaily(kind)
         ? { span: { from: 0, to: days }, bars: series[0]?.points }
         : { span: { from: -0.5, to: days + 0.5 }, lines: series };
-    return {
-        data: { ...drawn, band, labels: dateLabels(range), minSpread: MIN_SPREAD[kind] },
-        key,
-    };
+    const minSpread = kind === 'lab' ? values.value / 4 : MIN_SPREAD[kind];
+    return { data: { ...drawn, band, minSpread, labels: dateLabels(range) }, key };
 }

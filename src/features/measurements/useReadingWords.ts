@@ -18,7 +18,7 @@ export interface ReadingWords {
     kind: (kind: MeasurementKind) => string;
     /** The kind, or a lab result's test. */
     name: (reading: Reading) => string;
-    /** "124/78" and "mmHg" */
+    /** "124/78" and "mmHg, pulse 72" */
     parts: (reading: Reading) => Parts;
     /** "124/78 mmHg, pulse 72" */
     value: (reading: Reading) => string;
@@ -35,8 +35,11 @@ function parts(t: Translate, { kind, values }: Reading): Parts {
     switch (kind) {
         case 'weight':
             return of(values.kg, t('units.kg'));
-        case 'bp':
-            return { figure: `${values.systolic}/${values.diastolic}`, unit: t('units.mmHg') };
+        case 'bp': {
+            const { systolic, diastolic, pulse } = values;
+            const unit = pulse ? t('units.mmHgWithPulse', { pulse }) : t('units.mmHg');
+            return { figure: `${systolic}/${diastolic}`, unit };
+        }
         case 'hr':
             return of(values.bpm, t('units.bpm'));
         case 'diet':
@@ -52,9 +55,6 @@ function parts(t: Translate, { kind, values }: Reading): Parts {
 
 function value(t: Translate, reading: Reading): string {
     const amount = t('value.plain', { ...parts(t, reading) }).trim();
-    if (reading.kind === 'bp' && reading.values.pulse) {
-        return t('value.withPulse', { amount, pulse: reading.values.pulse });
-    }
     if (reading.kind !== 'exercise' || reading.values.type === 'other') return amount;
     const type = exerciseTypeOf(reading.values.type);
     const activity = type === 'other' ? reading.values.type : t(`activities.${type}`);

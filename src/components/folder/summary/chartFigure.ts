@@ -7,7 +7,7 @@ import type { KeyLine } from 'src/components/measurements/plotReadings';
 
 import { type Content, type Html, html } from './html';
 
-const SIZE = { width: 680, height: 170, fontSize: 12 };
+const SIZE = { width: 680, height: 190, fontSize: 12 };
 const PAINTS = chartPaints(colors);
 
 function path(layer: ChartLayer, d: string): Content {
@@ -18,16 +18,26 @@ function path(layer: ChartLayer, d: string): Content {
     );
 }
 
+const CENTRE = { x: 12, y: 5 };
+const STROKE = 'M0 5H24';
+const BOX = 'M1 1H23V9H1Z';
+
+const SIGNS = {
+    marks: [path('line', STROKE), path('marks', disc(CENTRE, 3))],
+    secondMarks: [path('secondLine', STROKE), path('secondMarks', square(CENTRE, 3))],
+    band: [path('band', BOX), path('grid', BOX)],
+};
+
 function keyEntry({ sign, text }: KeyLine): Html {
-    const mark = sign && path(sign, (sign === 'marks' ? disc : square)({ x: 5, y: 5 }, 4));
-    return html`<span>${mark && html`<svg width="14" height="10">${mark}</svg>`}${text}</span>`;
+    const drawing = sign && html`<svg width="24" height="10">${SIGNS[sign]}</svg>`;
+    return html`<span>${drawing}${text}</span>`;
 }
 
 export function chartFigure(
     title: string,
     { data, key }: { data: ChartData; key: KeyLine[] },
 ): Html {
-    const size = data.bars ? { ...SIZE, height: 120 } : SIZE;
+    const size = data.bars ? { ...SIZE, height: 130 } : SIZE;
     const { paths, texts } = layOutChart(data, size);
     const labels = texts.map(
         ({ x, y, anchor, text }) =>

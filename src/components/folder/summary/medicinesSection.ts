@@ -21,7 +21,8 @@ function nameCell({ medicine, regimen }: MedicineSummary): Content {
     return [html`<b>${title}</b>`, remark(medicine.reason)];
 }
 
-function planCell({ regimen, state, changes }: MedicineSummary, zone: string): Content {
+function planCell(summary: MedicineSummary, zone: string): Content {
+    const { regimen, state, changes, newStrengths } = summary;
     const { dosing, steps, instructions, startDate, endDate } = regimen;
     const inUse = state === 'taking' || state === 'asNeeded';
     const ahead = [
@@ -40,10 +41,13 @@ function planCell({ regimen, state, changes }: MedicineSummary, zone: string): C
             change.reason,
         );
     });
+    const strengths = newStrengths.map(({ dose, date }) =>
+        t('medicines.strength', { strength: dose?.strength, date: day(date) }),
+    );
     return [
         !inUse && html`<b>${t(`medicines.${state}`, { date: day(startDate) })}</b> `,
         capitalised(dosingWords(dosing)),
-        [instructions, ...(isActive(state) ? ahead : []), ...history].map(remark),
+        [instructions, ...(isActive(state) ? ahead : []), ...history, ...strengths].map(remark),
     ];
 }
 

@@ -7,6 +7,10 @@ export const STYLE_SHEET = html`<style>
     @page {
         size: A4;
         margin: 15mm;
+        @bottom-right {
+            content: counter(page) ' / ' counter(pages);
+            font: 8pt sans-serif;
+        }
     }
     * {
         margin: 0;
@@ -31,6 +35,14 @@ export const STYLE_SHEET = html`<style>
             padding: 4%;
             font-size: 1rem;
             background: ${colors.paper};
+        }
+    }
+    @media screen and (max-width: 36rem) {
+        table {
+            display: block;
+            overflow-x: auto;
+            overflow-wrap: normal;
+            font-size: 0.9rem;
         }
     }
     h1 {
@@ -78,6 +90,9 @@ export const STYLE_SHEET = html`<style>
     }
     .remark {
         white-space: pre-line;
+    }
+    figcaption svg {
+        margin-right: 0.4em;
     }
     figure > svg {
         display: block;

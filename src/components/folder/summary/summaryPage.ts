@@ -8,9 +8,10 @@ import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import { remark, section, t, table } from './blocks';
+import { diarySection } from './diarySection';
 import { type Html, html } from './html';
 import { medicinesSection } from './medicinesSection';
-import { chartsSection, diarySection } from './readingSections';
+import { readingsSection } from './readingsSection';
 import { STYLE_SHEET } from './styleSheet';
 
 function heading({ profile, range, madeAt }: Summary): Html {
@@ -52,8 +53,8 @@ function trainingSection({ sessions, profile }: Summary, words: SessionWords): H
 }
 
 function questionnairesSection({ answers, profile }: Summary): Html {
-    const outcomes = answers.map((sheet) => ({ ...outcomeOf(sheet), at: sheet.completedAt }));
-    const articles = outcomes.map(({ title, leadIn, lines, score, at }) => {
+    const articles = answers.map((sheet) => {
+        const { title, leadIn, lines, score, credit } = outcomeOf(sheet);
         const rows = lines.map(({ question, answer, urgent }) => [
             question,
             urgent
@@ -61,7 +62,7 @@ function questionnairesSection({ answers, profile }: Summary): Html {
                 : (answer ?? i18n.t('questionnaires:noAnswer')),
         ]);
         return html`<article>
-            <h3>${formatFacts(title, formatDateTime(at, profile.timeZone))}</h3>
+            <h3>${formatFacts(title, formatDateTime(sheet.completedAt, profile.timeZone))}</h3>
             <p>${score && i18n.t('questionnaires:score', { ...score })}</p>
             ${table(
                 [
@@ -70,10 +71,10 @@ function questionnairesSection({ answers, profile }: Summary): Html {
                 ],
                 rows,
             )}
+            ${remark(credit)}
         </article>`;
     });
-    const credits = [...new Set(outcomes.map(({ credit }) => credit))].map(remark);
-    return section(t('questionnaires.title'), articles.length > 0 && [articles, credits]);
+    return section(t('questionnaires.title'), articles.length > 0 && articles);
 }
 
 /** The whole summary as one page of HTML that needs nothing from outside itself. */
@@ -84,7 +85,7 @@ export function summaryPage(
     const sections = [
         heading(summary),
         medicinesSection(summary),
-        chartsSection(summary, words.readings),
+        readingsSection(summary, words.readings),
         trainingSection(summary, words.sessions),
         questionnairesSection(summary),
         diarySection(summary, words.readings),

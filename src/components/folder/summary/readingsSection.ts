@@ -6,10 +6,10 @@ import { localDate } from 'domain/time/zone';
 import { plotReadings } from 'src/components/measurements/plotReadings';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
-import { formatDate, formatDateTime, formatFacts, formatTime } from 'src/locales/format';
+import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
-import { remark, section, t, table } from './blocks';
+import { section, t, table } from './blocks';
 import { chartFigure } from './chartFigure';
 import { type Content, type Html, html } from './html';
 
@@ -56,7 +56,7 @@ function labTable(sets: Comparable[], zone: string, words: ReadingWords): Conten
     );
 }
 
-export function chartsSection({ readings, range, profile }: Summary, words: ReadingWords): Html {
+export function readingsSection({ readings, range, profile }: Summary, words: ReadingWords): Html {
     const sets = comparableSets(readings);
     const charts = MEASUREMENT_KINDS.map((kind) => {
         const set = sets.get(kind);
@@ -69,38 +69,5 @@ export function chartsSection({ readings, range, profile }: Summary, words: Read
             charts,
             titled(words.kind('lab'), labTable([...sets.values()], profile.timeZone, words)),
         ],
-    );
-}
-
-/** Every reading, a day to a row. */
-export function diarySection({ readings, profile }: Summary, words: ReadingWords): Content {
-    const days = new Map<string, string[]>();
-    for (const reading of readings) {
-        const date = localDate(reading.takenAt, profile.timeZone);
-        const note = reading.kind === 'diet' ? reading.values.note : '';
-        const entry = t(note ? 'diary.entryWithNote' : 'diary.entry', {
-            time: formatTime(reading.takenAt, profile.timeZone),
-            name: words.name(reading),
-            value: words.value(reading),
-            note,
-        });
-        days.set(date, [...(days.get(date) ?? []), entry]);
-    }
-    const rows = [...days].map(([date, entries]) => [
-        formatDate(date, 'medium'),
-        remark(formatFacts(...entries)),
-    ]);
-    return (
-        rows.length > 0 &&
-        section(
-            t('diary.title'),
-            table(
-                [
-                    [t('diary.day'), 16],
-                    [t('diary.entries'), 84],
-                ],
-                rows,
-            ),
-        )
     );
 }
