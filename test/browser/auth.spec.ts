@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { createInvite } from 'server/account/invites';
 import { apiOf, newPatient } from 'test/support/accounts';
-import { expect, expectAccessible, test } from 'test/support/fixtures';
+import { expect, test } from 'test/support/fixtures';
 import { mailedCode } from 'test/support/inbox';
+import { expectScreen, field, press } from 'test/support/screens';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const field = (page: Page, label: string) =>
-    page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-async function expectScreen(page: Page, name: string) {
-    await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
-    await expectAccessible(page);
-}
-
-test('a patient registers, types the mailed code and is led through onboarding', async ({ server, open }) => {
+test('a patient registers, types the mailed code and is led through onboarding', async ({
+    server,
+    open,
+}) => {
     const password = randomUUID();
     const page = await open(null, {
         zone: 'America/New_York',
@@ -75,14 +68,22 @@ test('a patient registers, types the mailed code and is led through onboarding',
     await press(page, 'Continue');
     await expect(page.getByText('No tasks yet')).toBeVisible();
 
-    const { data } = await apiOf(server).post('auth/sign-in', { email: 'sample@example.org', password });
+    const { data } = await apiOf(server).post('auth/sign-in', {
+        email: 'sample@example.org',
+        password,
+    });
     const profiles = () => apiOf(server, data.accessToken).get(`patients/${data.user.id}/profiles`);
     await expect
         .poll(async () => (await profiles()).data.records)
-        .toMatchObject([{ birthYear: 1952, restingLow: 55, hrZoneLow: null, timeZone: 'America/New_York' }]);
+        .toMatchObject([
+            { birthYear: 1952, restingLow: 55, hrZoneLow: null, timeZone: 'America/New_York' },
+        ]);
 });
 
-test('a professional needs an invite code, and can finish from the mailed link', async ({ server, open }) => {
+test('a professional needs an invite code, and can finish from the mailed link', async ({
+    server,
+    open,
+}) => {
     const password = randomUUID();
     const page = await open(null, { path: '/register', width: 1280 });
     await page.getByRole('radio', { name: 'I’m a patient' }).press('ArrowDown');
@@ -92,7 +93,7 @@ test('a professional needs an invite code, and can finish from the mailed link',
     await field(page, 'Choose a password').fill(password);
     await press(page, 'Create account');
     await expect(field(page, 'Invite code')).toHaveAccessibleDescription(/wrong, used or expired/);
-    await field(page, 'Invite code').fill((await createInvite(server)).toLowerCase());
+    await field(page, 'Invite code').fill((await createInvite(server)).code.toLowerCase());
     await press(page, 'Create account');
     await expect(field(page, 'Six-digit code')).toBeVisible();
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from 'src/components/account/SignOutButton';
-import { Button, Emblem, Row, Screen, Text } from 'src/components/ui';
+import { Button, Column, Emblem, Row, Screen, Text } from 'src/components/ui';
 
 const PROMISES = [
     { name: 'medicines', icon: 'medkit-outline' },
@@ -24,7 +24,9 @@ export function Greeting({ onStart }: Props): ReactNode {
     );
     return (
         <Screen title={t('title')} subtitle={t('subtitle')} footer={footer}>
-            <Emblem icon="heart" />
+            <Column justify="center" style={{ flexGrow: 1 }}>
+                <Emblem icon="heart" />
+            </Column>
             {PROMISES.map(({ name, icon }) => (
                 <Row
                     key={name}

@@ -50,7 +50,8 @@ export function DialogOutlet(): ReactNode {
                 ))}
                 <Button
                     label={cancel}
-                    kind={choices.length > 0 ? 'secondary' : 'primary'}
+                    // With nothing harmless to choose, backing out is the main way on.
+                    kind={choices.every(({ kind }) => kind === 'danger') ? 'primary' : 'secondary'}
                     onPress={answer}
                 />
             </Column>

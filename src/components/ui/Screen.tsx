@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, type Ref, useEffect } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Page } from './Page';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { makeStyles } from './theme';
 import { ToastOutlet } from './Toast';
+import { usePageArrival } from './usePageArrival';
 import { useIsWide, useTextScale } from './useWindow';
 
 interface Props extends HeaderProps {
@@ -36,13 +37,11 @@ export function Screen(props: Props): ReactNode {
     const headerScrolls = useTextScale() >= LARGE_TEXT && scroll;
 
     const tabTitle = t('pageTitle', { title: pageTitle ?? headerProps.title });
-    useEffect(() => {
-        if (focused && Platform.OS === 'web') document.title = tabTitle;
-    }, [focused, tabTitle]);
+    const headerRef = usePageArrival(tabTitle, focused);
 
     const lane = [styles.lane, wide && styles.wideLane, wide && wideWindow && styles.roomyLane];
     const header = (
-        <View style={lane}>
+        <View ref={headerRef} style={lane}>
             <ScreenHeader {...headerProps} />
         </View>
     );

@@ -40,7 +40,9 @@ export function useSaveForm<Values extends FieldValues, Output>({
     onSave,
     guardLeaving = true,
 }: Options<Values, Output>): SaveForm<Values, Output> {
-    const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+    // Stands in for zod's own words wherever a schema has none.
+    const resolver = zodResolver(schema, { error: () => 'Check this answer' });
+    const form = useForm<Values, unknown, Output>({ resolver, defaultValues });
     const { isDirty, isSubmitting } = form.formState;
     const leave = useLeaveGuard(guardLeaving && isDirty && !isSubmitting);
     const saving = useRef(false);
