@@ -1,6 +1,8 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { createAccount } from './context/account/account';
+import { AccountContext } from './context/account/AccountProvider';
 import { DeviceContext } from './context/device';
 import type { Device } from './services/device';
 
@@ -11,9 +13,13 @@ interface Props {
 }
 
 export function Root({ device }: Props): ReactNode {
+    // Above the router, which may mount its layouts afresh when the browser goes back.
+    const [account] = useState(() => createAccount(device));
     return (
         <DeviceContext value={device}>
-            <ExpoRoot context={routes} />
+            <AccountContext value={account}>
+                <ExpoRoot context={routes} />
+            </AccountContext>
         </DeviceContext>
     );
 }

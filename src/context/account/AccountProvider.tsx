@@ -1,15 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { useDevice } from '../device';
 import { requiredContext } from '../requiredContext';
 import { useObservable } from '../useObservable';
-import { type Account, type AccountState, createAccount } from './account';
+import type { Account, AccountState } from './account';
 import type { Session } from './session';
 
 const [AccountContext, useAccount] = requiredContext<Account>('account');
 const [SessionContext, useSession] = requiredContext<Session>('session');
-export { useAccount, useSession };
+export { AccountContext, useAccount, useSession };
 
 export function useAccountState(): AccountState {
     return useObservable(useAccount().state);
@@ -20,10 +19,9 @@ interface Props {
 }
 
 export function AccountProvider({ children }: Props): ReactNode {
-    const device = useDevice();
-    const [account] = useState(() => createAccount(device));
-    useEffect(() => void account.resume(), [account]);
-    return <AccountContext value={account}>{children}</AccountContext>;
+    const { resume } = useAccount();
+    useEffect(() => void resume(), [resume]);
+    return children;
 }
 
 /** Shows its children only while someone is signed in, so they can count on `useSession`. */
