@@ -21,7 +21,7 @@ export type Form = keyof typeof UNITS_BY_FORM;
 export type Unit = (typeof UNITS_BY_FORM)[Form][number];
 
 export const FORMS = Object.keys(UNITS_BY_FORM) as Form[];
-export const UNITS = [...new Set(Object.values(UNITS_BY_FORM).flat())];
+const UNITS = [...new Set(Object.values(UNITS_BY_FORM).flat())];
 
 // An imported label or another client of the API may use any other word, which is shown as it is.
 export function isForm(form: string): form is Form {
@@ -36,13 +36,16 @@ export function unitsOf(form: string): readonly [Unit, ...Unit[]] {
     return UNITS_BY_FORM[isForm(form) ? form : 'other'];
 }
 
+/** In English, as people type it and as the API spells it. Screens have their own translations. */
+export function pluralOf(unit: string): string {
+    if (!isUnit(unit) || unit === 'ml' || unit === 'g') return unit;
+    return `${unit.replace(/y$/, 'ie').replace(/ch$/, 'che')}s`;
+}
+
 /** Parts `2 puffs` into `2` and `puff`. A unit that is not one of ours is left as it was typed. */
 export function splitAmount(typed: string): { number: string; unit: string } {
     const [number = ''] = /^[\d\s.,/¼-¾⅐-⅞]*/.exec(typed) ?? [];
     const words = typed.slice(number.length).trim();
-    const singular = words
-        .toLowerCase()
-        .replace(/ies$/, 'y')
-        .replace(/(?<=ch)es$|s$/, '');
-    return { number: number.trim(), unit: isUnit(singular) ? singular : words };
+    const unit = UNITS.find((known) => [known, pluralOf(known)].includes(words.toLowerCase()));
+    return { number: number.trim(), unit: unit ?? words };
 }

@@ -5,9 +5,10 @@ import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from './doses';
 import { currentRegimen, type MedicinePlan } from './plan';
-import { daysInRound } from './schedule';
+import type { Regimen } from './regimen';
+import { daysInRound, dosingOn, shortestGapMinutes } from './schedule';
 
-/** The time between two doses that follow each other, where a change has altered it. */
+/** The time between two doses that follow each other. */
 export interface Gap {
     earlier: PlannedDose;
     later: PlannedDose;
@@ -21,68 +22,77 @@ export interface ChangedGaps {
     shortened: Gap | null;
     /** The longest of the gaps that grow. */
     lengthened: Gap | null;
+    /** The shortest that shrinks below any gap of the new schedule, and so comes only once. */
+    oneOff: Gap | null;
     /** Doses that come far too soon, this once. They may be left out. */
     crowded: PlannedDose[];
 }
 
-function minutesBetween(earlier?: PlannedDose, later?: PlannedDose): number | undefined {
-    return earlier && later && (Date.parse(later.dueAt) - Date.parse(earlier.dueAt)) / MINUTE;
-}
+export type GapQuestion = (
+    gap: Gap,
+    crowded: PlannedDose[],
+) => Promise<'keep' | 'leaveOut' | undefined>;
 
-function gapBefore(
-    doses: PlannedDose[],
-    match: (dose: PlannedDose) => boolean,
-): number | undefined {
-    const index = doses.findIndex(match);
-    return minutesBetween(doses[index - 1], doses[index]);
-}
+type Span = Omit<Gap, 'usualMinutes'>;
 
-/** The shortest gap that the new schedule has by itself, once the change is behind it. */
-function settledMinutes(doses: PlannedDose[], after: string): number {
-    const settled = doses.filter(({ date }) => date > after);
-    return Math.min(...settled.map((dose, i) => minutesBetween(settled[i - 1], dose) ?? Infinity));
-}
-
-function gapsAround(
-    date: string,
-    plans: [before: MedicinePlan, after: MedicinePlan],
-    now: Date,
-): { gaps: Gap[]; crowded: PlannedDose[] } {
-    const regimens = plans.map((plan) => currentRegimen(plan, now));
-    const stages = regimens.flatMap((regimen) => [regimen, ...regimen.steps]);
-    const round = Math.max(...stages.map(({ dosing }) => daysInRound(dosing.repeat)));
-    const range = [addDays(date, -2 * round - 2), addDays(date, 3 * round + 3)] as const;
-    const [old, doses] = [plannedDoses(plans[0], ...range), plannedDoses(plans[1], ...range)];
-    const settled = settledMinutes(doses, addDays(date, 2));
-
-    const gaps: Gap[] = [];
-    const crowded: PlannedDose[] = [];
-    for (const [index, later] of doses.entries()) {
+function spansBetween(doses: PlannedDose[]): Span[] {
+    return doses.flatMap((later, index) => {
         const earlier = doses[index - 1];
-        const minutes = minutesBetween(earlier, later);
-        if (!earlier || minutes === undefined || later.dueAt <= now.toISOString()) continue;
-        const usualMinutes =
-            gapBefore(old, ({ id }) => id === later.id) ??
-            gapBefore(old, ({ dueAt }) => dueAt > earlier.dueAt) ??
-            gapBefore(old, ({ id }) => id === earlier.id) ??
-            minutes;
-        gaps.push({ earlier, later, minutes, usualMinutes });
-        const isCrowded = minutes < CROWDED_SHARE_OF_GAP * Math.min(usualMinutes, settled);
-        if (isCrowded && crowded.at(-1) !== earlier) crowded.push(later);
-    }
-    return { gaps, crowded };
+        if (!earlier) return [];
+        return {
+            earlier,
+            later,
+            minutes: (Date.parse(later.dueAt) - Date.parse(earlier.dueAt)) / MINUTE,
+        };
+    });
+}
+
+function settledMinutes(regimen: Regimen, { later }: Span): number {
+    return shortestGapMinutes(dosingOn(regimen, later.date));
+}
+
+/** The gaps of `after` that end within a round or so of a date, and have yet to end. */
+function gapsAround(date: string, before: MedicinePlan, after: MedicinePlan, now: Date): Gap[] {
+    const regimens = [currentRegimen(before, now), currentRegimen(after, now)] as const;
+    const stages = regimens.flatMap((regimen) => [regimen, ...regimen.steps]);
+    const days = Math.max(...stages.map(({ dosing }) => daysInRound(dosing.repeat))) + 2;
+    const range = [addDays(date, -days), addDays(date, 2 * days)] as const;
+
+    const former = spansBetween(plannedDoses(before, ...range));
+    return spansBetween(plannedDoses(after, ...range))
+        .filter(({ later }) => later.dueAt > now.toISOString())
+        .map((span) => {
+            // An added dose had no gap of its own, so it is compared with the one it falls into.
+            const usual =
+                former.find(({ later }) => later.id === span.later.id) ??
+                former.find(({ later }) => later.dueAt > span.earlier.dueAt);
+            return { ...span, usualMinutes: usual?.minutes ?? settledMinutes(regimens[1], span) };
+        });
 }
 
 /** What a change does to the time before each dose still to come, at once and at each step. */
 export function changedGaps(before: MedicinePlan, after: MedicinePlan, now: Date): ChangedGaps {
-    const { steps, zone } = currentRegimen(after, now);
-    const dates = [localDate(now, zone), ...steps.map(({ from }) => from)];
-    const found = dates.map((date) => gapsAround(date, [before, after], now));
-    const gaps = found.flatMap((one) => one.gaps).sort((a, b) => a.minutes - b.minutes);
-    const crowded = new Map(found.flatMap((one) => one.crowded).map((dose) => [dose.id, dose]));
+    const regimen = currentRegimen(after, now);
+    const { startDate, pause, steps, zone } = regimen;
+    const today = localDate(now, zone);
+    const gaps = [today, startDate, pause?.resumeOn ?? '', ...steps.map(({ from }) => from)]
+        .filter((date, index) => index === 0 || date > today)
+        .flatMap((date) => gapsAround(date, before, after, now));
+    const oneOffs = gaps
+        .filter((gap) => gap.minutes < Math.min(gap.usualMinutes, settledMinutes(regimen, gap)))
+        .map((gap) => ({ ...gap, usualMinutes: settledMinutes(regimen, gap) }));
+
+    const crowded = new Map<string, PlannedDose>();
+    for (const { earlier, later, minutes, usualMinutes } of oneOffs) {
+        const isTooSoon = minutes < CROWDED_SHARE_OF_GAP * usualMinutes;
+        if (isTooSoon && !crowded.has(earlier.id)) crowded.set(later.id, later);
+    }
+    const byLength = (a: Gap, b: Gap): number => a.minutes - b.minutes;
+    gaps.sort(byLength);
     return {
         shortened: gaps.find((gap) => gap.minutes < gap.usualMinutes) ?? null,
         lengthened: gaps.findLast((gap) => gap.minutes > gap.usualMinutes) ?? null,
+        oneOff: oneOffs.sort(byLength)[0] ?? null,
         crowded: [...crowded.values()],
     };
 }

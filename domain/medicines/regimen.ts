@@ -11,6 +11,10 @@ export const doseAmount = z.number(AMOUNT_RANGE).positive(AMOUNT_RANGE).max(100_
 const DAY_RANGE = 'Enter a whole number of days from 1 to 366';
 export const dayCount = z.int(DAY_RANGE).min(1, DAY_RANGE).max(366, DAY_RANGE);
 
+function isRising(values: (string | number)[]): boolean {
+    return values.every((value, index) => index === 0 || value > (values[index - 1] ?? value));
+}
+
 /** One time of day. Its id outlasts a change of time or amount, so a moved dose is still one dose. */
 const slot = z.object({
     id: z.int().min(0).max(9999),
@@ -21,7 +25,13 @@ const slot = z.object({
 
 const repeat = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('daily') }),
-    z.object({ kind: z.literal('weekdays'), days: z.array(z.int().min(1).max(7)).min(1).max(7) }),
+    z.object({
+        kind: z.literal('weekdays'),
+        days: z
+            .array(z.int().min(1).max(7))
+            .min(1)
+            .refine(isRising, 'List the days in order, each once'),
+    }),
     z.object({ kind: z.literal('interval'), every: dayCount, firstDay: calendarDate }),
     z.object({ kind: z.literal('cycle'), on: dayCount, off: dayCount, firstDay: calendarDate }),
 ]);
@@ -36,23 +46,24 @@ export const asNeeded = z.object({
     minGapMinutes: z.int(GAP_RANGE).min(1, GAP_RANGE).max(10_080, GAP_RANGE).nullable(),
 });
 
-const distinct = (values: unknown[]): boolean => new Set(values).size === values.length;
-
 /** How much to take, and when. */
 export const dosing = z
     .object({
         strength: text(60),
         form: text(60),
-        /** What amounts count: tablets, puffs, ml. */
-        unit: text(100),
+        /** What amounts count: tablet, puff, ml. With no amounts, the dose in its own words. */
+        unit: text(200),
         slots: z.array(slot).max(MOST_TIMES),
         repeat,
         asNeeded: asNeeded.nullable(),
     })
     .refine(
-        ({ slots }) =>
-            distinct(slots.map(({ id }) => id)) && distinct(slots.map(({ time }) => time)),
-        'Each time can be listed only once',
+        ({ slots }) => isRising(slots.map(({ time }) => time)),
+        'List the times in order, each once',
+    )
+    .refine(
+        ({ slots }) => new Set(slots.map(({ id }) => id)).size === slots.length,
+        'Each time needs an id of its own',
     )
     .refine(
         (value) => !value.asNeeded || !value.slots.length,
@@ -67,7 +78,7 @@ export const regimen = z.object({
         .array(z.object({ from: calendarDate, dosing }))
         .max(MOST_STEPS)
         .refine(
-            (steps) => steps.every((step, index) => step.from > (steps[index - 1]?.from ?? '')),
+            (steps) => isRising(steps.map(({ from }) => from)),
             'Each step must start after the one before it',
         ),
     instructions: text(2000),

@@ -6,7 +6,7 @@ import { instantAt, localDate } from 'domain/time/zone';
 
 import type { PlannedDose } from './doses';
 import { currentRegimen, type MedicinePlan, planOf } from './plan';
-import type { Pause, Regimen } from './regimen';
+import type { Regimen } from './regimen';
 
 /** A change that is ready to save, with the plan that it would give. */
 export interface Revision {
@@ -52,21 +52,4 @@ export function revise(
     // A preview needs no true author, so the medicine's envelope serves.
     const preview = { ...medicine, ...fields, id };
     return { plan: planOf(medicine, [...known, preview]), write: put('regimens', id, fields) };
-}
-
-export function pauseMedicine(plan: MedicinePlan, pause: Pause, reason: string, now: Date): Write {
-    return revise(plan, { pause }, now, { reason, adds: 'now' }).write;
-}
-
-export function resumeMedicine(plan: MedicinePlan, now: Date): Write {
-    return revise(plan, { pause: null }, now, { adds: 'now' }).write;
-}
-
-/** Also cancels every later step, and a pause's planned end. */
-export function stopped({ stops }: Regimen, now: Date): Partial<Regimen> {
-    return { stops: [...stops, now.toISOString()], steps: [], pause: null };
-}
-
-export function stopMedicine(plan: MedicinePlan, reason: string, now: Date): Write {
-    return revise(plan, stopped(currentRegimen(plan, now), now), now, { reason }).write;
 }

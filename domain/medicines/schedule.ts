@@ -1,6 +1,7 @@
 import { daysBetween, weekdayOf } from 'domain/time/calendar';
 
 import type { Dosing, Regimen, Repeat, Slot } from './regimen';
+import { minuteOfDay } from './slots';
 
 export type MedicineState = 'upcoming' | 'taking' | 'asNeeded' | 'paused' | 'finished' | 'stopped';
 
@@ -34,6 +35,21 @@ export function daysInRound(repeat: Repeat): number {
     if (repeat.kind === 'interval') return repeat.every;
     if (repeat.kind === 'cycle') return repeat.on + repeat.off;
     return repeat.kind === 'weekdays' ? 7 : 1;
+}
+
+/** The least distance between neighbours among rising `marks`, which begin again after `round`. */
+function leastApart(marks: number[], round: number): number {
+    return Math.min(...marks.map((mark, i) => (marks[i + 1] ?? (marks[0] ?? 0) + round) - mark));
+}
+
+function fewestDaysApart(repeat: Repeat): number {
+    if (repeat.kind === 'weekdays') return leastApart(repeat.days, 7);
+    return repeat.kind === 'cycle' && repeat.on > 1 ? 1 : daysInRound(repeat);
+}
+
+/** The shortest gap between doses that a dosing has by itself. */
+export function shortestGapMinutes({ slots, repeat }: Dosing): number {
+    return leastApart(slots.map(minuteOfDay), fewestDaysApart(repeat) * 24 * 60);
 }
 
 export function slotsOn(regimen: Regimen, date: string): Slot[] {

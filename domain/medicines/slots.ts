@@ -1,6 +1,6 @@
 import type { Dosing, Slot } from './regimen';
 
-const minuteOfDay = ({ time }: { time: string }): number =>
+export const minuteOfDay = ({ time }: { time: string }): number =>
     Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 const byTime = (a: Slot, b: Slot): number => minuteOfDay(a) - minuteOfDay(b);

@@ -105,12 +105,13 @@ function repeatOf({ weekdays, every, daysOn, daysOff }: Answers, firstDay: strin
 /** Days are counted from `startsOn`, unless the answers name another first day. */
 export function dosingOf(answers: Answers, startsOn: string): Dosing {
     const { strength, form, unit, whenNeeded, dailyMax } = answers;
+    const doses = answers.times.map((row) => ({ ...row, amount: row.amount ?? answers.amount }));
     const limits = { amount: answers.amount, dailyMax, minGapMinutes: gapOf(answers) };
     return {
         strength,
         form,
         unit,
-        slots: identifySlots(answers.times, []),
+        slots: identifySlots(doses, []),
         repeat: repeatOf(answers, answers.firstDay ?? startsOn),
         asNeeded: whenNeeded ? limits : null,
     };

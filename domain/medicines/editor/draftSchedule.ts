@@ -4,6 +4,8 @@ import { identifySlots, withMovedTimes } from '../slots';
 import type { MedicineDraft } from './medicineForm';
 import type { DraftStep } from './stepForm';
 
+type ScheduleDraft = Omit<MedicineDraft, 'details'>;
+
 export function continuing(dosing: Dosing, former: Dosing | undefined): Dosing {
     return { ...dosing, slots: identifySlots(dosing.slots, former?.slots ?? []) };
 }
@@ -14,12 +16,12 @@ function movedAlong({ from, dosing, sharesTimes }: DraftStep, first: Dosing): St
     return { from, dosing: withMovedTimes(dosing, dosing, moves) };
 }
 
-export function laterSteps({ steps, changeFrom }: MedicineDraft): DraftStep[] {
+export function laterSteps({ steps, changeFrom }: ScheduleDraft): DraftStep[] {
     return steps.filter(({ from }) => from > (changeFrom ?? ''));
 }
 
 /** The schedule that a draft asks for. Each of its times carries on one that went before. */
-export function scheduleOf(draft: MedicineDraft, seen: Regimen | undefined): Schedule {
+export function scheduleOf(draft: ScheduleDraft, seen: Regimen | undefined): Schedule {
     const { changeFrom, instructions, startDate, endDate } = draft;
     const waits = changeFrom && seen;
     const dosing = waits ? seen.dosing : continuing(draft.dosing, seen?.dosing);

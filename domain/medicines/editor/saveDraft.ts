@@ -6,7 +6,7 @@ import { put, type Write } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from '../doses';
-import { changedGaps, type Gap } from '../gaps';
+import { changedGaps, type GapQuestion } from '../gaps';
 import type { MedicinePlan } from '../plan';
 import { medicineFields } from '../records';
 import type { Dosing, Regimen, Step } from '../regimen';
@@ -21,7 +21,7 @@ export interface SaveQuestions {
     pastDoses(doses: PlannedDose[]): Promise<'taken' | 'notTaken' | 'startWithNext' | undefined>;
     laterSteps(steps: Step[]): Promise<'keep' | 'drop' | undefined>;
     addedToday(doses: PlannedDose[]): Promise<'now' | 'tomorrow' | undefined>;
-    shorterGap(gap: Gap, crowded: PlannedDose[]): Promise<'keep' | 'leaveOut' | undefined>;
+    shorterGap: GapQuestion;
 }
 
 export interface Saving {

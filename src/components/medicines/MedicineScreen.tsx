@@ -26,11 +26,12 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
     const now = useNow();
     const checks = useMedicineChecks();
     const { medicine } = plan;
+    const { strength } = currentRegimen(plan, now).dosing;
     const isDrug = medicine.kind === 'drug';
     return (
         <Screen
             wide
-            title={medicineTitle(medicine.name, currentRegimen(plan, now).dosing.strength)}
+            title={medicineTitle(medicine.name, strength)}
             pageTitle={t(`kind.${medicine.kind}`)}
             onBack={() => router.back('/treatment')}
         >
@@ -43,12 +44,12 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
                         <SupplyCard plan={plan} now={now} />
                     )}
                     <PhotoCard medicine={medicine} />
-                    {isDrug && <Leaflet medicine={medicine} />}
+                    {isDrug && <Leaflet medicine={medicine} strength={strength} />}
                 </Column>
                 <Column>
                     <DoseHistory medicine={medicine} />
                     <ChangeLog plan={plan} now={now} />
-                    <DeleteButton medicine={medicine} />
+                    <DeleteButton plan={plan} />
                 </Column>
             </Grid>
         </Screen>

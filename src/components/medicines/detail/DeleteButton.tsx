@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Medicine } from 'domain/medicines/records';
+import { deleteMedicine } from 'domain/medicines/deletion';
+import type { MedicinePlan } from 'domain/medicines/plan';
+import { remove } from 'domain/records/writes';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { deleteMedicine } from 'src/features/medicines/deleteMedicine';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 interface Props {
-    medicine: Medicine;
+    plan: MedicinePlan;
 }
 
-export function DeleteButton({ medicine: { id, name } }: Props): ReactNode {
+export function DeleteButton({ plan }: Props): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
     const { records, viewer } = useFolder();
     const router = useFolderRouter();
     const dialog = useDialog();
     const toast = useToast();
+    const { id, name } = plan.medicine;
     const erase = useCommand(async () => {
         const agreed = await dialog.confirm({
             title: t('delete.title', { name }),
@@ -25,7 +27,11 @@ export function DeleteButton({ medicine: { id, name } }: Props): ReactNode {
             danger: true,
         });
         if (!agreed) return;
-        await records.save(...(await deleteMedicine(records, id, viewer)));
+        const regimens = plan.periods.map(({ change }) => change);
+        const advice = (await records.list('recommendations', { topic: id }))
+            .filter(({ authorId }) => viewer.role === 'patient' || authorId === viewer.id)
+            .map((recommendation) => remove('recommendations', recommendation.id));
+        await records.save(...deleteMedicine(id, regimens), ...advice);
         toast(t('delete.done', { name }));
         router.back('/treatment');
     });

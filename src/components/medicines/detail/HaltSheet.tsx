@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HALT_REASONS, haltForm } from 'domain/medicines/haltForm';
+import { setPause, stopMedicine } from 'domain/medicines/halts';
 import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
-import { pauseMedicine, stopMedicine } from 'domain/medicines/revise';
 import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import {
@@ -21,6 +21,8 @@ import { useFolder } from 'src/context/folder';
 import { useNow } from 'src/features/records/useNow';
 import { formatFacts } from 'src/locales/format';
 
+import { useSaveQuestions } from '../useSaveQuestions';
+
 interface Props {
     halt: 'pause' | 'stop';
     plan: MedicinePlan;
@@ -35,6 +37,7 @@ export function HaltSheet({ halt, plan, onClose }: Props): ReactNode {
     const now = useNow();
     const today = localDate(now, zone);
     const { name, kind } = plan.medicine;
+    const { shorterGap } = useSaveQuestions()(kind);
     const planned = halt === 'pause' ? currentRegimen(plan, now).pause : null;
     const form = useSaveForm({
         schema: haltForm(today),
@@ -45,11 +48,12 @@ export function HaltSheet({ halt, plan, onClose }: Props): ReactNode {
         },
         onSave: async ({ why, note, ...pause }) => {
             const reason = formatFacts(why !== 'other' && t(`halt.reason.${why}`), note);
-            await records.save(
+            const write =
                 halt === 'stop'
                     ? stopMedicine(plan, reason, new Date())
-                    : pauseMedicine(plan, pause, reason, new Date()),
-            );
+                    : await setPause(plan, { pause, reason }, new Date(), shorterGap);
+            if (!write) return false;
+            await records.save(write);
             toast(t(`halt.${halt}.done`, { name }));
             onClose();
         },

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { haltOf } from 'domain/medicines/changes';
+import { setPause } from 'domain/medicines/halts';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
-import { resumeMedicine } from 'domain/medicines/revise';
 import { isActive } from 'domain/medicines/schedule';
 import { Button, Column, Grid, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
@@ -11,6 +11,7 @@ import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { changeWords } from 'src/features/medicines/changeWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
+import { useSaveQuestions } from '../useSaveQuestions';
 import { HaltSheet } from './HaltSheet';
 
 interface Props {
@@ -25,8 +26,9 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
     const dialog = useDialog();
     const toast = useToast();
     const authorName = useAuthorName();
+    const questionsFor = useSaveQuestions();
     const [halting, setHalting] = useState<'pause' | 'stop'>();
-    const { id, name } = plan.medicine;
+    const { id, name, kind } = plan.medicine;
 
     /** A patient may undo the care team's pause or stop, but not by a slip of the thumb. */
     async function mayGoOn(): Promise<boolean> {
@@ -43,7 +45,14 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
     const restart = useCommand(async () => (await mayGoOn()) && edit());
     const resume = useCommand(async () => {
         if (!(await mayGoOn())) return;
-        await records.save(resumeMedicine(plan, new Date()));
+        const write = await setPause(
+            plan,
+            { pause: null },
+            new Date(),
+            questionsFor(kind).shorterGap,
+        );
+        if (!write) return;
+        await records.save(write);
         toast(t('actions.resumed', { name }));
     });
 

@@ -20,13 +20,13 @@ import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
 import { useToday } from 'src/features/medicines/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
+import { useSaveQuestions } from '../useSaveQuestions';
 import { DaysFields } from './DaysFields';
 import { NameFields } from './NameFields';
 import { ReadBack } from './ReadBack';
 import { StepsField } from './StepsField';
 import { StrengthFields } from './StrengthFields';
 import { TimesFields } from './TimesFields';
-import { useSaveQuestions } from './useSaveQuestions';
 
 interface Props extends Pick<Saving, 'mode' | 'plan' | 'opened'> {
     values: MedicineValues;

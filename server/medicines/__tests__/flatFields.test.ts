@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import { plannedDoses } from 'domain/medicines/doses';
+import { planOf } from 'domain/medicines/plan';
+import { bodyOf, newPatient } from 'test/support/accounts';
+import { MEDICINE_ID, MedicineDevice, step } from 'test/support/medicineDevice';
+import { seed } from 'test/support/seed';
+import { startTestServer, type TestServer } from 'test/support/server';
+
+const TICAGRELOR = {
+    name: 'Ticagrelor',
+    kind: 'drug',
+    strength: '90 mg',
+    form: 'tablet',
+    dosePerIntake: '1 tablet',
+    times: ['08:00', '20:00'],
+    startDate: '2027-01-01',
+    active: true,
+};
+
+let server: TestServer;
+beforeAll(async () => {
+    server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function newFolder(id: string = randomUUID()) {
+    server.clock.set(new Date('2027-01-11T11:00Z'));
+    const patient = await newPatient(server);
+    const root = `patients/${patient.user.id}`;
+    const list = async (type: string) => bodyOf(await patient.api.get(`${root}/${type}`)).records;
+    return {
+        patient,
+        list,
+        put: (fields: object) =>
+            patient.api.put(`${root}/medicines/${id}`, {
+                updatedAt: server.clock.now(),
+                ...fields,
+            }),
+        remove: () => patient.api.delete(`${root}/medicines/${id}`),
+        doses: async (first: string, last: string) =>
+            plannedDoses(
+                planOf((await list('medicines'))[0], await list('regimens')),
+                first,
+                last,
+            ).map(({ dueAt, amount }) => `${dueAt.slice(8, 16)} ${amount}`),
+    };
+}
+
+test('a medicine put with the flat fields reads back the same, with doses from that day', async () => {
+    const { put, list, doses } = await newFolder();
+    expect((await put(TICAGRELOR)).data).toMatchObject(TICAGRELOR);
+    expect(await list('medicines')).toMatchObject([{ ...TICAGRELOR, endDate: null }]);
+    expect(await doses('2027-01-01', '2027-01-11')).toEqual(['11T07:00 1', '11T19:00 1']);
+});
+
+test('writing other values makes a new regimen, and leaves the past as it was', async () => {
+    const { put, list, doses } = await newFolder();
+    await put(TICAGRELOR);
+    await put({ ...TICAGRELOR, dosePerIntake: '2 tablets', times: ['21:00', '09:00'] });
+    expect(await list('regimens')).toHaveLength(2);
+    expect(await doses('2027-01-11', '2027-01-12')).toEqual([
+        '11T07:00 1',
+        '11T20:00 2',
+        '12T08:00 2',
+        '12T20:00 2',
+    ]);
+});
+
+test('a repeat, a rename and an older write make no regimen', async () => {
+    const { put, list } = await newFolder();
+    await put(TICAGRELOR);
+    await put(TICAGRELOR);
+    await put({ name: 'Brilique' });
+    const stale = await put({ ...TICAGRELOR, times: ['12:00'], updatedAt: '2027-01-10T00:00:00Z' });
+    expect(stale.data).toMatchObject({ ...TICAGRELOR, name: 'Brilique' });
+    expect(await list('regimens')).toHaveLength(1);
+});
+
+test('`active` stops a medicine and restarts it', async () => {
+    const { put, doses } = await newFolder();
+    await put(TICAGRELOR);
+    expect((await put({ ...TICAGRELOR, active: false })).data.active).toBe(false);
+    expect(await doses('2027-01-12', '2027-02-12')).toEqual([]);
+    await put(TICAGRELOR);
+    expect(await doses('2027-01-11', '2027-01-12')).toHaveLength(4);
+});
+
+test('writing back what was read keeps all that the flat fields cannot say', async () => {
+    const { patient, put, list } = await newFolder(MEDICINE_ID);
+    const times = [
+        { time: '08:00', amount: '2' },
+        { time: '20:00', amount: '0.5' },
+    ];
+    const writes = await new MedicineDevice().enter({
+        times,
+        amountsDiffer: true,
+        repeat: 'weekdays',
+        weekdays: [1, 4],
+        steps: [step('2027-02-01', { amount: '3' })],
+    });
+    await seed(patient, patient.user.id, ...writes!);
+
+    const [{ updatedAt: _, ...read }] = await list('medicines');
+    expect(read.dosePerIntake).toBe('2 tablets + 0.5 tablet');
+    const { data } = await put({ ...read, endDate: '2027-06-30' });
+    expect(data.regimen).toEqual({ ...read.regimen, endDate: '2027-06-30' });
+});
+
+test.each(['1', '2 patches', '2.5 ml', '1-2 puffs', 'half a tablet', '1,000 mg', ''])(
+    'the dose "%s" reads back as it was written',
+    async (dosePerIntake) => {
+        const { put } = await newFolder();
+        expect((await put({ ...TICAGRELOR, dosePerIntake })).data).toMatchObject({ dosePerIntake });
+    },
+);
+
+test.each([
+    ['times', ['25:00']],
+    ['times', ['08:00', '08:00']],
+    ['times', '08:00'],
+    ['startDate', '9999-01-01'],
+    ['endDate', '2026-12-31'],
+    ['name', ' '],
+])('a bad %s (%j) is refused by name, and nothing is stored', async (field, value) => {
+    const { put, list } = await newFolder();
+    expect(await put({ ...TICAGRELOR, [field]: value })).toMatchObject({
+        status: 422,
+        data: { field },
+    });
+    expect([await list('medicines'), await list('regimens')]).toEqual([[], []]);
+});
+
+test('a deleted medicine takes its regimens with it, and a later write does not bring it back', async () => {
+    const { put, remove, list } = await newFolder();
+    await put(TICAGRELOR);
+    await remove();
+    expect((await put(TICAGRELOR)).data.deleted).toBe(true);
+    expect([await list('medicines'), await list('regimens')]).toEqual([[], []]);
+});

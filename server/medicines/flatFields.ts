@@ -1,0 +1,98 @@
+import { z } from 'zod';
+
+import { parseAmount } from 'domain/input/amount';
+import { calendarDate, text, timeOfDay } from 'domain/input/fields';
+import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
+import { draftStep } from 'domain/medicines/editor/stepForm';
+import { pluralOf, splitAmount } from 'domain/medicines/forms';
+import { stopped } from 'domain/medicines/halts';
+import {
+    doseAmount,
+    dosing,
+    type Dosing,
+    MOST_TIMES,
+    type Regimen,
+} from 'domain/medicines/regimen';
+
+/** A regimen as the few plain fields that a simple client of the API reads and writes. */
+export const flatFields = z
+    .object({
+        strength: dosing.shape.strength,
+        form: dosing.shape.form,
+        dosePerIntake: text(200),
+        times: z
+            .array(timeOfDay, 'Give a list of times')
+            .max(MOST_TIMES, `Give at most ${MOST_TIMES} times`)
+            .refine((times) => new Set(times).size === times.length, 'List each time only once'),
+        startDate: calendarDate,
+        endDate: calendarDate.nullable(),
+        active: z.boolean('Give true or false'),
+    })
+    .partial();
+
+type FlatFields = z.output<typeof flatFields>;
+
+/** Joins amounts that differ from time to time. */
+const AND = ' + ';
+
+function doseText({ slots, asNeeded, unit }: Dosing): string {
+    const amounts = (asNeeded ? [asNeeded] : slots).map(({ amount }) =>
+        amount === null ? unit : `${amount} ${amount > 1 ? pluralOf(unit) : unit}`.trim(),
+    );
+    return new Set(amounts).size > 1 ? amounts.join(AND) : (amounts[0] ?? '');
+}
+
+/** Anything but plain numbers with one unit, such as `1-2 puffs`, is kept word for word. */
+function readDose(words: string, times: number): { amounts: (number | null)[]; unit: string } {
+    const parts = words.split(AND).map(splitAmount);
+    const amounts = parts.map(
+        ({ number }) => doseAmount.safeParse(parseAmount(number)).data ?? null,
+    );
+    const unit = parts[0]?.unit ?? '';
+    const isPlain =
+        [1, times].includes(parts.length) &&
+        /^[a-z]*$/i.test(unit) &&
+        parts.every((part, index) => part.unit === unit && amounts[index] !== null);
+    return isPlain ? { amounts, unit } : { amounts: [null], unit: words };
+}
+
+export function flatten(regimen: Regimen): Required<FlatFields> {
+    const { strength, form, slots } = regimen.dosing;
+    return {
+        strength,
+        form,
+        dosePerIntake: doseText(regimen.dosing),
+        times: slots.map(({ time }) => time),
+        startDate: regimen.startDate,
+        endDate: regimen.endDate,
+        active: !regimen.stops.length,
+    };
+}
+
+/** Whatever the fields leave out or cannot say, such as weekdays and later steps, is kept. */
+export function withFlatFields(current: Regimen, sent: FlatFields, now: Date): Regimen {
+    const { dosePerIntake, times, active, startDate, endDate, ...pack } = {
+        ...flatten(current),
+        ...sent,
+    };
+    const { amounts, unit } = readDose(dosePerIntake, times.length);
+    const amountAt = (index: number): number | null => amounts[index] ?? amounts[0] ?? null;
+    const limits = current.dosing.asNeeded ?? { dailyMax: null, minGapMinutes: null };
+    const draft = {
+        dosing: {
+            ...current.dosing,
+            ...pack,
+            unit,
+            slots: times.map((time, id) => ({ id, time, amount: amountAt(id) })),
+            asNeeded: times.length ? null : { ...limits, amount: amountAt(0) },
+        },
+        steps: current.steps.map((step) => draftStep(step, current.dosing.slots)),
+    };
+    const schedule = scheduleOf(
+        { ...current, ...draft, startDate, endDate, changeFrom: null },
+        current,
+    );
+    const wanted = { ...current, ...schedule };
+    if (active) return { ...wanted, stops: [] };
+    return current.stops.length ? wanted : { ...wanted, ...stopped(current, now) };
+}
