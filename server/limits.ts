@@ -10,9 +10,11 @@ export const LIMITS = {
     recordRequestBytes: 4 * MB,
     /** For the whole of a request to arrive, on a weak signal too. */
     requestTime: 3 * MINUTE,
+    json: { depth: 32, listLength: 10_000, values: 400_000 },
     changesPerSync: 2 * SYNC_BATCH.changes,
     pullPage: { records: 5000, bytes: 2 * MB },
     listPage: { records: 1000, bytes: 4 * MB },
+    careTeam: 50,
     frameBytes: 64 * KB,
     framesPerMinute: 1200,
     /** Sent to a socket and not yet taken by it. */
@@ -39,4 +41,6 @@ export const LIFETIMES = {
     /** For this long, another code can be asked for without registering again. */
     registration: 7 * DAY,
     invite: 14 * DAY,
+    /** After a restore, a patient's device can give back the care team's records for this long. */
+    givingBack: 90 * DAY,
 } as const;

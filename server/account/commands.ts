@@ -1,16 +1,24 @@
 import type { Command } from 'commander';
+import { eq } from 'drizzle-orm';
 
 import { emailAddress } from 'domain/account/requests';
 import type { DataContext } from 'server/context';
 
 import { disableProfessional } from './closing';
 import { closeInvite, createInvite, openInvites } from './invites';
+import { type UserRow, users } from './tables';
 import { findUser } from './users';
 
 const dayOf = (instant: Date): string => instant.toISOString().slice(0, 10);
 
 export function accountCommands(program: Command, context: DataContext): void {
     const { database, clock } = context;
+
+    async function professionalAt(email: string): Promise<UserRow> {
+        const user = await findUser(database, emailAddress.safeParse(email).data ?? '');
+        if (user?.role === 'professional') return user;
+        throw new Error(`No professional has the address ${email}.`);
+    }
 
     program
         .command('invite')
@@ -50,11 +58,18 @@ export function accountCommands(program: Command, context: DataContext): void {
         .description('end the sign-ins and care links of a professional who has left')
         .argument('<email>')
         .action(async (email: string) => {
-            const user = await findUser(database, emailAddress.safeParse(email).data ?? '');
-            if (user?.role !== 'professional') {
-                throw new Error(`No professional has the address ${email}.`);
-            }
+            const user = await professionalAt(email);
             await disableProfessional(context, user.id);
             console.log(`${user.displayName} can no longer sign in or see any patient.`);
+        });
+
+    program
+        .command('enable')
+        .description('let a disabled professional sign in again')
+        .argument('<email>')
+        .action(async (email: string) => {
+            const { id, displayName } = await professionalAt(email);
+            await database.update(users).set({ disabledAt: null }).where(eq(users.id, id));
+            console.log(`${displayName} can sign in. Each patient has to grant access again.`);
         });
 }

@@ -17,16 +17,26 @@ import { endSignIns, type Issued, issueTokens } from './signIns';
 import { passwordResets, users } from './tables';
 import { findUser } from './users';
 
+const wrongPassword = () => new Refusal(401, 'The e-mail address or the password is not right.');
+
+const unverified = () =>
+    new Refusal(403, 'First enter the code that we e-mailed you.', { code: EMAIL_UNVERIFIED });
+
 export async function signInWithPassword(
     context: DataContext,
     { email, password }: z.output<typeof signInRequest>,
 ): Promise<Issued> {
     const user = await findUser(context.database, email);
-    if ((await isPassword(password, user?.passwordHash)) && user) return issueTokens(context, user);
-
-    throw (await awaitsCode(context, email, password))
-        ? new Refusal(403, 'First enter the code that we e-mailed you.', { code: EMAIL_UNVERIFIED })
-        : new Refusal(401, 'The e-mail address or the password is not right.');
+    if (!(await isPassword(password, user?.passwordHash)) || !user) {
+        throw (await awaitsCode(context, email, password)) ? unverified() : wrongPassword();
+    }
+    return inTransaction(context.database, async (database) => {
+        // A password that was replaced while it was being checked must not leave a sign-in behind.
+        const unchanged = and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash));
+        const [current] = await database.select().from(users).where(unchanged).for('share');
+        if (!current) throw wrongPassword();
+        return issueTokens({ database, clock: context.clock }, current);
+    });
 }
 
 export async function mailResetCode(context: ServerContext, email: string): Promise<void> {

@@ -4,6 +4,7 @@ import type { CareLink } from 'domain/care-links/records';
 import { type UserRow, users } from 'server/account/tables';
 import type { Queries } from 'server/db/database';
 import { invalid, notFound } from 'server/http/refusal';
+import { LIMITS } from 'server/limits';
 import type { LockedFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
@@ -26,6 +27,9 @@ export async function holderOfCareCode(database: Queries, careCode: string): Pro
 export async function grantAccess(folder: LockedFolder, professionalId: string): Promise<CareLink> {
     const professional = await findWorking(folder.database, eq(users.id, professionalId));
     if (!professional) throw notFound(NO_LONGER_OPEN);
+    if (folder.careTeam.filter((id) => id !== professionalId).length >= LIMITS.careTeam) {
+        throw invalid('careCode', 'Your care team is full. Remove someone from it first');
+    }
     const granted = { status: 'active', professionalName: professional.displayName } as const;
     return saveLink(folder, professionalId, granted, folder.patientId);
 }

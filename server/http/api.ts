@@ -8,6 +8,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { ServerContext } from 'server/context';
 import { LIMITS } from 'server/limits';
 
+import { screenBodies } from './bodies';
 import { guardRoutes } from './guard';
 
 /** Routes take zod schemas, and their handlers get the parsed values. */
@@ -28,6 +29,7 @@ export async function serveApi(api: Api, context: ServerContext): Promise<void> 
         done();
     });
     guardRoutes(api, context);
+    screenBodies(api);
 
     await api.register(cookie);
     await api.register(rateLimit, {

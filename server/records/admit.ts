@@ -7,6 +7,7 @@ import { recordType, type TypeName } from 'domain/records/registry';
 import { settle } from 'domain/records/settle';
 import { rulesFor, type Submission } from 'server/area';
 import { invalid, notAllowed } from 'server/http/refusal';
+import { LIFETIMES } from 'server/limits';
 
 import type { LockedFolder } from './folder';
 
@@ -16,7 +17,7 @@ export interface Writer extends Actor {
 }
 
 /** What a writer may say beside a record's own fields. The server has the last word on each. */
-export const claimedEnvelope = z.object({
+const claimedEnvelope = z.object({
     id,
     patientId: id.optional(),
     createdAt: instant.optional(),
@@ -46,11 +47,13 @@ function latestCredible(now: Date, held: Version | undefined): string {
  * After a restore, the patient's device is the only witness to what the care team wrote since the
  * backup. Its word on authors is taken for that, and for nothing written afterwards.
  */
-function isGivenBack(writer: Writer, type: TypeName, updatedAt: string): boolean {
+function isGivenBack(writer: Writer, type: TypeName, updatedAt: string, now: Date): boolean {
+    const restoredAt = writer.restoredAt?.getTime() ?? -Infinity;
     return (
         writer.role === 'patient' &&
         recordType(type).writers.length > 0 &&
-        Date.parse(updatedAt) <= (writer.restoredAt?.getTime() ?? -Infinity)
+        Date.parse(updatedAt) <= restoredAt &&
+        now.getTime() < restoredAt + LIFETIMES.givingBack
     );
 }
 
@@ -67,7 +70,7 @@ export function admit(
         throw invalid('patientId', 'This record belongs to another patient’s folder');
     }
 
-    const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt);
+    const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt, now);
     if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
 
     const authors = givenBack ? parse(claimedAuthors, sent) : undefined;

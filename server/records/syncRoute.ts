@@ -51,7 +51,12 @@ export function syncRoute(api: Api, context: DataContext): void {
             body: syncRequest,
             response: { 200: syncReply },
         },
-        handler: async ({ caller, body }, reply) => {
+        handler: async ({ caller, body, log }, reply) => {
+            if (body.epoch === caller.epoch && body.since > (caller.folder?.stamp ?? 0)) {
+                log.error(
+                    'a device is ahead of the database: if that was restored, run after-restore',
+                );
+            }
             const json = await sync(context, caller, body);
             return reply.type('application/json; charset=utf-8').send(json);
         },
