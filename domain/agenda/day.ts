@@ -4,6 +4,10 @@ import { isDrug, isPlannedDrug, OVERDUE_FROM, type Status, statusAt } from './st
 /** Medicines due together, or any other occurrence by itself. */
 export type Group = [Occurrence, ...Occurrence[]];
 
+export function asGroup([first, ...rest]: Occurrence[]): Group | undefined {
+    return first && [first, ...rest];
+}
+
 /** Taken or not, so that a card stays under the finger that confirms it. */
 export function isCurrent(occurrence: Occurrence, now: Date): boolean {
     const waited = now.getTime() - Date.parse(occurrence.dueAt);

@@ -14,6 +14,7 @@ export function statusAt(occurrence: Occurrence, now: Date): Status {
     const { type, status, doneAt, date, timeZone, withdrawnAt } = occurrence;
     const dueAt = Date.parse(occurrence.dueAt);
     if (status === 'skipped') return 'skipped';
+    if (status === 'removed') return 'withdrawn';
     if (doneAt !== null) {
         return type === 'dose' && Date.parse(doneAt) - dueAt >= OVERDUE_FROM ? 'late' : 'done';
     }
@@ -28,6 +29,11 @@ export function statusAt(occurrence: Occurrence, now: Date): Status {
 /** Still asked of the patient, however long ago it was due. */
 export function isOpen({ status, withdrawnAt }: Occurrence): boolean {
     return status === 'scheduled' && !withdrawnAt;
+}
+
+/** Open, and not yet missed. */
+export function isAhead(occurrence: Occurrence, now: Date): boolean {
+    return isOpen(occurrence) && statusAt(occurrence, now) !== 'missed';
 }
 
 /** Completed by saving a reading or a training session. */

@@ -15,7 +15,8 @@ export function withActs(planned: Occurrence[], acts: Occurrence[]): Occurrence[
         const act = actOn.get(occurrence.id);
         if (!act) return [occurrence];
         const { status, skipReason, note, undone } = act;
-        if (status === 'done' || status === 'removed') return [];
+        // A dose that just vanished would be taken out of habit, so a removed one stays in sight.
+        if (status === 'done' || (status === 'removed' && !occurrence.dose)) return [];
         return [{ ...occurrence, status, skipReason, note, undone }];
     });
     return [...unconfirmed, ...acts.filter(({ status }) => status === 'done')].sort(inOrder);

@@ -1,9 +1,7 @@
-import { router as appRouter, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import { calendarDate } from 'domain/input/fields';
-import { daysBetween } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { ChangesToCheck } from 'src/components/medicines/ChangesToCheck';
 import { PendingQuestionnaires } from 'src/components/questionnaires/PendingQuestionnaires';
@@ -19,9 +17,10 @@ import {
     useIsWide,
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { useAgendaDate } from 'src/features/agenda/useAgendaDate';
+import { dayHeading } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
-import { formatDate, formatRelativeDay } from 'src/locales/format';
 
 import { AgendaMonth } from './AgendaMonth';
 import { DayList } from './DayList';
@@ -38,23 +37,23 @@ export function AgendaScreen(): ReactNode {
     const now = useNow();
     const today = localDate(now, zone);
     const [view, setView] = useState<(typeof VIEWS)[number]>('day');
-    const date = calendarDate.safeParse(useLocalSearchParams().date ?? today).data;
+    const [date, setDate] = useAgendaDate(today, now);
+    const scroll = useRef<ScrollView>(null);
     if (!date) return <NotFoundScreen />;
 
     const isPatient = viewer.role === 'patient';
 
     function show(day: string): void {
-        // Today stays out of the address, so that the screen moves on at midnight.
-        appRouter.setParams({ date: day === today ? undefined : day });
+        setDate(day);
+        scroll.current?.scrollTo({ y: 0, animated: false });
         if (!isWide) setView('day');
     }
 
     return (
         <Screen
-            title={formatRelativeDay(date, today)}
-            eyebrow={Math.abs(daysBetween(today, date)) > 1 ? t('title') : formatDate(date, 'day')}
+            {...dayHeading(date, today)}
             pageTitle={t('title')}
-            onBack={isPatient ? undefined : () => router.back('')}
+            scrollRef={scroll}
             wide={isWide && view === 'month'}
             help
         >

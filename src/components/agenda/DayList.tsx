@@ -13,8 +13,9 @@ import { useAwayZone } from 'src/features/agenda/useTravel';
 import { formatTime } from 'src/locales/format';
 
 import { DayRow } from './DayRow';
-import { DoseCard } from './DoseCard';
+import { DoseCard, DoseRows } from './DoseCard';
 import { EmptyDay } from './EmptyDay';
+import { TakeButton } from './TakeButton';
 
 interface Props {
     date: string;
@@ -43,7 +44,10 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
         const [first] = group;
         const shared = { time: timeOf(group), now };
         return group.length > 1 || (first.dose && isCurrent(first, now)) ? (
-            <DoseCard key={first.id} doses={group} nearby={nearby} {...shared} />
+            <DoseCard key={first.id} doses={group} {...shared}>
+                <DoseRows doses={group} now={now} />
+                {isPatient && <TakeButton doses={group} nearby={nearby} now={now} />}
+            </DoseCard>
         ) : (
             <DayRow key={first.id} occurrence={first} {...shared} />
         );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Group } from 'domain/agenda/day';
+import { asGroup, type Group } from 'domain/agenda/day';
 import { canConfirm, followingDose } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
@@ -25,13 +25,13 @@ export function DoseAdvice({ doses, now }: Props): ReactNode {
     const withdrawn = doses
         .filter((dose) => !isOpen(dose))
         .map((dose) => t('dose.withdrawn', { ...wordedFor([dose]), name: dose.title }));
-    const [late, ...alsoLate] = doses.filter(
-        (dose) => isDrug(dose) && isOpen(dose) && statusAt(dose, now) === 'missed',
+    const late = asGroup(
+        doses.filter((dose) => isDrug(dose) && isOpen(dose) && statusAt(dose, now) === 'missed'),
     );
     return (
         <>
             {withdrawn.length > 0 && <Banner tone="warning" message={withdrawn.join('\n')} />}
-            {late && <LateAdvice doses={[late, ...alsoLate]} now={now} />}
+            {late && <LateAdvice doses={late} now={now} />}
         </>
     );
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
-import { statusAt } from 'domain/agenda/status';
+import { isAhead } from 'domain/agenda/status';
 import type { Medicine } from 'domain/medicines/records';
 import { localDate } from 'domain/time/zone';
 import { Button, Loaded, Section, Text } from 'src/components/ui';
@@ -39,9 +39,7 @@ export function DoseHistory({ medicine }: Props): ReactNode {
     const occurrences = useOccurrencesInMonth(month, medicine.id);
 
     function list(inMonth: Occurrence[]): ReactNode {
-        const past = inMonth
-            .filter((dose) => !['scheduled', 'due'].includes(statusAt(dose, now)))
-            .reverse();
+        const past = inMonth.filter((dose) => !isAhead(dose, now)).reverse();
         const rows = day
             ? past.filter(({ date }) => date === day)
             : past.slice(0, whole ? undefined : FIRST_ROWS);

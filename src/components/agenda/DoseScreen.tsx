@@ -2,100 +2,93 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Group } from 'domain/agenda/day';
-import { statusAt } from 'domain/agenda/status';
+import { asGroup, type Group } from 'domain/agenda/day';
+import type { Occurrence } from 'domain/agenda/occurrence';
 import { calendarDate } from 'domain/input/fields';
-import { Column, Loaded, NotFoundScreen, Row, Screen } from 'src/components/ui';
+import { localDate } from 'domain/time/zone';
+import { Loaded, NotFoundScreen, Screen, useTextScale } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { occurrencePath } from 'src/features/agenda/paths';
 import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
-import { doseDetail, wordedFor } from 'src/features/agenda/words';
-import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
+import { wordedFor } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
-import { formatDateTime } from 'src/locales/format';
+import { formatRelativeDay, formatTime } from 'src/locales/format';
 
-import { ActRecord } from './ActRecord';
 import { DoseActions } from './DoseActions';
 import { DoseAdvice } from './DoseAdvice';
+import { DoseCard, DoseRows } from './DoseCard';
 import { DoseCorrections } from './DoseCorrections';
-import { OccurrenceRow } from './OccurrenceRow';
 import { RemoveDoseButton } from './RemoveDoseButton';
-import { ScreenActions } from './ScreenActions';
+import { SingleDose } from './SingleDose';
 
 /** One dose, or several that are due together. */
 export function DoseScreen(): ReactNode {
     const params = useLocalSearchParams();
     const date = calendarDate.safeParse(params.date).data;
-    return date ? <Doses date={date} ids={String(params.ids).split(',')} /> : <NotFoundScreen />;
+    return date ? (
+        <FindDoses date={date} ids={String(params.ids).split(',')} />
+    ) : (
+        <NotFoundScreen />
+    );
 }
 
-function Doses({ date, ids }: { date: string; ids: string[] }): ReactNode {
+function FindDoses({ date, ids }: { date: string; ids: string[] }): ReactNode {
     const { t } = useTranslation('agenda');
-    const isPatient = useFolder().viewer.role === 'patient';
-    const router = useFolderRouter();
-    const now = useNow();
     const occurrences = useOccurrencesAround(date);
-    const plans = useMedicinePlans().data;
-    const frame = {
-        pageTitle: t('dose.pageTitle'),
-        onBack: () => router.back('/agenda'),
-        help: true,
-    };
-
     const nearby = occurrences.data;
     if (!nearby) {
         return (
-            <Screen {...frame} title={frame.pageTitle}>
+            <Screen title={t('dose.title_drug', { count: ids.length })}>
                 <Loaded query={occurrences}>{() => null}</Loaded>
             </Screen>
         );
     }
-    const [first, ...rest] = nearby.filter(({ id, dose }) => dose && ids.includes(id));
-    if (!first) return <NotFoundScreen />;
+    const named = nearby.filter(({ id, dose }) => dose && ids.includes(id));
+    const doses = asGroup(named.filter(({ dueAt }) => dueAt === named[0]?.dueAt));
+    return doses ? <Doses doses={doses} nearby={nearby} /> : <NotFoundScreen />;
+}
 
-    const doses: Group = [first, ...rest.filter(({ dueAt }) => dueAt === first.dueAt)];
-    const isSingle = doses.length === 1;
-    const [unanswered, ...more] = doses.filter(({ status }) => status === 'scheduled');
-    const open = isPatient && unanswered && { doses: [unanswered, ...more] as Group, nearby, now };
+function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): ReactNode {
+    const { t } = useTranslation('agenda');
+    const { viewer, zone } = useFolder();
+    const router = useFolderRouter();
+    const now = useNow();
+    // With larger text, four buttons in a footer would cover the dose that they are for.
+    const buttonsScroll = useTextScale() > 1;
+    const close = (): void => router.back('/agenda');
 
-    function actions(dose: Group[0], around: typeof rest): ReactNode {
-        if (open) return <DoseActions {...open} onDone={frame.onBack} />;
-        if (!isSingle) return null;
+    const [first] = doses;
+    const isPatient = viewer.role === 'patient';
+    const unanswered =
+        isPatient &&
+        asGroup(doses.filter(({ status }) => status === 'scheduled' || status === 'removed'));
+
+    function buttons(): ReactNode {
+        if (unanswered)
+            return <DoseActions doses={unanswered} nearby={nearby} now={now} onDone={close} />;
+        if (doses.length > 1) return null;
         if (isPatient)
-            return <DoseCorrections dose={dose} nearby={around} now={now} onGone={frame.onBack} />;
-        const isAhead = ['scheduled', 'due'].includes(statusAt(dose, now));
-        return isAhead && <RemoveDoseButton dose={dose} onRemoved={frame.onBack} />;
+            return <DoseCorrections dose={first} nearby={nearby} now={now} onGone={close} />;
+        return <RemoveDoseButton dose={first} now={now} onRemoved={close} />;
     }
 
     return (
         <Screen
-            {...frame}
             title={t('dose.title', wordedFor(doses))}
-            subtitle={formatDateTime(first.dueAt, first.timeZone, now)}
+            subtitle={formatRelativeDay(first.date, localDate(now, zone))}
+            onBack={close}
+            footer={!buttonsScroll && buttons()}
+            help
         >
-            {open && <DoseAdvice {...open} />}
-            <Column gap="sm">
-                {doses.map((dose) => (
-                    <OccurrenceRow
-                        key={dose.id}
-                        occurrence={dose}
-                        detail={doseDetail(dose)}
-                        status={statusAt(dose, now)}
-                        path={isSingle ? undefined : occurrencePath(dose)}
-                    />
-                ))}
-                {isSingle && <ActRecord occurrence={first} now={now} />}
-                {isSingle && plans?.some(({ medicine }) => medicine.id === first.taskId) && (
-                    <Row
-                        icon="information-circle-outline"
-                        tone="info"
-                        title={t('dose.about', { name: first.title })}
-                        onPress={() => router.push(`/medicines/${first.taskId}`)}
-                    />
+            {unanswered && <DoseAdvice doses={unanswered} now={now} />}
+            <DoseCard doses={doses} time={formatTime(first.dueAt, first.timeZone)} now={now}>
+                {doses.length > 1 ? (
+                    <DoseRows doses={doses} now={now} />
+                ) : (
+                    <SingleDose dose={first} now={now} />
                 )}
-            </Column>
-            <ScreenActions>{actions(first, nearby)}</ScreenActions>
+            </DoseCard>
+            {buttonsScroll && buttons()}
         </Screen>
     );
 }

@@ -8,12 +8,11 @@ import { isOpen, needsLogger, statusAt } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
 import { localDate } from 'domain/time/zone';
 import { SnoozeButton } from 'src/components/reminders/SnoozeButton';
-import { Button, InputField, SaveButton, useCommand, useSaveForm } from 'src/components/ui';
+import { Button, Column, InputField, SaveButton, useCommand, useSaveForm } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { loggerPath } from 'src/features/agenda/paths';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
-import { ScreenActions } from './ScreenActions';
 import { SkipSheet } from './SkipSheet';
 import { useUndoableActs } from './useUndoableActs';
 
@@ -44,11 +43,7 @@ export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode 
 
     if (!task || !isOpen(occurrence)) {
         const label = t(occurrence.status === 'done' ? 'task.notDone' : 'skip.undo');
-        return (
-            <ScreenActions>
-                <Button kind="secondary" label={label} onPress={reopen.run} />
-            </ScreenActions>
-        );
+        return <Button kind="secondary" label={label} onPress={reopen.run} />;
     }
 
     const today = localDate(now, zone);
@@ -65,7 +60,7 @@ export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode 
                     multiline
                 />
             )}
-            <ScreenActions>
+            <Column gap="sm">
                 {logs && (
                     <Button
                         label={t(
@@ -86,7 +81,7 @@ export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode 
                     <SnoozeButton occurrences={[occurrence]} onSnoozed={onDone} />
                 )}
                 <Button kind="link" label={t('skip.action')} onPress={() => setSkipping(true)} />
-            </ScreenActions>
+            </Column>
             {skipping && (
                 <SkipSheet
                     occurrences={[occurrence]}

@@ -3,32 +3,43 @@ import { useTranslation } from 'react-i18next';
 
 import type { ZoneMove } from 'domain/medicines/zoneMove';
 import { MINUTE } from 'domain/time/units';
-import { Banner, Text } from 'src/components/ui';
-import { formatDuration } from 'src/locales/format';
+import { Banner, Column, Text } from 'src/components/ui';
+import { formatDuration, formatList } from 'src/locales/format';
 
 interface Props {
     gaps: ZoneMove['gaps'];
 }
 
+/** Each gap that a move changes, shortest first, with the medicines that share it. */
 export function TravelGaps({ gaps }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const lines = gaps.flatMap(({ medicine, shortened, lengthened }) =>
-        [shortened, lengthened]
-            .filter((gap) => gap !== null)
-            .map(({ minutes, usualMinutes }) =>
-                t('travel.gap', {
-                    name: medicine.name,
-                    span: formatDuration(minutes * MINUTE),
-                    usual: formatDuration(usualMinutes * MINUTE),
-                }),
-            ),
-    );
-    if (!lines.length) return <Text variant="caption">{t('travel.keepsGaps')}</Text>;
+    const changed = gaps
+        .flatMap(({ medicine: { name }, shortened, lengthened }) =>
+            [shortened, lengthened].flatMap((gap) => (gap ? { ...gap, name } : [])),
+        )
+        .sort((a, b) => a.minutes - b.minutes);
+    if (!changed.length) return <Text variant="caption">{t('travel.keepsGaps')}</Text>;
+
+    const namesByGap = new Map<string, string[]>();
+    for (const { minutes, usualMinutes, name } of changed) {
+        const [span, usual] = [minutes, usualMinutes].map((count) =>
+            formatDuration(count * MINUTE),
+        );
+        const gap = t('travel.gap', { span, usual });
+        namesByGap.set(gap, [...(namesByGap.get(gap) ?? []), name]);
+    }
     return (
-        <Banner
-            tone={gaps.some(({ shortened }) => shortened) ? 'warning' : 'info'}
-            title={t('travel.gaps')}
-            message={[...lines, t('travel.ask')].join('\n')}
-        />
+        <Banner tone="warning" title={t('travel.gaps')} message={t('travel.ask')}>
+            {[...namesByGap].map(([gap, names]) => (
+                <Column key={gap} gap="none">
+                    <Text variant="label" color="ink">
+                        {gap}
+                    </Text>
+                    <Text variant="caption" color="ink">
+                        {formatList(names)}
+                    </Text>
+                </Column>
+            ))}
+        </Banner>
     );
 }

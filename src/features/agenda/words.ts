@@ -2,10 +2,17 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import { readRule } from 'domain/agenda/repeatRule';
 import { isDrug, isOpen, type Status } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
-import { daysBetween } from 'domain/time/calendar';
+import { daysBetween, weekdayOf } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { amountWords, medicineTitle } from 'src/features/medicines/doseWords';
-import { formatDate, formatFacts, formatList, formatTime, formatWeekday } from 'src/locales/format';
+import {
+    formatDate,
+    formatFacts,
+    formatList,
+    formatRelativeDay,
+    formatTime,
+    formatWeekday,
+} from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'agenda');
@@ -39,6 +46,14 @@ export function formatWhen(instant: Date | string, zone: string, now: Date): str
     const days = daysBetween(localDate(now, zone), date);
     const day = (['yesterday', 'today', 'tomorrow'] as const)[days + 1] ?? 'other';
     return t(`when.${day}`, { date: formatDate(date, 'medium'), time: formatTime(instant, zone) });
+}
+
+export function dayHeading(date: string, today: string): { eyebrow: string; title: string } {
+    if (Math.abs(daysBetween(today, date)) <= 1) {
+        return { eyebrow: formatDate(date, 'day'), title: formatRelativeDay(date, today) };
+    }
+    const style = date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium';
+    return { eyebrow: formatWeekday(weekdayOf(date)), title: formatDate(date, style) };
 }
 
 function ruleWords(rule: string): string {

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { MedicinePicture } from 'src/components/medicines/MedicinePicture';
+import { IconTile } from 'src/components/ui';
+
+import { TYPE_ICONS } from './looks';
+
+interface Props {
+    occurrence: Occurrence;
+}
+
+export function OccurrencePicture({ occurrence: { taskId, type, dose } }: Props): ReactNode {
+    if (!dose) return <IconTile icon={TYPE_ICONS[type]} />;
+    return <MedicinePicture medicineId={taskId} kind={dose.kind} form={dose.form} />;
+}
