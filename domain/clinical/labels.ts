@@ -5,6 +5,7 @@ export function doubledWarning(ingredients: string[]): LabelWarning {
     return {
         about: ingredients,
         level: 'caution',
+        rank: -1,
         reason: `Both contain ${ingredients.join(' and ')}, so you could get too much. Check that you are meant to take both.`,
     };
 }

@@ -39,7 +39,7 @@ function worstWarning(one: LabelFacts, other: LabelFacts): Finding | undefined {
     if ([one, other].some(({ ingredients }) => ingredients.length > shared.length)) {
         warnings.push(...warningsAbout(other, one), ...warningsAbout(one, other));
     }
-    const [worst] = warnings.sort(bySeriousness);
+    const [worst] = warnings.sort((a, b) => bySeriousness(a, b) || a.rank - b.rank);
     return worst && { level: worst.level, reason: worst.reason };
 }
 
@@ -51,7 +51,7 @@ function mentionOf(other: LabelFacts, label: CheckableLabel): Finding | undefine
 
 /** One finding for each pair of labels in which either warns of the other; the worst come first. */
 export function findInteractions(labels: CheckableLabel[]): Interaction[] {
-    // In a fixed order, so that both medicines of a pair show the same reason.
+    // In a fixed order, so that both medicines of a pair quote the same label.
     const sorted = [...labels].sort((one, other) => (one.labelSetId < other.labelSetId ? -1 : 1));
     return sorted
         .flatMap((one, index) =>

@@ -13,6 +13,8 @@ export interface LabelWarning {
     about: string[];
     level: Exclude<InteractionLevel, 'mentioned'>;
     reason: string;
+    /** Of several warnings of one level, the one with the lowest rank is shown. */
+    rank: number;
 }
 
 /** As much of a label as search and the interaction check need. */

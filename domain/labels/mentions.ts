@@ -16,7 +16,7 @@ const REASSURES = new RegExp(
 
 /** A sentence that reassures and warns at once counts as a warning. */
 const WARNS =
-    /\b(avoid|caution|contraindicated|monitor|not recommended|(do|should) not (use|take|be))/;
+    /\b(avoid|caution|contraindicated|monitor|although|however|not recommended|(do|should) not (use|take|be))/;
 
 /** Anything shorter is a heading or a table cell, which says nothing either way. */
 const FEWEST_WORDS = 6;

@@ -18,29 +18,40 @@ export type LabelSearch<Found extends LabelFacts> = (typed: string) => LabelMatc
 /** Swapping two letters counts as two slips. */
 const slipsAllowed = ({ length }: string): number => (length < 4 ? 0 : length < 6 ? 1 : 2);
 
+/** Indexed too, so that a slip in the first letters is caught before the whole name is typed. */
+const startOf = (word: string): string => word.slice(0, 6);
+
 /** Tried in turn, until one finds something. Only the first is sure of what was meant. */
 const ATTEMPTS: SearchOptions[] = [
     { combineWith: 'AND', prefix: true },
     { combineWith: 'AND', prefix: true, fuzzy: slipsAllowed },
     { combineWith: 'OR', prefix: ({ length }) => length > 3, fuzzy: slipsAllowed },
+    { combineWith: 'AND', fields: ['start'], fuzzy: slipsAllowed },
 ];
 
 export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): LabelSearch<Found> {
     const entries = labels
         .flatMap((label) => [label.title, ...label.names].map((name) => ({ label, name })))
-        .map((entry, id) => ({ ...entry, id, words: nameWords(entry.name) }));
-    const index = new MiniSearch({ fields: ['name'], tokenize: nameWords });
+        .map((entry, id) => ({
+            ...entry,
+            id,
+            phrase: nameWords(entry.name).join(' '),
+            start: startOf(entry.name),
+        }));
+    const index = new MiniSearch({
+        fields: ['name', 'start'],
+        tokenize: nameWords,
+        searchOptions: { fields: ['name'] },
+    });
     index.addAll(entries);
 
     function ranked(query: string, options: SearchOptions): typeof entries {
         const hits = index.search(query, options).flatMap(({ id, score }) => {
             const entry = entries[id as number];
             if (!entry) return [];
-            const phrase = entry.words.join(' ');
+            const { phrase, name, label } = entry;
             // The whole name, then the start of a title, then the start of any other name.
-            const starts = phrase.startsWith(query)
-                ? 1 + Number(entry.name === entry.label.title)
-                : 0;
+            const starts = phrase.startsWith(query) ? 1 + Number(name === label.title) : 0;
             return [{ entry, score, fit: phrase === query ? 3 : starts }];
         });
         hits.sort((one, other) => other.fit - one.fit || other.score - one.score);

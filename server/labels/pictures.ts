@@ -64,13 +64,13 @@ export async function withPictures(database: Queries, labels: Label[]): Promise<
         label.labelSetId,
     ]);
     const rows = await picturesOf(database).execute({ subjects });
-    const of = (subject: string): LabelPicture[] =>
-        rows.filter((row) => row.subject === subject).map(shown);
+    const of = (kind: LabelPicture['kind'], subject: string): LabelPicture[] =>
+        rows.filter((row) => row.kind === kind && row.subject === subject).map(shown);
 
     return labels.map((label) => {
         const pictures = [
-            ...of(label.labelSetId).slice(0, MOST_PACK_PICTURES),
-            ...of(ingredientKey(label.ingredients)).slice(0, MOST_PHOTOS),
+            ...of('pack', label.labelSetId).slice(0, MOST_PACK_PICTURES),
+            ...of('pill', ingredientKey(label.ingredients)).slice(0, MOST_PHOTOS),
             ...label.pictures,
         ];
         return { ...label, pictures, imageUrls: pictures.map(({ url }) => url) };

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { parseAmount } from 'domain/input/amount';
 import { wordsOf } from 'domain/labels/words';
 
 import type { Substance } from '../ingredients';
@@ -37,9 +38,13 @@ const UNITS: Record<string, string> = { mg: 'mg', mcg: 'mcg', meq: 'mEq', unt: '
 export function describePhoto(row: PhotoRow): { substances: Substance[]; caption: string } {
     const [, product = '', brand] = /^(.*?) ?(?:\[(.*)\])?$/.exec(row.name ?? '') ?? [];
     const parts = product.split(' / ').map((part) => {
-        const [, name, amount, unit = '', per, form = ''] = PART.exec(part) ?? [];
-        if (!name)
-            throw new BadFile(`its name "${row.name ?? ''}" gives no ingredient and strength`);
+        const [, name, digits = '', unit = '', per, form = ''] = PART.exec(part) ?? [];
+        // RxNorm's point is always a decimal one, as in carvedilol 3.125.
+        const amount = Number(digits) || parseAmount(digits);
+        if (!name || !amount)
+            throw new BadFile(
+                `its name "${row.name ?? ''}" gives no clear ingredient and strength`,
+            );
         return { name, form, strength: `${amount} ${UNITS[unit.toLowerCase()]}${per}` };
     });
 

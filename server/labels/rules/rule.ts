@@ -4,7 +4,7 @@ import type { LabelWarning } from 'domain/labels/label';
  * A warning, and the ingredients and classes whose labels carry it. It is shown on both medicines,
  * so its reason has to read well from either side.
  */
-export interface Rule extends LabelWarning {
+export interface Rule extends Omit<LabelWarning, 'rank'> {
     carriedBy: string[];
 }
 

@@ -22,7 +22,7 @@ export const RULES = [
 ];
 
 export function warningsFor(subjects: string[]): LabelWarning[] {
-    return RULES.flatMap(({ carriedBy, ...warning }) =>
-        carriedBy.some((subject) => subjects.includes(subject)) ? [warning] : [],
+    return RULES.flatMap(({ carriedBy, ...warning }, rank) =>
+        carriedBy.some((subject) => subjects.includes(subject)) ? [{ ...warning, rank }] : [],
     );
 }

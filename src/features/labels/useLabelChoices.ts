@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 
 import { LONGEST_QUERY, typedStrength } from 'domain/labels/query';
 import { bestMatches, createLabelSearch, type LabelMatch } from 'domain/labels/search';
+import { simplify } from 'domain/labels/words';
 import { getLabelsLike } from 'src/api/labels';
 import { useSession } from 'src/context/account/AccountProvider';
 
 import { useCatalogue } from './useCatalogue';
 
 export interface LabelChoice {
-    /** The name as searched for, then the label's title if that is another: "GTN (Nitroglycerin)". */
     name: string;
     subtitle: string;
     labelSetId: string;
@@ -20,10 +20,16 @@ export interface LabelChoice {
     near: boolean;
 }
 
+/** The name on the patient's pack, and the one that the care team knows: "GTN (Nitroglycerin)". */
+function fullName(name: string, title: string): string {
+    if (simplify(title).includes(simplify(name))) return title;
+    return simplify(name).includes(simplify(title)) ? name : `${name} (${title})`;
+}
+
 function choiceOf({ label, name, near }: LabelMatch, typed: string): LabelChoice {
     const { labelSetId, title, subtitle, strengths, forms } = label;
     return {
-        name: name.toLowerCase().includes(title.toLowerCase()) ? name : `${name} (${title})`,
+        name: fullName(name, title),
         strength: typedStrength(typed, strengths),
         subtitle,
         labelSetId,

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+
+import { typedStrength } from 'domain/labels/query';
+
+import { bundled } from '../bundled/bundled';
+
+test.each([
+    ['tic', 'ticagrelor', false],
+    ['Brilique', 'ticagrelor', false],
+    ['  gtn ', 'nitroglycerin', false],
+    ['PARACETAMOL', 'acetaminophen', false],
+    ['aspirin', 'aspirin', false],
+    ['omeprazole', 'omeprazole', false],
+    ['bisoprolol 2,5', 'bisoprolol', false],
+    ['ramipril5mg', 'ramipril', false],
+    ['St John’s', 'st-johns-wort', false],
+    ['vitamin d3', 'vitamin-d', false],
+    ['valsartán', 'valsartan', false],
+    ['valsartan sacubitril', 'sacubitril-valsartan', false],
+    ['asprin', 'aspirin', true],
+    ['ibuprofeno', 'ibuprofen', true],
+    ['clopidgorel', 'clopidogrel', true],
+    ['atorba', 'atorvastatin', true],
+    ['GTN spray', 'nitroglycerin', true],
+    ['losartan potassium', 'losartan', true],
+])('"%s" finds %s first', (typed, labelSetId, near) => {
+    const [first] = bundled.search(typed);
+    expect([first?.label.labelSetId, first?.near]).toEqual([labelSetId, near]);
+});
+
+test.each(['', '   ', '75', '%_\\', 'zzzzqqq'])('"%s" finds nothing', (typed) => {
+    expect(bundled.search(typed)).toEqual([]);
+});
+
+test('a title with any one letter dropped still offers its label', () => {
+    const labels = bundled.labels.filter(({ title }) => /^\w{7,}$/.test(title));
+    fc.assert(
+        fc.property(fc.constantFrom(...labels), fc.nat(), ({ title }, place) => {
+            const at = place % title.length;
+            const found = bundled.search(title.slice(0, at) + title.slice(at + 1));
+            expect(found.map(({ label }) => label.title)).toContain(title);
+        }),
+        { seed: 4, numRuns: 300 },
+    );
+});
+
+test.each([
+    ['bisoprolol 2,5', '2.5 mg'],
+    ['bisoprolol2.50mg', '2.5 mg'],
+    ['bisoprolol 25', null],
+    ['bisoprolol', null],
+    ['carvedilol 3.125', '3.125 mg'],
+    ['GTN 400 mcg', '0.4 mg'],
+    ['GTN 400', null],
+    ['digoxin 0.125 mg', '125 mcg'],
+    ['digoxin 125 mg', null],
+    ['paracetamol 1g', '1000 mg'],
+    ['metformin 1,000', null],
+    ['Entresto 49/51', '49/51 mg'],
+    ['co-codamol 500', null],
+    ['Inegy 10/40', '10/40 mg'],
+    ['Hyzaar 50/25', null],
+])('"%s" chooses the strength %s', (typed, strength) => {
+    expect(typedStrength(typed, bundled.search(typed)[0].label.strengths)).toBe(strength);
+});

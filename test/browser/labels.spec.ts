@@ -1,0 +1,57 @@
+import { newPatient } from 'test/support/accounts';
+import { expect, expectAccessible, test } from 'test/support/fixtures';
+import { giveMedicine } from 'test/support/labelledMedicines';
+import { cutOff } from 'test/support/portal';
+
+test('a twice-daily medicine takes a few letters and at most seven taps', async ({
+    server,
+    open,
+}) => {
+    server.clock.set('2027-03-10T14:00:00Z');
+    const page = await open(await newPatient(server), { path: '/treatment' });
+
+    await page.getByRole('button', { name: 'Add medicine' }).click();
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+    await page.keyboard.type('briliq');
+    await page.getByRole('button', { name: 'Brilique (Ticagrelor)' }).click();
+    await page.getByRole('radio', { name: '90 mg' }).click();
+    await page.getByRole('radio', { name: 'Twice a day' }).click();
+    await page.getByRole('button', { name: 'Save medicine' }).click();
+    await page.getByRole('button', { name: /next/i }).click();
+
+    await expect(page.getByText('Brilique (Ticagrelor) 90 mg')).toBeVisible();
+});
+
+test('offline, a slip is only offered, and a clash is explained but can be saved', async ({
+    server,
+    open,
+}) => {
+    const patient = await newPatient(server);
+    await giveMedicine(patient, 'My GTN spray', null);
+    await giveMedicine(patient, 'Herbal drops', null);
+    const page = await open(patient, { path: '/treatment' });
+    await expect(page.getByRole('button', { name: 'Herbal drops' })).toContainText(
+        'Not checked for interactions',
+    );
+    await cutOff(page);
+    await page.reload();
+
+    await page.getByRole('button', { name: 'Add medicine' }).click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('sildenfil 50');
+    const warning = page.getByRole('alert').filter({ hasText: 'Serious clash' });
+    await expect(page.getByText('Did you mean')).toBeVisible();
+    await expect(warning).toBeHidden();
+    await expectAccessible(page);
+
+    await page.getByRole('button', { name: 'Sildenafil 50 mg' }).click();
+    await expect(warning).toContainText('With My GTN spray: Together they can make blood pressure');
+    await expect(warning).toContainText('Don’t stop a prescribed medicine without asking');
+    await expect(page.getByText('information only, not clinical advice')).toBeVisible();
+    await page.getByRole('radio', { name: 'Only when needed' }).click();
+    await page.getByRole('button', { name: 'Save medicine' }).click();
+
+    await page.getByRole('button', { name: 'Serious clash with Sildenafil' }).click();
+    await expect(warning).toContainText('With Sildenafil:');
+    await expect(page.getByRole('heading', { name: 'About Nitroglycerin' })).toBeVisible();
+    await expectAccessible(page);
+});
