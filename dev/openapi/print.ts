@@ -1,0 +1,3 @@
+import { describeApi } from './describeApi';
+
+void describeApi().then(console.log);
