@@ -9,7 +9,6 @@ export const clinicArea: ServerArea = {
     routes(api, { database }) {
         api.get('/health', {
             config: { access: 'anyone' },
-            logLevel: 'warn',
             schema: {
                 summary: 'Succeeds when the database answers',
                 response: { 200: z.object({ status: z.string() }) },

@@ -4,7 +4,7 @@ import { id } from 'domain/input/fields';
 import type { ClientFrame } from 'domain/messages/frames';
 
 /** A message's content is checked where it is stored, so that its sender gets the reason. */
-const clientFrame = z.discriminatedUnion('type', [
+export const clientFrame = z.discriminatedUnion('type', [
     z.object({ type: z.literal('auth'), token: z.string() }),
     z.object({ type: z.literal('ping') }),
     z.object({

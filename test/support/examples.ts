@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+
+import type { TestAccount } from './accounts';
+import { seedHistory } from './seed';
+import type { TestServer } from './server';
+
+/** Seeds a patient's history. Gives a way to make a valid record of any type, as `writer` would. */
+export async function seedExamples(
+    server: TestServer,
+    patient: TestAccount,
+    professional: TestAccount,
+) {
+    const patientId = patient.user.id;
+    const history = await seedHistory(server, patient, professional, 14);
+
+    return (type: string, writer = patient) => {
+        const writerId = writer.user.id;
+        const recipientId = writerId === patientId ? professional.user.id : patientId;
+        const particular: Record<string, object> = {
+            profiles: { id: patientId, birthYear: 1950, eventDate: '2026-01-02', timeZone: 'UTC' },
+            'care-links': {
+                professionalId: writerId,
+                professionalName: '',
+                status: 'active',
+                grantedAt: null,
+            },
+            messages: { senderId: writerId, recipientId, readAt: null },
+            recommendations: { authorId: writerId },
+            'regimen-checks': { regimenId: randomUUID(), conflict: false },
+            'medicine-photos': { jpegBase64: '/9j/AAAA' },
+        };
+        return {
+            ...history.find((change) => change.type === type)?.record,
+            id: randomUUID(),
+            updatedAt: server.clock.now().toISOString(),
+            ...particular[type],
+        };
+    };
+}
