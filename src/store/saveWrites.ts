@@ -1,6 +1,7 @@
 import { mayWrite } from 'domain/records/access';
 import type { Version } from 'domain/records/recordType';
 import { type Change, recordType } from 'domain/records/registry';
+import { settle } from 'domain/records/settle';
 import type { Write } from 'domain/records/writes';
 
 import { insertRows } from './database';
@@ -47,7 +48,11 @@ export async function saveWrites(
         const changes = writes.map((write) =>
             stamp(parts, patientId, write, held.get(recordKey(write.type, write.id))),
         );
-        await putRecords(run, changes);
+        const settled = changes.map((change) => {
+            const { type, record } = change;
+            return { type, record: settle(change, held.get(recordKey(type, record.id))) };
+        });
+        await putRecords(run, settled);
         // A replaced row takes a new position, so the reply to its older version leaves it queued.
         await insertRows(
             run,

@@ -133,3 +133,25 @@ it("puts nothing on a professional's disk but their own unsent writes", async ()
     expect(await nameIn(reopened)).toBeUndefined();
     expect(await reopened.folder(patient.id).list('messages')).toMatchObject([{ body: 'Hello' }]);
 });
+
+it('offers a restored server all that it holds, with the authors it had', async () => {
+    const store = await openTestStore(patient);
+    const { id, fields } = messageWrite(patient.id, nurse.id, patient.id, 'Hello');
+    const message = { ...pulledProfile('', NOON).record, ...fields, id, updatedBy: nurse.id };
+    await sync(store, {
+        changes: [pulledProfile('Ana', NOON), { type: 'messages', record: message }],
+    });
+    await store.folder(patient.id).save(put('messages', id, { ...message, readAt: NOON }));
+
+    const requests = [];
+    await sync(store, (request) => requests.push(request) && { epoch: 'second' });
+
+    expect(requests[1].since).toBe(0);
+    expect(requests[1].changes).toMatchObject([
+        { restored: true, record: { displayName: 'Ana' } },
+        {
+            restored: true,
+            record: { body: 'Hello', readAt: NOON, updatedAt: NOON, updatedBy: nurse.id },
+        },
+    ]);
+});

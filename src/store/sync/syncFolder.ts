@@ -3,7 +3,7 @@ import { settle } from 'domain/records/settle';
 import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
-import { readOutbox, type Unsent, WAITING_FOR_SYNC } from '../outbox';
+import { readOutbox, type Unsent, WAITING_FOR_SOCKET, WAITING_FOR_SYNC } from '../outbox';
 import { byRecordKey, putRecords, recordKey, typesOf } from '../recordRows';
 import type { StoreParts } from '../storeParts';
 import { readCursor, writeCursor } from './cursor';
@@ -51,6 +51,8 @@ async function offerEverything(run: RunSql): Promise<void> {
     await run('DELETE FROM records WHERE type IN (SELECT value FROM json_each(?))', [
         SERVER_WRITTEN,
     ]);
+    // A read mark alone would find no message there, so the whole message goes in its place.
+    await run(`DELETE FROM outbox WHERE ${WAITING_FOR_SOCKET} AND body ->> 'senderId' <> patient`);
     await run(
         `INSERT OR IGNORE INTO outbox (patient, type, id, body, restored)
          SELECT patient, type, id, body, 1 FROM records`,
