@@ -25,6 +25,12 @@ export function startRadioJob<Event>(
         while (cleanUps.length) cleanUps.pop()?.();
     }
 
+    function abandonIfEnded(): void {
+        if (!ended) return;
+        end();
+        throw new Error('The job has ended');
+    }
+
     const job: RadioJob<Event> = {
         emit: (event) => {
             if (!ended) listener(event);
@@ -36,10 +42,13 @@ export function startRadioJob<Event>(
         },
         step: async (pending) => {
             const result = await pending;
-            if (ended) throw new Error('The job has ended');
+            abandonIfEnded();
             return result;
         },
-        onEnd: (cleanUp) => (ended ? cleanUp() : void cleanUps.push(cleanUp)),
+        onEnd: (cleanUp) => {
+ cleanUps.push(cleanUp);
+ abandonIfEnded();
+},
     };
     job.step(Promise.resolve())
         .then(() => work(job))
