@@ -5,7 +5,14 @@ import type { Airwaves, Strap } from './strap';
 // The native half of react-native-ble-plx, as its BleModule.java behaves. The library's own
 // JavaScript runs on top of it, so this has to be imported first.
 
-const CODES = { cancelled: 2, timedOut: 3, disconnected: 201, notConnected: 205, noService: 302, undiscovered: 303 };
+const CODES = {
+    cancelled: 2,
+    timedOut: 3,
+    disconnected: 201,
+    notConnected: 205,
+    noService: 302,
+    undiscovered: 303,
+};
 
 export const nativeBle = {
     air: { straps: [], powered: true } as Airwaves,
@@ -20,7 +27,8 @@ const base64 = (bytes: number[]) => Buffer.from(bytes).toString('base64');
 const strapWith = (id: string) => nativeBle.air.straps.find((strap) => strap.id === id)!;
 
 /** Events reach JavaScript later than the replies to its calls. */
-const emit = (name: string, body: unknown) => void setTimeout(() => DeviceEventEmitter.emit(name, body));
+const emit = (name: string, body: unknown) =>
+    void setTimeout(() => DeviceEventEmitter.emit(name, body));
 
 const pendingAttempts = new Map<string, () => void>();
 const transactions = new Map<string, () => void>();
@@ -48,11 +56,18 @@ function failLater({ id }: Strap, timeout: number) {
 
 NativeModules.BlePlx = {
     ...Object.fromEntries(
-        ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'RestoreStateEvent', 'DisconnectionEvent'].map((name) => [name, name]),
+        [
+            'ScanEvent',
+            'ReadEvent',
+            'StateChangeEvent',
+            'RestoreStateEvent',
+            'DisconnectionEvent',
+        ].map((name) => [name, name]),
     ),
     addListener: () => undefined,
     removeListeners: () => undefined,
-    createClient: (restoreId: string | null) => restoreId ?? nativeBle.misuses.push('no restore id'),
+    createClient: (restoreId: string | null) =>
+        restoreId ?? nativeBle.misuses.push('no restore id'),
     state: async () => (nativeBle.air.powered ? 'PoweredOn' : 'PoweredOff'),
 
     startDeviceScan: async (uuids: string[] | null, options: object | null) => {
@@ -102,11 +117,17 @@ NativeModules.BlePlx = {
         if (battery === null) throw errorOf(CODES.noService);
         return { value: base64([battery]) };
     },
-    monitorCharacteristicForDevice: (id: string, _service: string, _uuid: string, transaction: string) =>
+    monitorCharacteristicForDevice: (
+        id: string,
+        _service: string,
+        _uuid: string,
+        transaction: string,
+    ) =>
         new Promise((_, reject) => {
             const connection = connectionTo(id);
             const { drop } = connection;
-            connection.notify = (bytes) => emit('ReadEvent', [null, { value: base64(bytes) }, transaction]);
+            connection.notify = (bytes) =>
+                emit('ReadEvent', [null, { value: base64(bytes) }, transaction]);
             connection.drop = () => {
                 drop();
                 reject(errorOf(CODES.disconnected));

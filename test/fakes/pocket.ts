@@ -1,7 +1,12 @@
 import type { Pocket } from 'src/services/pocket/pocket';
 
 export function createFakePocket() {
-    const seen = { screenOn: false, running: false, cues: [] as string[], planned: [] as { title: string; at: Date }[] };
+    const seen = {
+        screenOn: false,
+        running: false,
+        cues: [] as string[],
+        planned: [] as { title: string; at: Date }[],
+    };
     const hold = (what: 'screenOn' | 'running') => () => {
         seen[what] = true;
         return () => void (seen[what] = false);

@@ -31,17 +31,22 @@ export function fakeWebBluetooth(air: Airwaves) {
                     };
                 },
             });
-            const level = { readValue: async () => new DataView(Uint8Array.of(strap.battery ?? 0).buffer) };
+            const level = {
+                readValue: async () => new DataView(Uint8Array.of(strap.battery ?? 0).buffer),
+            };
             return {
                 getPrimaryService: async (uuid: string) => {
                     if (strap.connection !== connection) return refuse('NetworkError');
-                    if (uuid.startsWith('0000180d')) return { getCharacteristic: async () => measurement };
+                    if (uuid.startsWith('0000180d'))
+                        return { getCharacteristic: async () => measurement };
                     if (strap.battery === null) return refuse('NotFoundError');
                     return { getCharacteristic: async () => level };
                 },
             };
         }
-        return Object.assign(device, { gatt: { connect, disconnect: () => strap.connection?.drop() } });
+        return Object.assign(device, {
+            gatt: { connect, disconnect: () => strap.connection?.drop() },
+        });
     }
 
     return {

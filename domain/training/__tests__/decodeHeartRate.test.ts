@@ -31,5 +31,7 @@ const data = process.env.REFERENCE_DATA;
 (data ? test : test.skip)('every reference packet gives its rate', () => {
     const { packets } = JSON.parse(readFileSync(join(data, 'heart-rate/packets.json'), 'utf8'));
     expect(packets.length).toBeGreaterThan(0);
-    expect(packets.map(({ hex }) => rateIn(hex))).toEqual(packets.map(({ expected }) => expected.bpm));
+    expect(packets.map(({ hex }) => rateIn(hex))).toEqual(
+        packets.map(({ expected }) => expected.bpm),
+    );
 });

@@ -18,10 +18,17 @@ function taskAfter(plan, [day, time], heldTask = null) {
 }
 
 const dueTimes = (task) =>
-    taskOccurrences(task, datesFrom('2027-01-04', '2027-01-17'), zone).map(({ date, dueAt }) => `${date.slice(8)} ${localTime(dueAt, zone)}`);
+    taskOccurrences(task, datesFrom('2027-01-04', '2027-01-17'), zone).map(
+        ({ date, dueAt }) => `${date.slice(8)} ${localTime(dueAt, zone)}`,
+    );
 
 test("training days become Agenda tasks, on the patient's clock", () => {
-    expect(dueTimes(taskAfter({ weekdays: [4, 1] }, ['04', '08:00']))).toEqual(['04 10:00', '07 10:00', '11 10:00', '14 10:00']);
+    expect(dueTimes(taskAfter({ weekdays: [4, 1] }, ['04', '08:00']))).toEqual([
+        '04 10:00',
+        '07 10:00',
+        '11 10:00',
+        '14 10:00',
+    ]);
 });
 
 test('a plan made after its time of day does not start with a missed session', () => {
@@ -48,12 +55,21 @@ test.each([
     [{ zoneLow: 29, zoneHigh: 120 }, 'zoneLow'],
     [{ phaseMinutes: { warmUp: 0, main: 20, coolDown: 5 } }, 'phaseMinutes.warmUp'],
 ])('the plan %j is refused at %s', (plan, field) => {
-    expect(planFields.safeParse(plan).error.issues.map(({ path }) => path.join('.'))).toEqual([field]);
+    expect(planFields.safeParse(plan).error.issues.map(({ path }) => path.join('.'))).toEqual([
+        field,
+    ]);
 });
 
 test("weeks run from Monday on the patient's clock, and count minutes without pauses", () => {
-    const session = (startedAt, main) => ({ startedAt, phaseSeconds: { warmUp: 0, main, coolDown: 0 } });
-    const sessions = [session('2027-01-03T22:30:00Z', 600), session('2027-01-03T23:30:00Z', 1200), session('2027-01-06T10:00:00Z', 1800)];
+    const session = (startedAt, main) => ({
+        startedAt,
+        phaseSeconds: { warmUp: 0, main, coolDown: 0 },
+    });
+    const sessions = [
+        session('2027-01-03T22:30:00Z', 600),
+        session('2027-01-03T23:30:00Z', 1200),
+        session('2027-01-06T10:00:00Z', 1800),
+    ];
     expect(weeklyMinutes(sessions, recentMondays('2027-01-10', 3), zone)).toEqual([
         { monday: '2026-12-21', minutes: 0 },
         { monday: '2026-12-28', minutes: 10 },

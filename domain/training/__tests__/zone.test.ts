@@ -2,7 +2,13 @@ import { sessionConcerns } from '../concerns';
 import { targetZone } from '../zone';
 
 const TODAY = '2027-01-07';
-const unset = { birthYear: 1957, hrZoneLow: null, hrZoneHigh: null, restingLow: 55, restingHigh: 70 };
+const unset = {
+    birthYear: 1957,
+    hrZoneLow: null,
+    hrZoneHigh: null,
+    restingLow: 55,
+    restingHigh: 70,
+};
 const typed = { ...unset, hrZoneLow: 85, hrZoneHigh: 110 };
 
 test('with no zone set, it is 50 to 70% of 220 minus age, whatever the resting range', () => {
@@ -10,11 +16,21 @@ test('with no zone set, it is 50 to 70% of 220 minus age, whatever the resting r
 });
 
 test("a professional's zone overrides the profile's, unless the plan has none", () => {
-    expect(targetZone({ zoneLow: 90, zoneHigh: 120 }, typed, TODAY)).toEqual({ low: 90, high: 120, origin: 'plan' });
-    expect(targetZone({ zoneLow: null, zoneHigh: null }, typed, TODAY)).toEqual({ low: 85, high: 110, origin: 'profile' });
+    expect(targetZone({ zoneLow: 90, zoneHigh: 120 }, typed, TODAY)).toEqual({
+        low: 90,
+        high: 120,
+        origin: 'plan',
+    });
+    expect(targetZone({ zoneLow: null, zoneHigh: null }, typed, TODAY)).toEqual({
+        low: 85,
+        high: 110,
+        origin: 'profile',
+    });
 });
 
 test('more than five minutes above the zone flags the patient', () => {
     expect(sessionConcerns({ symptoms: [], secondsAbove: 300 })).toEqual([]);
-    expect(sessionConcerns({ symptoms: [], secondsAbove: 301 })).toEqual([{ kind: 'training-above-zone', minutes: 5 }]);
+    expect(sessionConcerns({ symptoms: [], secondsAbove: 301 })).toEqual([
+        { kind: 'training-above-zone', minutes: 5 },
+    ]);
 });

@@ -46,9 +46,9 @@ export function startRadioJob<Event>(
             return result;
         },
         onEnd: (cleanUp) => {
- cleanUps.push(cleanUp);
- abandonIfEnded();
-},
+            cleanUps.push(cleanUp);
+            abandonIfEnded();
+        },
     };
     job.step(Promise.resolve())
         .then(() => work(job))

@@ -28,7 +28,12 @@ test('a strap that is back after 15 s resumes the same session, without the paus
     await wait(0.5);
     await gym.beat(100, 60);
 
-    expect(gym.session()).toMatchObject({ id, status: 'running', activeMs: 120_000, pausedMs: 15_000 });
+    expect(gym.session()).toMatchObject({
+        id,
+        status: 'running',
+        activeMs: 120_000,
+        pausedMs: 15_000,
+    });
     expect(gym.samples()).toHaveLength(120);
     expect(gym.pocket.cues).toEqual(['Monitor lost — reconnecting', 'Your monitor is back']);
 });
@@ -60,7 +65,11 @@ test('the patient can go on without heart rate', async () => {
     const gym = await strand();
     await gym.send({ type: 'continueWithout' });
     await wait(120);
-    expect(await gym.finish()).toMatchObject({ phaseSeconds: { warmUp: 180 }, secondsInZone: 60, timeInZonePct: 100 });
+    expect(await gym.finish()).toMatchObject({
+        phaseSeconds: { warmUp: 180 },
+        secondsInZone: 60,
+        timeInZonePct: 100,
+    });
 });
 
 test('the patient can save instead, and the session ends where the strap was lost', async () => {
@@ -103,7 +112,12 @@ test('a strap that never sends brings a hint, and a session with no heart rate',
     const gym = await startWithStrap();
     await wait(90);
     expect([gym.condition(), gym.session().status]).toEqual(['noBeat', 'running']);
-    expect(await gym.finish()).toMatchObject({ avgBpm: null, maxBpm: null, timeInZonePct: null, samples: [] });
+    expect(await gym.finish()).toMatchObject({
+        avgBpm: null,
+        maxBpm: null,
+        timeInZonePct: null,
+        samples: [],
+    });
 });
 
 test('a strap with only the Heart Rate service works, with no battery figure', async () => {

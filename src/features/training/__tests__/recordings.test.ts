@@ -6,10 +6,15 @@ import { parse } from 'papaparse';
 import { startWithStrap, wait, ZONE } from './gym';
 
 const folder = process.env.REFERENCE_DATA && join(process.env.REFERENCE_DATA, 'heart-rate/traces');
-const files = folder ? readdirSync(folder).filter((name) => name.endsWith('.csv')) : ['a recording'];
+const files = folder
+    ? readdirSync(folder).filter((name) => name.endsWith('.csv'))
+    : ['a recording'];
 
 (folder ? test : test.skip).each(files)('%s replays to its own figures', async (file) => {
-    const rows = parse(readFileSync(join(folder, file), 'utf8'), { header: true, dynamicTyping: true }).data;
+    const rows = parse(readFileSync(join(folder, file), 'utf8'), {
+        header: true,
+        dynamicTyping: true,
+    }).data;
     const readings = rows.filter(({ bpm }) => typeof bpm === 'number');
 
     const gym = await startWithStrap();

@@ -13,7 +13,11 @@ test('a strap that sends only zeros brings a hint, and does not pause the sessio
     const gym = await startWithStrap();
     await gym.beat(84);
     await gym.beat(0, 40);
-    expect([gym.condition(), gym.shown(), gym.session().status]).toEqual(['noBeat', null, 'running']);
+    expect([gym.condition(), gym.shown(), gym.session().status]).toEqual([
+        'noBeat',
+        null,
+        'running',
+    ]);
 });
 
 test.each([
@@ -46,7 +50,14 @@ test('130 in a zone of 90 to 120 is shown, and is never in the zone', async () =
 test('the bounds of the zone are inside it', async () => {
     const gym = await startWithStrap();
     for (const bpm of [89, 90, 120, 121]) await gym.beat(bpm, 20);
-    expect(await gym.finish()).toMatchObject({ timeInZonePct: 50, avgBpm: 105, maxBpm: 121, secondsBelow: 20, secondsInZone: 40, secondsAbove: 20 });
+    expect(await gym.finish()).toMatchObject({
+        timeInZonePct: 50,
+        avgBpm: 105,
+        maxBpm: 121,
+        secondsBelow: 20,
+        secondsInZone: 40,
+        secondsAbove: 20,
+    });
 });
 
 test('a peak of one second between stored samples is the maximum', async () => {
@@ -56,7 +67,11 @@ test('a peak of one second between stored samples is the maximum', async () => {
     await gym.beat(100, 7);
     const { maxBpm, samples } = await gym.finish();
     expect(maxBpm).toBe(151);
-    expect(samples).toEqual([{ t: 0, bpm: 100 }, { t: 5, bpm: 151 }, { t: 10, bpm: 100 }]);
+    expect(samples).toEqual([
+        { t: 0, bpm: 100 },
+        { t: 5, bpm: 151 },
+        { t: 10, bpm: 100 },
+    ]);
 });
 
 test('the main phase has a time in zone of its own', async () => {
@@ -67,18 +82,25 @@ test('the main phase has a time in zone of its own', async () => {
     await gym.beat(125, 10);
     await gym.send({ type: 'skip', to: 'coolDown' });
     await gym.beat(80, 30);
-    expect(await gym.finish()).toMatchObject({ timeInZonePct: 30, mainInZonePct: 75, phaseSeconds: { warmUp: 30, main: 40, coolDown: 30 } });
+    expect(await gym.finish()).toMatchObject({
+        timeInZonePct: 30,
+        mainInZonePct: 75,
+        phaseSeconds: { warmUp: 30, main: 40, coolDown: 30 },
+    });
 });
 
-test.each(['packets', 'timer'])('a backlog after unlocking is one sample, and the gap stays, with the %s first', async (first) => {
-    const gym = await startWithStrap();
-    await gym.beat(100, 2);
-    sleep(120);
-    if (first === 'timer') await gym.send({ type: 'tick' });
-    for (let packet = 0; packet < 120; packet += 1) gym.strap.beat(105);
-    expect(gym.samples().map(({ t }) => t)).toEqual([0, 1, 122]);
-    expect(gym.pocket.cues).toEqual([]);
-});
+test.each(['packets', 'timer'])(
+    'a backlog after unlocking is one sample, and the gap stays, with the %s first',
+    async (first) => {
+        const gym = await startWithStrap();
+        await gym.beat(100, 2);
+        sleep(120);
+        if (first === 'timer') await gym.send({ type: 'tick' });
+        for (let packet = 0; packet < 120; packet += 1) gym.strap.beat(105);
+        expect(gym.samples().map(({ t }) => t)).toEqual([0, 1, 122]);
+        expect(gym.pocket.cues).toEqual([]);
+    },
+);
 
 test('time, phase and samples are right when timers stop for ten minutes', async () => {
     const gym = await startWithStrap();
@@ -96,7 +118,10 @@ test('a clock that is set back takes nothing from the session', async () => {
     await gym.beat(100, 30);
     sleep(-3600);
     await gym.beat(100, 30);
-    expect(await gym.finish()).toMatchObject({ secondsInZone: 60, endedAt: '2027-01-07T10:01:00.000Z' });
+    expect(await gym.finish()).toMatchObject({
+        secondsInZone: 60,
+        endedAt: '2027-01-07T10:01:00.000Z',
+    });
 });
 
 test('nothing is recorded during a pause', async () => {
@@ -116,5 +141,10 @@ test('a strap is not recorded until the patient says that it is theirs', async (
     await gym.beat(170, 20);
     expect(gym.link().reading.bpm).toBe(170);
     gym.trainer().pairing.reject();
-    expect([gym.link(), gym.strap.connection, gym.samples(), gym.pocket.cues]).toEqual([null, null, [], []]);
+    expect([gym.link(), gym.strap.connection, gym.samples(), gym.pocket.cues]).toEqual([
+        null,
+        null,
+        [],
+        [],
+    ]);
 });

@@ -43,7 +43,9 @@ test('saving completes the training task and records one exercise reading', asyn
     const [{ id }] = await Promise.all([gym.finish(), gym.finish()]);
 
     expect(await gym.records.list('occurrences')).toMatchObject([{ status: 'done', recordId: id }]);
-    expect(await gym.records.list('measurements')).toMatchObject([{ kind: 'exercise', values: { minutes: 2, type: 'walking' } }]);
+    expect(await gym.records.list('measurements')).toMatchObject([
+        { kind: 'exercise', values: { minutes: 2, type: 'walking' } },
+    ]);
     await gym.launch();
     expect(gym.session()).toBeNull();
     expect(await gym.store.values.get('training-samples-0')).toBeNull();
@@ -62,7 +64,9 @@ test('a session that was saved just before a kill is not offered again', async (
 
 test('a failed save keeps the session and its symptom, through a restart too', async () => {
     const gym = await enterGym();
-    const full = jest.spyOn(gym.store, 'folder').mockReturnValue({ ...gym.records, save: () => Promise.reject(new Error('Full')) });
+    const full = jest
+        .spyOn(gym.store, 'folder')
+        .mockReturnValue({ ...gym.records, save: () => Promise.reject(new Error('Full')) });
     await gym.launch();
     await gym.start();
     await wait(100);

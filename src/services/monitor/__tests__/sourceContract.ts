@@ -40,7 +40,10 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
 
     test('a search finds a strap, with its name', async () => {
         const [first] = await searchOnce(source);
-        expect(first).toMatchObject({ type: 'found', monitor: { sourceId: source.id, id: 'ours', name: 'Strap ours' } });
+        expect(first).toMatchObject({
+            type: 'found',
+            monitor: { sourceId: source.id, id: 'ours', name: 'Strap ours' },
+        });
     });
 
     test('a search says when Bluetooth is off', async () => {
@@ -99,7 +102,9 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
         first.close();
         const second = connect();
         await settle(2000);
-        expect([...first.events, ...second.events]).not.toContainEqual(expect.objectContaining({ type: 'failed' }));
+        expect([...first.events, ...second.events]).not.toContainEqual(
+            expect.objectContaining({ type: 'failed' }),
+        );
         expect(strap.connection?.notify).toBeDefined();
     });
 
@@ -110,7 +115,11 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
             close();
             const told = events.length;
             await settle(2000);
-            expect({ turns, connection: strap.connection, told: events.length }).toEqual({ turns, connection: null, told });
+            expect({ turns, connection: strap.connection, told: events.length }).toEqual({
+                turns,
+                connection: null,
+                told,
+            });
         }
         expect(strap.attempts).toBeGreaterThan(0);
     });
