@@ -43,6 +43,11 @@ export type TrainingEvent =
     | { type: 'stop'; feltUnwell: boolean }
     | { type: 'clear' };
 
+/** The patient is training, or has only paused. */
+export function isUnderWay({ session }: Training): boolean {
+    return session !== null && session.status !== 'interrupted' && session.status !== 'stopped';
+}
+
 function nextLink(link: Link | null, event: TrainingEvent, elapsed: number): Link | null {
     if (event.type === 'recall') return linkTo(event.monitor, true);
     if (event.type === 'choose') return switchOn(linkTo(event.monitor, false));

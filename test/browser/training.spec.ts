@@ -70,9 +70,10 @@ test("a professional's plan reaches the Agenda, and the session comes back to th
     await tap(page, 'Done');
     await expect(page.getByRole('button', { name: /Walk, 40 minutes.*Done/ })).toBeVisible();
 
-    await showing(portal, 'Effort 4 of 10');
+    await showing(portal, '1 of 40 minutes');
     await expectAccessible(portal);
-    await tap(portal, /Highest 118/);
+    await tap(portal, /Walk, 1 minute.*100% in zone/);
+    await showing(portal, '4 of 10');
     await showing(portal, '<b>Windy</b> by the river');
     await expectAccessible(portal);
 });
@@ -93,6 +94,7 @@ test('offline, a session outlives a reload, and feeling unwell brings help and i
 
     strap.stream(95);
     await page.goto('/agenda');
+    await strap.setUpRadio();
     await tap(page, /Your training was interrupted/, 'Resume', 'Connect');
     await expect(heartRate(page)).toContainText('In your zone95');
 

@@ -70,13 +70,18 @@ export async function emulateStrap(browser: Browser) {
             data,
         });
     });
-    await send('enable', { state: 'powered-on', leSupported: true });
-    await send('simulatePreconnectedPeripheral', {
-        address,
-        name: 'Chest strap',
-        manufacturerData: [],
-        knownServiceUuids: [HEART_RATE_SERVICE],
-    });
+
+    async function setUpRadio() {
+        hasServices = false;
+        await send('disable');
+        await send('enable', { state: 'powered-on', leSupported: true });
+        await send('simulatePreconnectedPeripheral', {
+            address,
+            name: 'Chest strap',
+            manufacturerData: [],
+            knownServiceUuids: [HEART_RATE_SERVICE],
+        });
+    }
 
     async function beat(rate: number) {
         bpm = rate;
@@ -85,6 +90,8 @@ export async function emulateStrap(browser: Browser) {
 
     return {
         beat,
+        /** Needed again after a reload, which takes the emulated radio with it. */
+        setUpRadio,
         /** Before the page loads. Its chooser then picks this strap. */
         async wearAt(page: Page) {
             wearer = page;
@@ -100,6 +107,7 @@ export async function emulateStrap(browser: Browser) {
                     .catch(() => undefined);
             });
             await chooser.send('DeviceAccess.enable');
+            await setUpRadio();
         },
         /** In real time, whenever the page is subscribed. */
         stream(rate: number) {

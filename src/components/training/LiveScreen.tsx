@@ -1,59 +1,31 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { conditionOf, currentBpm } from 'domain/training/link';
-import { elapsedSeconds, type SessionStatus } from 'domain/training/liveSession';
-import { Banner, goBack, Row, Screen } from 'src/components/ui';
+import { Banner, goBack, Screen, useTextScale } from 'src/components/ui';
 import { useObservable } from 'src/context/useObservable';
-import { useTrainer, useTraining } from 'src/features/training/useTrainer';
+import { useTrainer } from 'src/features/training/useTrainer';
 
-import { MonitorAdvice } from './MonitorAdvice';
-import { MonitorRow } from './MonitorRow';
-import { PhaseCard } from './PhaseCard';
-import { RecentTrace } from './RecentTrace';
+import { Instruments } from './Instruments';
 import { SessionControls } from './SessionControls';
-import { ZonePanel } from './ZonePanel';
 
-/** The part that follows every beat. */
-function Instruments(): ReactNode {
-    const { t } = useTranslation('training');
-    const { link, session } = useTraining((state) => state);
-    if (!session) return null;
+/** From this text size on the controls stack, and as a footer they would hide the heart rate. */
+const STACKING_TEXT_SCALE = 1.3;
 
-    const condition = link && conditionOf(link);
-    const showsRate = session.monitored || (link?.confirmed && link.status === 'connected');
-    return (
-        <>
-            {showsRate && <ZonePanel bpm={currentBpm(link)} zone={session.zone} />}
-            {!showsRate && session.status === 'running' && (
-                <Row
-                    icon="chatbubble-ellipses-outline"
-                    {...t('live.byFeel', { returnObjects: true })}
-                />
-            )}
-            {condition !== 'unreachable' && <MonitorAdvice about={condition} />}
-            <PhaseCard elapsed={elapsedSeconds(session)} phases={session.phaseSeconds} />
-            <MonitorRow showsRate={false} />
-            {showsRate && <RecentTrace session={session} />}
-        </>
-    );
-}
-
-interface Props {
-    status: SessionStatus;
-    onFinish: (feltUnwell: boolean) => Promise<void>;
-}
-
-export function LiveScreen({ status, onFinish }: Props): ReactNode {
+export function LiveScreen({
+    status,
+    onFinish,
+}: ComponentProps<typeof SessionControls>): ReactNode {
     const { t } = useTranslation('training');
     const atRisk = useObservable(useTrainer().atRisk);
+    const controlsScroll = useTextScale() >= STACKING_TEXT_SCALE;
+    const controls = <SessionControls status={status} onFinish={onFinish} />;
     return (
         <Screen
             title={t('title')}
             onBack={() => goBack('/')}
             help
             plain
-            footer={<SessionControls status={status} onFinish={onFinish} />}
+            footer={!controlsScroll && controls}
         >
             {status !== 'running' && (
                 <Banner
@@ -63,7 +35,7 @@ export function LiveScreen({ status, onFinish }: Props): ReactNode {
                 />
             )}
             {atRisk && <Banner tone="warning" {...t('live.atRisk', { returnObjects: true })} />}
-            <Instruments />
+            <Instruments>{controlsScroll && controls}</Instruments>
         </Screen>
     );
 }

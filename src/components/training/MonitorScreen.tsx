@@ -31,15 +31,9 @@ function ChosenMonitorScreen({ link }: { link: Link }): ReactNode {
     });
 
     const footer = link.confirmed ? (
-        <>
-            <Button kind="secondary" label={t('monitor.forget')} onPress={forget.run} />
-            <Button label={t('common:done')} onPress={leave} />
-        </>
+        <Button label={t('common:done')} onPress={leave} />
     ) : (
-        <>
-            <Button kind="secondary" label={t('pairing.reject')} onPress={pairing.reject} />
-            <Button label={t('pairing.confirm')} onPress={confirm.run} />
-        </>
+        <Button label={t('pairing.confirm')} onPress={confirm.run} />
     );
     return (
         <Screen title={t('monitor.title')} onBack={leave} footer={footer}>
@@ -52,6 +46,11 @@ function ChosenMonitorScreen({ link }: { link: Link }): ReactNode {
             </Card>
             <MonitorRow showsRate={false} opens={false} />
             <MonitorAdvice about={conditionOf(link)} />
+            <Button
+                kind="secondary"
+                label={t(link.confirmed ? 'monitor.forget' : 'pairing.reject')}
+                onPress={link.confirmed ? forget.run : pairing.reject}
+            />
         </Screen>
     );
 }

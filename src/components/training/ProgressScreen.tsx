@@ -37,7 +37,7 @@ export function ProgressScreen(): ReactNode {
     return (
         <Screen
             title={t('title')}
-            onBack={() => router.back(isPatient ? '/health' : '')}
+            onBack={isPatient ? () => router.back('/health') : undefined}
             help
             wide
             footer={isPatient ? <StartButton /> : planButton}

@@ -6,6 +6,7 @@ import { SECONDS_PER_STORED_SAMPLE } from 'domain/training/records';
 import { samplesSince } from 'domain/training/sampleLog';
 import { thinSamples } from 'domain/training/samples';
 import { Chart } from 'src/components/chart/Chart';
+import type { ChartData } from 'src/components/chart/chartData';
 import { Card } from 'src/components/ui';
 
 import { heartRateLine } from './heartRateLine';
@@ -24,19 +25,20 @@ function lastPointAt({ session }: Props): number {
 export const RecentTrace = memo(
     function RecentTrace({ session }: Props): ReactNode {
         const { t } = useTranslation('training');
-        const from = Math.max(0, lastPointAt({ session }) - MINUTES * 60);
-        const line = heartRateLine(thinSamples(samplesSince(session.log, from)));
+        const to = lastPointAt({ session });
+        const from = to - MINUTES * 60;
+        const data: ChartData = {
+            span: { from, to },
+            lines: [heartRateLine(thinSamples(samplesSince(session.log, from)))],
+            band: session.zone,
+            labels: [
+                { x: from, text: t('live.traceStart', { minutes: MINUTES }) },
+                { x: to, text: t('live.traceEnd') },
+            ],
+        };
         return (
-            <Card title={t('live.trace', { count: MINUTES })}>
-                <Chart
-                    data={{
-                        span: { from, to: from + MINUTES * 60 },
-                        lines: [line],
-                        band: session.zone,
-                    }}
-                    description={t('live.traceDescription')}
-                    height={96}
-                />
+            <Card>
+                <Chart data={data} description={t('live.traceDescription')} height={84} />
             </Card>
         );
     },

@@ -1,125 +1,82 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { currentPhase, type SessionStatus } from 'domain/training/liveSession';
-import { Button, Grid, useCommand, useDialog } from 'src/components/ui';
-import { useTrainer, useTraining } from 'src/features/training/useTrainer';
+import type { SessionStatus } from 'domain/training/liveSession';
+import { Button, Column, Grid, useCommand } from 'src/components/ui';
+import { useTrainer } from 'src/features/training/useTrainer';
+
+import { NextPhaseButton } from './NextPhaseButton';
+import { StopButton } from './StopButton';
 
 interface Props {
     status: SessionStatus;
     onFinish: (feltUnwell: boolean) => Promise<void>;
 }
 
-export const SessionControls = memo(function SessionControls({
-    status,
-    onFinish,
-}: Props): ReactNode {
+export function SessionControls({ status, onFinish }: Props): ReactNode {
     const { t } = useTranslation(['training', 'common']);
     const { send } = useTrainer();
-    const dialog = useDialog();
-    const phase = useTraining(({ session }) => session && currentPhase(session));
-    const finish = useCommand(onFinish);
+    const finish = useCommand(onFinish).run;
 
-    function resume(): void {
-        if (status === 'interrupted') send({ type: 'connect' });
-        send({ type: 'resume' });
-    }
-
-    const stop = useCommand(async () => {
-        const words = t('live.stopQuestion', { returnObjects: true });
-        const early = phase !== 'coolDown';
-        const coolDown = { value: 'coolDown', label: words.coolDown, kind: 'primary' } as const;
-        const save = {
-            value: 'save',
-            label: words.stop,
-            kind: early ? 'secondary' : 'primary',
-        } as const;
-        const answer = await dialog.choose({
-            title: words.title,
-            message: early ? words.early : words.late,
-            choices: early ? [coolDown, save] : [save],
-            cancel: words.cancel,
-        });
-        if (answer === 'save') await onFinish(false);
-        if (answer === 'coolDown') {
-            send({ type: 'skip', to: 'coolDown' });
-            send({ type: 'resume' });
-        }
-    });
-
-    const saveButton = (
+    const save = (
         <Button
             kind={status === 'stopped' ? 'primary' : 'secondary'}
             label={t('live.save')}
-            busy={finish.busy}
-            onPress={() => finish.run(false)}
+            onPress={() => finish(false)}
         />
     );
-    const unwellButton = (
-        <Button kind="danger" label={t('live.unwell')} onPress={() => finish.run(true)} />
+    const unwell = <Button kind="danger" label={t('live.unwell')} onPress={() => finish(true)} />;
+    const resume = (
+        <Button icon="play" label={t('live.resume')} onPress={() => send({ type: 'resume' })} />
     );
-    const resumeButton = <Button icon="play" label={t('live.resume')} onPress={resume} />;
+    const pause = (
+        <Button
+            kind="secondary"
+            icon="pause"
+            label={t('live.pause')}
+            onPress={() => send({ type: 'pause' })}
+        />
+    );
 
-    if (status === 'stopped') return saveButton;
-    if (status === 'interrupted') {
-        return (
-            <>
-                {saveButton}
-                {resumeButton}
-            </>
-        );
-    }
-    if (status === 'stranded') {
-        return (
-            <>
-                <Grid minWidth={130} gap="sm">
+    switch (status) {
+        case 'stopped':
+            return save;
+        case 'interrupted':
+            return (
+                <Column gap="sm">
+                    {save}
+                    {resume}
+                </Column>
+            );
+        case 'stranded':
+            return (
+                <Column gap="sm">
+                    {unwell}
+                    <Grid minWidth={130} gap="sm">
+                        <Button
+                            kind="secondary"
+                            label={t('common:retry')}
+                            onPress={() => send({ type: 'connect' })}
+                        />
+                        {save}
+                    </Grid>
                     <Button
-                        kind="secondary"
-                        label={t('common:retry')}
-                        onPress={() => send({ type: 'connect' })}
+                        label={t('live.continueWithout')}
+                        onPress={() => send({ type: 'continueWithout' })}
                     />
-                    {saveButton}
+                </Column>
+            );
+        default:
+            return (
+                <Grid minWidth={130} maxColumns={2} gap="sm">
+                    {unwell}
+                    <NextPhaseButton />
+                    {status === 'paused' ? resume : pause}
+                    <StopButton
+                        kind={status === 'paused' ? 'secondary' : 'primary'}
+                        onStop={() => finish(false)}
+                    />
                 </Grid>
-                <Button
-                    label={t('live.continueWithout')}
-                    onPress={() => send({ type: 'continueWithout' })}
-                />
-                {unwellButton}
-            </>
-        );
+            );
     }
-    return (
-        <>
-            <Grid minWidth={130} gap="sm">
-                {unwellButton}
-                {phase !== 'coolDown' && (
-                    <Button
-                        kind="secondary"
-                        label={t('live.next')}
-                        onPress={() =>
-                            send({ type: 'skip', to: phase === 'warmUp' ? 'main' : 'coolDown' })
-                        }
-                    />
-                )}
-            </Grid>
-            <Grid minWidth={100} gap="sm">
-                {status === 'paused' ? (
-                    resumeButton
-                ) : (
-                    <Button
-                        kind="secondary"
-                        icon="pause"
-                        label={t('live.pause')}
-                        onPress={() => send({ type: 'pause' })}
-                    />
-                )}
-                <Button
-                    kind={status === 'paused' ? 'secondary' : 'primary'}
-                    icon="stop"
-                    label={t('live.stop')}
-                    onPress={stop.run}
-                />
-            </Grid>
-        </>
-    );
-});
+}

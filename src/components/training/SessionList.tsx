@@ -38,7 +38,7 @@ export function SessionList(): ReactNode {
             detail={formatDateTime(session.startedAt, zone, now)}
             onPress={() => router.push(`/training/sessions/${session.id}`)}
         >
-            <Text variant="caption">{words.detail(session)}</Text>
+            <Text variant="caption">{words.brief(session)}</Text>
             <ConcernChips session={session} />
         </Row>
     );

@@ -27,9 +27,10 @@ export function TrainingBar(): ReactNode {
     const bpm = currentBpm(training.link);
     const standing = bpm === null ? 'none' : standingOf(bpm, zone);
     const { fill, ink, icon } = status === 'running' ? ZONE_LOOKS[standing] : HELD;
+    const invitation = t(status === 'interrupted' ? 'live.decide' : 'live.return');
     return (
         <Tappable
-            aria-label={formatFacts(t(`live.status.${status}`), t('live.return'))}
+            aria-label={formatFacts(t(`live.status.${status}`), invitation)}
             onPress={() => router.navigate('/training/start', { dangerouslySingular: true })}
             style={[styles.bar, { backgroundColor: colors[fill] }]}
         >
@@ -42,7 +43,7 @@ export function TrainingBar(): ReactNode {
                     {formatFacts(
                         formatStopwatch(activeMs),
                         bpm !== null && t('monitor.bpm', { bpm }),
-                        t(bpm === null ? 'live.return' : `live.standing.${standing}`),
+                        bpm === null ? invitation : t(`live.standing.${standing}`),
                     )}
                 </Text>
             </Column>

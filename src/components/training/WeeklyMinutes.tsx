@@ -6,6 +6,8 @@ import { Chart } from 'src/components/chart/Chart';
 import { Card, Text } from 'src/components/ui';
 import { formatDate, formatList } from 'src/locales/format';
 
+const WEEKS_PER_LABEL = 3;
+
 interface Props {
     weeks: TrainingWeek[];
     planned: number | undefined;
@@ -17,8 +19,9 @@ export function WeeklyMinutes({ weeks, planned }: Props): ReactNode {
     const data = {
         span: { from: 0, to: weeks.length - 1 },
         bars: weeks.map(({ minutes }, x) => ({ x, y: minutes })),
-        // From the end, so that this week is the last to lose its label.
-        labels: weeks.map(({ monday }, x) => ({ x, text: formatDate(monday, 'short') })).reverse(),
+        labels: weeks
+            .map(({ monday }, x) => ({ x, text: formatDate(monday, 'short') }))
+            .filter(({ x }) => (weeks.length - 1 - x) % WEEKS_PER_LABEL === 0),
         target: planned,
     };
     return (

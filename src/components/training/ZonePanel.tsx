@@ -38,9 +38,9 @@ export const ZonePanel = memo(function ZonePanel({ bpm, zone }: Props): ReactNod
             </Text>
             <Text color={ink} align="center">
                 {t('live.unit')}
-                {standing === 'above' && (
-                    <Text variant="strong" color={ink}>
-                        {t('live.slowDown')}
+                {(standing === 'above' || standing === 'below') && (
+                    <Text variant={standing === 'above' ? 'strong' : 'body'} color={ink}>
+                        {t(`live.guidance.${standing}`)}
                     </Text>
                 )}
             </Text>

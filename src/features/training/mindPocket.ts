@@ -1,6 +1,6 @@
 import { SECOND } from 'domain/time/units';
 import { type Cue, cueBetween, cuesAhead } from 'domain/training/cues';
-import type { Training } from 'domain/training/machine';
+import { isUnderWay, type Training } from 'domain/training/machine';
 import { i18n } from 'src/locales/i18n';
 import type { Notice, Pocket } from 'src/services/pocket/pocket';
 import type { Observable, Unsubscribe } from 'src/utils/signal';
@@ -52,10 +52,6 @@ function giveCues(state: Observable<Training>, pocket: Pocket): Unsubscribe {
         unsubscribe();
         if (before) pocket.planCues([]);
     };
-}
-
-function isUnderWay({ session }: Training): boolean {
-    return session !== null && session.status !== 'interrupted' && session.status !== 'stopped';
 }
 
 /** Keeps a session going, and the patient told, while they are not looking at the phone. */

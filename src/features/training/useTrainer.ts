@@ -1,6 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { currentPhase } from 'domain/training/liveSession';
 import type { Training } from 'domain/training/machine';
+import type { Phase } from 'domain/training/phases';
 import { requiredContext } from 'src/context/requiredContext';
 import { useObservable } from 'src/context/useObservable';
 
@@ -12,6 +14,10 @@ export const [TrainerContext, useTrainer] = requiredContext<Trainer>('trainer');
 export function useTraining<Part>(part: (training: Training) => Part): Part {
     const { subscribe, current } = useTrainer().state;
     return useSyncExternalStore(subscribe, () => part(current()));
+}
+
+export function usePhase(): Phase | null {
+    return useTraining(({ session }) => session && currentPhase(session));
 }
 
 /** Keeps the remembered monitor connected for a screen. `false` until the trainer is ready. */

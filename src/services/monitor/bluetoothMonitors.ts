@@ -77,8 +77,11 @@ async function connect(id: string, job: RadioJob<ConnectionEvent>): Promise<void
     job.onEnd(() => release(cancel().catch(() => connecting.then(cancel))));
     const device = await job.step(connecting);
 
-    // Not before now: the event also fires for a failed attempt, and for our own last stop.
-    const drops = device.onDisconnected(() => job.fail('unreachable'));
+    // The event also fires for a failed attempt and for our own last stop, and may come late.
+    const dropped = (): void => job.fail('unreachable');
+    const drops = device.onDisconnected(() => {
+        device.isConnected().then((still) => still || dropped(), dropped);
+    });
     job.onEnd(() => drops.remove());
 
     await job.step(device.discoverAllServicesAndCharacteristics());

@@ -60,6 +60,7 @@ async function readBattery(server: BluetoothRemoteGATTServer): Promise<number> {
 
 async function connect(id: string, job: RadioJob<ConnectionEvent>): Promise<void> {
     if (!isSupported()) return job.fail('unsupported');
+    if (!(await job.step(navigator.bluetooth.getAvailability()))) return job.fail('bluetoothOff');
     const device = await job.step(chosenDevice(id));
     if (!device?.gatt) return job.fail('notChosen');
 

@@ -46,9 +46,11 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
         });
     });
 
-    test('a search says when Bluetooth is off', async () => {
+    test('a search and a connection each say when Bluetooth is off', async () => {
         air.powered = false;
+        const { events } = connect();
         expect(await searchOnce(source)).toEqual([{ type: 'failed', fault: 'bluetoothOff' }]);
+        expect(events).toEqual([{ type: 'failed', fault: 'bluetoothOff' }]);
     });
 
     test('a connection brings the battery level and each packet as it was sent', async () => {
