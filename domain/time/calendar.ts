@@ -1,14 +1,16 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { DAY } from './units';
+
 // Calendar dates are `YYYY-MM-DD` strings. Counting them in UTC keeps the device's zone out of it.
 dayjs.extend(utc);
 
 const dayOf = (date: string): dayjs.Dayjs => dayjs.utc(Date.parse(date));
-const dateOf = (day: dayjs.Dayjs): string => day.toISOString().slice(0, 10);
+const dateOf = (day: dayjs.Dayjs | Date): string => day.toISOString().slice(0, 10);
 
 export function addDays(date: string, days: number): string {
-    return dateOf(dayOf(date).add(days, 'day'));
+    return dateOf(new Date(Date.parse(date) + days * DAY));
 }
 
 export function addMonths(date: string, months: number): string {
@@ -17,7 +19,7 @@ export function addMonths(date: string, months: number): string {
 
 /** Negative when `to` is the earlier date. */
 export function daysBetween(from: string, to: string): number {
-    return dayOf(to).diff(dayOf(from), 'day');
+    return (Date.parse(to) - Date.parse(from)) / DAY;
 }
 
 /** Monday is 1 and Sunday is 7. */

@@ -28,6 +28,9 @@ export interface Sync {
 /** The socket announces changes. This is for a network that lets no socket through. */
 const POLL_EVERY = 5 * MINUTE;
 
+/** Lets the screen that made a write read it back before the sync takes its turn at SQLite. */
+const AFTER_A_WRITE = 150;
+
 function problemOf(error: unknown): SyncState['problem'] {
     if (error instanceof StorageFailure) return 'storage';
     return error instanceof RequestFailure && error.offline ? 'offline' : 'server';
@@ -96,7 +99,9 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
     }
 
     const subscriptions = [
-        store.onChange(({ cause, patientId }) => cause === 'queued' && void request([patientId])),
+        store.onChange(({ cause, patientId }) => {
+            if (cause === 'queued') setTimeout(() => void request([patientId]), AFTER_A_WRITE);
+        }),
         socket.onFrame((frame) => {
             if (frame.type === 'ready') void request(watched());
             if (!('patientId' in frame) || !watched().includes(frame.patientId)) return;
