@@ -1,7 +1,8 @@
 import { type PlannedDose, plannedDoses } from 'domain/medicines/doses';
 import type { MedicinePlan } from 'domain/medicines/plan';
 import type { Medicine } from 'domain/medicines/records';
-import { addDays, datesFrom } from 'domain/time/calendar';
+import { datesFrom } from 'domain/time/calendar';
+import { DAY, HOUR } from 'domain/time/units';
 
 import { NOT_ACTED_ON, type Occurrence } from './occurrence';
 import type { Task } from './task';
@@ -44,10 +45,14 @@ export function plannedOccurrences(plan: CarePlan, first: string, last: string):
     return [...doses, ...plan.tasks.flatMap((task) => taskOccurrences(task, dates, plan.zone))];
 }
 
+const FURTHEST_FROM_UTC = 14 * HOUR;
+
 /** The instants between which to read the acts of these dates, whatever zone they were made in. */
 export function actSpan(first: string, last: string): { from: string; to: string } {
-    const midnightOf = (date: string): string => new Date(date).toISOString();
-    return { from: midnightOf(addDays(first, -1)), to: midnightOf(addDays(last, 2)) };
+    return {
+        from: new Date(Date.parse(first) - FURTHEST_FROM_UTC).toISOString(),
+        to: new Date(Date.parse(last) + DAY + FURTHEST_FROM_UTC).toISOString(),
+    };
 }
 
 /** The agenda of these dates: the plan, with the acts of their `actSpan`. */

@@ -18,7 +18,7 @@ export const day = (count = 0) => addDays('2027-01-11', count);
 export const at = (time: string, count = 0) => instantAt(day(count), time, MADRID);
 
 export function tablets(strength: string, times: string[], amount = 1): Dosing {
-    const slots = times.map((time, id) => ({ id, time, amount }));
+    const slots = [...times].sort().map((time, id) => ({ id, time, amount }));
     const repeat = { kind: 'daily' } as const;
     return { strength, form: 'tablet', unit: 'tablet', slots, repeat, asNeeded: null };
 }

@@ -20,17 +20,19 @@ const DOTS = [
 ] as const;
 
 export function AgendaMonth(props: Props): ReactNode {
-    const [month, setMonth] = useState(props.selected);
+    const [turnedTo, turnTo] = useState<string>();
+    const month = turnedTo ?? props.selected;
     const occurrences = useOccurrencesInMonth(month);
+    // Once shown, the grid stands while another month loads, so its arrows stay under the finger.
+    const meanwhile = turnedTo === undefined ? undefined : [];
     return (
-        // The grid stands while its dots load, so that its arrows stay under the finger.
-        <Loaded query={{ ...occurrences, data: month }}>
-            {() => (
+        <Loaded query={{ ...occurrences, data: occurrences.data ?? meanwhile }}>
+            {(inMonth) => (
                 <StatusMonth
                     {...props}
                     month={month}
-                    onMonthChange={setMonth}
-                    occurrences={occurrences.data}
+                    onMonthChange={turnTo}
+                    occurrences={inMonth}
                     dots={DOTS}
                     ofDrug={false}
                 />

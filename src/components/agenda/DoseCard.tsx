@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 
 import { type Group, groupStatus } from 'domain/agenda/day';
-import { isDrug, statusAt } from 'domain/agenda/status';
+import type { Occurrence } from 'domain/agenda/occurrence';
+import { isDrug, type Status, statusAt } from 'domain/agenda/status';
 import { Card, Column } from 'src/components/ui';
 import { occurrencePath } from 'src/features/agenda/paths';
 import { doseDetail, statusLabel } from 'src/features/agenda/words';
@@ -32,15 +34,24 @@ export function DoseRows({ doses, now }: Props): ReactNode {
     const shared = groupStatus(doses, now);
     return (
         <Column gap="sm">
-            {doses.map((dose) => (
-                <OccurrenceRow
-                    key={dose.id}
-                    occurrence={dose}
-                    detail={doseDetail(dose)}
-                    status={statusAt(dose, now) === shared ? undefined : statusAt(dose, now)}
-                    path={occurrencePath(dose)}
-                />
-            ))}
+            {doses.map((dose) => {
+                const own = statusAt(dose, now);
+                return (
+                    <DoseRow key={dose.id} dose={dose} status={own === shared ? undefined : own} />
+                );
+            })}
         </Column>
     );
 }
+
+// Any act expands the day afresh, so only a comparison by value spares the rows that it left alone.
+const DoseRow = memo(function DoseRow({ dose, status }: { dose: Occurrence; status?: Status }) {
+    return (
+        <OccurrenceRow
+            occurrence={dose}
+            detail={doseDetail(dose)}
+            status={status}
+            path={occurrencePath(dose)}
+        />
+    );
+}, dequal);

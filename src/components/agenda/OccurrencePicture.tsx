@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { MedicinePicture } from 'src/components/medicines/MedicinePicture';
@@ -10,7 +10,9 @@ interface Props {
     occurrence: Occurrence;
 }
 
+const DosePicture = memo(MedicinePicture);
+
 export function OccurrencePicture({ occurrence: { taskId, type, dose } }: Props): ReactNode {
     if (!dose) return <IconTile icon={TYPE_ICONS[type]} />;
-    return <MedicinePicture medicineId={taskId} kind={dose.kind} form={dose.form} />;
+    return <DosePicture medicineId={taskId} kind={dose.kind} form={dose.form} />;
 }
