@@ -50,9 +50,10 @@ export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): La
             const entry = entries[id as number];
             if (!entry) return [];
             const { phrase, name, label } = entry;
+            const weight = name === label.title ? 2 : 1;
             // The whole name, then the start of a title, then the start of any other name.
-            const starts = phrase.startsWith(query) ? 1 + Number(name === label.title) : 0;
-            return [{ entry, score, fit: phrase === query ? 3 : starts }];
+            const fit = phrase === query ? 3 : phrase.startsWith(query) ? weight : 0;
+            return [{ entry, fit, score: score * weight }];
         });
         hits.sort((one, other) => other.fit - one.fit || other.score - one.score);
         return hits.map(({ entry }) => entry);

@@ -15,6 +15,8 @@ test('a twice-daily medicine takes a few letters and at most seven taps', async 
     await page.keyboard.type('briliq');
     await page.getByRole('button', { name: 'Brilique (Ticagrelor)' }).click();
     await page.getByRole('radio', { name: '90 mg' }).click();
+    await page.getByRole('textbox', { name: 'Dose per intake' }).click();
+    await page.keyboard.type('1');
     await page.getByRole('radio', { name: 'Twice a day' }).click();
     await page.getByRole('button', { name: 'Save medicine' }).click();
     await page.getByRole('button', { name: /next/i }).click();
@@ -47,6 +49,7 @@ test('offline, a slip is only offered, and a clash is explained but can be saved
     await expect(warning).toContainText('With My GTN spray: Together they can make blood pressure');
     await expect(warning).toContainText('Don’t stop a prescribed medicine without asking');
     await expect(page.getByText('information only, not clinical advice')).toBeVisible();
+    await page.getByRole('textbox', { name: 'Dose per intake' }).fill('1');
     await page.getByRole('radio', { name: 'Only when needed' }).click();
     await page.getByRole('button', { name: 'Save medicine' }).click();
 

@@ -32,6 +32,10 @@ test.each(['', '   ', '75', '%_\\', 'zzzzqqq'])('"%s" finds nothing', (typed) =>
     expect(bundled.search(typed)).toEqual([]);
 });
 
+test('a slip offers the generic name before a brand that is spelled much like it', () => {
+    expect(bundled.search('asprin')[0].name).toBe('Aspirin');
+});
+
 test('a title with any one letter dropped still offers its label', () => {
     const labels = bundled.labels.filter(({ title }) => /^\w{7,}$/.test(title));
     fc.assert(

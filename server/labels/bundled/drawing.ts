@@ -3,6 +3,7 @@ import { FORM_SHAPES, PILL_COLORS, PILL_SHAPES } from './shapes';
 
 const LINE = 'stroke="#4D5256" stroke-width="2" stroke-linejoin="round" stroke-linecap="round"';
 const CAPSULE_END = 'M0-34H54a34 34 0 0 1 0 68H0Z';
+const SHADE = '#C5CCD2';
 const UNKNOWN_COLOR = '#E1E6EA';
 
 const outlined = (path: string, fill: string): string =>
@@ -13,9 +14,12 @@ function pill({ shape, colors, imprint }: NonNullable<LabelFile['look']>): strin
     const room = shape === 'round' || shape === 'triangle' ? 124 : 180;
     const size = Math.min(24, Math.floor(room / imprint.length));
     return [
-        `<path d="${PILL_SHAPES[shape]}" fill="#C5CCD2" transform="translate(3 6)"/>`,
+        `<path d="${PILL_SHAPES[shape]}" fill="${SHADE}" transform="translate(3 6)"/>`,
         outlined(PILL_SHAPES[shape], PILL_COLORS[main]),
-        shape === 'capsule' ? outlined(CAPSULE_END, PILL_COLORS[second]) : '',
+        shape === 'capsule'
+            ? `<path d="${CAPSULE_END}" fill="${PILL_COLORS[second]}" stroke="${SHADE}"/>`
+            : '',
+        outlined(PILL_SHAPES[shape], 'none'),
         `<text y="${Math.round(size / 3)}" font-size="${size}" font-family="Helvetica, Arial, sans-serif" font-weight="bold" text-anchor="middle" fill="#3A3D40">${imprint}</text>`,
     ];
 }

@@ -4,7 +4,7 @@ export const bloodPressureRules: Rule[] = [
     avoid(
         ['nitrate'],
         ['pde5-inhibitor'],
-        'Together they can make blood pressure collapse, which can kill. If you have chest pain after the erection medicine, use no nitrate: call emergency services.',
+        'Together they can make blood pressure collapse, which can kill. Take no erection medicine until you have asked. If you have chest pain after one, use no nitrate: call emergency services.',
     ),
     avoid(
         ['pde5-inhibitor'],

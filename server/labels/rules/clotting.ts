@@ -176,6 +176,6 @@ export const clottingRules: Rule[] = [
     expected(
         ['aspirin'],
         ['p2y12-inhibitor'],
-        'With heart-strength aspirin this is the usual protection after a heart attack or a stent. Take no extra aspirin for pain. Report black stools or bleeding that will not stop.',
+        'Low-strength aspirin and a second antiplatelet are the usual protection after a heart attack or a stent. Take no extra aspirin for pain. Report black stools or bleeding that will not stop.',
     ),
 ];
