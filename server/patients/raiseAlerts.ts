@@ -1,3 +1,4 @@
+import type { CareLink } from 'domain/care-links/records';
 import type { Finding } from 'domain/patients/alert';
 import { findingsIn } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
@@ -8,6 +9,7 @@ import type { LockedFolder } from 'server/records/folder';
 
 import { medicineAlerts } from './medicineAlerts';
 import { type RecordAlerts, replaceAlerts } from './replaceAlerts';
+import { setWaiting } from './review';
 
 function findingsInVersion(type: TypeName, record: Version | undefined): Finding[] {
     return !record || record.deleted ? [] : findingsIn({ type, record } as Entry);
@@ -29,8 +31,17 @@ function recordAlerts(change: StoredChange): RecordAlerts[] {
     ];
 }
 
+/** What happened before a professional was linked is still news to them. */
+async function briefNewcomers(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
+    for (const { type, record, held } of changes) {
+        if (type !== 'care-links' || held || record.deleted) continue;
+        await setWaiting(folder, (record as CareLink).professionalId, true);
+    }
+}
+
 /** Keeps the alerts in step with a write. One that bears on no alert costs no query. */
 export async function raiseAlerts(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
+    await briefNewcomers(folder, changes);
     const affected = [...changes.flatMap(recordAlerts), ...(await medicineAlerts(folder, changes))];
     if (affected.length) await replaceAlerts(folder, affected);
 }

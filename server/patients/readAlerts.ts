@@ -31,7 +31,7 @@ const RAISED = `
     SELECT * FROM (
         SELECT patient_id AS "patientId", id, record_id AS "recordId", severity, at, finding,
             count(*) OVER of_kind::int, row_number() OVER (of_kind ORDER BY severity, at DESC) AS place
-        FROM alerts WHERE patient_id = ANY($2) AND NOT $1 = ANY(reviewed_by)
+        FROM alerts WHERE waiting_for @> ARRAY[$1::uuid] AND patient_id = ANY($2)
         WINDOW of_kind AS (PARTITION BY patient_id, kind)
     ) AS ranked WHERE place <= $3`;
 

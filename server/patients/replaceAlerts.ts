@@ -16,11 +16,14 @@ const REPLACE = `
         DELETE FROM alerts
         WHERE patient_id = $1 AND record_id = ANY($2) AND id NOT IN (SELECT id FROM raised)
     )
-    INSERT INTO alerts (patient_id, id, record_id, kind, severity, at, finding)
-    SELECT $1, id, "recordId", finding->>'kind', severity, at, finding FROM raised
+    INSERT INTO alerts (patient_id, id, record_id, kind, severity, at, finding, waiting_for)
+    SELECT $1, id, "recordId", finding->>'kind', severity, at, finding,
+        ARRAY(SELECT topic::uuid FROM care_links WHERE patient_id = $1 AND NOT deleted)
+    FROM raised
     ON CONFLICT (patient_id, id) DO UPDATE
     SET severity = excluded.severity, at = excluded.at, finding = excluded.finding,
-        reviewed_by = CASE WHEN excluded.severity < alerts.severity THEN '{}' ELSE alerts.reviewed_by END`;
+        waiting_for = CASE WHEN excluded.severity < alerts.severity
+            THEN excluded.waiting_for ELSE alerts.waiting_for END`;
 
 /** An alert that keeps its id stays reviewed, unless it has become graver. */
 export async function replaceAlerts(

@@ -8,18 +8,29 @@ import type { Folder } from 'server/records/folder';
 
 import { alerts, tallyReviews } from './tables';
 
+/** Without `ids`, it is for every alert of the patient's. */
+export async function setWaiting(
+    { database, patientId }: Folder,
+    professionalId: string,
+    waiting: boolean,
+    ids?: string[],
+): Promise<void> {
+    const others = sql`array_remove(${alerts.waitingFor}, ${professionalId})`;
+    await database
+        .update(alerts)
+        .set({ waitingFor: waiting ? sql`array_append(${others}, ${professionalId})` : others })
+        .where(and(eq(alerts.patientId, patientId), ids && inArray(alerts.id, ids)));
+}
+
 /** Marks alerts as reviewed, or as not reviewed after all, for this professional alone. */
 export async function review(
-    { database, patientId, now }: Folder,
+    folder: Folder,
     professionalId: string,
     { alerts: seen, reviewed }: ReviewRequest,
 ): Promise<void> {
-    const others = sql`array_remove(${alerts.reviewedBy}, ${professionalId})`;
+    const { database, patientId, now } = folder;
     const ids = seen.map(({ id }) => id).filter((id) => isUuid(id));
-    await database
-        .update(alerts)
-        .set({ reviewedBy: reviewed ? sql`array_append(${others}, ${professionalId})` : others })
-        .where(and(eq(alerts.patientId, patientId), inArray(alerts.id, ids)));
+    await setWaiting(folder, professionalId, !reviewed, ids);
 
     for (const { id: kind, at } of seen.filter(({ id }) => !isUuid(id))) {
         // It would hide what has yet to happen. The minute allows for the clocks of two servers.

@@ -1,4 +1,4 @@
-import { jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { type Finding, SEVERITIES } from 'domain/patients/alert';
 import { users } from 'server/account/tables';
@@ -23,9 +23,13 @@ export const alerts = pgTable(
         severity: severity().notNull(),
         at: moment().notNull(),
         finding: jsonb().$type<Finding>().notNull(),
-        reviewedBy: uuid().array().notNull().default([]),
+        /** The professionals who have yet to review it. Only an active link lets one see it. */
+        waitingFor: uuid().array().notNull(),
     },
-    (table) => [primaryKey({ columns: [table.patientId, table.id] })],
+    (table) => [
+        primaryKey({ columns: [table.patientId, table.id] }),
+        index().using('gin', table.waitingFor),
+    ],
 );
 
 /** Reviews of missed doses and unread messages. The latest of each kind is the one that counts. */

@@ -1,0 +1,102 @@
+import { planOf } from 'domain/medicines/plan';
+import { revise } from 'domain/medicines/revise';
+import { bodyOf } from 'test/support/accounts';
+import { seed } from 'test/support/seed';
+import { startTestServer } from 'test/support/server';
+
+import { linkedPatient } from './linkedPatient';
+
+let server, linked;
+
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.stop());
+beforeEach(async () => {
+    server.clock.set('2027-03-01T07:00:00+01:00');
+    linked = await linkedPatient(server);
+});
+
+const add = (name, by) =>
+    linked.save(
+        'medicines',
+        {
+            name,
+            strength: '',
+            form: 'tablet',
+            dosePerIntake: '1 tablet',
+            times: ['08:00'],
+            startDate: '2027-03-01',
+        },
+        by,
+    );
+
+const list = async (type) =>
+    bodyOf(await linked.patient.api.get(`${linked.folder}/${type}`)).records;
+
+test('what the patient adds is a notice, or a warning that names what it clashes with', async () => {
+    await add('Warfarin', linked.nurse);
+    expect(await linked.alerts()).toEqual([]);
+
+    const ibuprofen = await add('Ibuprofen', linked.patient);
+    await add('Hand cream', linked.patient);
+    expect(await linked.alerts()).toMatchObject([
+        {
+            kind: 'medicine-added',
+            severity: 'warning',
+            medicineId: ibuprofen.id,
+            clashesWith: ['Warfarin'],
+        },
+        { kind: 'medicine-added', severity: 'notice', name: 'Hand cream' },
+    ]);
+});
+
+test.each([
+    ['medicine-stopped', { active: false }],
+    ['medicine-changed', { dosePerIntake: '0.5 tablet' }],
+])('the patient’s edit to a prescribed medicine raises %s', async (kind, edit) => {
+    await linked.save('medicines', { ...(await add('Ticagrelor', linked.nurse)), ...edit });
+    expect(await linked.alerts()).toMatchObject([
+        { kind, severity: 'warning', name: 'Ticagrelor' },
+    ]);
+});
+
+test('deleting flags a prescribed medicine, and clears the patient’s own mistake', async () => {
+    for (const { id } of [
+        await add('Ticagrelor', linked.nurse),
+        await add('Typo', linked.patient),
+    ]) {
+        await linked.patient.api.delete(`${linked.folder}/medicines/${id}`);
+    }
+    expect(await linked.alerts()).toMatchObject([{ kind: 'medicine-deleted', name: 'Ticagrelor' }]);
+});
+
+test('a pause that crossed the nurse’s change is raised as both', async () => {
+    const plan = planOf(await add('Ramipril', linked.nurse), await list('regimens'));
+    const minutesOn = (minutes) => new Date(server.clock.now().getTime() + minutes * 60_000);
+    const { id } = linked.patient.user;
+    await seed(linked.nurse, id, revise(plan, { instructions: 'With food' }, minutesOn(1)).write);
+    await seed(
+        linked.patient,
+        id,
+        revise(plan, { pause: { from: '2027-03-01', resumeOn: null } }, minutesOn(2)).write,
+    );
+    const kinds = (await linked.alerts()).map(({ kind }) => kind);
+    expect(kinds.sort()).toEqual(['medicine-conflict', 'medicine-paused']);
+});
+
+test('missed doses count from the last review, and go when they turn out to be taken', async () => {
+    await add('Aspirin', linked.nurse);
+    server.clock.set('2027-03-02T10:01:00+01:00');
+    const seen = await linked.alerts();
+    expect(seen).toMatchObject([{ kind: 'missed-doses', count: 2, date: '2027-03-02' }]);
+    await linked.review(seen);
+    await linked.review(seen, false);
+    expect(await linked.alerts()).toEqual(seen);
+
+    await linked.review(seen);
+    server.clock.set('2027-03-03T10:01:00+01:00');
+    expect(await linked.alerts()).toMatchObject([{ count: 1, date: '2027-03-03' }]);
+
+    const dose = (await list('occurrences')).find(({ date }) => date === '2027-03-03');
+    await linked.save('occurrences', { ...dose, status: 'done', doneAt: dose.dueAt });
+    expect(await linked.alerts()).toEqual([]);
+});
