@@ -33,6 +33,7 @@ export function Composer({ professionalId }: Props): ReactNode {
                     hideLabel
                     placeholder={t('placeholder')}
                     multiline
+                    short
                     value={draft}
                     onChange={setDraft}
                     error={refused && problem ? sentence(problem.message) : undefined}

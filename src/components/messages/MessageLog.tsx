@@ -30,9 +30,11 @@ export function MessageLog({ label, lastId, children }: Props): ReactNode {
             tabIndex={Platform.select({ web: 0 as const })}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={50}
-            onScroll={({ nativeEvent }) => {
-                const { content, window } = place.current;
-                place.current.fromEnd = Math.max(0, content - window - nativeEvent.contentOffset.y);
+            onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+                const end = contentSize.height - layoutMeasurement.height;
+                // A scroll that comes with a change of size is not the reader's.
+                const resized = Math.abs(end - (place.current.content - place.current.window)) > 2;
+                if (!resized) place.current.fromEnd = Math.max(0, end - contentOffset.y);
             }}
             onLayout={({ nativeEvent }) => hold({ window: nativeEvent.layout.height })}
             onContentSizeChange={(_, content) => hold({ content })}

@@ -2,23 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Alert } from 'domain/patients/alert';
-import {
-    Button,
-    IconButton,
-    Row,
-    Section,
-    useCommand,
-    useIsWide,
-    useToast,
-} from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
-import { alertPath } from 'src/features/patients/alertPath';
-import { useAlertWords } from 'src/features/patients/useAlertWords';
+import { Button, Row, Section, useCommand, useToast } from 'src/components/ui';
 import { useReview } from 'src/features/patients/usePatients';
-import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 
-import { lookOf } from './alertLook';
+import { AlertRow } from './AlertRow';
 
 interface Props {
     alerts: Alert[];
@@ -26,10 +14,6 @@ interface Props {
 
 export function AlertList({ alerts }: Props): ReactNode {
     const { t } = useTranslation('patients', { keyPrefix: 'overview' });
-    const { zone } = useFolder();
-    const router = useFolderRouter();
-    const words = useAlertWords();
-    const wide = useIsWide();
     const now = useNow();
     const toast = useToast();
     const setReviewed = useReview();
@@ -38,15 +22,6 @@ export function AlertList({ alerts }: Props): ReactNode {
         await setReviewed(seen, true);
         toast(t('reviewed', { count: seen.length }), { undo: () => setReviewed(seen, false) });
     });
-
-    function reviewButton(alert: Alert): ReactNode {
-        const name = t('reviewOne', { alert: words.label(alert) });
-        const button = { icon: 'checkmark-done', onPress: () => review.run([alert]) } as const;
-        if (!wide) return <IconButton {...button} label={name} />;
-        return (
-            <Button {...button} kind="secondary" compact label={t('review')} aria-label={name} />
-        );
-    }
 
     return (
         <Section
@@ -71,13 +46,11 @@ export function AlertList({ alerts }: Props): ReactNode {
                 />
             )}
             {alerts.map((alert) => (
-                <Row
+                <AlertRow
                     key={alert.id}
-                    {...lookOf(alert)}
-                    title={words.label(alert)}
-                    detail={words.detail(alert, zone, now)}
-                    action={reviewButton(alert)}
-                    onPress={() => router.push(alertPath(alert))}
+                    alert={alert}
+                    now={now}
+                    onReview={() => review.run([alert])}
                 />
             ))}
         </Section>

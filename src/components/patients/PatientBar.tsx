@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, IconButton, Inline, makeStyles, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useOverview } from 'src/features/patients/usePatients';
 
 import { SectionLinks } from './SectionLinks';
 
@@ -18,7 +17,6 @@ export function PatientBar({ onClose }: Props): ReactNode {
     const styles = useStyles();
     const { top, left, right } = useSafeAreaInsets();
     const { displayName, birthYear } = useFolder().profile;
-    const undelivered = useOverview().data?.changeUndelivered;
 
     return (
         <View
@@ -36,14 +34,6 @@ export function PatientBar({ onClose }: Props): ReactNode {
                 <IconButton icon="close" label={t('allPatients')} onPress={onClose} />
             </Inline>
             <SectionLinks />
-            {undelivered && (
-                <Inline role="status" style={styles.notice}>
-                    <Icon name="phone-portrait-outline" size="small" color="warning" />
-                    <Text variant="caption" color="warning">
-                        {t('undelivered')}
-                    </Text>
-                </Inline>
-            )}
         </View>
     );
 }
@@ -52,9 +42,4 @@ const useStyles = makeStyles(({ colors, space }) => ({
     bar: { backgroundColor: colors.card },
     identity: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.xs },
     words: { rowGap: space.none },
-    notice: {
-        paddingHorizontal: space.gutter,
-        paddingVertical: space.sm,
-        backgroundColor: colors.warningTint,
-    },
 }));

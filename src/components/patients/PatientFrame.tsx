@@ -8,6 +8,7 @@ import { OpenedFolder } from 'src/components/navigation/OpenedFolder';
 import { StopPage } from 'src/components/navigation/StopPage';
 import { Column, NotFoundScreen } from 'src/components/ui';
 
+import { DeliveryNotice } from './DeliveryNotice';
 import { PatientBar } from './PatientBar';
 
 interface Props {
@@ -33,7 +34,9 @@ export function PatientFrame({ children }: Props): ReactNode {
         <OpenedFolder key={patientId} patientId={patientId} noProfile={noProfile}>
             <Column grow gap="none">
                 <PatientBar onClose={toPatientList} />
-                <InsetTaken edge="top">{children}</InsetTaken>
+                <InsetTaken edge="top">
+                    <DeliveryNotice>{children}</DeliveryNotice>
+                </InsetTaken>
             </Column>
         </OpenedFolder>
     );

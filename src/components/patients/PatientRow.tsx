@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListedPatient } from 'domain/patients/patientList';
-import { Chip, Row } from 'src/components/ui';
+import { Chip, Row, useIsWide } from 'src/components/ui';
 import { useAlertWords } from 'src/features/patients/useAlertWords';
 import { formatAgo, formatFacts } from 'src/locales/format';
 
@@ -16,6 +16,7 @@ interface Props {
 
 export const PatientRow = memo(function PatientRow({ patient, now }: Props): ReactNode {
     const { t } = useTranslation('patients');
+    const wide = useIsWide();
     const words = useAlertWords();
     const { id, displayName, birthYear, week, lastSyncAt, alerts } = patient;
 
@@ -27,7 +28,7 @@ export const PatientRow = memo(function PatientRow({ patient, now }: Props): Rea
     });
     return (
         <Row
-            icon="person-outline"
+            icon={wide ? 'person-outline' : undefined}
             title={displayName || t('unnamed')}
             detail={formatFacts(
                 birthYear !== null && t('born', { year: birthYear }),

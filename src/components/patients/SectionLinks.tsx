@@ -1,11 +1,12 @@
 import { usePathname } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { size } from 'designs/space';
 import { makeStyles, Tappable, Text, useIsWide } from 'src/components/ui';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+
+import { SideScroller } from './SideScroller';
 
 /** Each with the first parts of the folder's paths that belong to it. The first is its own. */
 const SECTIONS = [
@@ -27,10 +28,7 @@ export function SectionLinks(): ReactNode {
     const [, root = '', deeper] = /^\/patients\/[^/]+(\/[^/]+)?(.*)/.exec(usePathname()) ?? [];
     const current = SECTIONS.find(({ roots }) => roots.some((own) => own === root))?.name;
 
-    const strip = useRef<ScrollView>(null);
     const [starts, setStarts] = useState<Record<string, number>>({});
-    const start = starts[current ?? ''] ?? 0;
-    useEffect(() => void strip.current?.scrollTo({ x: start - 2 * size.target }), [start, deeper]);
 
     // A form on a phone needs the room, and has a way back of its own.
     if (deeper && !wide) return null;
@@ -58,17 +56,17 @@ export function SectionLinks(): ReactNode {
             {wide ? (
                 <View style={[styles.strip, styles.wrapping]}>{links}</View>
             ) : (
-                <ScrollView ref={strip} horizontal contentContainerStyle={styles.strip}>
-                    {links}
-                </ScrollView>
+                <SideScroller showFrom={starts[current ?? ''] ?? 0}>
+                    <View style={styles.strip}>{links}</View>
+                </SideScroller>
             )}
         </View>
     );
 }
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
-    strip: { paddingHorizontal: space.sm },
-    wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
+    strip: { flexDirection: 'row', paddingHorizontal: space.sm },
+    wrapping: { flexWrap: 'wrap' },
     link: {
         minHeight: size.target,
         justifyContent: 'center',

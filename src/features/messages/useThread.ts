@@ -41,9 +41,13 @@ export function useThread(professionalId: string): Thread {
         { keepPrevious: true },
     );
 
+    // A page that grew to hold every unread message must not shrink once they are marked read.
+    const shown = page.data?.bubbles.length ?? 0;
+    if (shown > limit) setLimit(shown);
+
     return {
         page,
-        showEarlier: () => setLimit((page.data?.bubbles.length ?? 0) + THREAD_PAGE),
+        showEarlier: () => setLimit(limit + THREAD_PAGE),
     };
 }
 

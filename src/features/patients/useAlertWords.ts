@@ -51,7 +51,7 @@ export function useAlertWords(): AlertWords {
         switch (alert.kind) {
             case 'urgent-reading':
             case 'low-reading':
-                return formatFacts(t(`why.${alert.kind}`), readings.value(alert.reading));
+                return t(`why.${alert.kind}`);
             case 'urgent-answer':
                 return alert.title;
             case 'training-symptoms':

@@ -9,8 +9,6 @@ interface LiveRead<Result> {
     name: string;
     read: () => Promise<Result>;
     staleAfter: (frame: ServerFrame) => boolean;
-    /** For what changes with no word from the socket, as when a dose becomes missed. */
-    pollEvery?: (result: Result | undefined) => number;
     enabled?: boolean;
 }
 
@@ -21,7 +19,7 @@ const SHORTEST_GAP = SECOND;
 
 /** A professional's read from the server, renewed on the socket's word and kept only while shown. */
 export function useLiveQuery<Result>(live: LiveRead<Result>): UseQueryResult<Result> {
-    const { name, read, pollEvery = () => MINUTE, enabled } = live;
+    const { name, read, enabled } = live;
     const { socket, queries } = useSession();
     const staleAfter = useEffectEvent(live.staleAfter);
 
@@ -55,6 +53,7 @@ export function useLiveQuery<Result>(live: LiveRead<Result>): UseQueryResult<Res
         queryFn: read,
         enabled,
         gcTime: 0,
-        refetchInterval: ({ state }) => pollEvery(state.data),
+        // A dose becomes missed by the clock, with no word from the socket.
+        refetchInterval: MINUTE,
     });
 }

@@ -5,7 +5,6 @@ import { useCallback } from 'react';
 import type { ServerFrame } from 'domain/messages/frames';
 import type { Alert } from 'domain/patients/alert';
 import type { ListedPatient } from 'domain/patients/patientList';
-import { MINUTE, SECOND } from 'domain/time/units';
 import { getOverview, getPatients, postReview } from 'src/api/patients';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
@@ -37,7 +36,6 @@ export function useOverview(): UseQueryResult<ListedPatient> {
         name: `overview/${patientId}`,
         read: () => getOverview(api, patientId),
         staleAfter: (frame) => patientIn(frame) === patientId,
-        pollEvery: (patient) => (patient?.changeUndelivered ? 3 * SECOND : MINUTE),
     });
 }
 
