@@ -123,7 +123,7 @@ CREATE TABLE "alerts" (
 	"severity" "severity" NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	"finding" jsonb NOT NULL,
-	"reviewed_by" uuid[] DEFAULT '{}' NOT NULL,
+	"waiting_for" uuid[] NOT NULL,
 	CONSTRAINT "alerts_patient_id_id_pk" PRIMARY KEY("patient_id","id")
 );
 --> statement-breakpoint
@@ -465,6 +465,7 @@ CREATE INDEX "missed_doses" ON "open_occurrences" USING btree ("patient_id","mis
 CREATE INDEX "imported_labels_product" ON "imported_labels" USING btree ("product","strength_count");--> statement-breakpoint
 CREATE INDEX "label_pictures_name" ON "label_pictures" USING btree ("name");--> statement-breakpoint
 CREATE INDEX "label_products_search" ON "label_products" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "alerts_waiting_for_index" ON "alerts" USING gin ("waiting_for");--> statement-breakpoint
 CREATE INDEX "folders_care_team_index" ON "folders" USING gin ("care_team");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_stamp_index" ON "profiles" USING btree ("patient_id","stamp");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_at_index" ON "profiles" USING btree ("patient_id","at");--> statement-breakpoint

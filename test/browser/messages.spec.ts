@@ -1,0 +1,50 @@
+import { link, newPatient, newProfessional } from 'test/support/accounts';
+import { expect, expectAccessible, test } from 'test/support/fixtures';
+import { cutOff } from 'test/support/portal';
+
+const box = (page) => page.getByRole('textbox', { name: 'Message' });
+
+async function write(page, text) {
+    await box(page).fill(text);
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+test('a conversation counts what is unread, keeps drafts, and keeps what it cannot deliver', async ({
+    server,
+    open,
+}) => {
+    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    const careLink = await link(patient, nurse);
+    const phone = await open(patient, { path: '/messages' });
+    const portal = await open(nurse, {
+        path: `/patients/${patient.user.id}/messages`,
+        width: 1280,
+    });
+
+    await write(portal, 'Is it <b>under</b> 140?');
+    await expect(phone.getByRole('link', { name: /Messages.*1 unread/ })).toBeVisible();
+    await expect(portal.getByRole('log')).toContainText('Sent');
+    await expectAccessible(phone);
+    await phone.getByRole('button', { name: /Sample Nurse.*1 unread/ }).click();
+    await expect(phone.getByRole('log')).toContainText('Is it <b>under</b> 140?');
+    await expect(portal.getByRole('log')).toContainText('Read');
+
+    await write(phone, 'a'.repeat(4001));
+    await expect(phone.getByText('Use 4000 characters or fewer')).toBeVisible();
+    await box(phone).fill('Yes, 128');
+    await portal.getByRole('link', { name: 'Overview' }).click();
+    await phone.reload();
+    await expect(box(phone)).toHaveValue('Yes, 128');
+    await phone.getByRole('button', { name: 'Send', exact: true }).click();
+    await portal.getByRole('link', { name: /Messages.*1 unread/ }).click();
+    await expect(portal.getByRole('button', { name: /Yes, 128.*1 unread/ })).toBeVisible();
+    await expectAccessible(portal);
+
+    const reconnect = await cutOff(phone);
+    await write(phone, 'One more thing');
+    await patient.api.delete(`care-links/${careLink.id}`);
+    await reconnect();
+    await expect(phone.getByRole('log')).toContainText(/One more thing.*Not delivered/);
+    await expect(box(phone)).toBeHidden();
+    await expectAccessible(phone);
+});
