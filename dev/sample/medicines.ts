@@ -76,7 +76,7 @@ function prescriptions(dateOf: (day: number) => string): Prescription[] {
             reason: 'For chest pain',
             regimen: {
                 dosing: {
-                    ...daily('400 mcg', 'spray', null),
+                    ...daily('0.4 mg', 'spray', null),
                     asNeeded: { amount: 1, dailyMax: 3, minGapMinutes: 5 },
                 },
                 instructions: 'Sit down first. Spray under the tongue.',

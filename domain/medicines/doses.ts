@@ -1,5 +1,6 @@
 import { derivedId } from 'domain/records/derivedId';
 import { addDays, datesFrom } from 'domain/time/calendar';
+import { DAY } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
@@ -24,16 +25,16 @@ export interface PlannedDose {
     withdrawnAt: string | null;
 }
 
-/** In any zone, a change further than this from a date cannot fall among that date's doses. */
-const REACH_DAYS = 3;
+/** In any zone, a change further than this from a date's start is clear of that date's doses. */
+const REACH = 2 * DAY;
 
 /** The period in force well before `first`, and each that follows until well after `last`. */
 function periodsAround(periods: Period[], first: string, last: string): Period[] {
     if (periods.length < 2) return periods;
-    const lastBefore = (date: string): number =>
-        periods.findLastIndex(({ change }) => change.from < date);
-    const start = Math.max(0, lastBefore(addDays(first, -REACH_DAYS)));
-    return periods.slice(start, lastBefore(addDays(last, REACH_DAYS)) + 1);
+    const lastBefore = (ms: number): number =>
+        periods.findLastIndex(({ change }) => Date.parse(change.from) < ms);
+    const start = Math.max(0, lastBefore(Date.parse(first) - REACH));
+    return periods.slice(start, lastBefore(Date.parse(last) + REACH) + 1);
 }
 
 /** What one regimen would give on a date if it had always applied. */

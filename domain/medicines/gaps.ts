@@ -62,11 +62,14 @@ function gapsAround(date: string, before: MedicinePlan, after: MedicinePlan, now
     return spansBetween(plannedDoses(after, ...range))
         .filter(({ later }) => later.dueAt > now.toISOString())
         .map((span) => {
-            // An added dose had no gap of its own, so it is compared with the one it falls into.
-            const usual =
-                former.find(({ later }) => later.id === span.later.id) ??
-                former.find(({ later }) => later.dueAt > span.earlier.dueAt);
-            return { ...span, usualMinutes: usual?.minutes ?? settledMinutes(regimens[1], span) };
+            const replaced = former
+                .filter(
+                    ({ earlier, later }) =>
+                        earlier.id === span.earlier.id || later.id === span.later.id,
+                )
+                .map(({ minutes }) => minutes);
+            const usual = replaced.length ? replaced : [settledMinutes(regimens[1], span)];
+            return { ...span, usualMinutes: Math.max(...usual) };
         });
 }
 

@@ -9,7 +9,8 @@ import type { Medicine } from 'domain/medicines/records';
 import { IconTile, makeStyles, useTheme } from 'src/components/ui';
 import { useMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
 
-const TABLET = 'M3.5 12a8.5 8.5 0 1 0 17 0a8.5 8.5 0 1 0-17 0M8.5 15.5l7-7';
+// Seen from the side, because a circle with a score line reads as "forbidden".
+const TABLET = 'M3 10a9 5 0 1 0 18 0a9 5 0 1 0-18 0v4a9 5 0 0 0 18 0v-4M9 11.5l6-3';
 const DROP = 'M12 3c4 4.6 6.5 8 6.5 11.5a6.5 6.5 0 0 1-13 0C5.5 11 8 7.6 12 3z';
 const TUBE = 'M6 3h12l-2.5 14h-7zM6.6 6h10.8M9.5 17v4h5v-4';
 
@@ -43,7 +44,10 @@ export function MedicinePicture({ medicineId, kind, form }: Props): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     const photo = useMedicinePhoto(medicineId);
-    if (photo) return <Image source={photo} alt="" cachePolicy="memory" style={styles.tile} />;
+    if (photo)
+        return (
+            <Image source={photo} accessibilityLabel="" cachePolicy="memory" style={styles.tile} />
+        );
 
     const outline = isForm(form) && OUTLINES[form];
     if (!outline) return <IconTile icon={kind === 'drug' ? 'medkit-outline' : 'bandage-outline'} />;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { MedicineCheck } from 'domain/labels/checkMedicines';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
@@ -7,7 +8,7 @@ import { supplyOutlook } from 'domain/medicines/supply';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
 import { InteractionChip } from 'src/components/labels/InteractionChip';
-import { Card, Chip, Inline, makeStyles, Row, Text } from 'src/components/ui';
+import { Chip, makeStyles, Row, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { medicineTitle } from 'src/features/medicines/doseWords';
 import { capitalised, dosingWords } from 'src/features/medicines/scheduleWords';
@@ -41,27 +42,32 @@ export function MedicineRow({ plan, check, counted, now }: Props): ReactNode {
 
     const ahead = outlookWords(regimen, zone, localDate(now, zone));
     const supply = counted && supplyOutlook(plan, counted.supply, counted.acts, now);
-    const row = (
-        <Row {...shared} detail={capitalised(dosingWords(regimen.dosing))}>
-            {ahead ? <Text variant="caption">{ahead}</Text> : null}
-            <Inline wrap gap="xs" style={styles.chips}>
-                {(state === 'paused' || state === 'upcoming') && (
-                    <Chip {...STATE_LOOKS[state]} label={stateWords(plan, now)} />
-                )}
-                {supply?.refillDue && (
-                    <Chip tone="warning" icon="hourglass-outline" label={refillWords(supply)} />
-                )}
-                <InteractionChip check={check} />
-            </Inline>
-        </Row>
+    const chips = (
+        <>
+            {(state === 'paused' || state === 'upcoming') && (
+                <Chip {...STATE_LOOKS[state]} label={stateWords(plan, now)} />
+            )}
+            {supply?.refillDue && (
+                <Chip tone="warning" icon="hourglass-outline" label={refillWords(supply)} />
+            )}
+            <InteractionChip check={check} />
+        </>
     );
-    if (state !== 'asNeeded') return row;
     return (
-        <Card>
-            {row}
-            <AsNeededLog plan={plan} />
-        </Card>
+        <View style={styles.surface}>
+            <Row {...shared} detail={capitalised(dosingWords(regimen.dosing))} trailing={chips}>
+                {ahead ? <Text variant="caption">{ahead}</Text> : null}
+            </Row>
+            {state === 'asNeeded' && (
+                <View style={styles.log}>
+                    <AsNeededLog plan={plan} />
+                </View>
+            )}
+        </View>
     );
 }
 
-const useStyles = makeStyles(({ space }) => ({ chips: { marginTop: space.xs } }));
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+    surface: { borderRadius: radius.control, backgroundColor: colors.row },
+    log: { maxWidth: size.form, padding: space.md, paddingTop: space.none },
+}));

@@ -44,14 +44,14 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
                         <SupplyCard plan={plan} now={now} />
                     )}
                     <PhotoCard medicine={medicine} />
-                    {isDrug && <Leaflet medicine={medicine} strength={strength} />}
                 </Column>
                 <Column>
                     <DoseHistory medicine={medicine} />
                     <ChangeLog plan={plan} now={now} />
-                    <DeleteButton plan={plan} />
                 </Column>
             </Grid>
+            {isDrug && <Leaflet medicine={medicine} strength={strength} />}
+            <DeleteButton plan={plan} />
         </Screen>
     );
 }

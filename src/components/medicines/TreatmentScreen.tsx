@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MedicinePlan } from 'domain/medicines/plan';
 import { treatmentList } from 'domain/medicines/treatmentList';
-import { Button, EmptyState, Grid, Loaded, Screen, Section, useIsWide } from 'src/components/ui';
+import { InteractionNote } from 'src/components/labels/InteractionNote';
+import { Button, EmptyState, Loaded, Screen, Section, useIsWide } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
@@ -23,19 +24,17 @@ function Groups({ plans }: { plans: MedicinePlan[] }): ReactNode {
     const supplies = useSupplies().data;
     const [pastShown, setPastShown] = useState(PAST_AT_A_TIME);
 
-    return treatmentList(plans, now).map(({ group, members }) => (
+    const sections = treatmentList(plans, now).map(({ group, members }) => (
         <Section key={group} title={t(`list.${group}`)}>
-            <Grid maxColumns={2} gap="sm">
-                {(group === 'past' ? members.slice(0, pastShown) : members).map((plan) => (
-                    <MedicineRow
-                        key={plan.medicine.id}
-                        plan={plan}
-                        check={checks?.get(plan.medicine.id)}
-                        counted={supplies?.get(plan.medicine.id)}
-                        now={now}
-                    />
-                ))}
-            </Grid>
+            {(group === 'past' ? members.slice(0, pastShown) : members).map((plan) => (
+                <MedicineRow
+                    key={plan.medicine.id}
+                    plan={plan}
+                    check={checks?.get(plan.medicine.id)}
+                    counted={supplies?.get(plan.medicine.id)}
+                    now={now}
+                />
+            ))}
             {group === 'past' && members.length > pastShown && (
                 <Button
                     kind="link"
@@ -45,6 +44,12 @@ function Groups({ plans }: { plans: MedicinePlan[] }): ReactNode {
             )}
         </Section>
     ));
+    return (
+        <>
+            {sections}
+            <InteractionNote checks={checks} />
+        </>
+    );
 }
 
 export function TreatmentScreen(): ReactNode {
@@ -57,13 +62,7 @@ export function TreatmentScreen(): ReactNode {
         <Button icon="add" label={t('list.add')} onPress={() => router.push('/medicines/new')} />
     );
     return (
-        <Screen
-            wide
-            title={t('list.title')}
-            onBack={viewer.role === 'professional' ? () => router.back('') : undefined}
-            actions={isWide && add}
-            footer={!isWide && add}
-        >
+        <Screen wide title={t('list.title')} actions={isWide && add} footer={!isWide && add}>
             <ChangesToCheck />
             <Loaded query={plans}>
                 {(all) =>

@@ -7,7 +7,7 @@ import { useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { gapWords, momentWords } from 'src/features/medicines/changeWords';
 import { amountWords, unitWords } from 'src/features/medicines/doseWords';
-import { stepWords } from 'src/features/medicines/scheduleWords';
+import { stepsWords } from 'src/features/medicines/scheduleWords';
 import { useToday } from 'src/features/medicines/useToday';
 import { formatList, formatTime } from 'src/locales/format';
 
@@ -17,11 +17,24 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
     const dialog = useDialog();
     const { zone, viewer } = useFolder();
     const today = useToday();
+    const isPatient = viewer.role === 'patient';
     const cancel = t('ask.goBack');
     const timesOf = (doses: PlannedDose[]): { times: string; count: number } => ({
         times: formatList(doses.map(({ dueAt }) => formatTime(dueAt, zone))),
         count: doses.length,
     });
+
+    /** No answer is made to stand out, since only the person knows which is true. */
+    function choose<const Value>(
+        title: string,
+        message: string,
+        answers: [Value, string | false][],
+    ): Promise<Value | undefined> {
+        const choices = answers.flatMap(([value, label]) =>
+            label ? { value, label, kind: 'secondary' as const } : [],
+        );
+        return dialog.choose({ title, message, cancel, choices });
+    }
 
     return (kind) => ({
         unusualAmount: ({ unit }, amount) => {
@@ -35,56 +48,33 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
             });
         },
         pastDoses: (doses) =>
-            dialog.choose({
-                title: t('ask.past.title', timesOf(doses)),
-                message: t(`ask.past.message.${viewer.role === 'patient' ? kind : 'professional'}`),
-                cancel,
-                choices: [
-                    // Only the patient can say that a dose was taken.
-                    ...(viewer.role === 'patient'
-                        ? ([
-                              { value: 'taken', label: t(`ask.past.taken.${kind}`) },
-                              { value: 'notTaken', label: t(`ask.past.notTaken.${kind}`) },
-                          ] as const)
-                        : ([{ value: 'notTaken', label: t('ask.past.leaveToPatient') }] as const)),
-                    { value: 'startWithNext', label: t(`ask.past.startWithNext.${kind}`) },
+            choose(
+                t('ask.past.title', timesOf(doses)),
+                t(`ask.past.message.${isPatient ? kind : 'professional'}`),
+                [
+                    ['taken', isPatient && t(`ask.past.taken.${kind}`)],
+                    ['notTaken', t(`ask.past.notTaken.${isPatient ? kind : 'professional'}`)],
+                    ['startWithNext', t(`ask.past.startWithNext.${kind}`)],
                 ],
-            }),
-        laterSteps: (steps) =>
-            dialog.choose({
-                title: t('ask.steps.title', { count: steps.length }),
-                message: steps.map((step) => stepWords(step, today)).join('\n'),
-                cancel,
-                choices: [
-                    { value: 'keep', label: t('ask.steps.keep', { count: steps.length }) },
-                    { value: 'drop', label: t('ask.steps.drop', { count: steps.length }) },
-                ],
-            }),
+            ),
+        laterSteps: (steps) => {
+            const count = steps.length;
+            return choose(t('ask.steps.title', { count }), stepsWords(steps, today), [
+                ['keep', t('ask.steps.keep', { count })],
+                ['drop', t('ask.steps.drop', { count })],
+            ]);
+        },
         addedToday: (doses) =>
-            dialog.choose({
-                title: t('ask.added.title', timesOf(doses)),
-                message: t('ask.added.message'),
-                cancel,
-                choices: [
-                    { value: 'tomorrow', label: t('ask.added.tomorrow'), kind: 'primary' },
-                    { value: 'now', label: t('ask.added.today') },
-                ],
-            }),
+            choose(t('ask.added.title', timesOf(doses)), t('ask.added.message'), [
+                ['tomorrow', t('ask.added.tomorrow')],
+                ['now', t('ask.added.today')],
+            ]),
         shorterGap: (gap, crowded) => {
             const moments = formatList(crowded.map(({ dueAt }) => momentWords(dueAt, zone, today)));
-            const leaveOut = {
-                value: 'leaveOut',
-                label: t('ask.gap.leaveOut', { moments }),
-            } as const;
-            return dialog.choose({
-                title: t(`ask.gap.title.${kind}`),
-                message: gapWords(gap, zone, today),
-                cancel,
-                choices: [
-                    ...(crowded.length ? [leaveOut] : []),
-                    { value: 'keep', label: t('ask.gap.keep') },
-                ],
-            });
+            return choose(t(`ask.gap.title.${kind}`), gapWords(gap, zone, today), [
+                ['leaveOut', moments && t('ask.gap.leaveOut', { moments })],
+                ['keep', t('ask.gap.keep')],
+            ]);
         },
     });
 }

@@ -8,7 +8,7 @@ import { formatDate, formatDuration, formatTime } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import { formWords } from './doseWords';
-import { capitalised, dayWords, stepWords, strengthAndDosingWords } from './scheduleWords';
+import { capitalised, dayWords, stepsWords, strengthAndDosingWords } from './scheduleWords';
 import { pauseWords, zoneWords } from './stateWords';
 
 const t = i18n.getFixedT(null, 'medicines');
@@ -46,7 +46,7 @@ const TOPICS = {
     dosing: ({ dosing }) => capitalised(strengthAndDosingWords(dosing)),
     form: ({ dosing }) => formWords(dosing.form),
     firstDay: ({ dosing: { repeat } }) => 'firstDay' in repeat && formatDate(repeat.firstDay),
-    steps: ({ steps }, today) => steps.map((step) => stepWords(step, today)).join('\n'),
+    steps: ({ steps }, today) => stepsWords(steps, today),
     instructions: ({ instructions }) => instructions,
     startDate: ({ startDate }) => formatDate(startDate),
     endDate: ({ endDate }) => endDate && formatDate(endDate),

@@ -38,36 +38,48 @@ function repeatWords(repeat: Repeat): string {
     }
 }
 
-function asNeededWords({ amount, dailyMax, minGapMinutes }: AsNeeded, unit: string): string {
+function asNeededWords({ dailyMax, minGapMinutes }: AsNeeded, amount: string): string {
     return clauses(
-        t('schedule.whenNeeded', { amount: amountWords({ amount, unit }) }).trim(),
+        t('schedule.whenNeeded', { amount }).trim(),
         dailyMax !== null && t('schedule.dailyMax', { count: dailyMax }),
         minGapMinutes !== null &&
             t('schedule.minGap', { gap: formatDuration(minGapMinutes * MINUTE) }),
     );
 }
 
-/** 1 tablet at 08:00 and 20:00, every day */
-export function dosingWords({ slots, unit, repeat, asNeeded }: Dosing): string {
-    if (asNeeded) return asNeededWords(asNeeded, unit);
+/** 1 tablet of 5 mg at 08:00, every day */
+export function strengthAndDosingWords({
+    strength,
+    slots,
+    unit,
+    repeat,
+    asNeeded,
+}: Dosing): string {
+    function howMuch(amount: number | null): string {
+        const words = amountWords({ amount, unit });
+        return words && strength
+            ? t('schedule.ofStrength', { amount: words, strength })
+            : words || strength;
+    }
+    if (asNeeded) return asNeededWords(asNeeded, howMuch(asNeeded.amount));
     if (!slots.length) return t('schedule.none');
     const byAmount = [...new Set(slots.map(({ amount }) => amount))].map((amount) => {
         const times = slots.filter((slot) => slot.amount === amount).map(({ time }) => time);
-        const words = { amount: amountWords({ amount, unit }), times: formatList(times) };
-        return t('schedule.atTimes', words).trim();
+        return t('schedule.atTimes', { amount: howMuch(amount), times: formatList(times) }).trim();
     });
     return clauses(...byAmount, repeatWords(repeat));
 }
 
-/** 5 mg: 1 tablet at 08:00, every day */
-export function strengthAndDosingWords(dosing: Dosing): string {
-    const words = { strength: dosing.strength, dosing: dosingWords(dosing) };
-    return dosing.strength ? t('schedule.ofStrength', words) : words.dosing;
+/** 1 tablet at 08:00 and 20:00, every day */
+export function dosingWords(dosing: Dosing): string {
+    return strengthAndDosingWords({ ...dosing, strength: '' });
 }
 
-/** From 21 January, 5 mg: 1 capsule at 20:00, every day */
-export function stepWords({ from, dosing }: Step, today: string): string {
-    return clauses(t('steps.from', { day: dayWords(from, today) }), strengthAndDosingWords(dosing));
+/** A line for each: From 21 January, 1 capsule of 5 mg at 20:00, every day */
+export function stepsWords(steps: Step[], today: string): string {
+    const line = ({ from, dosing }: Step): string =>
+        clauses(t('steps.from', { day: dayWords(from, today) }), strengthAndDosingWords(dosing));
+    return steps.map(line).join('\n');
 }
 
 /** A whole regimen as one sentence: 1 tablet at 08:00, every day, from today until 12 January. */

@@ -9,7 +9,7 @@ import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { changeWords, differencesBetween } from 'src/features/medicines/changeWords';
 import {
     capitalised,
-    stepWords,
+    stepsWords,
     strengthAndDosingWords,
 } from 'src/features/medicines/scheduleWords';
 import { formatDateTime } from 'src/locales/format';
@@ -37,9 +37,7 @@ function Entry({ period, now }: { period: Period; now: Date }): ReactNode {
             ) : (
                 <Column gap="xs">
                     <Text>{capitalised(strengthAndDosingWords(regimen.dosing))}</Text>
-                    {regimen.steps.map((step) => (
-                        <Text key={step.from}>{stepWords(step, today)}</Text>
-                    ))}
+                    {regimen.steps.length > 0 && <Text>{stepsWords(regimen.steps, today)}</Text>}
                 </Column>
             )}
         </Card>

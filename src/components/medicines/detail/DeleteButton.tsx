@@ -36,6 +36,12 @@ export function DeleteButton({ plan }: Props): ReactNode {
         router.back('/treatment');
     });
     return (
-        <Button kind="danger" icon="trash-outline" label={t('delete.action')} onPress={erase.run} />
+        <Button
+            compact
+            kind="danger"
+            icon="trash-outline"
+            label={t('delete.action')}
+            onPress={erase.run}
+        />
     );
 }

@@ -54,7 +54,7 @@ export function PhotoCard({ medicine }: Props): ReactNode {
             {photo ? (
                 <Image
                     source={photo}
-                    alt={t('photo.alt', { name: medicine.name })}
+                    accessibilityLabel={t('photo.alt', { name: medicine.name })}
                     contentFit="contain"
                     // The database is encrypted, and the picture cache on disk is not.
                     cachePolicy="memory"

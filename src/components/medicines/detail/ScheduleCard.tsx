@@ -7,12 +7,13 @@ import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicine
 import { isActive } from 'domain/medicines/schedule';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
-import { Card, Column, Text } from 'src/components/ui';
+import { Card, Column, Inline, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { capitalised, dosingWords, stepWords } from 'src/features/medicines/scheduleWords';
+import { capitalised, dosingWords, stepsWords } from 'src/features/medicines/scheduleWords';
 import { pauseWords, stateWords, zoneWords } from 'src/features/medicines/stateWords';
 import { formatDate, formatRelativeDay } from 'src/locales/format';
 
+import { MedicinePicture } from '../MedicinePicture';
 import { STATE_LOOKS } from '../stateLooks';
 import { MedicineActions } from './MedicineActions';
 
@@ -34,6 +35,7 @@ function Fact({ label, value }: { label: string; value?: string | false | null }
 export function ScheduleCard({ plan, now }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { zone } = useFolder();
+    const { id, kind, reason } = plan.medicine;
     const today = localDate(now, zone);
     const regimen = currentRegimen(plan, now);
     const state = currentState(plan, now);
@@ -44,22 +46,24 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
 
     return (
         <Card tab={{ ...STATE_LOOKS[state], label: stateWords(plan, now) }}>
-            {isActive(state) && state !== 'paused' ? (
-                <Text variant="heading">{schedule}</Text>
-            ) : (
-                <Fact
-                    label={t(isActive(state) ? 'detail.afterPause' : 'detail.lastSchedule')}
-                    value={schedule}
-                />
-            )}
+            <Inline gap="md">
+                <MedicinePicture medicineId={id} kind={kind} form={dosing.form} />
+                <Column grow>
+                    {isActive(state) && state !== 'paused' ? (
+                        <Text variant="heading">{schedule}</Text>
+                    ) : (
+                        <Fact
+                            label={t(isActive(state) ? 'detail.afterPause' : 'detail.lastSchedule')}
+                            value={schedule}
+                        />
+                    )}
+                </Column>
+            </Inline>
             <AsNeededLog plan={plan} />
             <Fact label={t('detail.why')} value={haltOf(plan, now)?.reason} />
             <Fact label={t('editor.instructions')} value={regimen.instructions} />
             <Fact label={t('detail.next')} value={next && formatRelativeDay(next.date, today)} />
-            <Fact
-                label={t('changes.topic.steps')}
-                value={steps.map((step) => stepWords(step, today)).join('\n')}
-            />
+            <Fact label={t('changes.topic.steps')} value={stepsWords(steps, today)} />
             <Fact
                 label={t('detail.plannedPause')}
                 value={pause && pause.from > today && pauseWords(pause, today)}
@@ -68,7 +72,7 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 label={t('changes.topic.zone')}
                 value={regimen.zone !== zone && zoneWords(regimen.zone)}
             />
-            <Fact label={t('editor.reason')} value={plan.medicine.reason} />
+            <Fact label={t('editor.reason')} value={reason} />
             <Fact
                 label={t('detail.dates')}
                 value={t(endDate ? 'detail.fromTo' : 'detail.from', dates)}

@@ -76,6 +76,7 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
         <FormProvider {...form}>
             <Screen
                 title={t(`editor.title.${mode}.${kind}`)}
+                subtitle={opened?.details.name}
                 onBack={() => router.back(parent)}
                 footer={
                     <>

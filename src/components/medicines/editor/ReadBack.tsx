@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import type { MedicineDraft, MedicineValues } from 'domain/medicines/editor/medicineForm';
 import type { Regimen } from 'domain/medicines/regimen';
-import { Text } from 'src/components/ui';
+import { makeStyles, Text } from 'src/components/ui';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
 
 interface Props {
@@ -19,6 +19,7 @@ interface Props {
 /** The schedule as the app has understood it, once the fields make one. */
 export function ReadBack({ schema, seen, today }: Props): ReactNode {
     const { t } = useTranslation('medicines');
+    const styles = useStyles();
     const { control } = useFormContext<MedicineValues>();
     const { height } = useWindowDimensions();
     // The sentence has no need of the name, so it does not wait for one.
@@ -26,10 +27,19 @@ export function ReadBack({ schema, seen, today }: Props): ReactNode {
     if (!draft) return null;
     return (
         <ScrollView
-            style={{ maxHeight: height / 6 }}
+            style={[styles.sentence, { maxHeight: height / 6 }]}
             tabIndex={Platform.select({ web: 0 as const })}
         >
             <Text role="status">{regimenSentence(scheduleOf(draft, seen), today)}</Text>
         </ScrollView>
     );
 }
+
+const useStyles = makeStyles(({ colors, space }) => ({
+    sentence: {
+        marginTop: -space.sm,
+        paddingTop: space.sm,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+    },
+}));

@@ -60,7 +60,6 @@ export function TimesFields(): ReactNode {
             )}
             <Radios<number | typeof WHEN_NEEDED>
                 {...howOften}
-                compact
                 label={t('editor.howOften')}
                 options={[
                     { value: 1, label: t('editor.once') },

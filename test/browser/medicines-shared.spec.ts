@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+
+import { MOST_PHOTO_CHARACTERS } from 'domain/medicines/records';
+
+import { link, newPatient, newProfessional } from '../support/accounts';
+import { expect, expectAccessible, test } from '../support/fixtures';
+import { MEDICINE_ID, MedicineDevice } from '../support/medicineDevice';
+import { choose, field, press } from '../support/medicineEditor';
+import { cutOff } from '../support/portal';
+import { seed } from '../support/seed';
+import type { TestServer } from '../support/server';
+
+const DETAIL = `/medicines/${MEDICINE_ID}`;
+
+/** A patient on ramipril, which their nurse entered. */
+async function prescribe(server: TestServer) {
+    server.clock.set(new Date('2027-01-11T12:00+01:00'));
+    const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
+    await link(patient, nurse);
+    const writes = await new MedicineDevice().enter({ strength: '5 mg', labelSetId: 'ramipril' });
+    await seed(nurse, patient.user.id, ...writes!);
+    return { patient, nurse, folder: `/patients/${patient.user.id}` };
+}
+
+const shows = (page: Page, text: string) =>
+    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+test('a dose raised while the patient moves its time offline is raised to both', async ({
+    server,
+    open,
+}) => {
+    const { patient, nurse, folder } = await prescribe(server);
+    const phone = await open(patient, { path: '/treatment' });
+    await shows(phone, 'Added by Sample Nurse');
+    await press(phone, 'I have seen this');
+    await expect(phone.getByText('A change to check')).toBeHidden();
+    const reconnect = await cutOff(phone);
+
+    const portal = await open(nurse, { path: folder + DETAIL, width: 1280 });
+    await press(portal, 'Add a recommendation');
+    await portal
+        .getByRole('textbox', { name: 'Recommendation' })
+        .fill('Tell us if you feel dizzy.');
+    await press(portal, 'Save');
+    await press(portal, 'Edit');
+    await field(portal, 'Dose per intake').fill('2');
+    await press(portal, 'Save medicine');
+    await shows(portal, 'Changed by you');
+
+    await press(phone, /^Ramipril 5 mg/);
+    await press(phone, 'Edit');
+    await field(phone, 'Time 1').fill('09:00');
+    await press(phone, 'Save medicine');
+    await shows(phone, 'Changed by you');
+    await reconnect();
+
+    await shows(phone, 'Tell us if you feel dizzy.');
+    for (const page of [phone, portal]) {
+        await shows(page, 'Crossed with another change');
+        await press(page, 'Back');
+        await shows(page, 'Two changes crossed');
+        await shows(page, '1 tablet of 5 mg at 08:00, every day');
+        await shows(page, '2 tablets of 5 mg at 09:00, every day');
+        await expectAccessible(page);
+        await press(page, 'I have seen this');
+        await expect(page.getByText('Two changes crossed')).toBeHidden();
+    }
+
+    await press(phone, /^Ramipril 5 mg/);
+    await press(phone, 'Stop');
+    await shows(phone, 'This is part of your care team’s plan.');
+    await choose(phone, 'Side effects');
+    await press(phone, 'Stop medicine');
+    await shows(portal, 'Stopped today');
+    await portal.goto('/patients');
+    await shows(portal, 'Stopped Ramipril');
+});
+
+/** A large photo of noise, which compresses worst, with a comment where a camera writes its place. */
+async function cameraPhoto(page: Page) {
+    const address = await page.evaluate(() => {
+        const canvas = Object.assign(document.createElement('canvas'), {
+            width: 1000,
+            height: 1000,
+        });
+        const noise = new ImageData(1000, 1000);
+        noise.data.forEach(
+            (_, index) => (noise.data[index] = index % 4 === 3 ? 255 : Math.random() * 256),
+        );
+        canvas.getContext('2d')!.putImageData(noise, 0, 0);
+        return canvas.toDataURL('image/jpeg', 1);
+    });
+    const jpeg = Buffer.from(address.split(',')[1], 'base64');
+    const place = Buffer.from('Exif\0\0GPS 40.4168N 3.7038W');
+    const header = Buffer.from([0xff, 0xe1, 0, place.length + 2]);
+    return Buffer.concat([jpeg.subarray(0, 2), header, place, jpeg.subarray(2)]);
+}
+
+test('the patient’s own photo is made small, loses its location and reaches the care team', async ({
+    server,
+    open,
+}) => {
+    const { patient, nurse, folder } = await prescribe(server);
+    const phone = await open(patient, { path: DETAIL });
+    async function pick(buffer: Buffer) {
+        const [chooser] = await Promise.all([
+            phone.waitForEvent('filechooser'),
+            press(phone, 'Choose a photo'),
+        ]);
+        await chooser.setFiles({ name: 'pack.jpg', mimeType: 'image/jpeg', buffer });
+    }
+
+    await pick(Buffer.from('not a picture'));
+    await shows(phone, 'We couldn’t use that picture');
+    await press(phone, 'OK');
+    await pick(await cameraPhoto(phone));
+    await expect(phone.getByRole('img', { name: 'Photo of Ramipril' })).toBeVisible();
+
+    const portal = await open(nurse, { path: folder + DETAIL, width: 1280 });
+    await expect(portal.getByRole('img', { name: 'Photo of Ramipril' })).toHaveJSProperty(
+        'naturalWidth',
+        800,
+    );
+    const [{ jpegBase64 }] = (await patient.api.get(`${folder}/medicine-photos`)).data.records;
+    expect(jpegBase64.length).toBeLessThan(MOST_PHOTO_CHARACTERS);
+    expect(Buffer.from(jpegBase64, 'base64').includes('GPS 40')).toBe(false);
+
+    await phone.goto('/agenda');
+    const dose = phone.getByRole('button', { name: /^Ramipril 5 mg 1 tablet/ });
+    await expect(dose.locator('img')).toHaveJSProperty('naturalWidth', 800);
+    await expectAccessible(phone);
+});
