@@ -82,7 +82,7 @@ test('the log says what failed and where, but holds no health data, token, code 
     );
     await apiOf(other, patient.accessToken).get('labels/warfarin?q=warfarin');
     await apiOf(other).get(`${other.url}/verify?email=${patient.email}&code=ABCDEF`);
-    await syncThroughOther(diet);
+    expect((await syncThroughOther(diet)).status).toBe(200);
 
     expect([failed.status, Object.keys(failed.data)]).toEqual([500, ['message']]);
     expect(other.log()).toMatch(/DatabaseError.*23514.*rows\.ts/);

@@ -2,13 +2,12 @@ import { eq } from 'drizzle-orm';
 
 import type { CareLink } from 'domain/care-links/records';
 import { derivedId } from 'domain/records/derivedId';
-import type { Change } from 'domain/records/registry';
 import type { DataContext } from 'server/context';
 import { publish } from 'server/live/events';
 import { type LockedFolder, withFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 import { storeChanges } from 'server/records/storeRows';
-import { folders, recordTables } from 'server/records/tables';
+import { recordTables } from 'server/records/tables';
 
 type Revision = Partial<Pick<CareLink, 'status' | 'professionalName'>>;
 
@@ -47,6 +46,9 @@ export async function saveLink(
         return held;
     if (link.status === 'active' && held?.status !== 'active') link.grantedAt = now;
     await storeChanges(folder, [{ type: 'care-links', record: link }]);
+    if (held?.status === 'active' && link.status !== 'active') {
+        await announceRevoked(folder, professionalId);
+    }
     return link;
 }
 
@@ -74,19 +76,4 @@ export function announceRevoked(
 ): Promise<void> {
     const to = [patientId, professionalId];
     return publish(database, { type: 'link.revoked', patientId, professionalId, to });
-}
-
-/** Keeps the folder's `careTeam`, which decides all access, in step with its links. */
-export async function updateCareTeam(folder: LockedFolder, changes: Change[]): Promise<void> {
-    if (!changes.some(({ type }) => type === 'care-links')) return;
-    const { database, patientId, careTeam: before } = folder;
-    const careTeam = (await readRecords(folder, 'care-links'))
-        .filter(({ status }) => status === 'active')
-        .map(({ professionalId }) => professionalId);
-
-    await database.update(folders).set({ careTeam }).where(eq(folders.patientId, patientId));
-    folder.careTeam = careTeam;
-    for (const professionalId of before) {
-        if (!careTeam.includes(professionalId)) await announceRevoked(folder, professionalId);
-    }
 }

@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { defaults, Pool, type PoolClient } from 'pg';
+import { Client, defaults, Pool, type PoolClient } from 'pg';
 
 import { SECOND } from 'domain/time/units';
 
@@ -13,12 +13,24 @@ export type Queries = NodePgDatabase & { $client: Pool | PoolClient };
 
 const NAMING = { casing: 'snake_case' } as const;
 
+/** Sends statements that are issued together in one packet, since each packet is a system call. */
+class BatchingClient extends Client {
+    override query = ((...statement: Parameters<Client['query']>) => {
+        const { stream } = this.connection;
+        stream.cork();
+        process.nextTick(() => stream.uncork());
+        return super.query(...statement);
+    }) as Client['query'];
+}
+
 export function openDatabase(url: string): Database {
     // As psql does. pg itself looks only at USER, which a service may not have.
     defaults.user ??= userInfo().username;
     const pool = new Pool({
         connectionString: url,
+        Client: BatchingClient,
         pipeline: true,
+        options: '-c TimeZone=UTC',
         keepAlive: true,
         connectionTimeoutMillis: 10 * SECOND,
         statement_timeout: 30 * SECOND,
@@ -45,15 +57,22 @@ export function prepared<Query>(build: (database: Queries) => Query): typeof bui
 
 const queriesOn = oncePer((client: PoolClient): Queries => drizzle(client, NAMING));
 
-/** Unlike drizzle's own transaction, this keeps `prepared` queries and does not wait for BEGIN. */
+/**
+ * Unlike drizzle's own transaction, this keeps `prepared` queries and does not wait for BEGIN.
+ * Statements added to `afterCommit` are sent with the COMMIT, and run only if that succeeds.
+ */
 export async function inTransaction<Result>(
     database: Database,
-    work: (transaction: Queries) => Promise<Result>,
+    work: (transaction: Queries, afterCommit: string[]) => Promise<Result>,
 ): Promise<Result> {
     const client = await database.$client.connect();
+    const afterCommit: string[] = [];
     try {
-        const [, result] = await Promise.all([client.query('BEGIN'), work(queriesOn(client))]);
-        await client.query('COMMIT');
+        const [, result] = await Promise.all([
+            client.query('BEGIN'),
+            work(queriesOn(client), afterCommit),
+        ]);
+        await client.query(['COMMIT', ...afterCommit].join(';'));
         return result;
     } catch (error) {
         await client.query('ROLLBACK').catch(() => undefined);

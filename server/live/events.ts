@@ -1,4 +1,4 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { escapeLiteral } from 'pg';
 
 import type { ServerFrame } from 'domain/messages/frames';
 import type { Queries } from 'server/db/database';
@@ -13,12 +13,12 @@ export type LiveEvent = { to: string[] } & (
     | { type: 'sign-in.ended' }
 );
 
-/** Publishes a `LiveEvent`, given as JSON, from within another statement. */
-export function notification(event: string | Placeholder): SQL {
-    return sql`pg_notify(${CHANNEL}, ${event})`;
+/** The statement that publishes an event. */
+export function notification(event: LiveEvent): string {
+    return `NOTIFY ${CHANNEL}, ${escapeLiteral(JSON.stringify(event))}`;
 }
 
 /** In a transaction, the event goes out with the commit or not at all. */
 export async function publish(database: Queries, event: LiveEvent): Promise<void> {
-    await database.execute(sql`SELECT ${notification(JSON.stringify(event))}`);
+    await database.$client.query(notification(event));
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { id, instant } from 'domain/input/fields';
 import { mayWrite } from 'domain/records/access';
 import type { Actor, Envelope, Version } from 'domain/records/recordType';
-import { recordType, type TypeName } from 'domain/records/registry';
+import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import { settle } from 'domain/records/settle';
 import { rulesFor, type Submission } from 'server/area';
 import { invalid, notAllowed } from 'server/http/refusal';
@@ -17,15 +17,19 @@ export interface Writer extends Actor {
 }
 
 /** What a writer may say beside a record's own fields. The server has the last word on each. */
-const claimedEnvelope = z.object({
-    id,
-    patientId: id.optional(),
-    createdAt: instant.optional(),
-    updatedAt: instant,
-    deleted: z.boolean().optional(),
-});
+const claimedEnvelope = z.compile(
+    z.object({
+        id,
+        patientId: id.optional(),
+        createdAt: instant.optional(),
+        updatedAt: instant,
+        deleted: z.boolean().optional(),
+    }),
+);
 
 const claimedAuthors = z.object({ createdBy: id, updatedBy: id });
+
+const fieldsOf = new Map(TYPE_NAMES.map((type) => [type, z.compile(recordType(type).fields)]));
 
 function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
     const result = schema.safeParse(input);
@@ -37,10 +41,9 @@ function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
 const earlier = (one: string, other: string): string => (one < other ? one : other);
 
 /** A wrong clock must not win every later conflict, yet an edit has to outrank what it edits. */
-function latestCredible(now: Date, held: Version | undefined): string {
-    return new Date(
-        Math.max(now.getTime(), held ? Date.parse(held.updatedAt) + 1 : 0),
-    ).toISOString();
+function capped(claimed: string, now: Date, held: Version | undefined): string {
+    const latest = Math.max(now.getTime(), held ? Date.parse(held.updatedAt) + 1 : 0);
+    return Date.parse(claimed) > latest ? new Date(latest).toISOString() : claimed;
 }
 
 /**
@@ -74,7 +77,7 @@ export function admit(
     if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
 
     const authors = givenBack ? parse(claimedAuthors, sent) : undefined;
-    const updatedAt = earlier(claimed.updatedAt, latestCredible(now, held));
+    const updatedAt = capped(claimed.updatedAt, now, held);
     const envelope: Envelope = {
         id: claimed.id,
         patientId,
@@ -85,7 +88,7 @@ export function admit(
     };
     const record: Version = claimed.deleted
         ? { ...envelope, deleted: true }
-        : { ...parse(recordType(type).fields, sent), ...envelope };
+        : { ...parse(fieldsOf.get(type)!, sent), ...envelope };
     if (givenBack) return settle({ type, record }, held);
 
     if (!mayWrite(writer, { type, record }, held)) throw notAllowed();

@@ -18,6 +18,7 @@ export interface Folder {
 /** A folder inside a transaction that holds its lock, to write. */
 export interface LockedFolder extends Folder {
     areas: ServerArea[];
+    afterCommit: string[];
     /** These two follow the transaction's own writes. */
     careTeam: string[];
     stamp: number;
@@ -48,9 +49,9 @@ export function withFolder<Result>(
     patientId: string,
     work: (folder: LockedFolder) => Promise<Result>,
 ): Promise<Result> {
-    return inTransaction(pool, async (database) => {
+    return inTransaction(pool, async (database, afterCommit) => {
         const [locked] = await lockQuery(database).execute({ patientId });
         if (!locked) throw noAccess();
-        return work({ ...locked, database, patientId, areas, now: clock.now() });
+        return work({ ...locked, database, patientId, areas, afterCommit, now: clock.now() });
     });
 }

@@ -1,5 +1,5 @@
 import type { Actor } from 'domain/records/recordType';
-import { TYPE_NAMES, type TypeName } from 'domain/records/registry';
+import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import type { Database } from 'server/db/database';
 import { LIMITS } from 'server/limits';
 
@@ -20,12 +20,19 @@ export interface Page {
 
 const { records, bytes } = LIMITS.pullPage;
 
-// The last condition is `mayRead` of domain/records/access.
+/** `mayRead` of domain/records/access. */
+const readable = (type: TypeName): string =>
+    'privateTo' in recordType(type)
+        ? '(private_to IS NULL OR $2 IN (patient_id, private_to))'
+        : 'true';
+
+// Given a limit that it cannot see, the planner walks the index instead of sorting a whole history.
+const OLDEST_FIRST = `ORDER BY stamp LIMIT (SELECT ${records})`;
+
 const changesTo = (type: TypeName): string => `(
     SELECT '${type}' AS type, stamp, bytes, body FROM ${tableName(type)}
-    WHERE patient_id = $1 AND stamp > $3 AND NOT (stamp > $4 AND stamp <= $5)
-      AND (private_to IS NULL OR $2 IN (patient_id, private_to))
-    ORDER BY stamp LIMIT ${records}
+    WHERE patient_id = $1 AND stamp > $3 AND NOT (stamp > $4 AND stamp <= $5) AND ${readable(type)}
+    ${OLDEST_FIRST}
 )`;
 
 // One statement is one snapshot. Read table by table, a write could fall between two of them.
@@ -36,7 +43,7 @@ const PULL = `
     FROM (
         SELECT *, sum(bytes) OVER (ORDER BY stamp ROWS UNBOUNDED PRECEDING) - bytes AS bytes_before
         FROM (${TYPE_NAMES.map(changesTo).join(' UNION ALL ')}) AS every_type
-        ORDER BY stamp LIMIT ${records}
+        ${OLDEST_FIRST}
     ) AS page
     WHERE bytes_before < ${bytes}`;
 

@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { careTeamAfter } from 'domain/care-links/careTeam';
 import { mayRead } from 'domain/records/access';
 import type { Change, TypeName } from 'domain/records/registry';
+import type { StoredChange } from 'server/area';
 import { prepared } from 'server/db/database';
 import { type LiveEvent, notification } from 'server/live/events';
 
@@ -19,11 +21,11 @@ const advanceQuery = prepared((database) =>
     database
         .update(folders)
         .set({
+            careTeam: sql`${sql.placeholder('careTeam')}`,
             stamp: sql`${sql.placeholder('stamp')}`,
             planStamp: sql`greatest(${folders.planStamp}, ${sql.placeholder('planStamp')})`,
         })
         .where(eq(folders.patientId, sql.placeholder('patientId')))
-        .returning({ notified: notification(sql.placeholder('event')) })
         .prepare('advance_folder'),
 );
 
@@ -35,6 +37,10 @@ function folderChanged({ patientId, careTeam }: LockedFolder, changes: Change[])
     return { type: 'folder.changed', patientId, to: [patientId, ...readers] };
 }
 
+async function runHooks(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
+    for (const area of folder.areas) await area.afterWrite?.(folder, changes);
+}
+
 /** Where every write ends: stamps the rows, stores them, runs the areas' hooks and tells devices. */
 export async function storeRows(
     folder: LockedFolder,
@@ -44,20 +50,25 @@ export async function storeRows(
     if (!rows.length) return;
     const first = Math.max(folder.now.getTime() * 1000, folder.stamp + 1);
     const stored = rows.map((row, place) => ({
-        ...row,
         stamp: first + place,
         held: held.get(keyOf(row))?.record,
+        ...row,
     }));
     folder.stamp = first + rows.length - 1;
+    folder.careTeam = careTeamAfter(folder.careTeam, stored);
+    // Commits that notify wait for the disk one at a time, so this commonest event follows its own.
+    folder.afterCommit.push(notification(folderChanged(folder, stored)));
 
-    await writeRows(folder, stored);
-    for (const area of folder.areas) await area.afterWrite?.(folder, stored);
-    await advanceQuery(folder.database).execute({
-        patientId: folder.patientId,
-        stamp: folder.stamp,
-        planStamp: stored.findLast(changesPlan)?.stamp ?? 0,
-        event: JSON.stringify(folderChanged(folder, stored)),
-    });
+    // One connection runs its statements in order, so the hooks see the rows without waiting.
+    const planStamp = stored.findLast(changesPlan)?.stamp ?? 0;
+    const steps = [
+        writeRows(folder, stored),
+        advanceQuery(folder.database).execute({ ...folder, planStamp }),
+        runHooks(folder, stored),
+    ];
+    // Should one fail, no other may still be running when the transaction is rolled back.
+    await Promise.allSettled(steps);
+    await Promise.all(steps);
 }
 
 /** Stores the server's own changes just as they are, authors and times included. */

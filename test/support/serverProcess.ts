@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { freePort, type TestServer } from './server';
 
 const cwd = join(__dirname, '../..');
-const node = (script: string, ...words: string[]) => ['--import', 'tsx', script, ...words];
+const node = (script: string, ...words: string[]) => ['--require', 'tsx/cjs', script, ...words];
 
 /** `npm start` in a process of its own, on a test server's database and inbox. Its clock is real. */
 export async function startServerProcess({ databaseUrl, inbox }: TestServer) {
