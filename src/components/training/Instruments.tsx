@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { conditionOf, currentBpm } from 'domain/training/link';
@@ -21,6 +21,8 @@ interface Props {
 export function Instruments({ children }: Props): ReactNode {
     const { t } = useTranslation('training');
     const { link, session } = useTraining((state) => state);
+    // The number never waits for the chart.
+    const traced = useDeferredValue(session);
     if (!session) return null;
 
     const { status, monitored, zone, phaseSeconds } = session;
@@ -40,7 +42,7 @@ export function Instruments({ children }: Props): ReactNode {
             {children}
             <PhaseCard elapsed={elapsedSeconds(session)} phases={phaseSeconds} />
             {status !== 'stopped' && <MonitorRow showsRate={false} />}
-            {showsRate && <RecentTrace session={session} />}
+            {showsRate && traced && <RecentTrace session={traced} />}
         </>
     );
 }

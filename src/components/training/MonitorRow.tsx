@@ -22,9 +22,13 @@ export const MonitorRow = memo(function MonitorRow({
 }: Props): ReactNode {
     const { t } = useTranslation('training');
     const { pairing } = useTrainer();
-    const link = useTraining((state) => state.link);
+    const monitor = useTraining(({ link }) => link?.monitor);
+    const confirmed = useTraining(({ link }) => link?.confirmed);
+    const condition = useTraining(({ link }) => link && conditionOf(link));
+    const battery = useTraining(({ link }) => link?.battery ?? null);
+    const bpm = useTraining(({ link }) => (showsRate ? link?.reading?.bpm : undefined));
     const onPress = opens ? () => router.push('/training/monitor') : undefined;
-    if (!link) {
+    if (!monitor || !condition) {
         return (
             <Row
                 icon="bluetooth"
@@ -35,11 +39,9 @@ export const MonitorRow = memo(function MonitorRow({
         );
     }
 
-    const { monitor, confirmed, reading, battery } = link;
-    const condition = conditionOf(link);
     const facts = formatFacts(
         t(`monitor.status.${condition}`),
-        showsRate && reading && t('monitor.bpm', { bpm: reading.bpm }),
+        bpm !== undefined && t('monitor.bpm', { bpm }),
         battery !== null && t('monitor.battery', { percent: battery }),
     );
     return (

@@ -18,14 +18,16 @@ const SETTLE = 3 * SECOND;
 export function TrainingAnnouncer(): ReactNode {
     const { t } = useTranslation('training');
     const [spoken, setSpoken] = useState('');
-    const words = useTraining(({ link, session }) => {
-        if (session?.status !== 'running') return '';
+    const phase = useTraining(
+        ({ session }) => session?.status === 'running' && currentPhase(session),
+    );
+    const standing = useTraining(({ link, session }) => {
         const bpm = currentBpm(link);
-        return formatFacts(
-            bpm !== null && t(`live.standing.${standingOf(bpm, session.zone)}`),
-            t(`live.phase.${currentPhase(session)}`),
-        );
+        return session && bpm !== null && standingOf(bpm, session.zone);
     });
+    const words = phase
+        ? formatFacts(standing && t(`live.standing.${standing}`), t(`live.phase.${phase}`))
+        : '';
 
     useEffect(() => {
         const timer = setTimeout(() => setSpoken(words), words ? SETTLE : 0);

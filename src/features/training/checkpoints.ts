@@ -25,6 +25,11 @@ export interface Checkpoints {
     write: (session: LiveSession | null, at: number) => Promise<void>;
 }
 
+/** Whether wiping the device would lose a session that has not been saved. */
+export async function holdsUnsavedSession(values: DeviceValues): Promise<boolean> {
+    return (await values.get(HEAD)) !== null;
+}
+
 /** Each full page of samples is written once, and before the head that counts it. */
 export function openCheckpoints(values: DeviceValues): Checkpoints {
     const inTurn = createQueue();
