@@ -1,5 +1,5 @@
 import { useCalendars } from 'expo-localization';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { put } from 'domain/records/writes';
@@ -39,6 +39,10 @@ export function OnboardingScreen(): ReactNode {
         defaultValues: typedProfile({ displayName: user.displayName }),
         onSave,
     });
+    // The form rechecks an answer by itself only after a submit, which here comes last.
+    const { watch, clearErrors } = form;
+    useEffect(() => watch((_, { name }) => clearErrors(name)).unsubscribe, [clearErrors, watch]);
+
     const next = useCommand(async () => {
         const fields = step && isQuestion(step) && PROFILE_PARTS[step];
         if (fields && !(await form.trigger(fields, { shouldFocus: true }))) return;

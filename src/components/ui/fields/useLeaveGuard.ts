@@ -14,19 +14,22 @@ export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
     const dialog = useDialog();
     const navigation = useNavigation();
 
-    function askFirst(leave: () => void): void {
-        if (!unsaved) return leave();
-        void dialog
-            .confirm({ ...t('form.leave', { returnObjects: true }), danger: true })
-            .then((agreed) => agreed && leave());
-    }
+    const mayLeave = (): Promise<boolean> =>
+        dialog.confirm({ ...t('form.leave', { returnObjects: true }), danger: true });
 
-    usePreventRemove(unsaved, ({ data }) => askFirst(() => navigation.dispatch(data.action)));
+    usePreventRemove(unsaved, ({ data: { action } }) => {
+        void mayLeave().then((agreed) => {
+            if (agreed) navigation.dispatch(action);
+            // The browser's Back button has changed the address already.
+            else if (Platform.OS === 'web' && action.type === 'RESET') history.forward();
+        });
+    });
     useEffect(() => {
         if (!unsaved || Platform.OS !== 'web') return;
         const hold = (event: Event): void => event.preventDefault();
         addEventListener('beforeunload', hold);
         return () => removeEventListener('beforeunload', hold);
     }, [unsaved]);
-    return askFirst;
+
+    return (leave) => (unsaved ? void mayLeave().then((agreed) => agreed && leave()) : leave());
 }
