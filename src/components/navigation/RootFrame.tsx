@@ -1,11 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
 import { Slot, SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 
 import { useTheme } from 'src/components/ui';
-import { AccountProvider, useAccount, useAccountState } from 'src/context/account/AccountProvider';
+import { useAccount, useAccountState } from 'src/context/account/AccountProvider';
 import { useDevice } from 'src/context/device';
 import { i18n } from 'src/locales/i18n';
 
@@ -22,16 +24,17 @@ export function RootFrame(): ReactNode {
         return { ...base, colors: { ...base.colors, background: colors.page } };
     }, [dark, colors]);
 
-    const app = (
-        <AccountProvider>
-            <Routes />
-        </AccountProvider>
-    );
     return (
         <I18nextProvider i18n={i18n}>
             <ThemeProvider value={navigationTheme}>
                 <StatusBar />
-                {tabLock ? <OneTabOnly lock={tabLock}>{app}</OneTabOnly> : app}
+                {tabLock ? (
+                    <OneTabOnly lock={tabLock}>
+                        <Routes />
+                    </OneTabOnly>
+                ) : (
+                    <Routes />
+                )}
             </ThemeProvider>
         </I18nextProvider>
     );
@@ -41,6 +44,9 @@ function Routes(): ReactNode {
     const { t } = useTranslation();
     const { resume } = useAccount();
     const { status } = useAccountState();
+    // Fetched while the store opens, so that the first screen has its icons.
+    useFonts(Ionicons.font);
+    useEffect(() => void resume(), [resume]);
     useEffect(() => {
         if (status !== 'loading') SplashScreen.hide();
     }, [status]);

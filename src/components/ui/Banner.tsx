@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useLargeText } from './useWindow';
 
 const ICONS: Record<Tone, IconName> = {
     neutral: 'information-circle-outline',
@@ -38,18 +39,25 @@ export function Banner({
 }: Props): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
-    const { ink, fill } = tones[tone];
+    const { ink } = tones[tone];
+    // The neutral tone's own fill is the page, on which a banner stands.
+    const fill = tone === 'neutral' ? 'row' : tones[tone].fill;
+    const cramped = useLargeText();
     const alerts = tone === 'urgent' || tone === 'warning';
     useAnnouncement(alerts ? (title ?? message) : undefined);
 
-    const borderColor = colors[tone === 'urgent' ? fill : ink];
+    const borderColor = colors[tone === 'urgent' || tone === 'neutral' ? fill : ink];
     return (
         <Appear
             role={alerts ? 'alert' : 'status'}
-            style={[styles.banner, { backgroundColor: colors[fill], borderColor }]}
+            style={[
+                styles.banner,
+                cramped && styles.stacked,
+                { backgroundColor: colors[fill], borderColor },
+            ]}
         >
             <Icon name={icon ?? ICONS[tone]} color={ink} />
-            <Column grow gap="sm">
+            <Column grow={!cramped} gap="sm">
                 <Column gap="xs">
                     {title ? (
                         <Text variant={tone === 'urgent' ? 'strong' : 'label'} color={ink}>
@@ -77,4 +85,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
         borderRadius: radius.control,
         borderWidth: 1,
     },
+    stacked: { flexDirection: 'column' },
 }));

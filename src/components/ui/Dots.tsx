@@ -16,6 +16,7 @@ const MOST = 4;
 export function Dots({ tones }: Props): ReactNode {
     const { colors } = useTheme();
     const shown = tones.slice(0, MOST);
+    const width = shown.length * STEP;
 
     function mark(tone: Tone, index: number): ReactNode {
         const color = colors[tone === 'urgent' ? 'danger' : toneColors[tone].ink];
@@ -44,7 +45,13 @@ export function Dots({ tones }: Props): ReactNode {
     }
 
     return (
-        <Svg aria-hidden width={shown.length * STEP} height={STEP}>
+        <Svg
+            aria-hidden
+            width={width}
+            height={STEP}
+            viewBox={`0 0 ${width} ${STEP}`}
+            style={{ maxWidth: '100%' }}
+        >
             {shown.map(mark)}
         </Svg>
     );

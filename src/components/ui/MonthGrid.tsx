@@ -110,7 +110,12 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     card: { padding: space.sm, borderRadius: radius.card, backgroundColor: colors.card },
     days: { flexDirection: 'row', flexWrap: 'wrap' },
     cell: { width: '14.28%', alignItems: 'center', paddingVertical: space.xs },
-    day: { minHeight: size.control + space.xs, gap: 2, borderRadius: radius.control },
+    day: {
+        minHeight: size.control + space.xs,
+        gap: 2,
+        paddingHorizontal: space.xs,
+        borderRadius: radius.control,
+    },
     disc: {
         width: 36,
         height: 36,

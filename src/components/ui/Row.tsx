@@ -9,6 +9,7 @@ import { Inline } from './Inline';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
+import { useLargeText } from './useWindow';
 
 interface Props {
     title: string;
@@ -29,9 +30,10 @@ interface Props {
 export function Row(props: Props): ReactNode {
     const { title, detail, icon, tone, leading, trailing, action, onPress, children } = props;
     const styles = useStyles();
+    const cramped = useLargeText();
     const content = (
         <>
-            {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+            {!cramped && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
             <Inline grow wrap>
                 <View style={styles.words}>
                     <Text variant="strong">{title}</Text>
@@ -47,7 +49,7 @@ export function Row(props: Props): ReactNode {
         </>
     );
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, !cramped && styles.sideBySide]}>
             {onPress ? (
                 <Tappable onPress={onPress} style={styles.main}>
                     {content}
@@ -56,20 +58,19 @@ export function Row(props: Props): ReactNode {
             ) : (
                 <View style={styles.main}>{content}</View>
             )}
-            {action ? <View style={styles.action}>{action}</View> : null}
+            {action ? (
+                <View style={cramped ? styles.actionBelow : styles.actionBeside}>{action}</View>
+            ) : null}
         </View>
     );
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        borderRadius: radius.control,
-        backgroundColor: colors.row,
-    },
+    row: { borderRadius: radius.control, backgroundColor: colors.row },
+    sideBySide: { flexDirection: 'row', alignItems: 'center' },
     main: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
         minHeight: size.control,
         flexDirection: 'row',
         alignItems: 'center',
@@ -79,5 +80,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     },
     words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
     trailing: { maxWidth: '100%' },
-    action: { maxWidth: '45%', paddingRight: space.md, paddingVertical: space.xs },
+    actionBelow: { paddingHorizontal: space.md, paddingBottom: space.md },
+    actionBeside: { maxWidth: '45%', paddingRight: space.md, paddingVertical: space.xs },
 }));

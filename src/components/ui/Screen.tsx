@@ -1,16 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
 import { Page } from './Page';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
+import { Scroller } from './Scroller';
 import { makeStyles } from './theme';
 import { ToastOutlet } from './Toast';
 import { usePageArrival } from './usePageArrival';
-import { useIsWide, useTextScale } from './useWindow';
+import { useIsWide, useShortWindow } from './useWindow';
 
 interface Props extends HeaderProps {
     /** For the browser's tab and history, where `title` would give away a name. */
@@ -25,65 +26,63 @@ interface Props extends HeaderProps {
     children?: ReactNode;
 }
 
-/** From this text size on, a fixed header would leave too little room for the content. */
-const LARGE_TEXT = 1.4;
-
 export function Screen(props: Props): ReactNode {
     const { pageTitle, wide, scroll = true, scrollRef, footer, children, ...headerProps } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const focused = useIsFocused();
     const wideWindow = useIsWide();
-    const headerScrolls = useTextScale() >= LARGE_TEXT && scroll;
+    const headerRef = usePageArrival(t('pageTitle', { title: pageTitle ?? props.title }), focused);
+    // Where a fixed header and footer would leave no room between them, they scroll too.
+    const pinned = !useShortWindow() || !scroll;
 
-    const tabTitle = t('pageTitle', { title: pageTitle ?? headerProps.title });
-    const headerRef = usePageArrival(tabTitle, focused);
-
-    const lane = [styles.lane, wide && styles.wideLane, wide && wideWindow && styles.roomyLane];
-    const header = (
+    const spread = wide && wideWindow;
+    const lane = [styles.lane, wide && styles.wideLane, spread && styles.roomyLane];
+    const top = (
         <View ref={headerRef} style={lane}>
             <ScreenHeader {...headerProps} />
         </View>
     );
+    const bottom = footer ? (
+        <View style={lane}>
+            <Column gap="sm" style={[styles.footer, spread && scroll && styles.footerAtEnd]}>
+                {footer}
+            </Column>
+        </View>
+    ) : null;
+
     return (
         <Page>
             <AboveKeyboard>
-                {!headerScrolls && header}
-                {scroll ? (
-                    <ScrollView
-                        ref={scrollRef}
-                        // Lets a keyboard scroll a page that has no controls on it.
-                        tabIndex={Platform.select({ web: 0 as const })}
-                        keyboardShouldPersistTaps="handled"
-                        style={wideWindow && footer ? styles.hug : styles.fill}
-                        contentContainerStyle={styles.grow}
-                    >
-                        {headerScrolls && header}
-                        <Column style={[lane, styles.content]}>{children}</Column>
-                    </ScrollView>
-                ) : (
-                    <Column grow style={lane}>
-                        {children}
-                    </Column>
-                )}
-                {focused && !wideWindow && <ToastOutlet />}
-                {footer ? (
-                    <View style={lane}>
-                        <Column gap="sm" style={[styles.footer, scroll && styles.narrow]}>
-                            {footer}
+                {pinned && top}
+                <View style={wideWindow && scroll ? styles.hug : styles.fill}>
+                    {scroll ? (
+                        <Scroller ref={scrollRef}>
+                            {!pinned && top}
+                            <Column style={[lane, styles.content]}>{children}</Column>
+                            {!pinned && bottom}
+                        </Scroller>
+                    ) : (
+                        <Column grow style={lane}>
+                            {children}
                         </Column>
-                    </View>
-                ) : null}
+                    )}
+                    {focused && !wideWindow && <ToastOutlet />}
+                </View>
+                {pinned && bottom}
             </AboveKeyboard>
-            {focused && wideWindow && <ToastOutlet />}
+            {focused && wideWindow && (
+                <View style={styles.aboveFooter}>
+                    <ToastOutlet />
+                </View>
+            )}
         </Page>
     );
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
     fill: { flex: 1 },
-    grow: { flexGrow: 1 },
-    hug: { flexGrow: 0 },
+    hug: { flexShrink: 1 },
     lane: {
         width: '100%',
         maxWidth: size.form + 2 * space.gutter,
@@ -93,6 +92,11 @@ const useStyles = makeStyles(({ size, space }) => ({
     wideLane: { maxWidth: size.page },
     roomyLane: { paddingHorizontal: 2 * space.gutter },
     content: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.lg },
-    footer: { paddingTop: space.sm, paddingBottom: space.lg },
-    narrow: { maxWidth: size.form },
+    footer: { paddingTop: space.md, paddingBottom: space.lg },
+    footerAtEnd: { width: '50%', alignSelf: 'flex-end', paddingLeft: space.md / 2 },
+    aboveFooter: {
+        ...StyleSheet.absoluteFillObject,
+        bottom: size.control + space.xxl,
+        pointerEvents: 'box-none',
+    },
 }));

@@ -8,7 +8,7 @@ import { Inline } from './Inline';
 import { ScreenExtrasContext } from './screenExtras';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { useTextScale } from './useWindow';
+import { useLargeText, useTextScale } from './useWindow';
 
 export interface HeaderProps {
     title: string;
@@ -33,6 +33,7 @@ export function ScreenHeader(props: HeaderProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const { notice, helpButton } = use(ScreenExtrasContext);
+    const cramped = useLargeText();
     const flexBasis = TITLE_WIDTH * useTextScale();
     return (
         <Column gap="sm" style={styles.header}>
@@ -46,7 +47,11 @@ export function ScreenHeader(props: HeaderProps): ReactNode {
                     )}
                     <Column grow gap="none">
                         {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
-                        <Text variant="title" numberOfLines={4}>
+                        <Text
+                            variant={cramped ? 'heading' : 'title'}
+                            aria-level={1}
+                            numberOfLines={4}
+                        >
                             {title}
                         </Text>
                         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

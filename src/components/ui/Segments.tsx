@@ -5,6 +5,7 @@ import type { Option } from './fields/control';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
+import { useTextScale } from './useWindow';
 
 interface Props<Value> {
     /** Names the choice for screen readers. */
@@ -16,6 +17,8 @@ interface Props<Value> {
 
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
     const styles = useStyles();
+    // Equal shares of the track, until the text is too large for them to stand side by side.
+    const flexBasis = (options.length > 2 ? 64 : 96) * useTextScale();
     return (
         <View role="radiogroup" aria-label={label} style={styles.track}>
             {options.map((option) => {
@@ -26,7 +29,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
                         role="radio"
                         aria-checked={chosen}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, chosen && styles.chosen]}
+                        style={[styles.segment, { flexBasis }, chosen && styles.chosen]}
                     >
                         <Text
                             variant={options.length > 2 ? 'label' : 'strong'}
@@ -53,7 +56,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     segment: {
         flexGrow: 1,
         minHeight: size.target,
-        minWidth: size.target,
         maxWidth: '100%',
         justifyContent: 'center',
         paddingHorizontal: space.sm,

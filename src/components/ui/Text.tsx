@@ -35,7 +35,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: Props)
 }
 
 const styles = StyleSheet.create({
-    text: { flexShrink: 1, maxWidth: '100%' },
+    text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
     display: {
         ...fontOf('display'),
         fontSize: display.size,

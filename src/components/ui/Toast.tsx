@@ -48,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     );
 }
 
-/** Floats the toast just above the place where it stands, so it covers no footer or tab. */
+/** Floats the toast at the bottom of its parent. */
 export function ToastOutlet(): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
@@ -82,12 +82,17 @@ export function ToastOutlet(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-    anchor: { width: '100%', maxWidth: size.form, alignSelf: 'center', zIndex: 1 },
-    toast: {
+    anchor: {
         position: 'absolute',
         bottom: space.md,
         left: space.md,
         right: space.md,
+        alignItems: 'center',
+        pointerEvents: 'box-none',
+    },
+    toast: {
+        width: '100%',
+        maxWidth: size.form,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.xs,

@@ -19,3 +19,13 @@ export function useTextScale(): number {
     const { fontScale } = useWindowDimensions();
     return browserTextScale ?? fontScale;
 }
+
+/** Whether text is so large for the window that it needs every bit of the width. */
+export function useLargeText(): boolean {
+    return useWindowDimensions().width / useTextScale() < 280;
+}
+
+/** Whether few lines of text fit from top to bottom, as with large text or a phone on its side. */
+export function useShortWindow(): boolean {
+    return useWindowDimensions().height / useTextScale() < 480;
+}

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
@@ -9,7 +10,21 @@ import { calendarDate, timeOfDay } from 'domain/input/fields';
 import { DateField, SaveButton, Screen, SelectField, TimeField, useSaveForm } from '..';
 import { Notices } from '../Notices';
 
-const schema = z.object({ time: timeOfDay, end: calendarDate.or(z.literal('')), every: z.number() });
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: () => null,
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.useFakeTimers();
+
+const Pages = createBottomTabNavigator();
+
+const schema = z.object({
+    time: timeOfDay,
+    end: calendarDate.or(z.literal('')),
+    every: z.number(),
+});
 const EVERY = [
     { value: 1, label: 'Every day' },
     { value: 7, label: 'Every week' },
@@ -17,7 +32,11 @@ const EVERY = [
 
 async function openForm(onSave = jest.fn().mockResolvedValue(undefined)) {
     function Form() {
-        const form = useSaveForm({ schema, defaultValues: { time: '08:00', end: '2027-03-01', every: 1 }, onSave });
+        const form = useSaveForm({
+            schema,
+            defaultValues: { time: '08:00', end: '2027-03-01', every: 1 },
+            onSave,
+        });
         const { control } = form;
         return (
             <Screen title="Form" footer={<SaveButton form={form} label="Save" />}>
@@ -27,18 +46,29 @@ async function openForm(onSave = jest.fn().mockResolvedValue(undefined)) {
             </Screen>
         );
     }
-    renderRouter({ index: Form }, { wrapper: Notices });
+    render(
+        <NavigationContainer>
+            <Pages.Navigator>
+                <Pages.Screen name="form" component={Form} />
+            </Pages.Navigator>
+        </NavigationContainer>,
+        { wrapper: Notices },
+    );
     await screen.findByText('Every day');
     return onSave;
 }
 
-const press = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name: string | RegExp) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Answers as the phone's own picker does, which cannot run here. */
 async function pick(field: string, instant: string) {
-    const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+    const dialog = jest.mocked(DateTimePickerAndroid.open);
     await press(field);
-    const picker = Platform.OS === 'ios' ? screen.UNSAFE_getByType(DateTimePicker).props : dialog.mock.lastCall![0];
+    const picker =
+        Platform.OS === 'ios'
+            ? screen.UNSAFE_getByType(DateTimePicker).props
+            : dialog.mock.lastCall![0];
     expect(picker.timeZoneName).toBe('UTC');
     await act(async () => picker.onChange({ type: 'set' }, new Date(instant)));
     if (Platform.OS === 'ios') await press('Done');
@@ -51,7 +81,9 @@ test('the phone’s pickers give plain dates, times and typed values', async () 
     fireEvent.press(screen.getByText('Every day'));
     await act(async () => fireEvent.press(screen.getByText('Every week')));
     await press('Save');
-    await waitFor(() => expect(onSave).toHaveBeenCalledWith({ time: '02:30', end: '2027-03-28', every: 7 }));
+    await waitFor(() =>
+        expect(onSave).toHaveBeenCalledWith({ time: '02:30', end: '2027-03-28', every: 7 }),
+    );
 });
 
 test('a failed save is shown, keeps the answers and can be tried again', async () => {

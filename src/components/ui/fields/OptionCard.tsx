@@ -44,6 +44,7 @@ export function OptionCard({ role, option, chosen, compact, focusRef, onPress }:
 
 const useStyles = makeStyles(({ size, space }) => ({
     compact: {
+        flexGrow: 1,
         minHeight: size.target,
         maxWidth: '100%',
         gap: space.sm,
