@@ -5,7 +5,7 @@ import type { Option } from './fields/control';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
-import { useTextScale } from './useWindow';
+import { useLargeText } from './useWindow';
 
 interface Props<Value> {
     /** Names the choice for screen readers. */
@@ -17,10 +17,13 @@ interface Props<Value> {
 
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
     const styles = useStyles();
-    // Equal shares of the track, until the text is too large for them to stand side by side.
-    const flexBasis = (options.length > 2 ? 64 : 96) * useTextScale();
+    const sideBySide = !useLargeText();
     return (
-        <View role="radiogroup" aria-label={label} style={styles.track}>
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={[styles.track, sideBySide && styles.line]}
+        >
             {options.map((option) => {
                 const chosen = option.value === value;
                 return (
@@ -29,7 +32,11 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
                         role="radio"
                         aria-checked={chosen}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, { flexBasis }, chosen && styles.chosen]}
+                        style={[
+                            styles.segment,
+                            sideBySide && styles.share,
+                            chosen && styles.chosen,
+                        ]}
                     >
                         <Text
                             variant={options.length > 2 ? 'label' : 'strong'}
@@ -47,18 +54,16 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     track: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
         padding: space.xs,
         borderRadius: radius.control,
         backgroundColor: colors.card,
     },
+    line: { flexDirection: 'row' },
+    share: { flex: 1 },
     segment: {
-        flexGrow: 1,
         minHeight: size.target,
-        maxWidth: '100%',
         justifyContent: 'center',
-        paddingHorizontal: space.sm,
+        paddingHorizontal: space.xs,
         borderRadius: radius.inner,
         borderWidth: 1,
         borderColor: colors.card,
