@@ -8,12 +8,13 @@ import { insertRows } from './database';
 import { heldVersions, putRecords, recordKey, typesOf } from './recordRows';
 import type { StoreParts } from './storeParts';
 
-function stamp(
+/** Settled as the server would, so that a tap on an outdated screen undoes nothing. */
+function changeFor(
     { owner, serverClock }: StoreParts,
     patientId: string,
     { type, id, fields }: Write,
     held: Version | undefined,
-): Change {
+): Change[] {
     // Whatever the clock says, an edit is later than the version it edits.
     const time = Math.max(serverClock.now(), held ? Date.parse(held.updatedAt) + 1 : 0);
     const updatedAt = new Date(time).toISOString();
@@ -32,7 +33,8 @@ function stamp(
     if (!mayWrite(owner, { type, record }, held)) {
         throw new Error(`A ${owner.role} may not make this change to ${type}`);
     }
-    return { type, record };
+    const kept = settle({ type, record }, held);
+    return kept === held ? [] : [{ type, record: kept }];
 }
 
 /** Stores writes and their places in the outbox in one transaction: all of them, or none. */
@@ -45,14 +47,10 @@ export async function saveWrites(
     await parts.database.transaction(async (run) => {
         const ids = writes.map(({ id }) => id);
         const held = await heldVersions(run, patientId, ids);
-        const changes = writes.map((write) =>
-            stamp(parts, patientId, write, held.get(recordKey(write.type, write.id))),
+        const changes = writes.flatMap((write) =>
+            changeFor(parts, patientId, write, held.get(recordKey(write.type, write.id))),
         );
-        const settled = changes.map((change) => {
-            const { type, record } = change;
-            return { type, record: settle(change, held.get(recordKey(type, record.id))) };
-        });
-        await putRecords(run, settled);
+        await putRecords(run, changes);
         // A replaced row takes a new position, so the reply to its older version leaves it queued.
         await insertRows(
             run,
