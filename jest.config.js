@@ -14,7 +14,8 @@ const phoneProject = (platform) => ({
             },
         ],
     },
-    moduleNameMapper,
+    // These presets would pick uuid's ES modules, which Jest cannot load.
+    moduleNameMapper: { ...moduleNameMapper, '^uuid$': require.resolve('uuid') },
 });
 
 const nodeProject = (displayName, files) => ({
