@@ -1,7 +1,7 @@
 import type { Medicine } from 'domain/medicines/records';
 import type { AsNeeded, Dosing } from 'domain/medicines/regimen';
 import type { Write } from 'domain/records/writes';
-import { DAY, MINUTE } from 'domain/time/units';
+import { DAY, MINUTE, SECOND } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
 import { confirm } from './acts';
@@ -35,7 +35,11 @@ export interface Usage {
     atMaximum: boolean;
     /** When the minimum gap ends, if it has not yet. */
     waitUntil: Date | null;
+    /** So soon after the last that it is an unsteady finger, not another use. */
+    isSameTap: boolean;
 }
+
+const DOUBLE_TAP = 2 * SECOND;
 
 /** The maximum is for any 24 hours, so that midnight does not start it afresh. */
 export function usageOf(uses: Occurrence[], limits: AsNeeded, now: Date): Usage {
@@ -50,5 +54,6 @@ export function usageOf(uses: Occurrence[], limits: AsNeeded, now: Date): Usage 
         inLastDay,
         atMaximum: inLastDay >= (limits.dailyMax ?? Infinity),
         waitUntil: limits.minGapMinutes !== null && gapEnds > now ? gapEnds : null,
+        isSameTap: lastAt !== null && Math.abs(now.getTime() - Date.parse(lastAt)) < DOUBLE_TAP,
     };
 }

@@ -122,6 +122,7 @@ test('an as-needed use inside its gap warns and is still recorded', async ({ ser
     await button(page, 'Log a use of Nitroglycerin').click();
     await expect(page.getByText('Last used today at 14:02')).toBeVisible();
 
+    await setTime(server, at('14:05'), page);
     await button(page, 'Log a use of Nitroglycerin').click();
     await expect(page.getByText('That is sooner than the gap allows')).toBeVisible();
     await button(page, 'Close').click();

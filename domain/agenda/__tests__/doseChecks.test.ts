@@ -54,6 +54,7 @@ it('counts as-needed uses over any 24 hours, and the gap in whole minutes', () =
         atMaximum: true,
         waitUntil: at('14:07', 1),
     });
+    expect(usageOf(uses, limits, at('14:02:41', 1)).isSameTap).toBe(true);
     expect(usageOf(uses, limits, at('14:07', 1)).waitUntil).toBeNull();
     expect(usageOf(uses, limits, at('23:50', 1))).toMatchObject({ inLastDay: 1, atMaximum: false });
 });

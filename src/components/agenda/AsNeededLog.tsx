@@ -7,7 +7,7 @@ import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicine
 import type { AsNeeded } from 'domain/medicines/regimen';
 import { Banner, Button, Column, Text, useCommand, useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useRecentUses } from 'src/features/agenda/useRecentUses';
+import { readRecentUses, useRecentUses } from 'src/features/agenda/useRecentUses';
 import { formatWhen } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
@@ -29,7 +29,7 @@ export function AsNeededLog({ plan }: Props): ReactNode {
 
 function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): ReactNode {
     const { t } = useTranslation(['agenda', 'common']);
-    const { viewer, zone } = useFolder();
+    const { records, viewer, zone } = useFolder();
     const router = useFolderRouter();
     const dialog = useDialog();
     const saveActs = useUndoableActs();
@@ -39,7 +39,9 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
     // It is saved before the warning, so that nobody in pain has a question to answer first.
     const log = useCommand(async () => {
         const at = new Date();
-        const { atMaximum, waitUntil } = usageOf(uses ?? [], limits, at);
+        const before = await readRecentUses(records, medicine.id);
+        const { atMaximum, waitUntil, isSameTap } = usageOf(before, limits, at);
+        if (isSameTap) return;
         const use = recordUse(randomUUID(), medicine, currentRegimen(plan, at).dosing, at, zone);
         await saveActs([use], t('asNeeded.saved', { name: medicine.name }));
         if (!atMaximum && !waitUntil) return;

@@ -24,9 +24,9 @@ export function SingleDose({ dose, now }: Props): ReactNode {
     const amount = dose.dose && amountWords(dose.dose);
     return (
         <>
-            <Inline gap="md">
+            <Inline gap="md" wrap>
                 <OccurrencePicture occurrence={dose} />
-                <Column grow gap="none">
+                <Column gap="none" style={{ flexShrink: 1 }}>
                     <Text variant="heading">{occurrenceTitle(dose)}</Text>
                     {amount ? <Text variant="figure">{amount}</Text> : null}
                 </Column>

@@ -16,22 +16,28 @@ interface Props extends Omit<ComponentProps<typeof MonthGrid>, 'marksOf' | 'lege
     now: Date;
 }
 
+/** On a small phone, more would run into the next day's. */
+const USUAL_DOTS = 3;
+
 /** A month with a dot for each occurrence. On a full day, every kind of dot still shows. */
 export function StatusMonth({ occurrences, dots, ofDrug, now, ...grid }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const days = useMemo(() => byDate(occurrences ?? []), [occurrences]);
-    const toneOf = (status: Status): Tone | undefined =>
-        dots.find(([, ...statuses]) => statuses.includes(status))?.[0];
 
     function marksOf(date: string): { dots: Tone[]; label: string } | undefined {
-        const counts = countByStatus(days.get(date) ?? [], now).filter(([one]) => toneOf(one));
-        if (!counts.length) return undefined;
-        const tones = counts.flatMap(([status, total]) => Array<Tone>(total).fill(toneOf(status)!));
-        const repeats = tones.filter((tone, index) => tones.indexOf(tone) < index);
-        const facts = counts.map(([status, total]) =>
-            t('statusCount', { status: statusLabel(status, ofDrug), total }),
-        );
-        return { dots: [...new Set(tones), ...repeats], label: formatList(facts) };
+        const marks = countByStatus(days.get(date) ?? [], now).flatMap(([status, total]) => {
+            const tone = dots.find(([, ...statuses]) => statuses.includes(status))?.[0];
+            const words = t('statusCount', { status: statusLabel(status, ofDrug), total });
+            return tone ? { tone, total, words } : [];
+        });
+        if (!marks.length) return undefined;
+        const all = marks.flatMap(({ tone, total }) => Array<Tone>(total).fill(tone));
+        const kinds = [...new Set(all)];
+        const repeats = all.filter((tone, index) => all.indexOf(tone) < index);
+        return {
+            dots: [...kinds, ...repeats].slice(0, Math.max(kinds.length, USUAL_DOTS)).sort(),
+            label: formatList(marks.map(({ words }) => words)),
+        };
     }
 
     const legend = dots.map(([tone, status]) => ({ tone, label: statusLabel(status, ofDrug) }));

@@ -5,7 +5,7 @@ import { asGroup, type Group } from 'domain/agenda/day';
 import { canConfirm, isEarly } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
-import { Button, useCommand } from 'src/components/ui';
+import { Button, Column, IconButton, Inline, useCommand } from 'src/components/ui';
 import { dosesPath } from 'src/features/agenda/paths';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
@@ -28,9 +28,9 @@ export function TakeButton({ doses, nearby, now }: Props): ReactNode {
     const [first] = open;
     const count = open.length;
     const status = statusAt(first, now);
+    const showAll = (): void => router.push(dosesPath(open));
     if (status === 'missed') {
-        const onPress = (): void => router.push(dosesPath(open));
-        return <Button kind="secondary" label={t('take.record')} onPress={onPress} />;
+        return <Button kind="secondary" label={t('take.record')} onPress={showAll} />;
     }
 
     function label(): string {
@@ -40,11 +40,22 @@ export function TakeButton({ doses, nearby, now }: Props): ReactNode {
     }
 
     return (
-        <Button
-            kind={status === 'due' && isDrug(first) ? 'primary' : 'secondary'}
-            icon="checkmark"
-            label={label()}
-            onPress={() => take.run(open, nearby)}
-        />
+        <Inline gap="xs">
+            <Column grow>
+                <Button
+                    kind={status === 'due' && isDrug(first) ? 'primary' : 'secondary'}
+                    icon="checkmark"
+                    label={label()}
+                    onPress={() => take.run(open, nearby)}
+                />
+            </Column>
+            {count > 1 && (
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    label={t('take.options')}
+                    onPress={showAll}
+                />
+            )}
+        </Inline>
     );
 }

@@ -25,6 +25,7 @@ import { useFolder } from 'src/context/folder';
 import { useOccurrences } from 'src/features/agenda/useOccurrences';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { formatDate } from 'src/locales/format';
 
 import { DeleteTaskButton } from './DeleteTaskButton';
 import { TYPE_ICONS } from './looks';
@@ -51,7 +52,8 @@ export function TaskEditor({ task, date }: Props): ReactNode {
         onSave: async (fields) => {
             const today = localDate(new Date(), zone);
             await records.save(saveTask(task?.id ?? randomUUID(), fields, task, today));
-            toast(t('editor.saved'));
+            const start = formatDate(localDate(fields.startAt, zone), 'day');
+            toast(task ? t('editor.saved') : t('editor.added', { start }));
             close();
         },
     });

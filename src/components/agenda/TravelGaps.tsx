@@ -14,6 +14,7 @@ interface Props {
 export function TravelGaps({ gaps }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const changed = gaps
+        .filter(({ medicine }) => medicine.kind === 'drug')
         .flatMap(({ medicine: { name }, shortened, lengthened }) =>
             [shortened, lengthened].flatMap((gap) => (gap ? { ...gap, name } : [])),
         )
@@ -36,7 +37,7 @@ export function TravelGaps({ gaps }: Props): ReactNode {
                         {gap}
                     </Text>
                     <Text variant="caption" color="ink">
-                        {formatList(names)}
+                        {formatList(names.sort())}
                     </Text>
                 </Column>
             ))}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { isOpen } from 'domain/agenda/status';
 import { confirmableUnseen, foremost } from 'domain/reminders/answer';
@@ -38,7 +38,6 @@ export function ReminderTaps(): null {
         router.push(reminderPath(foremost(subjects), plan.tasks, date));
     });
 
-    const onResponse = useEffectEvent(answer.run);
-    useEffect(() => notifier.onResponse((response) => onResponse(response)), [notifier]);
+    useEffect(() => notifier.onResponse(answer.run), [answer.run, notifier]);
     return null;
 }
