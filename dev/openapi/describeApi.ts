@@ -56,9 +56,7 @@ export async function describeApi(): Promise<string> {
             },
         },
         transform: (input) => {
-            const { url, schema } = jsonSchemaTransform(
-                input as Parameters<typeof jsonSchemaTransform>[0],
-            );
+            const { url, schema } = jsonSchemaTransform(input);
             const { access } = input.route.config ?? {};
             const who =
                 access === 'anyone'

@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { WebSocket } from 'ws';
 
 import { type ClientFrame, CLOSE_UNAUTHORISED } from 'domain/messages/frames';
-import { SECOND } from 'domain/time/units';
+import { MINUTE } from 'domain/time/units';
 import { type Caller, findCaller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
 import { LIMITS } from 'server/limits';
@@ -12,7 +12,6 @@ import type { Hub, Peer } from './hub';
 import { readFrame } from './readFrame';
 
 const CLOSE_TRY_AGAIN = 1013;
-const HEARTBEAT = 60 * SECOND;
 
 /** Looks after one socket until it closes. Its frames are handled one at a time, in order. */
 export function attend(
@@ -66,12 +65,16 @@ export function attend(
 
     /** After a fault, the device reconnects and sends again what was not answered. */
     function inTurn(step: () => Promise<unknown>): void {
-        turn = turn
+        // Reading stops meanwhile, so that frames cannot pile up in memory.
+        socket.pause();
+        const thisTurn: Promise<void> = turn
             .then(async () => void (isOpen() && (await step())))
             .catch((err: unknown) => {
                 log.error({ err }, 'socket failed');
                 peer.restart();
-            });
+            })
+            .finally(() => turn === thisTurn && socket.resume());
+        turn = thisTurn;
     }
 
     const deadline = setTimeout(turnAway, LIMITS.timeToAuthenticate);
@@ -81,7 +84,7 @@ export function attend(
         framesThisBeat = 0;
         socket.ping();
         inTurn(checkToken);
-    }, HEARTBEAT);
+    }, MINUTE);
 
     socket.on('pong', () => (answeredPing = true));
     socket.on('message', (data: Buffer) => {

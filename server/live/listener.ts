@@ -5,7 +5,7 @@ import type { Database } from 'server/db/database';
 
 import { CHANNEL, type LiveEvent } from './events';
 
-export interface Listener {
+interface Listener {
     /** Resolves once events are being heard, connecting if need be. */
     ready: () => Promise<unknown>;
     close: () => Promise<void>;

@@ -12,7 +12,7 @@ export interface Row extends Change {
     alteredFrom: string | null;
 }
 
-export interface StampedRow extends Row {
+interface StampedRow extends Row {
     stamp: number;
 }
 

@@ -86,5 +86,5 @@ export const recordTables = Object.fromEntries(
 
 /** For code that works on any type. */
 export function tableOf(type: TypeName): RecordTable {
-    return recordTables[type] as RecordTable;
+    return recordTables[type];
 }
