@@ -1,8 +1,10 @@
 import type { Actor } from 'domain/records/recordType';
 import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import type { Database } from 'server/db/database';
+import { noAccess } from 'server/http/refusal';
 import { LIMITS } from 'server/limits';
 
+import { mayOpen } from './folder';
 import { tableName } from './rows';
 
 /** The stamps above `after`, up to and with `until`. */
@@ -39,7 +41,8 @@ const changesTo = (type: TypeName): string => `(
 const PULL = `
     SELECT string_agg('{"type":"' || type || '","record":' || body || '}', ',') AS changes,
            max(stamp)::float8 AS "lastStamp",
-           count(*) = ${records} OR coalesce(sum(bytes), 0) >= ${bytes} AS more
+           count(*) = ${records} OR coalesce(sum(bytes), 0) >= ${bytes} AS more,
+           (SELECT care_team FROM folders WHERE patient_id = $1) AS "careTeam"
     FROM (
         SELECT *, sum(bytes) OVER (ORDER BY stamp ROWS UNBOUNDED PRECEDING) - bytes AS bytes_before
         FROM (${TYPE_NAMES.map(changesTo).join(' UNION ALL ')}) AS every_type
@@ -56,5 +59,9 @@ export async function pull(
     own: Stamps,
 ): Promise<Page> {
     const values = [patientId, reader.id, since, own.after, own.until];
-    return (await database.$client.query<Page>({ name: 'pull', text: PULL, values })).rows[0]!;
+    const query = { name: 'pull', text: PULL, values };
+    const [page] = (await database.$client.query<Page & { careTeam: string[] | null }>(query)).rows;
+    // Asked again in this snapshot, because the link may have been revoked since the request came.
+    if (page?.careTeam && mayOpen(reader, { patientId, careTeam: page.careTeam })) return page;
+    throw noAccess();
 }

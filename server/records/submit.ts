@@ -40,13 +40,13 @@ function decide(
     held: Row | undefined,
 ): Outcome {
     const sentBody = JSON.stringify(sent.record);
+    const fingerprint = (): string => digest(writer.id + sentBody);
+
     // A repeat, as after a lost reply. Judged again, it could be refused or undo a later edit.
-    if (
-        held &&
-        (held.body === sentBody || (held.alteredFrom && held.alteredFrom === digest(sentBody)))
-    ) {
-        return { sent, kept: held, asSent: held.body === sentBody };
+    if (held?.body === sentBody && (sent.restored || held.record.updatedBy === writer.id)) {
+        return { sent, kept: held, asSent: true };
     }
+    if (held?.alteredFrom && held.alteredFrom === fingerprint()) return { sent, kept: held };
 
     const row = rowOf({ type: sent.type, record: admit(folder, writer, sent, held?.record) });
     if (row.body === held?.body) return { sent, kept: held };
@@ -54,7 +54,7 @@ function decide(
         throw invalid('record', 'This has a character in it that cannot be stored');
     }
     const asSent = row.body === sentBody;
-    row.alteredFrom = asSent ? (held?.alteredFrom ?? null) : digest(sentBody);
+    row.alteredFrom = asSent ? (held?.alteredFrom ?? null) : fingerprint();
     return { sent, kept: row, asSent };
 }
 

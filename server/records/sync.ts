@@ -48,8 +48,9 @@ export async function sync(
         return `{"changes":[${changes.join()}],${others.slice(1)}`;
     }
 
-    if ((request.epoch ?? epoch) !== epoch)
+    if ((request.epoch ?? epoch) !== epoch) {
         return reply([], { rejected: [], until: 0, more: true });
+    }
     // First, so that a care team that hears of these changes finds the time of the sync with them.
     if (caller.role === 'patient') await noteProgress(context, folder, since);
 

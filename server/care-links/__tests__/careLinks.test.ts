@@ -1,3 +1,4 @@
+import { buildServer } from 'server/buildServer';
 import { ATTEMPTS } from 'server/limits';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { syncAs, weightChange } from 'test/support/changes';
@@ -65,6 +66,24 @@ test('revoking stops requests and events at once, and tells both sides', async (
     };
     expect(phone.frames).toEqual([revoked]);
     expect(portal.frames).toEqual([revoked]);
+});
+
+test.each([
+    ['pull', []],
+    ['write', [{ type: 'medicines', record: { id: 'any' } }]],
+])('a sync that is still arriving when the link is revoked cannot %s', async (_, changes) => {
+    const { id } = await link(patient, nurse);
+    const app = buildServer(server);
+    app.addHook('preHandler', async () => void (await patient.api.delete(`care-links/${id}`)));
+
+    const reply = await app.inject({
+        method: 'POST',
+        url: `/api/patients/${patient.user.id}/sync`,
+        headers: { authorization: `Bearer ${nurse.accessToken}` },
+        body: { since: changes.length ? Number.MAX_SAFE_INTEGER : 0, changes },
+    });
+    await app.close();
+    expect(reply.statusCode).toBe(403);
 });
 
 test('an invitation shows the professional nothing until it is accepted', async () => {
