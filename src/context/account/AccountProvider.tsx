@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import { requiredContext } from '../requiredContext';
 import { useObservable } from '../useObservable';
@@ -16,12 +16,6 @@ export function useAccountState(): AccountState {
 
 interface Props {
     children: ReactNode;
-}
-
-export function AccountProvider({ children }: Props): ReactNode {
-    const { resume } = useAccount();
-    useEffect(() => void resume(), [resume]);
-    return children;
 }
 
 /** Shows its children only while someone is signed in, so they can count on `useSession`. */
