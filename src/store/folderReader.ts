@@ -18,6 +18,7 @@ export interface Slice {
 export interface FolderReader {
     get: <Name extends TypeName>(type: Name, id: string) => Promise<RecordOf<Name> | null>;
     list: <Name extends TypeName>(type: Name, slice?: Slice) => Promise<RecordOf<Name>[]>;
+    ids: (type: TypeName) => Promise<string[]>;
     /** Records of several types in one order of time. */
     entries: <Name extends TypeName>(
         types: readonly Name[],
@@ -60,6 +61,11 @@ export function folderReader(run: RunSql, patientId: string): FolderReader {
         },
         list: async <Name extends TypeName>(type: Name, slice?: Slice) =>
             (await select([type], slice)).map((row) => changeIn(row).record as RecordOf<Name>),
+        ids: async (type) => {
+            const query =
+                'SELECT id FROM records WHERE patient = ? AND type = ? AND at IS NOT NULL';
+            return (await run<{ id: string }>(query, [patientId, type])).map(({ id }) => id);
+        },
         entries: async <Name extends TypeName>(types: readonly Name[], slice?: Slice) =>
             (await select(types, slice)).map((row) => changeIn(row) as Entry<Name>),
     };
