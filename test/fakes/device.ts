@@ -1,0 +1,46 @@
+import { createSimulatedStrap } from 'dev/strap/simulatedStrap';
+import { createSignal } from 'src/utils/signal';
+import { openSqlite } from 'test/support/store';
+
+import { createFakeNotifier } from './notifier';
+
+/** A phone whose databases are real SQLite in memory, and outlast being closed. */
+export function createFakeDevice(serverUrl) {
+    const databases = new Map();
+    const woken = createSignal();
+    const nothing = () => undefined;
+    let saved = null;
+    return {
+        serverUrl,
+        databases,
+        sqlite: {
+            async open(name) {
+                if (!databases.has(name)) databases.set(name, openSqlite());
+                return { ...databases.get(name), close: async () => undefined };
+            },
+            erase: async (name) => void databases.delete(name),
+        },
+        credentials: {
+            usesCookie: false,
+            load: async () => saved,
+            save: async (next) => void (saved = next),
+        },
+        onWake: woken.subscribe,
+        wake: woken.emit,
+        notifier: createFakeNotifier(),
+        monitors: [createSimulatedStrap().source],
+        pocket: {
+            keepScreenOn: () => nothing,
+            keepRunning: () => nothing,
+            cue: nothing,
+            planCues: nothing,
+        },
+        photos: { choose: async () => 'cancelled' },
+        pictures: { find: async (_, name) => `file:///${name}`, keep: nothing, erase: nothing },
+        documents: {
+            handsOnBy: 'sharing',
+            prepare: async () => ({ source: 'file:///a.pdf' }),
+            erase: nothing,
+        },
+    };
+}
