@@ -34,6 +34,8 @@ export interface TypeRules {
     put?(folder: LockedFolder, sent: Submission['record'], writer: Actor): Promise<Submission[]>;
     /** The same for a `DELETE`, given the tombstone that it would leave. */
     remove?(folder: LockedFolder, sent: Submission['record']): Promise<Submission[]>;
+    /** Further changes that a valid and permitted one asks for, whether it was put or synced. */
+    implies?(folder: LockedFolder, sent: Submission['record']): Promise<Submission[]>;
     /** Sets what only the server knows on a valid and permitted write, or throws a `Refusal`. */
     accept?(folder: LockedFolder, record: Stored<object>, held: Version | undefined): Version;
 }

@@ -2,7 +2,7 @@ import { id } from 'domain/input/fields';
 import { mayRead } from 'domain/records/access';
 import { isTypeName, type TypeName } from 'domain/records/registry';
 import { digest } from 'server/account/secrets';
-import type { Submission } from 'server/area';
+import { rulesFor, type Submission } from 'server/area';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 
 import { admit, type Writer } from './admit';
@@ -73,23 +73,36 @@ export async function submit(
         addressed.filter((each): each is Addressed => !(each instanceof Refusal)),
     );
     const written = new Map<string, Row>();
+    const implied: Submission[] = [];
 
-    const outcomes = addressed.map((sent, place): Outcome => {
-        if (sent instanceof Refusal) return { sent: submissions[place]!, refusal: sent };
+    async function judge(sent: Addressed): Promise<Outcome> {
         const key = keyOf(sent);
         const current = written.get(key) ?? held.get(key);
         if (current && !mayRead(writer, current)) return { sent, refusal: notAllowed() };
         try {
             const outcome = decide(folder, writer, sent, current);
+            const rules = rulesFor(folder.areas, sent.type);
+            if (rules.implies && !sent.record.deleted) {
+                implied.push(...(await rules.implies(folder, sent.record)));
+            }
             if (outcome.kept && outcome.kept !== current) written.set(key, outcome.kept);
             return outcome;
         } catch (error) {
             if (!(error instanceof Refusal)) throw error;
             return { sent, kept: current, refusal: error };
         }
-    });
+    }
+
+    const outcomes: Outcome[] = [];
+    for (const [place, sent] of addressed.entries()) {
+        outcomes.push(
+            sent instanceof Refusal
+                ? { sent: submissions[place]!, refusal: sent }
+                : await judge(sent),
+        );
+    }
     await storeRows(folder, [...written.values()], held);
-    return outcomes;
+    return implied.length ? [...outcomes, ...(await submit(folder, writer, implied))] : outcomes;
 }
 
 /** As `submit`, but one refusal is thrown, which undoes them all. Gives the versions kept. */
