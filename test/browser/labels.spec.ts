@@ -53,8 +53,10 @@ test('offline, a slip is only offered, and a clash is explained but can be saved
     await page.getByRole('radio', { name: 'Only when needed' }).click();
     await page.getByRole('button', { name: 'Save medicine' }).click();
 
+    await expect(page.getByText('My GTN spray and Sildenafil')).toBeVisible();
+    await expectAccessible(page);
     await page.getByRole('button', { name: 'Serious clash with Sildenafil' }).click();
     await expect(warning).toContainText('With Sildenafil:');
-    await expect(page.getByRole('heading', { name: 'About Nitroglycerin' })).toBeVisible();
+    await expect(page.getByText('Checked as Nitroglycerin')).toBeVisible();
     await expectAccessible(page);
 });
