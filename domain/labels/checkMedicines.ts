@@ -31,7 +31,7 @@ export interface LabelSource {
 }
 
 /** The label that was chosen for it, and those of any further ingredients that its name gives. */
-export function labelsOf(medicine: NamedMedicine, source: LabelSource): CheckableLabel[] {
+function labelsOf(medicine: NamedMedicine, source: LabelSource): CheckableLabel[] {
     const chosen = medicine.labelSetId ? source.find(medicine.labelSetId) : undefined;
     const named = source.recognise(medicine.name);
     if (!chosen) return named;
@@ -45,26 +45,37 @@ function worstBetween(ours: CheckableLabel[], theirs: CheckableLabel[]): Interac
         .sort(bySeriousness)[0];
 }
 
+/** False for free text such as "amlodipine/benazepril", of which only one part is known. */
+function isWhollyKnown({ name, labelSetId }: NamedMedicine, source: LabelSource): boolean {
+    if (labelSetId && source.find(labelSetId)) return true;
+    const unknown = name.split(/[/+]/).filter((part) => !source.recognise(part).length);
+    return source.recognise(name).length > 0 && !unknown.some((part) => /^\s*[a-z]{5}/i.test(part));
+}
+
 /** Checks medicines that are taken together, and gives each one's result by its id. */
 export function checkMedicines(
     medicines: NamedMedicine[],
     source: LabelSource,
 ): Map<string, MedicineCheck> {
-    const all = medicines.map((medicine) => ({ ...medicine, labels: labelsOf(medicine, source) }));
+    const all = medicines.map((medicine) => ({
+        ...medicine,
+        labels: labelsOf(medicine, source),
+        isKnown: isWhollyKnown(medicine, source),
+    }));
     return new Map(
         all.map((medicine) => {
-            const others = all.filter((other) => other !== medicine);
-            const clashes = others.flatMap(({ id, name, labels }): Clash[] => {
+            const check: MedicineCheck = { checkedAs: [], notCheckedWith: [], clashes: [] };
+            for (const { id, name, labels, isKnown } of all.filter((other) => other !== medicine)) {
                 const worst = worstBetween(medicine.labels, labels);
-                return worst ? [{ ...worst, other: { id, name } }] : [];
-            });
-            const check = {
-                checkedAs: medicine.labels.map(({ title }) => title),
-                notCheckedWith: others
-                    .filter(({ labels }) => !labels.length)
-                    .map(({ name }) => name),
-                clashes: clashes.sort(bySeriousness),
-            };
+                // The known part of a medicine is enough to warn, but never to reassure.
+                const holds = worst?.level !== 'expected' || (isKnown && medicine.isKnown);
+                if (worst && holds) check.clashes.push({ ...worst, other: { id, name } });
+                else if (!isKnown) check.notCheckedWith.push(name);
+            }
+            check.clashes.sort(bySeriousness);
+            if (medicine.isKnown || check.clashes.length) {
+                check.checkedAs = medicine.labels.map(({ title }) => title);
+            }
             return [medicine.id, check];
         }),
     );

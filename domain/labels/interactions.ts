@@ -49,6 +49,16 @@ function mentionOf(other: LabelFacts, label: CheckableLabel): Finding | undefine
     return reason ? { level: 'mentioned', reason, quotedFrom: label.title } : undefined;
 }
 
+function findingFor(one: CheckableLabel, other: CheckableLabel): Finding | undefined {
+    const ruled = worstWarning(one, other);
+    // A calm rule on one ingredient must not silence a label's text about another.
+    const isCovered = [one, other].every(
+        (label) => !('unbundled' in label && label.unbundled?.length),
+    );
+    if (ruled && (isCovered || ruled.level !== 'expected')) return ruled;
+    return mentionOf(other, one) ?? mentionOf(one, other) ?? ruled;
+}
+
 /** One finding for each pair of labels in which either warns of the other; the worst come first. */
 export function findInteractions(labels: CheckableLabel[]): Interaction[] {
     // In a fixed order, so that both medicines of a pair quote the same label.
@@ -56,8 +66,7 @@ export function findInteractions(labels: CheckableLabel[]): Interaction[] {
     return sorted
         .flatMap((one, index) =>
             sorted.slice(index + 1).flatMap((other): Interaction[] => {
-                const found =
-                    worstWarning(one, other) ?? mentionOf(other, one) ?? mentionOf(one, other);
+                const found = findingFor(one, other);
                 return found ? [{ ...found, labelSetIds: [one.labelSetId, other.labelSetId] }] : [];
             }),
         )

@@ -45,6 +45,8 @@ export interface LabelPicture {
 export interface Label extends LabelFacts {
     /** `bundled` is our own summary; `imported` is an official label's text. */
     origin: 'bundled' | 'imported';
+    /** The ingredients of an imported label that no bundled one covers. */
+    unbundled?: string[];
     sections: Sections;
     imageUrls: string[];
     pictures: LabelPicture[];

@@ -106,6 +106,21 @@ describe('medicines typed as free text', () => {
         expect(checkTyped('Warfarin', 'Herbal drops').notCheckedWith).toEqual(['Herbal drops']);
     });
 
+    test('a combination that is known only in part can warn, but never reassures', () => {
+        expect(checkTyped('amlodipine/benazepril', 'Zocor').clashes).toMatchObject([
+            { level: 'caution' },
+        ]);
+        expect(checkTyped('amlodipine/benazepril', 'Entresto')).toMatchObject({
+            checkedAs: [],
+            clashes: [],
+        });
+        expect(checkTyped('Entresto 49/51 tablets', 'amlodipine/benazepril')).toEqual({
+            checkedAs: ['Sacubitril/valsartan'],
+            notCheckedWith: ['amlodipine/benazepril'],
+            clashes: [],
+        });
+    });
+
     test('the name stands in for a label that is not on the device', () => {
         const medicines = [
             { id: 'a', name: 'Viagra', labelSetId: 'not-fetched-yet' },

@@ -132,3 +132,20 @@ test('an imported label that warns of nothing still has every warning of its bun
         expect([substance, levels(imported)]).toEqual([substance, levels(own)]);
     }
 });
+
+test('an imported ingredient that is not bundled gets the rules of the class that its name shows', () => {
+    const benazepril = labelOf({ substance: 'BENAZEPRIL HYDROCHLORIDE', base: 'BENAZEPRILAT' });
+    expect(findInteractions([benazepril, bundled.find('sacubitril-valsartan')])).toMatchObject([
+        { level: 'avoid' },
+    ]);
+});
+
+test('a calm rule gives way to the text only where an ingredient is not bundled', () => {
+    const sections = section('34073-7', '', 'Use beta blockers with caution.');
+    const levelOf = (base: string) =>
+        findInteractions([
+            labelOf({ substance: base, base, sections }),
+            bundled.find('bisoprolol'),
+        ])[0].level;
+    expect([levelOf('AMLODIPINE'), levelOf('FELODIPINE')]).toEqual(['expected', 'mentioned']);
+});

@@ -2,7 +2,7 @@ import type { Form } from '../forms';
 import type { Substance } from '../ingredients';
 import { attributeAt, descendants, select, textAt, type XmlElement } from './xml';
 
-export interface SplProduct {
+interface SplProduct {
     name: string;
     genericName: string;
     form: string;

@@ -5,9 +5,10 @@ import { officialUrl } from '../addresses';
 import { bundled } from '../bundled/bundled';
 import type { SplFacts } from '../import/splDocument';
 import { ingredientsOf } from '../ingredients';
+import { classesByName } from '../rules/classes';
 import { warningsFor } from '../rules/rules';
 
-export interface ImportedRow {
+interface ImportedRow {
     setId: string;
     facts: SplFacts;
     sections: Sections;
@@ -20,8 +21,12 @@ export function importedLabel({ setId, facts, sections }: ImportedRow): Label {
     const contained = bundled.labels.filter((label) =>
         label.ingredients.every((name) => ingredients.includes(name)),
     );
-    const classes = distinct(contained.flatMap((label) => label.classes));
     const known = contained.flatMap((label) => label.ingredients);
+    const unbundled = ingredients.filter((name) => !known.includes(name));
+    const classes = distinct([
+        ...contained.flatMap((label) => label.classes),
+        ...unbundled.flatMap(classesByName),
+    ]);
     return {
         ...shown,
         labelSetId: setId,
@@ -29,10 +34,8 @@ export function importedLabel({ setId, facts, sections }: ImportedRow): Label {
         subtitle: `Official US label (${[...facts.forms, maker].filter(Boolean).join(', ')})`,
         ingredients,
         classes,
-        knownAs: distinct([
-            ...ingredients.filter((name) => !known.includes(name)),
-            ...contained.flatMap((label) => label.knownAs),
-        ]),
+        unbundled,
+        knownAs: distinct([...unbundled, ...contained.flatMap((label) => label.knownAs)]),
         warnings: warningsFor([...ingredients, ...classes]),
         sections,
         imageUrls: [],

@@ -67,7 +67,7 @@ export const CLASS_WORDS = {
     tricyclic: ['tricyclic'],
 } satisfies Record<string, string[]>;
 
-export type MedicineClass = keyof typeof CLASS_WORDS;
+type MedicineClass = keyof typeof CLASS_WORDS;
 
 /** A member of the class on the left belongs to those on the right too. */
 const WIDER: Partial<Record<MedicineClass, MedicineClass[]>> = {
@@ -101,4 +101,22 @@ const WIDER: Partial<Record<MedicineClass, MedicineClass[]>> = {
 
 export function withWiderClasses(classes: MedicineClass[]): MedicineClass[] {
     return distinct(classes.flatMap((name) => [name, ...withWiderClasses(WIDER[name] ?? [])]));
+}
+
+/** International names end alike within these classes. */
+const ENDINGS: [RegExp, MedicineClass][] = [
+    [/pril(at)?\b/, 'ace-inhibitor'],
+    [/sartan\b/, 'arb'],
+    [/[^z]olol\b/, 'beta-blocker'],
+    [/dipine\b/, 'dihydropyridine'],
+    [/(coxib|fenac|oxicam|profen)\b/, 'nsaid'],
+    [/afil\b/, 'pde5-inhibitor'],
+    [/vastatin\b/, 'statin'],
+];
+
+/** What its name tells of an ingredient that has no bundled label. */
+export function classesByName(ingredient: string): MedicineClass[] {
+    return withWiderClasses(
+        ENDINGS.flatMap(([ending, name]) => (ending.test(ingredient) ? [name] : [])),
+    );
 }

@@ -30,6 +30,7 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
     if (!pairs.length) return advice;
     return (
         <Section title={t('section.interactions')}>
+            {advice}
             {pairs.sort(bySeriousness).map(({ id, other, level, reason, quotedFrom: title }) => (
                 <Row
                     key={id + other.id}
@@ -38,7 +39,6 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
                     detail={`${t(`banner.${level}`)}. ${title ? t('quote', { title, reason }) : reason}`}
                 />
             ))}
-            {advice}
         </Section>
     );
 }
