@@ -4,7 +4,7 @@ import { questionnaireOf } from './catalogue';
 import type { AnswerValues, Question, Questionnaire } from './questionnaire';
 import type { Answers } from './records';
 
-export interface Score {
+interface Score {
     points: number;
     outOf: number;
     /** Such as "mild". */
@@ -12,7 +12,7 @@ export interface Score {
 }
 
 /** A completed questionnaire, in words fit to show. */
-export interface Outcome {
+interface Outcome {
     title: string;
     leadIn: string;
     /** `answer` is `null` where an optional question was left empty. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Icon, type IconName, Inline, makeStyles, Text } from 'src/components/ui';
@@ -20,7 +20,7 @@ interface Props {
     otherName: string;
 }
 
-export function MessageBubble({ bubble, otherName }: Props): ReactNode {
+export const MessageBubble = memo(function MessageBubble({ bubble, otherName }: Props): ReactNode {
     const { t } = useTranslation('messages');
     const styles = useStyles();
     const { state, message } = bubble;
@@ -41,7 +41,7 @@ export function MessageBubble({ bubble, otherName }: Props): ReactNode {
             {bubble.state === 'undeliverable' && <Undelivered unsent={bubble.unsent} />}
         </Column>
     );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
     bubble: {

@@ -41,5 +41,5 @@ export function PatientBar({ onClose }: Props): ReactNode {
 const useStyles = makeStyles(({ colors, space }) => ({
     bar: { backgroundColor: colors.card },
     identity: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.xs },
-    words: { rowGap: space.none },
+    words: { rowGap: space.none, paddingVertical: space.xs },
 }));

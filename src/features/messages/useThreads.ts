@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { ServerFrame } from 'domain/messages/frames';
 import type { InboxThread } from 'domain/patients/patientList';
 import { getInbox } from 'src/api/patients';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -16,13 +17,15 @@ export function useThreads(): UseQueryResult<ThreadSummary[]> {
     );
 }
 
+const isAboutAMessage = (frame: ServerFrame): boolean => 'message' in frame;
+
 /** A professional's threads, from the server, since their device holds only the open folder. */
 export function useInbox(): UseQueryResult<InboxThread[]> {
     const { user, api } = useSession();
     return useLiveQuery({
         name: 'inbox',
         read: () => getInbox(api),
-        staleAfter: (frame) => 'message' in frame,
+        staleAfter: isAboutAMessage,
         enabled: user.role === 'professional',
     });
 }

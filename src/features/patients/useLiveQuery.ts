@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { ServerFrame } from 'domain/messages/frames';
 import { MINUTE, SECOND } from 'domain/time/units';
@@ -8,6 +8,7 @@ import { useSession } from 'src/context/account/AccountProvider';
 interface LiveRead<Result> {
     name: string;
     read: () => Promise<Result>;
+    /** The same function at each render, or a renewal that is waiting would be dropped. */
     staleAfter: (frame: ServerFrame) => boolean;
     enabled?: boolean;
 }
@@ -19,9 +20,8 @@ const SHORTEST_GAP = SECOND;
 
 /** A professional's read from the server, renewed on the socket's word and kept only while shown. */
 export function useLiveQuery<Result>(live: LiveRead<Result>): UseQueryResult<Result> {
-    const { name, read, enabled } = live;
+    const { name, read, staleAfter, enabled } = live;
     const { socket, queries } = useSession();
-    const staleAfter = useEffectEvent(live.staleAfter);
 
     useEffect(() => {
         const filter = { queryKey: [LIVE, name] };
@@ -46,7 +46,7 @@ export function useLiveQuery<Result>(live: LiveRead<Result>): UseQueryResult<Res
             stopListening();
             clearTimeout(timer);
         };
-    }, [name, queries, socket]);
+    }, [name, queries, socket, staleAfter]);
 
     return useQuery({
         queryKey: [LIVE, name],

@@ -16,12 +16,14 @@ function patientIn(frame: ServerFrame): string | undefined {
     return 'patientId' in frame ? frame.patientId : undefined;
 }
 
+const isAboutAPatient = (frame: ServerFrame): boolean => patientIn(frame) !== undefined;
+
 export function usePatients(): UseQueryResult<ListedPatient[]> {
     const { api } = useSession();
     const patients = useLiveQuery({
         name: 'patients',
         read: () => getPatients(api),
-        staleAfter: (frame) => patientIn(frame) !== undefined,
+        staleAfter: isAboutAPatient,
     });
     const { refetch } = patients;
     useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -35,7 +37,7 @@ export function useOverview(): UseQueryResult<ListedPatient> {
     return useLiveQuery({
         name: `overview/${patientId}`,
         read: () => getOverview(api, patientId),
-        staleAfter: (frame) => patientIn(frame) === patientId,
+        staleAfter: useCallback((frame) => patientIn(frame) === patientId, [patientId]),
     });
 }
 
