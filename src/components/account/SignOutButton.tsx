@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, useCommand, useDialog } from 'src/components/ui';
 import { useAccount, useSession } from 'src/context/account/AccountProvider';
+import { holdsUnsavedSession } from 'src/features/training/checkpoints';
 
 interface Props {
     kind: 'secondary' | 'link';
@@ -18,7 +19,7 @@ export function SignOutButton({ kind }: Props): ReactNode {
     const signOut = useCommand(async () => {
         if ((await store.outbox.count()).waiting > 0) await sync.now();
         const { waiting, refused } = await store.outbox.count();
-        const count = waiting + refused;
+        const count = waiting + refused + Number(await holdsUnsavedSession(store.values));
         const question =
             count > 0
                 ? {

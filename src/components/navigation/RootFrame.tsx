@@ -1,12 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { Slot, SplashScreen } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 
-import { useTheme } from 'src/components/ui';
+import { Themed } from 'src/components/ui/Themed';
 import { useAccount, useAccountState } from 'src/context/account/AccountProvider';
 import { useDevice } from 'src/context/device';
 import { i18n } from 'src/locales/i18n';
@@ -18,16 +16,9 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootFrame(): ReactNode {
     const { tabLock } = useDevice();
-    const { dark, colors } = useTheme();
-    const navigationTheme = useMemo(() => {
-        const base = dark ? DarkTheme : DefaultTheme;
-        return { ...base, colors: { ...base.colors, background: colors.page } };
-    }, [dark, colors]);
-
     return (
         <I18nextProvider i18n={i18n}>
-            <ThemeProvider value={navigationTheme}>
-                <StatusBar />
+            <Themed>
                 {tabLock ? (
                     <OneTabOnly lock={tabLock}>
                         <Routes />
@@ -35,7 +26,7 @@ export function RootFrame(): ReactNode {
                 ) : (
                     <Routes />
                 )}
-            </ThemeProvider>
+            </Themed>
         </I18nextProvider>
     );
 }

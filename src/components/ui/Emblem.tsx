@@ -17,15 +17,14 @@ const RADIUS = 72;
 /** An icon on concentric discs, like a pulse spreading. */
 export function Emblem({ icon, tone = 'brand' }: Props): ReactNode {
     const { colors } = useTheme();
-    const { ink } = tones[tone];
-    // The brand's ink turns muddy when thinned, so its discs take the corner's rose.
-    const [fill, strength] = tone === 'brand' ? [colors.corner, 1] : [colors[ink], 0.18];
+    const { ink, fill } = tones[tone];
+    const disc = colors[tone === 'brand' ? 'corner' : fill];
     const centre = { cx: RADIUS, cy: RADIUS };
     return (
         <View aria-hidden style={styles.emblem}>
             <Svg width={RADIUS * 2} height={RADIUS * 2} style={StyleSheet.absoluteFill}>
-                <Circle {...centre} r={RADIUS} fill={fill} opacity={strength * 0.45} />
-                <Circle {...centre} r={RADIUS - 15} fill={fill} opacity={strength} />
+                <Circle {...centre} r={RADIUS} fill={disc} opacity={0.5} />
+                <Circle {...centre} r={RADIUS - 15} fill={disc} />
                 <Circle {...centre} r={RADIUS - 30} fill={colors.row} />
             </Svg>
             <Icon name={icon} size="huge" color={ink} />

@@ -72,7 +72,7 @@ export function Screen(props: Props): ReactNode {
                 {pinned && bottom}
             </AboveKeyboard>
             {focused && wideWindow && (
-                <View style={styles.aboveFooter}>
+                <View style={[styles.over, Boolean(footer) && styles.aboveFooter]}>
                     <ToastOutlet />
                 </View>
             )}
@@ -94,9 +94,6 @@ const useStyles = makeStyles(({ size, space }) => ({
     content: { flexGrow: 1, paddingTop: space.xs, paddingBottom: space.lg },
     footer: { paddingTop: space.md, paddingBottom: space.lg },
     footerAtEnd: { width: '50%', alignSelf: 'flex-end', paddingLeft: space.md / 2 },
-    aboveFooter: {
-        ...StyleSheet.absoluteFillObject,
-        bottom: size.control + space.xxl,
-        pointerEvents: 'box-none',
-    },
+    over: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+    aboveFooter: { bottom: size.control + space.xxl },
 }));

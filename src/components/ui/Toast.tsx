@@ -85,8 +85,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     anchor: {
         position: 'absolute',
         bottom: space.md,
-        left: space.md,
-        right: space.md,
+        left: space.gutter,
+        right: space.gutter,
         alignItems: 'center',
         pointerEvents: 'box-none',
     },

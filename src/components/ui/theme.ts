@@ -1,22 +1,24 @@
-import { Platform, StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from 'designs/colors';
 import { radius, size, space } from 'designs/space';
 import { type TextVariant, typeScale, WEB_FONT } from 'designs/type';
 
 interface Theme {
-    dark: boolean;
     colors: Colors;
     space: typeof space;
     radius: typeof radius;
     size: typeof size;
 }
 
-const light: Theme = { dark: false, colors: lightColors, space, radius, size };
-const dark: Theme = { ...light, dark: true, colors: darkColors };
+export const lightTheme: Theme = { colors: lightColors, space, radius, size };
+export const darkTheme: Theme = { ...lightTheme, colors: darkColors };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-    return useColorScheme() === 'dark' ? dark : light;
+    return use(ThemeContext);
 }
 
 /** A hook that gives a component its styles, built once for each theme. */
