@@ -60,10 +60,21 @@ export function planOf(medicine: Medicine, changes: RegimenChange[]): MedicinePl
     return { medicine, periods };
 }
 
-export function plansOf(medicines: Medicine[], changes: RegimenChange[]): MedicinePlan[] {
-    const byMedicine = new Map(medicines.map(({ id }) => [id, [] as RegimenChange[]]));
-    for (const change of changes) byMedicine.get(change.medicineId)?.push(change);
-    return medicines.map((medicine) => planOf(medicine, byMedicine.get(medicine.id) ?? []));
+/** A plan among `earlier` that is made of the same changes is not worked out again. */
+export function plansOf(
+    medicines: Medicine[],
+    changes: RegimenChange[],
+    earlier: MedicinePlan[] = [],
+): MedicinePlan[] {
+    const byMedicine = new Map(medicines.map(({ id }) => [id, new Map<string, RegimenChange>()]));
+    for (const change of changes) byMedicine.get(change.medicineId)?.set(change.id, change);
+    return medicines.map((medicine) => {
+        const own = byMedicine.get(medicine.id);
+        const periods = earlier.find((plan) => plan.medicine.id === medicine.id)?.periods ?? [];
+        const isSame =
+            periods.length === own?.size && periods.every(({ change }) => own.has(change.id));
+        return isSame ? { medicine, periods } : planOf(medicine, [...(own?.values() ?? [])]);
+    });
 }
 
 /** What a new medicine's first regimen is worked out on, before either is saved. */

@@ -5,7 +5,7 @@ import { MOST_PHOTO_CHARACTERS } from 'domain/medicines/records';
 import { link, newPatient, newProfessional } from '../support/accounts';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { MEDICINE_ID, MedicineDevice } from '../support/medicineDevice';
-import { choose, field, press } from '../support/medicineEditor';
+import { choose, field, press, shows } from '../support/medicineEditor';
 import { cutOff } from '../support/portal';
 import { seed } from '../support/seed';
 import type { TestServer } from '../support/server';
@@ -21,9 +21,6 @@ async function prescribe(server: TestServer) {
     await seed(nurse, patient.user.id, ...writes!);
     return { patient, nurse, folder: `/patients/${patient.user.id}` };
 }
-
-const shows = (page: Page, text: string) =>
-    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test('a dose raised while the patient moves its time offline is raised to both', async ({
     server,
@@ -76,7 +73,7 @@ test('a dose raised while the patient moves its time offline is raised to both',
     await shows(portal, 'Stopped Ramipril');
 });
 
-/** A large photo of noise, which compresses worst, with a comment where a camera writes its place. */
+/** A large photo of noise, which compresses worst, with a place in its Exif segment. */
 async function cameraPhoto(page: Page) {
     const address = await page.evaluate(() => {
         const canvas = Object.assign(document.createElement('canvas'), {
@@ -126,7 +123,7 @@ test('the patient’s own photo is made small, loses its location and reaches th
     expect(Buffer.from(jpegBase64, 'base64').includes('GPS 40')).toBe(false);
 
     await phone.goto('/agenda');
-    const dose = phone.getByRole('button', { name: /^Ramipril 5 mg 1 tablet/ });
+    const dose = phone.getByRole('button', { name: /^Ramipril 5 mg 08:00/ });
     await expect(dose.locator('img')).toHaveJSProperty('naturalWidth', 800);
     await expectAccessible(phone);
 });

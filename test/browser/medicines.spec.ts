@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { newPatient } from '../support/accounts';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { beginMedicine, choose, field, press } from '../support/medicineEditor';
+import { beginMedicine, choose, field, press, shows } from '../support/medicineEditor';
 import { setTime } from '../support/portal';
 
 async function saveAs(page: Page, sentence: string) {
@@ -116,15 +116,13 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
 }) => {
     server.clock.set(new Date('2027-01-11T12:00+01:00'));
     const page = await open(await newPatient(server), { path: '/treatment' });
-    const shows = (text: string | RegExp) =>
-        expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
     await press(page, 'Add medicine or treatment');
     await field(page, 'Name').fill('Night <b>tablet</b>');
     await field(page, 'Dose per intake').fill('1,000');
     await press(page, 'Save medicine');
-    await shows('Do you mean 1000 or 1?');
-    await shows('Choose how often');
+    await shows(page, 'Do you mean 1000 or 1?');
+    await shows(page, 'Choose how often');
     await press(page, 'Back');
     await press(page, 'Keep editing');
     await field(page, 'Dose per intake').fill('1');
@@ -136,18 +134,21 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     await press(page, 'Edit');
     await field(page, 'Time 1').fill('00:30');
     await press(page, 'Save medicine');
-    await shows('From today at 23:30 to tomorrow at 00:30 is 1 hour, instead of 24 hours.');
+    await shows(
+        page,
+        'Today at 23:30 and tomorrow at 00:30 are 1 hour apart, instead of 24 hours.',
+    );
     await press(page, 'Leave out tomorrow at 00:30');
-    await shows('Changed by you');
+    await shows(page, 'Changed by you');
 
     await press(page, 'Count my supply');
     await page.getByLabel('How many do you have now?').fill('4');
     await press(page, 'Save');
-    await shows(/Runs out in \d days/);
+    await shows(page, /Runs out in \d days/);
     await press(page, 'I got more');
     await page.getByLabel('How many did you get?').fill('28');
     await press(page, 'Save');
-    await shows('32 tablets left');
+    await shows(page, '32 tablets left');
     await expectAccessible(page);
 
     await press(page, 'Pause');
@@ -155,24 +156,24 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     await choose(page, 'An operation or dental work');
     await expectAccessible(page);
     await press(page, 'Pause medicine');
-    await shows('Paused, starts again 16 January');
+    await shows(page, 'Paused, starts again 16 January');
     await press(page, 'Resume now');
-    await shows('Resumed by you');
+    await shows(page, 'Resumed by you');
 
     await press(page, 'Stop');
     await press(page, 'Stop medicine');
-    await shows('Choose a reason');
+    await shows(page, 'Choose a reason');
     await choose(page, 'Side effects');
     await press(page, 'Stop medicine');
-    await shows('Stopped today');
+    await shows(page, 'Stopped today');
     await press(page, 'Restart');
     await press(page, 'Save medicine');
-    await shows('Restarted by you');
+    await shows(page, 'Restarted by you');
 
     const address = page.url();
     await press(page, 'Delete: added by mistake');
     await press(page, 'Delete');
-    await shows('No medicines yet');
+    await shows(page, 'No medicines yet');
     await page.goto(address);
-    await shows('We can’t find that');
+    await shows(page, 'We can’t find that');
 });

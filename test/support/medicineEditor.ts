@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const press = (within: Page | Locator, name: string | RegExp) =>
     within.getByRole('button', { name, exact: true }).click();
@@ -28,3 +28,7 @@ export async function beginMedicine(
     await page.keyboard.type(amount);
     await choose(page, howOften);
 }
+
+/** The screens behind the current one keep their text, so only visible text counts. */
+export const shows = (page: Page, text: string | RegExp) =>
+    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

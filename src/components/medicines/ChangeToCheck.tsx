@@ -35,7 +35,11 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
     const { change } = periods.at(-1) ?? periods[0];
     const state = currentState(plan, now);
     const crossed = periods.some(({ conflict }) => conflict);
-    const differences = before && isActive(state) ? differencesBetween(before, after, today) : [];
+    const isHalted = !isActive(state) || state === 'paused';
+    // A pause that has begun has a banner of its own.
+    const compared = before && (isHalted ? { ...before, pause: after.pause } : before);
+    const differences =
+        compared && isActive(state) ? differencesBetween(compared, after, today) : [];
     return (
         <Column gap="sm">
             <Row
@@ -47,7 +51,7 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
                 leading={<MedicinePicture medicineId={id} kind={kind} form={after.dosing.form} />}
                 onPress={() => router.push(`/medicines/${id}`)}
             >
-                {isActive(state) && (crossed || !differences.length) && (
+                {!isHalted && (crossed || !differences.length) && (
                     <Text variant="label">{regimenSentence(after, today)}</Text>
                 )}
             </Row>
@@ -58,7 +62,7 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
                     message={t('check.crossedAdvice')}
                 />
             )}
-            {(!isActive(state) || state === 'paused') && (
+            {isHalted && (
                 <Banner
                     tone="warning"
                     icon={STATE_LOOKS[state].icon}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, useCommand } from 'src/components/ui';
+import { Button, Card, Column, useCommand } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
@@ -18,9 +18,11 @@ export function ChangesToCheck(): ReactNode {
     const count = unchecked.length;
     return (
         <Card tab={{ label: t('check.title', { count }), tone: 'info', icon: 'swap-horizontal' }}>
-            {unchecked.map((changes) => (
-                <ChangeToCheck key={changes.plan.medicine.id} {...changes} />
-            ))}
+            <Column gap="xl">
+                {unchecked.map((changes) => (
+                    <ChangeToCheck key={changes.plan.medicine.id} {...changes} />
+                ))}
+            </Column>
             <Button
                 kind="secondary"
                 icon="checkmark"

@@ -27,7 +27,7 @@ export function momentWords(instant: string, zone: string, today: string): strin
 
 export function gapWords(gap: Gap, zone: string, today: string): string {
     return t('ask.gap.message', {
-        earlier: momentWords(gap.earlier.dueAt, zone, today),
+        earlier: capitalised(momentWords(gap.earlier.dueAt, zone, today)),
         later: momentWords(gap.later.dueAt, zone, today),
         gap: formatDuration(gap.minutes * MINUTE),
         usual: formatDuration(gap.usualMinutes * MINUTE),

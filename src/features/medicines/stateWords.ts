@@ -2,6 +2,7 @@ import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicine
 import type { Pause, Regimen } from 'domain/medicines/regimen';
 import type { SupplyOutlook } from 'domain/medicines/supply';
 import { localDate } from 'domain/time/zone';
+import { placeOf } from 'src/features/agenda/words';
 import { formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
@@ -33,7 +34,7 @@ export function pauseWords({ from, resumeOn }: Pause, today: string): string {
 
 /** New York time */
 export function zoneWords(zone: string): string {
-    return t('state.zone', { place: zone.replace(/.*\//, '').replaceAll('_', ' ') });
+    return t('state.zone', { place: placeOf(zone) });
 }
 
 /** What today's dosing does not tell: a coming step, pause or end, or another zone's clocks. */

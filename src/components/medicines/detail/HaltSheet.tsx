@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HALT_REASONS, haltForm } from 'domain/medicines/haltForm';
@@ -18,7 +18,6 @@ import {
     useToast,
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useNow } from 'src/features/records/useNow';
 import { formatFacts } from 'src/locales/format';
 
 import { useSaveQuestions } from '../useSaveQuestions';
@@ -34,7 +33,8 @@ export function HaltSheet({ halt, plan, onClose }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { records, viewer, zone } = useFolder();
     const toast = useToast();
-    const now = useNow();
+    // Held still, so that the form's dates do not turn invalid when midnight passes.
+    const [now] = useState(() => new Date());
     const today = localDate(now, zone);
     const { name, kind } = plan.medicine;
     const { shorterGap } = useSaveQuestions()(kind);

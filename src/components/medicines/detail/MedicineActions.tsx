@@ -65,17 +65,13 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
         <Column gap="sm">
             {pause && (
                 <Button
+                    kind="secondary"
                     icon="play"
                     label={t(state === 'paused' ? 'actions.resume' : 'actions.cancelPause')}
                     onPress={resume.run}
                 />
             )}
-            <Button
-                kind={pause ? 'secondary' : 'primary'}
-                icon="create-outline"
-                label={t('common:edit')}
-                onPress={edit}
-            />
+            <Button icon="create-outline" label={t('common:edit')} onPress={edit} />
             <Grid minWidth={pause ? 170 : 115} gap="sm">
                 <Button
                     kind="secondary"

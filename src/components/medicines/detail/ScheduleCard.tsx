@@ -9,6 +9,8 @@ import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
 import { Card, Column, Inline, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { changeWords } from 'src/features/medicines/changeWords';
 import { capitalised, dosingWords, stepsWords } from 'src/features/medicines/scheduleWords';
 import { pauseWords, stateWords, zoneWords } from 'src/features/medicines/stateWords';
 import { formatDate, formatRelativeDay } from 'src/locales/format';
@@ -35,12 +37,14 @@ function Fact({ label, value }: { label: string; value?: string | false | null }
 export function ScheduleCard({ plan, now }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { zone } = useFolder();
+    const authorName = useAuthorName();
     const { id, kind, reason } = plan.medicine;
     const today = localDate(now, zone);
     const regimen = currentRegimen(plan, now);
     const state = currentState(plan, now);
     const { dosing, steps, pause, startDate, endDate } = regimen;
     const schedule = capitalised(dosingWords(dosing));
+    const halt = haltOf(plan, now);
     const next = dosing.repeat.kind !== 'daily' && nextDose(plan, now);
     const dates = { start: formatDate(startDate), end: endDate && formatDate(endDate) };
 
@@ -60,7 +64,9 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 </Column>
             </Inline>
             <AsNeededLog plan={plan} />
-            <Fact label={t('detail.why')} value={haltOf(plan, now)?.reason} />
+            {halt && (
+                <Fact label={changeWords(halt, authorName(halt.createdBy))} value={halt.reason} />
+            )}
             <Fact label={t('editor.instructions')} value={regimen.instructions} />
             <Fact label={t('detail.next')} value={next && formatRelativeDay(next.date, today)} />
             <Fact label={t('changes.topic.steps')} value={stepsWords(steps, today)} />
@@ -72,7 +78,7 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 label={t('changes.topic.zone')}
                 value={regimen.zone !== zone && zoneWords(regimen.zone)}
             />
-            <Fact label={t('editor.reason')} value={reason} />
+            <Fact label={t('editor.reasonHint')} value={reason} />
             <Fact
                 label={t('detail.dates')}
                 value={t(endDate ? 'detail.fromTo' : 'detail.from', dates)}

@@ -4,23 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
 import type { Saving } from 'domain/medicines/editor/saveDraft';
-import { addDays } from 'domain/time/calendar';
-import {
-    Button,
-    DateField,
-    Grid,
-    InputField,
-    RadioField,
-    SaveButton,
-    Screen,
-    useSaveForm,
-    useToast,
-} from 'src/components/ui';
+import { InputField, Row, SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
 import { useToday } from 'src/features/medicines/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useSaveQuestions } from '../useSaveQuestions';
+import { DateFields } from './DateFields';
 import { DaysFields } from './DaysFields';
 import { NameFields } from './NameFields';
 import { ReadBack } from './ReadBack';
@@ -54,10 +44,7 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
         },
     });
     const { control } = form;
-    const [kind, labelSetId, changeLater] = useWatch({
-        control,
-        name: ['kind', 'labelSetId', 'changeLater'],
-    });
+    const [kind, labelSetId] = useWatch({ control, name: ['kind', 'labelSetId'] });
     const [unfolded, setUnfolded] = useState(
         values.repeat !== 'daily' || values.steps.length > 0 || values.instructions !== '',
     );
@@ -85,38 +72,10 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
                     </>
                 }
             >
-                <NameFields medicineId={plan.medicine.id} isNew={mode === 'add'} />
+                <NameFields medicineId={plan.medicine.id} mode={mode} />
                 {kind === 'drug' ? <StrengthFields labelSetId={labelSetId} /> : instructions}
                 <TimesFields />
-                {mode === 'edit' && (
-                    <RadioField
-                        compact
-                        control={control}
-                        name="changeLater"
-                        label={t(`editor.applies.${kind}`)}
-                        options={[
-                            { value: false, label: t('editor.fromNow') },
-                            { value: true, label: t('editor.fromLater') },
-                        ]}
-                    />
-                )}
-                {changeLater && (
-                    <DateField
-                        control={control}
-                        name="changeFrom"
-                        label={t('editor.changeFrom')}
-                        min={addDays(today, 1)}
-                    />
-                )}
-                <Grid minWidth={165}>
-                    <DateField control={control} name="startDate" label={t('editor.startDate')} />
-                    <DateField
-                        optional
-                        control={control}
-                        name="endDate"
-                        label={t('editor.endDate')}
-                    />
-                </Grid>
+                <DateFields isUnderWay={mode === 'edit'} today={today} />
                 <InputField
                     optional
                     control={control}
@@ -131,11 +90,9 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
                         {kind === 'drug' && instructions}
                     </>
                 ) : (
-                    <Button
-                        kind="link"
-                        icon="chevron-down"
-                        label={t('editor.more')}
-                        aria-expanded={false}
+                    <Row
+                        title={t('editor.more')}
+                        detail={t('editor.moreDetail')}
                         onPress={() => setUnfolded(true)}
                     />
                 )}

@@ -3,10 +3,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicineValues } from 'domain/medicines/editor/medicineForm';
+import type { Saving } from 'domain/medicines/editor/saveDraft';
 import { unitsOf } from 'domain/medicines/forms';
 import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { MedicineNameField } from 'src/components/labels/MedicineNameField';
-import { InputField, Segments } from 'src/components/ui';
+import { Banner, InputField, Segments } from 'src/components/ui';
 import type { LabelChoice } from 'src/features/labels/useLabelChoices';
 import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
 
@@ -16,17 +17,19 @@ const KINDS = ['drug', 'otherTreatment'] as const;
 
 interface Props {
     medicineId: string;
-    isNew: boolean;
+    mode: Saving['mode'];
 }
 
 /** What it is, and what it may clash with. */
-export function NameFields({ medicineId, isNew }: Props): ReactNode {
+export function NameFields({ medicineId, mode }: Props): ReactNode {
     const { t } = useTranslation('medicines');
-    const { control } = useFormContext<MedicineValues>();
+    const { control, formState } = useFormContext<MedicineValues>();
     const answer = useAnswer<MedicineValues>();
     const [kind, typed, labelSetId] = useWatch({ control, name: ['kind', 'name', 'labelSetId'] });
     const name = useDeferredValue(typed.trim());
     const checks = useMedicineChecks({ id: medicineId, name, labelSetId });
+    const isNew = mode === 'add';
+    const isRenamed = !isNew && name !== formState.defaultValues?.name;
 
     function choose(choice: LabelChoice | null): void {
         answer('labelSetId', choice?.labelSetId ?? null);
@@ -48,15 +51,12 @@ export function NameFields({ medicineId, isNew }: Props): ReactNode {
                 />
             )}
             {kind === 'drug' ? (
-                <>
-                    <MedicineNameField
-                        control={control}
-                        name="name"
-                        autoFocus={isNew}
-                        onChoose={choose}
-                    />
-                    <InteractionWarnings check={checks?.get(medicineId)} />
-                </>
+                <MedicineNameField
+                    control={control}
+                    name="name"
+                    autoFocus={isNew}
+                    onChoose={choose}
+                />
             ) : (
                 <InputField
                     control={control}
@@ -65,6 +65,10 @@ export function NameFields({ medicineId, isNew }: Props): ReactNode {
                     hint={t('editor.treatmentHint')}
                     autoFocus={isNew}
                 />
+            )}
+            {isRenamed && <Banner message={t(`editor.renamed.${kind}`)} />}
+            {kind === 'drug' && (mode !== 'edit' || isRenamed) && (
+                <InteractionWarnings check={checks?.get(medicineId)} />
             )}
         </>
     );

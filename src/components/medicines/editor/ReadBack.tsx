@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import type { MedicineDraft, MedicineValues } from 'domain/medicines/editor/medicineForm';
 import type { Regimen } from 'domain/medicines/regimen';
-import { makeStyles, Text } from 'src/components/ui';
+import { Text, useTextScale } from 'src/components/ui';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
 
 interface Props {
@@ -19,27 +19,14 @@ interface Props {
 /** The schedule as the app has understood it, once the fields make one. */
 export function ReadBack({ schema, seen, today }: Props): ReactNode {
     const { t } = useTranslation('medicines');
-    const styles = useStyles();
     const { control } = useFormContext<MedicineValues>();
-    const { height } = useWindowDimensions();
+    const maxHeight = (useWindowDimensions().height / 6) * useTextScale();
     // The sentence has no need of the name, so it does not wait for one.
     const draft = schema.safeParse({ ...useWatch({ control }), name: t('kind.drug') }).data;
     if (!draft) return null;
     return (
-        <ScrollView
-            style={[styles.sentence, { maxHeight: height / 6 }]}
-            tabIndex={Platform.select({ web: 0 as const })}
-        >
+        <ScrollView style={{ maxHeight }} tabIndex={Platform.select({ web: 0 as const })}>
             <Text role="status">{regimenSentence(scheduleOf(draft, seen), today)}</Text>
         </ScrollView>
     );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-    sentence: {
-        marginTop: -space.sm,
-        paddingTop: space.sm,
-        borderTopWidth: 1,
-        borderColor: colors.line,
-    },
-}));

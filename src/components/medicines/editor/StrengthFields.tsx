@@ -44,6 +44,7 @@ export function StrengthFields({ labelSetId }: Props): ReactNode {
                     control={control}
                     name="strength"
                     label={t('editor.strength')}
+                    placeholder={t('editor.strengthHint')}
                     autoCapitalize="none"
                     autoComplete="off"
                     autoCorrect={false}

@@ -2,8 +2,18 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { space } from 'designs/space';
+import { typeScale } from 'designs/type';
 import type { DosingValues } from 'domain/medicines/editor/dosingValues';
-import { Column, Grid, IconButton, Inline, NumberField, TimeField } from 'src/components/ui';
+import {
+    Column,
+    Grid,
+    IconButton,
+    Inline,
+    NumberField,
+    TimeField,
+    useTextScale,
+} from 'src/components/ui';
 import { unitWords } from 'src/features/medicines/doseWords';
 
 interface Props {
@@ -17,8 +27,9 @@ export function TimeRow({ index, unit, onRemove }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { control } = useFormContext<DosingValues>();
     const number = index + 1;
+    const belowLabel = typeScale.label.line * useTextScale() + space.sm;
     return (
-        <Inline gap="xs" align="flex-end">
+        <Inline gap="xs" align="flex-start">
             <Column grow>
                 <Grid minWidth={135} gap="sm">
                     <TimeField
@@ -35,11 +46,13 @@ export function TimeRow({ index, unit, onRemove }: Props): ReactNode {
                     )}
                 </Grid>
             </Column>
-            <IconButton
-                icon="close"
-                label={t('editor.removeTime', { number })}
-                onPress={onRemove}
-            />
+            <Column style={{ marginTop: belowLabel }}>
+                <IconButton
+                    icon="close"
+                    label={t('editor.removeTime', { number })}
+                    onPress={onRemove}
+                />
+            </Column>
         </Inline>
     );
 }

@@ -8,9 +8,13 @@ import {
     QUICK_TIMES,
 } from 'domain/medicines/editor/dosingValues';
 import { MOST_TIMES } from 'domain/medicines/regimen';
-import { Button, NumberField, Radios, Toggle } from 'src/components/ui';
+import { Banner, Button, NumberField, Radios, Toggle } from 'src/components/ui';
 import { useBinding } from 'src/components/ui/fields/control';
+import { useFolder } from 'src/context/folder';
+import { useAwayZone } from 'src/features/agenda/useTravel';
 import { unitWords } from 'src/features/medicines/doseWords';
+import { zoneWords } from 'src/features/medicines/stateWords';
+import { useNow } from 'src/features/records/useNow';
 
 import { LimitFields } from './LimitFields';
 import { TimeRow } from './TimeRow';
@@ -29,6 +33,8 @@ export function TimesFields(): ReactNode {
         control,
         name: ['kind', 'unit', 'whenNeeded', 'amountsDiffer'],
     });
+    const { zone } = useFolder();
+    const isAway = useAwayZone(useNow()) !== null;
     const isDrug = kind === 'drug';
     const count = whenNeeded ? 0 : rows.fields.length;
     const perTime = hasAmountPerTime({ kind, whenNeeded, amountsDiffer, times: rows.fields });
@@ -74,6 +80,12 @@ export function TimesFields(): ReactNode {
                 onChange={choose}
             />
             {whenNeeded && isDrug && <LimitFields />}
+            {count > 0 && isAway && (
+                <Banner
+                    icon="globe-outline"
+                    message={t('editor.inZone', { zone: zoneWords(zone) })}
+                />
+            )}
             {rows.fields.slice(0, count).map(({ id }, index) => (
                 <TimeRow
                     key={id}

@@ -1,0 +1,62 @@
+import { at, MedicineDevice } from 'test/support/medicineDevice';
+
+import { changeWords, differencesBetween } from '../changeWords';
+import { amountWords } from '../doseWords';
+import { regimenSentence } from '../scheduleWords';
+
+const TODAY = '2027-01-11';
+
+test.each([
+    [0.5, 'tablet', '½ tablet'],
+    [1.5, 'tablet', '1½ tablets'],
+    [0.3333, 'tablet', '⅓ tablet'],
+    [0.5, 'ml', '0.5 ml'],
+    [2, 'puff', '2 puffs'],
+    [2, 'scoops', '2 scoops'],
+    [null, '', ''],
+])('%s of %s reads "%s"', (amount, unit, words) => {
+    expect(amountWords({ amount, unit })).toBe(words);
+});
+
+test.each([
+    [
+        {
+            amountsDiffer: true,
+            times: [
+                { time: '08:00', amount: '2' },
+                { time: '20:00', amount: '.5' },
+            ],
+        },
+        '2 tablets at 08:00, ½ tablet at 20:00, every day, from today.',
+    ],
+    [
+        { repeat: 'interval', every: '2', startDate: '2027-01-12' },
+        '1 tablet at 08:00, every 2 days, from tomorrow.',
+    ],
+    [
+        { repeat: 'cycle', daysOn: '21', daysOff: '7', endDate: '2028-01-10' },
+        '1 tablet at 08:00, 21 days on and 7 off, from today until 10 January 2028.',
+    ],
+    [{ kind: 'otherTreatment', whenNeeded: true, startDate: '2026-12-01' }, 'When needed.'],
+])('%j is read back as "%s"', async (typed, sentence) => {
+    const phone = new MedicineDevice();
+    await phone.enter(typed);
+    expect(regimenSentence(phone.regimen, TODAY)).toBe(sentence);
+});
+
+test('a change lists only what differs, old beside new', async () => {
+    const phone = new MedicineDevice();
+    await phone.enter({ strength: '5 mg', instructions: 'With food' });
+    await phone.enter({ ...at('09:00'), endDate: '2027-02-01' });
+
+    const { change, before, regimen } = phone.plan.periods[1];
+    expect(changeWords(change, 'you')).toBe('Changed by you');
+    expect(differencesBetween(before!, regimen, TODAY)).toEqual([
+        {
+            topic: 'Schedule',
+            before: '1 tablet of 5 mg at 08:00, every day',
+            after: '1 tablet of 5 mg at 09:00, every day',
+        },
+        { topic: 'End date', before: 'None', after: '1 February 2027' },
+    ]);
+});
