@@ -28,7 +28,7 @@ export function recordUse(
     return confirm(use, now);
 }
 
-export interface Usage {
+interface Usage {
     lastAt: string | null;
     inLastDay: number;
     /** One more use now would go past the maximum. */

@@ -21,7 +21,7 @@ export function weeklyRule(weekdays: readonly number[]): string {
     return rule === 'mon,tue,wed,thu,fri' ? 'weekdays' : rule;
 }
 
-export type Repeat = { everyDays: number } | { weekdays: number[] };
+type Repeat = { everyDays: number } | { weekdays: number[] };
 
 export function readRule(rule: string): Repeat {
     if (rule === 'daily') return { everyDays: 1 };

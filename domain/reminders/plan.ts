@@ -4,7 +4,7 @@ import { FOLLOW_UP_AFTER } from 'domain/clinical/agenda';
 import { DAY } from 'domain/time/units';
 
 /** iOS keeps 64 waiting notifications, and not the soonest 64. */
-export const MOST_WAITING = 60;
+const MOST_WAITING = 60;
 
 /** Confirming a dose plans afresh, so further out the places go to first reminders instead. */
 const FOLLOW_UPS_AHEAD = 3 * DAY;
@@ -12,7 +12,7 @@ const FOLLOW_UPS_AHEAD = 3 * DAY;
 /** Until when each occurrence is snoozed, by its id. */
 export type Snoozes = Record<string, string>;
 
-export interface Refill {
+interface Refill {
     medicineId: string;
     name: string;
     at: string;
@@ -28,7 +28,7 @@ export type Reminder = { id: string } & (
     Shared | ({ kind: 'refill' } & Refill) | { kind: 'open-app'; at: string }
 );
 
-export interface ReminderSources {
+interface ReminderSources {
     occurrences: Occurrence[];
     snoozes: Snoozes;
     refills: Refill[];

@@ -4,7 +4,7 @@ import type { Database } from 'server/db/database';
 import { AHEAD } from './generate';
 import { rollOn } from './rollOn';
 
-export interface MissedDoses {
+interface MissedDoses {
     patientId: string;
     count: number;
     /** Hand it back as `after` to leave these out next time. */

@@ -46,15 +46,17 @@ export function AgendaScreen(): ReactNode {
     function show(day: string): void {
         setDate(day);
         scroll.current?.scrollTo({ y: 0, animated: false });
-        if (!isWide) setView('day');
+        setView('day');
     }
 
+    // Today begins with what is due. On other days the arrows come first, to step on from there.
+    const stepper = <DayStepper date={date} today={today} onChange={show} />;
     return (
         <Screen
             {...dayHeading(date, today)}
             pageTitle={t('title')}
             scrollRef={scroll}
-            wide={isWide && view === 'month'}
+            wide={isWide}
             help
         >
             <Inline>
@@ -77,16 +79,22 @@ export function AgendaScreen(): ReactNode {
             <ChangesToCheck />
             <TravelNotice now={now} />
             <Grid minWidth={280} gap="lg">
-                {view === 'month' && (
-                    <AgendaMonth selected={date} today={today} now={now} onSelect={show} />
-                )}
-                {(view === 'day' || isWide) && (
+                {view === 'day' && (
                     <Column gap="sm">
-                        {date !== today && <DayStepper date={date} today={today} onChange={show} />}
+                        {date !== today && stepper}
                         <DayList date={date} now={now} onDateChange={show} />
                         {isPatient && date === today && <PendingQuestionnaires />}
-                        {date === today && <DayStepper date={date} today={today} onChange={show} />}
+                        {date === today && stepper}
                     </Column>
+                )}
+                {(view === 'month' || isWide) && (
+                    <AgendaMonth
+                        key={date.slice(0, 7)}
+                        selected={date}
+                        today={today}
+                        now={now}
+                        onSelect={show}
+                    />
                 )}
             </Grid>
             {isPatient && <BrowserReminderNote />}

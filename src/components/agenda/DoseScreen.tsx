@@ -6,7 +6,7 @@ import { asGroup, type Group } from 'domain/agenda/day';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { calendarDate } from 'domain/input/fields';
 import { localDate } from 'domain/time/zone';
-import { Loaded, NotFoundScreen, Screen, useTextScale } from 'src/components/ui';
+import { Loaded, NotFoundScreen, Screen } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
 import { wordedFor } from 'src/features/agenda/words';
@@ -53,8 +53,6 @@ function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): React
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
     const now = useNow();
-    // With larger text, four buttons in a footer would cover the dose that they are for.
-    const buttonsScroll = useTextScale() > 1;
     const close = (): void => router.back('/agenda');
 
     const [first] = doses;
@@ -77,7 +75,7 @@ function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): React
             title={t('dose.title', wordedFor(doses))}
             subtitle={formatRelativeDay(first.date, localDate(now, zone))}
             onBack={close}
-            footer={!buttonsScroll && buttons()}
+            footer={buttons()}
             help
         >
             {unanswered && <DoseAdvice doses={unanswered} now={now} />}
@@ -88,7 +86,6 @@ function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): React
                     <SingleDose dose={first} now={now} />
                 )}
             </DoseCard>
-            {buttonsScroll && buttons()}
         </Screen>
     );
 }

@@ -9,7 +9,7 @@ import { useFolder } from 'src/context/folder';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
-export interface OccurrencesRead {
+interface OccurrencesRead {
     data: Occurrence[] | undefined;
     error: Error | null;
     refetch: () => unknown;

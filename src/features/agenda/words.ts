@@ -27,11 +27,12 @@ export function occurrenceTitle({ title, dose, type }: Occurrence): string {
     return medicineTitle(title || t(`types.${type}`), dose?.strength ?? '');
 }
 
-/** 1 tablet · With food or, once it is confirmed, 1 tablet · at 08:05 */
+/** 1 tablet · With food or, once it is confirmed, 1 tablet · taken at 08:05 */
 export function doseDetail(occurrence: Occurrence): string {
     const { dose, doneAt, timeZone, instructions } = occurrence;
     if (!dose) return '';
-    const at = doneAt && !dose.asNeeded && t('when.at', { time: formatTime(doneAt, timeZone) });
+    const time = doneAt && !dose.asNeeded && formatTime(doneAt, timeZone);
+    const at = time && t('when.at', { ...wordedFor([occurrence]), time });
     return formatFacts(amountWords(dose), isOpen(occurrence) ? instructions : at);
 }
 

@@ -3,10 +3,10 @@ import { planReminders, type Snoozes } from 'domain/reminders/plan';
 import { refillDays } from 'domain/reminders/refills';
 import { addDays } from 'domain/time/calendar';
 import { instantAt, localDate } from 'domain/time/zone';
+import type { OpenFolder } from 'src/context/folder';
 import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
 import { readSupplies } from 'src/features/medicines/useSupplies';
 import type { Notice } from 'src/services/notifier/notifier';
-import type { Store } from 'src/store/store';
 
 import { noticeFor } from './noticeFor';
 
@@ -16,9 +16,12 @@ const DAYS_AHEAD = 30;
 const MID_MORNING = '10:30';
 
 /** The notices that the patient's records call for at this moment. */
-export async function readNotices(store: Store, snoozes: Snoozes, now: Date): Promise<Notice[]> {
-    const records = store.folder(store.owner.id);
-    const profile = await records.get('profiles', store.owner.id);
+export async function readNotices(
+    { patientId, records }: Pick<OpenFolder, 'patientId' | 'records'>,
+    snoozes: Snoozes,
+    now: Date,
+): Promise<Notice[]> {
+    const profile = await records.get('profiles', patientId);
     if (!profile) return [];
 
     const zone = profile.timeZone;

@@ -14,10 +14,10 @@ import { readNotices } from './readNotices';
 import { reconcile } from './reconcile';
 
 /** Why reminders will not come, or not on time. `blocked` is `denied` in a browser. */
-export type Obstacle = 'undecided' | 'denied' | 'blocked' | 'unavailable' | 'inexact' | 'failed';
+type Obstacle = 'undecided' | 'denied' | 'blocked' | 'unavailable' | 'inexact' | 'failed';
 
 /** Keeps the device's reminders in step with the patient's records. */
-export interface ReminderKeeper {
+interface ReminderKeeper {
     obstacle: Observable<Obstacle | null>;
     /** Sets every reminder again. How that went is in `obstacle`. */
     renew: () => Promise<void>;
@@ -51,6 +51,7 @@ export function createReminderKeeper(
     { notifier, onWake }: Pick<Device, 'notifier' | 'onWake'>,
     { store, socket, sync }: Pick<Session, 'store' | 'socket' | 'sync'>,
 ): ReminderKeeper {
+    const folder = { patientId: store.owner.id, records: store.folder(store.owner.id) };
     const obstacle = createObservable<Obstacle | null>(null);
     const armed = new Map<string, Notice>();
     const inTurn = createQueue();
@@ -61,7 +62,7 @@ export function createReminderKeeper(
         const found = await obstacleTo(notifier);
         const snoozes = await readSnoozes();
         // Without permission the old ones still go, or they would fire outdated once it is given.
-        const wanted = canRemind(found) ? await readNotices(store, snoozes, new Date()) : [];
+        const wanted = canRemind(found) ? await readNotices(folder, snoozes, new Date()) : [];
         await reconcile(notifier, wanted, armed, () => running);
         return found;
     }
@@ -86,7 +87,7 @@ export function createReminderKeeper(
     }
 
     function start(): Unsubscribe {
-        const matters = changesTo(store.owner.id, SOURCES);
+        const matters = changesTo(folder.patientId, SOURCES);
         let soon: ReturnType<typeof setTimeout> | undefined;
         function updateSoon(): void {
             clearTimeout(soon);
