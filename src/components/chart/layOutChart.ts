@@ -79,7 +79,7 @@ export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
 
     const top = fontSize * 0.75;
     const bottom = height - (labels.length ? fontSize * 2 : top);
-    const axis = valueAxis(data, Math.max(4, Math.floor((bottom - top) / (fontSize * 2))));
+    const axis = valueAxis(data, Math.max(5, Math.floor((bottom - top) / (fontSize * 2))));
     const y = (value: number): number =>
         bottom - ((value - axis.min) / (axis.max - axis.min)) * (bottom - top);
     // The band's ends and the target come first, so a round number gives way to them.

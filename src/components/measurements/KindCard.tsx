@@ -2,11 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from 'domain/folder/dateRange';
+import { daysBetween } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import type { KindOverview } from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { formatRelativeDay } from 'src/locales/format';
+import { formatDate, formatRelativeDay } from 'src/locales/format';
 
 import { Card, Column, Icon, IconTile, Inline, Text } from '../ui';
 import { KIND_ICONS } from './kindIcons';
@@ -16,6 +17,12 @@ import { ReadingFigure } from './ReadingFigure';
 /** The range ends today. */
 type Props = KindOverview & DateRange;
 
+function briefDay(date: string, today: string): string {
+    return daysBetween(date, today) > 1
+        ? formatDate(date, 'medium')
+        : formatRelativeDay(date, today);
+}
+
 export const KindCard = memo(function KindCard(props: Props): ReactNode {
     const { kind, latest, recent, ...range } = props;
     const { t } = useTranslation('measurements');
@@ -24,7 +31,7 @@ export const KindCard = memo(function KindCard(props: Props): ReactNode {
     const startsEntry = !latest && viewer.role === 'patient';
 
     const caption = latest
-        ? formatRelativeDay(localDate(latest.takenAt, zone), range.last)
+        ? briefDay(localDate(latest.takenAt, zone), range.last)
         : t(startsEntry ? 'card.addFirst' : 'card.none');
     return (
         <Card grow onPress={() => router.push(`/measurements/${kind}${startsEntry ? '/new' : ''}`)}>

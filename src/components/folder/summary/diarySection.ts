@@ -10,11 +10,11 @@ import type { Content } from './html';
 /** With their widths in per cent. Lab results are already listed in full beside the charts. */
 const COLUMNS = [
     ['weight', 8],
-    ['bp', 27],
+    ['bp', 31],
     ['hr', 9],
-    ['diet', 16],
+    ['diet', 13],
     ['exercise', 19],
-    ['smoking', 13],
+    ['smoking', 12],
 ] as const;
 
 /** Every reading, a day to a row. */

@@ -96,6 +96,7 @@ export const STYLE_SHEET = html`<style>
     }
     figure > svg {
         display: block;
+        margin-bottom: 0.3em;
         width: 100%;
     }
     figcaption span {
