@@ -136,3 +136,28 @@ test('a professional follows each lab test apart, and can change nothing', async
     await expect(page.getByText('Saved on')).toBeVisible();
     await expect(changes).toHaveCount(0);
 });
+
+test('an urgent reading that cannot be stored still shows its banner, and is kept', async ({
+    server,
+    open,
+}) => {
+    const patient = await newPatient(server);
+    const page = await open(patient, { path: '/measurements/hr/new' });
+    await page.getByRole('textbox', { name: 'Resting heart rate' }).fill('121');
+    const mend = await page.evaluateHandle(() => {
+        const { postMessage } = Worker.prototype;
+        Worker.prototype.postMessage = function (message) {
+            if (JSON.stringify(message).includes('INTO outbox'))
+                throw new Error('database or disk is full');
+            postMessage.call(this, message);
+        };
+        return () => void (Worker.prototype.postMessage = postMessage);
+    });
+
+    await saveReading(page, {});
+    await expect(page.getByRole('alert')).toContainText([/emergency services/, /storage/]);
+
+    await mend.evaluate((restore) => restore());
+    await saveReading(page, {});
+    await expect.poll(valuesOnServer(patient)).toEqual([{ bpm: 121 }]);
+});

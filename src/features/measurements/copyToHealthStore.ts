@@ -19,7 +19,7 @@ const succeeds = (attempt: Promise<void>): Promise<boolean> =>
 
 /**
  * Brings the health store into line with the patient's readings: new ones are added, corrected
- * ones replaced and deleted ones removed. A sample that it refuses is tried again on the next call.
+ * ones replaced and deleted ones removed. Whatever it refuses is tried again on the next call.
  */
 export async function copyToHealthStore(
     store: Store,
@@ -41,19 +41,18 @@ export async function copyToHealthStore(
     const nextLedger: Ledger = {};
     for (const id of new Set([...watched, ...Object.keys(ledger)])) {
         const reading = recent.get(id) ?? (await records.get('measurements', id));
-        const samples = reading ? samplesOf(reading) : [];
-        const versions = { ...ledger[id] };
-        for (const type of allowed) {
-            const sample = samples.find((candidate) => candidate.type === type);
-            if (sample && versions[type] !== sample.version) {
-                if (await succeeds(healthStore.write(sample))) versions[type] = sample.version;
-            } else if (!sample && (ledger[id] ? versions[type] : !recent.has(id))) {
-                // A store may refuse to remove what it never had, so a failure is final.
-                await succeeds(healthStore.remove(type, id));
-                delete versions[type];
-            }
+        const samples = new Map((reading ? samplesOf(reading) : []).map((one) => [one.type, one]));
+        const held = { ...ledger[id] };
+        const isBehind = (type: SampleType): boolean => held[type] !== samples.get(type)?.version;
+        // Once a reading has left the ledger, the store may hold any type of sample for it.
+        const forgotten = !ledger[id] && !recent.has(id);
+
+        for (const type of forgotten ? allowed : allowed.filter(isBehind)) {
+            const sample = samples.get(type);
+            const attempt = sample ? healthStore.write(sample) : healthStore.remove(type, id);
+            if (await succeeds(attempt)) held[type] = sample?.version;
         }
-        if (watched.has(id)) nextLedger[id] = versions;
+        if (watched.has(id) || allowed.some(isBehind)) nextLedger[id] = held;
     }
     await store.values.set(LEDGER, nextLedger);
 }

@@ -103,6 +103,15 @@ describe.each([
         expect(await after()).toEqual([]);
     });
 
+    test('is asked again for a deletion that failed', async () => {
+        await after(reading('weight', { kg: 128 }, ID));
+        await app.save(remove('measurements', ID));
+        await app.sync();
+        jest.spyOn(healthStore, 'remove').mockRejectedValueOnce(new Error('The phone is locked'));
+        expect(await after()).toEqual(['128 kg']);
+        expect(await after()).toEqual([]);
+    });
+
     test('follows a correction and a deletion made months later', async () => {
         await after(reading('weight', { kg: 88 }, ID), reading('hr', { bpm: 61 }, OTHER_ID));
         await app.sync();
