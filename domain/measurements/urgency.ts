@@ -4,7 +4,7 @@ import { HOUR } from 'domain/time/units';
 import type { Reading } from './readings';
 import type { Measurement } from './records';
 
-export type Urgency = 'urgent' | 'low';
+type Urgency = 'urgent' | 'low';
 
 type Sourced = Reading & Partial<Pick<Measurement, 'source'>>;
 

@@ -16,7 +16,7 @@ export const CHART_LAYERS = [
 
 export type ChartLayer = (typeof CHART_LAYERS)[number];
 
-export interface ChartSize {
+interface ChartSize {
     width: number;
     height: number;
     fontSize: number;
@@ -28,7 +28,7 @@ interface ChartText extends ChartPoint {
 }
 
 /** A chart in pixels, which a screen and a printed page each draw in their own way. */
-export interface ChartLayout {
+interface ChartLayout {
     /** SVG path data. A layer with nothing in it is empty. */
     paths: Record<ChartLayer, string>;
     texts: ChartText[];

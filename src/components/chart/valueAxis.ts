@@ -1,6 +1,6 @@
 import type { ChartData } from './chartData';
 
-export interface ValueAxis {
+interface ValueAxis {
     min: number;
     max: number;
     /** Round values from `min` to `max`. */

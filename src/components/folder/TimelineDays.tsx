@@ -1,5 +1,7 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { Happening } from 'domain/folder/timeline';
 import { urgencyOf } from 'domain/measurements/urgency';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
@@ -17,9 +19,17 @@ interface Props {
 }
 
 export const TimelineDays = memo(function TimelineDays({ timeline, today }: Props): ReactNode {
+    const { t } = useTranslation('folder');
     const { zone } = useFolder();
     const router = useFolderRouter();
     const wordsOf = useHappeningWords(timeline.medicines);
+
+    function timeOf({ type, record, at }: Happening): string {
+        const time = formatTime(at, zone);
+        if (type === 'occurrences' && !record.dose?.asNeeded) return t('line.planned', { time });
+        // A questionnaire is due on a day, not at a time.
+        return type === 'assignments' ? '' : time;
+    }
 
     const days = new Map<string, ReactNode[]>();
     for (const happening of timeline.happenings) {
@@ -31,8 +41,7 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
             <Row
                 key={type + record.id}
                 {...row}
-                // A questionnaire is due on a day, not at a time.
-                detail={formatFacts(type !== 'assignments' && formatTime(at, zone), fact)}
+                detail={formatFacts(timeOf(happening), fact)}
                 trailing={
                     type === 'measurements' && urgencyOf(record) && <UrgencyChip reading={record} />
                 }

@@ -31,7 +31,7 @@ export function ReadingNotice({ reading }: { reading: Reading }): ReactNode {
                         {t(`notice.${urgency}.${step}`, { number: clinic.emergencyNumber })}
                     </Text>
                 ))}
-                {urgency === 'urgent' && <CallButton kind="pill" />}
+                <CallButton kind="pill" />
             </Column>
         </Banner>
     );

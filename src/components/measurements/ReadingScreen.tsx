@@ -65,11 +65,7 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
                     )}
                 </Text>
             </Card>
-            <Row
-                icon="analytics-outline"
-                title={t('reading.trend')}
-                onPress={() => router.push(trend)}
-            />
+
             {viewer.role === 'patient' && (
                 <Grid minWidth={130}>
                     <Button
@@ -86,6 +82,11 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
                     />
                 </Grid>
             )}
+            <Row
+                icon="analytics-outline"
+                title={t('reading.trend')}
+                onPress={() => router.push(trend)}
+            />
         </Screen>
     );
 }

@@ -4,6 +4,7 @@ import { type DateRange, instantsOf } from 'domain/folder/dateRange';
 import { type Happening, happeningsIn, type Subject, typesAbout } from 'domain/folder/timeline';
 import type { Medicine } from 'domain/medicines/records';
 import { useFolder } from 'src/context/folder';
+import type { FolderReader } from 'src/store/folderReader';
 
 import { useFolderQuery } from '../records/useFolderQuery';
 
@@ -16,6 +17,16 @@ export interface Timeline {
     /** For the names of the medicines that the happenings speak of. */
     medicines: Medicine[];
     more: boolean;
+}
+
+/** A questionnaire that has been answered shows as its answers, and no longer as due. */
+async function withoutAnswered(records: FolderReader, all: Happening[]): Promise<Happening[]> {
+    const answered = await Promise.all(
+        all.map(
+            async ({ type, record }) => type === 'assignments' && records.get('answers', record.id),
+        ),
+    );
+    return all.filter((_, index) => !answered[index]);
 }
 
 /** The newest `limit` records that pass the filter. */
@@ -31,7 +42,8 @@ export function useTimeline(filter: TimelineFilter, limit: number): UseQueryResu
                 records.list('medicines'),
             ]);
             const more = entries.length === limit;
-            return { happenings: happeningsIn(entries, more), medicines, more };
+            const happenings = await withoutAnswered(records, happeningsIn(entries, more));
+            return { happenings, medicines, more };
         },
         { keepPrevious: true },
     );
