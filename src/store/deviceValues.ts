@@ -1,10 +1,14 @@
 import type { Database } from './database';
 
+/** Begins the name of a value that holds text which someone has typed and not sent. */
+export const DRAFT = 'draft/';
+
 /** JSON values that belong to this account on this device, and are never synced. */
 export interface DeviceValues {
     get: <Value>(name: string) => Promise<Value | null>;
     /** `null` removes it. */
     set: (name: string, value: unknown) => Promise<void>;
+    hasDrafts: () => Promise<boolean>;
 }
 
 export function deviceValues({ run }: Database): DeviceValues {
@@ -19,5 +23,7 @@ export function deviceValues({ run }: Database): DeviceValues {
                 ? run('DELETE FROM device_values WHERE name = ?', [name])
                 : run('REPLACE INTO device_values VALUES (?, ?)', [name, JSON.stringify(value)]));
         },
+        hasDrafts: async () =>
+            (await run('SELECT 1 FROM device_values WHERE name GLOB ?', [`${DRAFT}*`])).length > 0,
     };
 }

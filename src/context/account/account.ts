@@ -9,7 +9,7 @@ import { createQueue } from 'src/utils/queue';
 import { createObservable, type Observable } from 'src/utils/signal';
 
 import { openSession, type Session } from './session';
-import { wipeDevice } from './wipeDevice';
+import { isWorthKeeping, wipeDevice } from './wipeDevice';
 
 /** `chosen` and `deleted` wipe the device. After the others, unsent writes and reminders stay. */
 export type LeaveReason = 'chosen' | 'deleted' | 'expired' | 'idle';
@@ -73,8 +73,9 @@ export function createAccount(device: Device): Account {
         try {
             const saved = await credentials.load();
             await credentials.save(saved && { ...saved, leaving: true });
+            const keeps = !wipes && (await isWorthKeeping(closing.store).catch(() => true));
             await closing.close();
-            if (wipes) await wipeDevice(device, closing.user);
+            if (!keeps) await wipeDevice(device, closing.user);
         } finally {
             state.set({
                 status: 'signed-out',

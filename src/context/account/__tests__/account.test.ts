@@ -5,8 +5,9 @@ import { WebSocket } from 'ws';
 
 import { put } from 'domain/records/writes';
 import { DAY, HOUR } from 'domain/time/units';
+import { DRAFT } from 'src/store/deviceValues';
 import { createFakeDevice } from 'test/fakes/device';
-import { apiOf, newPatient } from 'test/support/accounts';
+import { apiOf, newPatient, newProfessional } from 'test/support/accounts';
 import { freePort, startTestServer } from 'test/support/server';
 
 import { createAccount } from '../account';
@@ -38,15 +39,13 @@ async function launch({ online = true } = {}) {
 }
 
 const weigh = (store) =>
-    store
-        .folder(patient.user.id)
-        .save(
-            put('measurements', randomUUID(), {
-                kind: 'weight',
-                values: { kg: 82 },
-                takenAt: new Date().toISOString(),
-            }),
-        );
+    store.folder(patient.user.id).save(
+        put('measurements', randomUUID(), {
+            kind: 'weight',
+            values: { kg: 82 },
+            takenAt: new Date().toISOString(),
+        }),
+    );
 const weightsOnServer = async () =>
     (await patient.api.get(`patients/${patient.user.id}/measurements`)).data.records;
 const signIn = async () =>
@@ -110,4 +109,16 @@ it('signs out while offline, and ends the sign-in on the server at the next star
         refreshToken: patient.refreshToken,
     });
     expect(status).toBe(401);
+});
+
+it.each([
+    ['Half a sentence', 1],
+    [null, 0],
+])("after an idle professional's draft %j, keeps %d databases", async (draft, kept) => {
+    await device.credentials.save(await newProfessional(server));
+    const { account, store } = await launch();
+    await store.values.set(`${DRAFT}thread`, draft);
+    await account.leave('idle');
+
+    expect(device.databases.size).toBe(kept);
 });
