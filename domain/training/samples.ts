@@ -8,7 +8,7 @@ export interface Sample {
 }
 
 /** With no samples, the rates and the share are `null`: zero would be a claim about the heart. */
-export interface HeartRateSummary {
+interface HeartRateSummary {
     avgBpm: number | null;
     maxBpm: number | null;
     timeInZonePct: number | null;

@@ -8,7 +8,7 @@ import { useTrainer } from 'src/features/training/useTrainer';
 import { Instruments } from './Instruments';
 import { SessionControls } from './SessionControls';
 
-/** From this text size on the controls stack, and as a footer they would hide the heart rate. */
+/** From this text size on the controls are too tall for a footer, and go under the heart rate. */
 const STACKING_TEXT_SCALE = 1.3;
 
 export function LiveScreen({

@@ -18,7 +18,7 @@ interface Head {
 }
 
 /** A copy of the running session, on this device alone. */
-export interface Checkpoints {
+interface Checkpoints {
     read: () => Promise<{ session: LiveSession; checkpointAt: number } | null>;
     isDue: (session: LiveSession | null) => boolean;
     /** `null` removes the copy. */

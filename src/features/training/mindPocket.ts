@@ -54,15 +54,16 @@ function giveCues(state: Observable<Training>, pocket: Pocket): Unsubscribe {
     };
 }
 
+function needsRadio(training: Training): boolean {
+    const { link } = training;
+    return isUnderWay(training) && link !== null && link.confirmed && link.fault !== 'denied';
+}
+
 /** Keeps a session going, and the patient told, while they are not looking at the phone. */
 export function mindPocket(state: Observable<Training>, pocket: Pocket): Unsubscribe[] {
     return [
         holdWhile(state, isUnderWay, () => pocket.keepScreenOn()),
-        holdWhile(
-            state,
-            (training) => isUnderWay(training) && Boolean(training.link?.confirmed),
-            () => pocket.keepRunning(noticeOf('running')),
-        ),
+        holdWhile(state, needsRadio, () => pocket.keepRunning(noticeOf('running'))),
         giveCues(state, pocket),
     ];
 }
