@@ -8,8 +8,7 @@ import { changedGaps, type Gap } from './gaps';
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
 import type { RegimenChange, RegimenCheck } from './records';
 
-export type ChangeKind =
-    'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted';
+type ChangeKind = 'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted';
 
 /** What a change's author set out to do. `moved` is a move to another time zone. */
 export function changeKind({ regimen, replaces }: RegimenChange): ChangeKind {

@@ -18,7 +18,7 @@ const UNITS_BY_FORM = {
 } as const;
 
 export type Form = keyof typeof UNITS_BY_FORM;
-export type Unit = (typeof UNITS_BY_FORM)[Form][number];
+type Unit = (typeof UNITS_BY_FORM)[Form][number];
 
 export const FORMS = Object.keys(UNITS_BY_FORM) as Form[];
 const UNITS = [...new Set(Object.values(UNITS_BY_FORM).flat())];

@@ -59,17 +59,14 @@ function gapsAround(date: string, before: MedicinePlan, after: MedicinePlan, now
     const range = [addDays(date, -days), addDays(date, 2 * days)] as const;
 
     const former = spansBetween(plannedDoses(before, ...range));
+    const following = new Map(former.map(({ earlier, minutes }) => [earlier.id, minutes]));
+    const preceding = new Map(former.map(({ later, minutes }) => [later.id, minutes]));
     return spansBetween(plannedDoses(after, ...range))
         .filter(({ later }) => later.dueAt > now.toISOString())
         .map((span) => {
-            const replaced = former
-                .filter(
-                    ({ earlier, later }) =>
-                        earlier.id === span.earlier.id || later.id === span.later.id,
-                )
-                .map(({ minutes }) => minutes);
-            const usual = replaced.length ? replaced : [settledMinutes(regimens[1], span)];
-            return { ...span, usualMinutes: Math.max(...usual) };
+            const { earlier, later } = span;
+            const replaced = Math.max(following.get(earlier.id) ?? 0, preceding.get(later.id) ?? 0);
+            return { ...span, usualMinutes: replaced || settledMinutes(regimens[1], span) };
         });
 }
 

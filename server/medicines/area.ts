@@ -70,10 +70,7 @@ export const medicinesArea: ServerArea = {
     types: {
         medicines: {
             get: withCurrentRegimens,
-            put: async (folder, record) => [
-                { type: 'medicines', record },
-                ...(await regimenFrom(folder, record)),
-            ],
+            implies: regimenFrom,
             remove: async (folder, sent) => {
                 const regimens = await readRecords(folder, 'regimens', { topic: sent.id });
                 return deleteMedicine(sent.id, regimens).map(({ type, id }) => ({

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { z } from 'zod';
 
 import { parseAmount } from 'domain/input/amount';
@@ -69,6 +70,15 @@ export function flatten(regimen: Regimen): Required<FlatFields> {
     };
 }
 
+/** An edit from a client that has not heard of a stop also says `active`, and must not undo it. */
+function isRestart(current: Regimen, sent: FlatFields): boolean {
+    const asItWas = { ...flatten(current), active: true };
+    const wanted = { ...asItWas, ...sent };
+    return (
+        sent.active === true && (wanted.startDate > asItWas.startDate || dequal(wanted, asItWas))
+    );
+}
+
 /** Whatever the fields leave out or cannot say, such as weekdays and later steps, is kept. */
 export function withFlatFields(current: Regimen, sent: FlatFields, now: Date): Regimen {
     const { dosePerIntake, times, active, startDate, endDate, ...pack } = {
@@ -93,6 +103,6 @@ export function withFlatFields(current: Regimen, sent: FlatFields, now: Date): R
         current,
     );
     const wanted = { ...current, ...schedule };
-    if (active) return { ...wanted, stops: [] };
-    return current.stops.length ? wanted : { ...wanted, ...stopped(current, now) };
+    if (current.stops.length) return isRestart(current, sent) ? { ...wanted, stops: [] } : current;
+    return active ? wanted : { ...wanted, ...stopped(current, now) };
 }

@@ -108,6 +108,15 @@ test('a patient enters six medicines from the hospital, and later three things m
     await page.getByRole('link', { name: 'Treatment' }).click();
     await expect(row(page, 'Amoxicillin')).toContainText('Finished yesterday');
     await expect(row(page, 'Ramipril 5 mg')).toContainText('Changes 8 February');
+
+    await setTime(server, '2027-01-26T12:00+01:00', page);
+    await row(page, 'Ticagrelor').click();
+    await press(page, 'Edit');
+    await choose(page, 'Once a day');
+    await press(page, 'Save medicine');
+    await shows(page, 'the whole of today is: 1 tablet at 08:00.');
+    await press(page, 'Start tomorrow');
+    await shows(page, 'From tomorrow, 1 tablet of 90 mg at 08:00, every day');
 });
 
 test('a medicine is corrected, moved, counted, paused, stopped, restarted and deleted', async ({

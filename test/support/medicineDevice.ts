@@ -25,7 +25,7 @@ import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 export const MEDICINE_ID = '5b0f6a0e-3c1d-4f6b-9a57-0d8e2c4b7a19';
 
-export type Answers = {
+type Answers = {
     [Question in keyof SaveQuestions]?: Awaited<ReturnType<SaveQuestions[Question]>>;
 };
 

@@ -66,6 +66,20 @@ describe('an edit', () => {
         expect(phone.doses(TUESDAY)).toEqual(['08:00 1', '20:00 1']);
     });
 
+    test.each([
+        ['tomorrow', ['08:00 1', '20:00 1', '20:00 2']],
+        ['now', ['08:00 1', '20:00 2', '20:00 2']],
+    ] as const)(
+        'at noon from two doses to one asks when it starts: %s',
+        async (fewerTimes, doses) => {
+            await phone.enter(at('08:00', '20:00'));
+            await phone
+                .on(`${MONDAY} 12:00`)
+                .enter({ ...at('20:00'), amount: '2' }, { fewerTimes });
+            expect(phone.doses(MONDAY, TUESDAY)).toEqual(doses);
+        },
+    );
+
     test('from a later date leaves the days until then alone', async () => {
         await phone.enter();
         await phone.enter({ amount: '2', changeLater: true, changeFrom: WEDNESDAY });

@@ -60,6 +60,7 @@ const turn = fc.record({
     zone: fc.constantFrom(...ZONES),
     answers: fc.record({
         laterSteps: fc.constantFrom('keep', 'drop'),
+        fewerTimes: fc.constantFrom('now', 'tomorrow'),
         addedToday: fc.constantFrom('now', 'tomorrow'),
         shorterGap: fc.constantFrom('keep', 'leaveOut'),
     }),

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { confirm } from 'domain/agenda/acts';
 import { doseOccurrence } from 'domain/agenda/expand';
 import { put, type Write } from 'domain/records/writes';
+import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from '../doses';
@@ -20,6 +21,8 @@ export interface SaveQuestions {
     unusualAmount(dosing: Dosing, amount: number): Promise<boolean>;
     pastDoses(doses: PlannedDose[]): Promise<'taken' | 'notTaken' | 'startWithNext' | undefined>;
     laterSteps(steps: Step[]): Promise<'keep' | 'drop' | undefined>;
+    /** `today` is the whole day as it would be, if the change applied now. */
+    fewerTimes(today: PlannedDose[]): Promise<'now' | 'tomorrow' | undefined>;
     addedToday(doses: PlannedDose[]): Promise<'now' | 'tomorrow' | undefined>;
     shorterGap: GapQuestion;
 }
@@ -35,7 +38,7 @@ export interface Saving {
     ask: SaveQuestions;
 }
 
-function dosesToday({ plan }: Revision, { zone, now }: Saving): PlannedDose[] {
+function dosesToday({ plan }: { plan: MedicinePlan }, { zone, now }: Saving): PlannedDose[] {
     return plannedDoses(plan, localDate(now, zone), localDate(now, zone));
 }
 
@@ -65,6 +68,23 @@ async function firstRegimen(draft: MedicineDraft, saving: Saving): Promise<Write
     return answer && [wholeDay.write, ...(answer === 'taken' ? past.map(confirmOnTime) : [])];
 }
 
+/** Half a day of two small doses, then one large dose, is a day that neither schedule meant. */
+async function withStartSettled(
+    draft: MedicineDraft,
+    seen: Regimen,
+    saving: Saving,
+): Promise<MedicineDraft | undefined> {
+    const { mode, plan, zone, now, ask } = saving;
+    if (mode !== 'edit' || draft.dosing.slots.length >= seen.dosing.slots.length) return draft;
+    const today = dosesToday(revise(plan, scheduleOf(draft, seen), now, { seen }), saving);
+    const isBegun = today.some(({ dueAt }) => dueAt <= now.toISOString());
+    if (draft.changeFrom || !isBegun || dequal(today, dosesToday(saving, saving))) return draft;
+
+    const answer = await ask.fewerTimes(today);
+    const changeFrom = answer === 'tomorrow' ? addDays(localDate(now, zone), 1) : null;
+    return answer && { ...draft, changeFrom };
+}
+
 /** Steps were planned on top of the old dosing, so a new one may have overtaken them. */
 async function withStepsSettled(
     draft: MedicineDraft,
@@ -86,7 +106,8 @@ async function nextRegimen(
     saving: Saving,
 ): Promise<Write[] | undefined> {
     const { mode, plan, zone, now, ask } = saving;
-    const settled = await withStepsSettled(draft, seen, ask);
+    const started = await withStartSettled(draft, seen, saving);
+    const settled = started && (await withStepsSettled(started, seen, ask));
     if (!settled) return undefined;
     const lifted = mode === 'restart' && { stops: [], pause: null };
     const wanted = { ...seen, ...scheduleOf(settled, seen), zone, ...lifted };

@@ -86,6 +86,23 @@ test('`active` stops a medicine and restarts it', async () => {
     expect(await doses('2027-01-11', '2027-01-12')).toHaveLength(4);
 });
 
+test('an edit that still says `active` does not undo a stop, unless it gives a new start date', async () => {
+    const { put } = await newFolder();
+    const moved = { ...TICAGRELOR, times: ['09:00', '21:00'] };
+    await put({ ...TICAGRELOR, active: false });
+    await put(moved);
+    expect((await put(moved)).data).toMatchObject({ ...TICAGRELOR, active: false });
+    expect((await put({ ...TICAGRELOR, startDate: '2027-01-11' })).data.active).toBe(true);
+});
+
+test('a medicine synced with the flat fields keeps its schedule', async () => {
+    const { patient, list } = await newFolder();
+    const record = { ...TICAGRELOR, id: randomUUID(), updatedAt: server.clock.now() };
+    const changes = [{ type: 'medicines', record }];
+    await patient.api.post(`patients/${patient.user.id}/sync`, { since: 0, changes });
+    expect(await list('medicines')).toMatchObject([TICAGRELOR]);
+});
+
 test('writing back what was read keeps all that the flat fields cannot say', async () => {
     const { patient, put, list } = await newFolder(MEDICINE_ID);
     const times = [

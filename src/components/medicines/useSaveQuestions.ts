@@ -19,6 +19,10 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
     const today = useToday();
     const isPatient = viewer.role === 'patient';
     const cancel = t('ask.goBack');
+    const whenToStart: ['now' | 'tomorrow', string][] = [
+        ['tomorrow', t('ask.startTomorrow')],
+        ['now', t('ask.startToday')],
+    ];
     const timesOf = (doses: PlannedDose[]): { times: string; count: number } => ({
         times: formatList(doses.map(({ dueAt }) => formatTime(dueAt, zone))),
         count: doses.length,
@@ -64,11 +68,18 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
                 ['drop', t('ask.steps.drop', { count })],
             ]);
         },
+        fewerTimes: (doses) => {
+            const each = doses.map((dose) =>
+                t('schedule.atTimes', { amount: amountWords(dose), ...timesOf([dose]) }).trim(),
+            );
+            return choose(
+                t('ask.fewer.title'),
+                t('ask.fewer.message', { day: formatList(each) }),
+                whenToStart,
+            );
+        },
         addedToday: (doses) =>
-            choose(t('ask.added.title', timesOf(doses)), t('ask.added.message'), [
-                ['tomorrow', t('ask.added.tomorrow')],
-                ['now', t('ask.added.today')],
-            ]),
+            choose(t('ask.added.title', timesOf(doses)), t('ask.added.message'), whenToStart),
         shorterGap: (gap, crowded) => {
             const moments = formatList(crowded.map(({ dueAt }) => momentWords(dueAt, zone, today)));
             return choose(t(`ask.gap.title.${kind}`), gapWords(gap, zone, today), [

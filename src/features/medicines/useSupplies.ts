@@ -6,8 +6,6 @@ import { DAY } from 'domain/time/units';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import type { FolderReader } from 'src/store/folderReader';
 
-export const SUPPLY_TYPES = ['supplies', 'occurrences'] as const;
-
 /** A count, with the acts that may have drawn on it since. */
 export interface CountedSupply {
     supply: Supply;
@@ -25,5 +23,5 @@ export async function readSupplies(records: FolderReader): Promise<Map<string, C
 }
 
 export function useSupplies(): UseQueryResult<Map<string, CountedSupply>> {
-    return useFolderQuery(['supplies'], SUPPLY_TYPES, readSupplies);
+    return useFolderQuery(['supplies'], ['supplies', 'occurrences'], readSupplies);
 }
