@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { daysUpTo } from 'domain/folder/dateRange';
+import { type DateRange, daysUpTo } from 'domain/folder/dateRange';
 import { isFresh } from 'domain/measurements/urgency';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
-import { useOverview } from 'src/features/measurements/useReadings';
+import { type KindOverview, useOverview } from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 
@@ -28,17 +28,7 @@ export function HealthScreen(): ReactNode {
     const range = daysUpTo(localDate(now, zone), CARD_DAYS);
     const overview = useOverview(range);
 
-    const cards = (
-        <Loaded query={overview}>
-            {(kinds) => (
-                <Grid minWidth={280}>
-                    {kinds.map((kind) => (
-                        <KindCard key={kind.kind} {...kind} {...range} />
-                    ))}
-                </Grid>
-            )}
-        </Loaded>
-    );
+    const cards = <Loaded query={overview}>{(kinds) => <Cards kinds={kinds} {...range} />}</Loaded>;
     if (viewer.role === 'professional') {
         return (
             <Screen wide title={t('health.readings')}>
@@ -75,5 +65,19 @@ export function HealthScreen(): ReactNode {
             </Grid>
             {cards}
         </Screen>
+    );
+}
+
+/** As many as a phone has in view. They are drawn first, and the others a moment later. */
+const FIRST_CARDS = 3;
+
+function Cards({ kinds, ...range }: DateRange & { kinds: KindOverview[] }): ReactNode {
+    const shown = useDeferredValue(kinds.length, FIRST_CARDS);
+    return (
+        <Grid minWidth={280}>
+            {kinds.slice(0, shown).map((kind) => (
+                <KindCard key={kind.kind} {...kind} {...range} />
+            ))}
+        </Grid>
     );
 }

@@ -54,11 +54,12 @@ function parts(t: Translate, { kind, values }: Reading): Parts {
 }
 
 function value(t: Translate, reading: Reading): string {
-    const amount = t('value.plain', { ...parts(t, reading) }).trim();
+    const { figure, unit } = parts(t, reading);
+    const amount = `${figure} ${unit}`.trim();
     if (reading.kind !== 'exercise' || reading.values.type === 'other') return amount;
     const type = exerciseTypeOf(reading.values.type);
     const activity = type === 'other' ? reading.values.type : t(`activities.${type}`);
-    return t('value.ofActivity', { amount, activity });
+    return t('workout', { amount, activity });
 }
 
 export function useReadingWords(): ReadingWords {
