@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createInvite } from 'server/account/invites';
-import { apiOf, newPatient } from 'test/support/accounts';
+import { apiOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, test } from 'test/support/fixtures';
 import { mailedCode } from 'test/support/inbox';
 import { expectScreen, field, press } from 'test/support/screens';
@@ -48,7 +48,7 @@ test('a patient registers, types the mailed code and is led through onboarding',
     await field(page, 'Your name').fill('Sample Patient A');
     await expect(page.getByText('Enter your name')).toBeHidden();
     await field(page, 'Year of birth').fill('1952');
-    await press(page, 'Continue');
+    await page.keyboard.press('Enter');
     await field(page, 'Date of your heart event').fill('2025-11-03');
     await press(page, 'Continue');
     await field(page, 'Lowest at rest').fill('55');
@@ -148,4 +148,21 @@ test('signing in before confirming the address asks for the code', async ({ serv
     await field(page, 'Six-digit code').fill(mailedCode(server, account.email)!);
     await press(page, 'Confirm');
     await expect(page.getByText('Welcome to Mendbeat')).toBeVisible();
+});
+
+test('a professional whose sign-in has lapsed comes back to the same patient', async ({
+    server,
+    open,
+}) => {
+    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    await link(patient, nurse);
+    const path = `/patients/${patient.user.id}/treatment`;
+    const page = await open(nurse, { path, prepare: (page) => page.context().clearCookies() });
+
+    await expect(page.getByText('Please sign in again')).toBeVisible();
+    await expect(field(page, 'E-mail address')).toHaveValue(nurse.email);
+    await field(page, 'Password').fill(nurse.password);
+    await press(page, 'Sign in');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Treatment');
+    await expect(page).toHaveURL(path);
 });

@@ -18,10 +18,12 @@ interface Props {
     control: Control<TypedProfile, unknown, CheckedProfile>;
     part: ProfilePart;
     today: string;
+    /** Enter, in a field that takes a number. */
+    onSubmit: () => void;
 }
 
 /** The fields of one part of the profile: a step of onboarding, or a section of Account. */
-export function ProfileFields({ control, part, today }: Props): ReactNode {
+export function ProfileFields({ control, part, today, onSubmit }: Props): ReactNode {
     const { t } = useTranslation('account');
     const field = (name: keyof TypedProfile) => ({ control, name, label: t(`profile.${name}`) });
 
@@ -30,14 +32,25 @@ export function ProfileFields({ control, part, today }: Props): ReactNode {
         return (
             <>
                 <InputField {...field('displayName')} autoComplete="name" autoCapitalize="words" />
-                <NumberField {...field('birthYear')} whole hint={t('profile.birthYearHint')} />
+                <NumberField
+                    {...field('birthYear')}
+                    whole
+                    onSubmitEditing={onSubmit}
+                    hint={t('profile.birthYearHint')}
+                />
             </>
         );
     }
     return (
         <Grid minWidth={160}>
             {PROFILE_PARTS[part].map((name) => (
-                <NumberField key={name} {...field(name)} whole unit={t('profile.bpm')} />
+                <NumberField
+                    key={name}
+                    {...field(name)}
+                    whole
+                    onSubmitEditing={onSubmit}
+                    unit={t('profile.bpm')}
+                />
             ))}
         </Grid>
     );

@@ -32,7 +32,7 @@ export function ProfileScreen(): ReactNode {
             goBack('/account');
         },
     });
-    const shared = { control: form.control, today };
+    const shared = { control: form.control, today, onSubmit: form.submit };
 
     return (
         <Screen

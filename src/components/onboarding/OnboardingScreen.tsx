@@ -62,7 +62,7 @@ export function OnboardingScreen(): ReactNode {
             footer={<Button label={t('common:continue')} onPress={next.run} />}
         >
             <Text>{t(`${step}.why`)}</Text>
-            <ProfileFields control={form.control} part={step} today={today} />
+            <ProfileFields control={form.control} part={step} today={today} onSubmit={next.run} />
         </StepScreen>
     );
 }

@@ -7,7 +7,7 @@ import type { Labelled } from './control';
 import { FieldError } from './FieldError';
 
 /** Ties a control to the words around it. */
-export interface Described {
+interface Described {
     'aria-label': string;
     'aria-describedby'?: string;
     'aria-invalid': boolean;

@@ -54,7 +54,7 @@ export function useBinding<Values extends FieldValues, Output, Rest>({
     const message = fieldState.error?.message ?? fieldState.error?.root?.message;
     return {
         ...rest,
-        value: field.value as never,
+        value: field.value,
         onChange: field.onChange,
         onBlur: field.onBlur,
         focusRef: field.ref,
