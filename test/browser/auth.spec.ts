@@ -132,9 +132,9 @@ test('an address survives a wrong password, signing in and a reload', async ({ s
     await field(page, 'Password').fill(password);
     await press(page, 'Sign in');
 
-    await expect(page.getByText('4 March').first()).toBeVisible();
+    await expect(page.getByText('4 Mar').first()).toBeVisible();
     await page.reload();
-    await expect(page.getByText('4 March').first()).toBeVisible();
+    await expect(page.getByText('4 Mar').first()).toBeVisible();
     await expect(page).toHaveURL(path);
 });
 

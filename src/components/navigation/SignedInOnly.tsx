@@ -1,4 +1,4 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { memo, type ReactNode, useState } from 'react';
 
 import type { Role } from 'domain/records/recordType';
@@ -12,10 +12,11 @@ import { WaitPage } from './StopPage';
 /** Waits for the stored sign-in. Without one it leads to signing in, and from there back here. */
 export function SignedInOnly(): ReactNode {
     const state = useAccountState();
-    const address = useUnstableGlobalHref();
-    // The router forgets the address as the pages close, which is before it is needed.
-    const [wanted, setWanted] = useState(address);
-    if (state.status === 'signed-in' && wanted !== address) setWanted(address);
+    const href = useUnstableGlobalHref();
+    const onAPage = usePathname() !== '/';
+    // While no page is open, the router's address is only `/`.
+    const [wanted, setWanted] = useState(href);
+    if (state.status === 'signed-in' && onAPage && href !== wanted) setWanted(href);
 
     if (state.status === 'signed-in') return <App role={state.session.user.role} />;
     if (state.status !== 'signed-out') return <WaitPage />;

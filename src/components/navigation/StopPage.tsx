@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { EmptyState, makeStyles, Spinner } from 'src/components/ui';
 import { Page } from 'src/components/ui/Page';
@@ -10,9 +11,11 @@ interface Props extends ComponentProps<typeof EmptyState> {
 
 function CentredPage({ children }: { children: ReactNode }): ReactNode {
     return (
-        <Page>
-            <ScrollView contentContainerStyle={useStyles().centre}>{children}</ScrollView>
-        </Page>
+        <SafeAreaProvider>
+            <Page>
+                <ScrollView contentContainerStyle={useStyles().centre}>{children}</ScrollView>
+            </Page>
+        </SafeAreaProvider>
     );
 }
 

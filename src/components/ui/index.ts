@@ -25,7 +25,6 @@ export { Spinner } from './Spinner';
 export { Stat } from './Stat';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
-export { failureText } from './failureText';
 export { goBack } from './goBack';
 export { useCommand } from './useCommand';
 export { useDialog } from './Dialog';

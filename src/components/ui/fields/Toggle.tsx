@@ -5,9 +5,9 @@ import { Text } from '../Text';
 import { makeStyles, useTheme } from '../theme';
 import type { ControlProps } from './control';
 
-export type ToggleProps = Pick<ControlProps<boolean>, 'label' | 'hint' | 'value' | 'onChange'>;
+type Props = Pick<ControlProps<boolean>, 'label' | 'hint' | 'value' | 'onChange'>;
 
-export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
+export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     return (

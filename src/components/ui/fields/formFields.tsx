@@ -10,7 +10,6 @@ import type { MomentProps } from './moment';
 import { MomentInput } from './MomentInput';
 import { Radios, type RadiosProps } from './Radios';
 import { Select } from './Select';
-import { Toggle, type ToggleProps } from './Toggle';
 
 /** A control that takes `control` and `name`, and gets its value and error from that form. */
 type Field<Props> = <Values extends FieldValues, Output>(
@@ -63,5 +62,3 @@ export const RadioField: Field<RadiosProps<unknown>> = (props) => (
 export const ChecksField: Field<ChecksProps<unknown>> = (props) => (
     <Checks<unknown> {...useBinding(props)} />
 );
-
-export const SwitchField: Field<ToggleProps> = (props) => <Toggle {...useBinding(props)} />;
