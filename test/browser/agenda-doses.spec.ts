@@ -55,7 +55,7 @@ test('doses are taken together or one by one, skipped, corrected and kept in a h
     await button(page, 'About Bisoprolol').click();
     await expect(button(page, /Today, Skipped: 1$/)).toBeVisible();
     await expect(button(page, /^11 Jan 2027, 08:00/)).toContainText('It makes me feel unwell');
-    await expect(page.getByText('Last 7 days: 0 of 1 confirmed')).toBeVisible();
+    await expect(page.getByText('0 of 1 confirmed in the last 7 days')).toBeVisible();
 });
 
 test('a dose confirmed out of reach survives a reload, and clears the flag on reconnecting', async ({
@@ -106,7 +106,7 @@ test('a professional sees the patient’s times, confirms nothing, and can hold 
 
     await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toBeVisible();
     await button(portal, /^Ticagrelor 90 mg 20:00/).click();
-    await button(portal, 'Remove from the plan').click();
+    await button(portal, 'Remove just this one').click();
     await button(portal, 'Remove it').click();
     await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toContainText('Not needed');
 });
