@@ -1,2 +1,2 @@
-export { RootFrame as default } from 'src/components/navigation/RootFrame';
+export { Slot as default } from 'expo-router';
 export { CrashPage as ErrorBoundary } from 'src/components/navigation/CrashPage';

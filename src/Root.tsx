@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { StartUp } from './components/navigation/StartUp';
 import { createAccount } from './context/account/account';
 import { AccountContext } from './context/account/AccountProvider';
 import { DeviceContext } from './context/device';
@@ -18,7 +19,9 @@ export function Root({ device }: Props): ReactNode {
     return (
         <DeviceContext value={device}>
             <AccountContext value={account}>
-                <ExpoRoot context={routes} />
+                <StartUp>
+                    <ExpoRoot context={routes} />
+                </StartUp>
             </AccountContext>
         </DeviceContext>
     );

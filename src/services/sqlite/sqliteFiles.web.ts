@@ -5,9 +5,6 @@ import type { SqliteFiles } from './sqlite';
 
 const JUST_RELOADED = 'mendbeat-reloaded';
 
-/** The router shows `/` until the database is open. */
-const addressAtLoad = location.href;
-
 /**
  * The page before this one may not have let go of the files yet. SQLite's worker never recovers
  * from that, so the only way to try again is a new page.
@@ -15,7 +12,6 @@ const addressAtLoad = location.href;
 function reloadOnce(error: unknown): Promise<never> {
     if (sessionStorage.getItem(JUST_RELOADED)) throw error;
     sessionStorage.setItem(JUST_RELOADED, 'yes');
-    history.replaceState(null, '', addressAtLoad);
     location.reload();
     return new Promise(() => undefined);
 }

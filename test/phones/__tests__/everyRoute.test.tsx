@@ -2,6 +2,7 @@ import { ExpoRoot, router } from 'expo-router';
 import { act, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
 import { WebSocket } from 'ws';
 
+import { StartUp } from 'src/components/navigation/StartUp';
 import { createAccount } from 'src/context/account/account';
 import { AccountContext } from 'src/context/account/AccountProvider';
 import { DeviceContext } from 'src/context/device';
@@ -36,7 +37,9 @@ it.each(['nobody', 'patient', 'professional'])(
         render(
             <DeviceContext value={device}>
                 <AccountContext value={account}>
-                    <ExpoRoot context={getMockContext('./app')} location="/" />
+                    <StartUp>
+                        <ExpoRoot context={getMockContext('./app')} location="/" />
+                    </StartUp>
                 </AccountContext>
             </DeviceContext>,
         );
