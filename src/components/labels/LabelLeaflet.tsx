@@ -33,7 +33,9 @@ export function LabelLeaflet({ labelSetId, strength }: Props): ReactNode {
     const { title, subtitle, origin, sections, pictures, officialUrl } = label;
     return (
         <Section title={t('leaflet.title', { title })}>
-            <Text variant="caption">{t(`leaflet.${origin}`, { subtitle })}</Text>
+            <Text variant="caption">
+                {t(`leaflet.${origin}`, { subtitle })} {t('doNotStop')}
+            </Text>
             {pictures.length > 0 && <LabelPictures {...{ title, pictures, strength }} />}
             {SECTION_NAMES.filter((name) => sections[name].length).map((name) => (
                 <LeafletSection
