@@ -10,6 +10,7 @@ export const NOT_WARNINGS: [label: string, others: string[], because: string][] 
     ['amiodarone', ['pravastatin', 'rosuvastatin'], 'it lists the statins that CYP3A clears'],
     ['apixaban', ['vitamin-k'], 'it speaks of vitamin K antagonists'],
     ['atenolol', ['aspirin'], 'the next sentence reports no interaction'],
+    ['atorvastatin', ['azithromycin'], 'it lists other macrolides'],
     [
         'clarithromycin',
         [
@@ -29,7 +30,6 @@ export const NOT_WARNINGS: [label: string, others: string[], because: string][] 
     ['diltiazem', ['lorazepam'], 'it means midazolam and triazolam'],
     ['diltiazem', ['pravastatin', 'rosuvastatin'], 'it advises these statins instead'],
     ['edoxaban', ['vitamin-k'], 'it says that vitamin K is no antidote'],
-    ['ivabradine', ['azithromycin'], 'it means macrolides that strongly inhibit CYP3A'],
     [
         'lansoprazole',
         ['amoxicillin', 'amoxicillin-clavulanate', 'nirmatrelvir-ritonavir'],

@@ -1,5 +1,8 @@
 import { avoid, caution, expected, type Rule } from './rule';
 
+const SAME_KIND =
+    'These work in the same way, and one normally replaces the other. Blood pressure can fall too far.';
+
 export const bloodPressureRules: Rule[] = [
     avoid(
         ['nitrate'],
@@ -31,16 +34,9 @@ export const bloodPressureRules: Rule[] = [
         ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
         'Levels in the blood rise, so blood pressure or the pulse can fall too far.',
     ),
-    caution(
-        ['dihydropyridine'],
-        ['dihydropyridine'],
-        'These work in the same way, and one normally replaces the other. Blood pressure can fall too far.',
-    ),
-    caution(
-        ['alpha-blocker'],
-        ['alpha-blocker', 'nitrate'],
-        'Together they can make you faint on standing.',
-    ),
+    caution(['dihydropyridine'], ['dihydropyridine'], SAME_KIND),
+    caution(['isosorbide mononitrate'], ['isosorbide dinitrate'], SAME_KIND),
+    caution(['alpha-blocker'], ['alpha-blocker'], 'Together they can make you faint on standing.'),
     caution(
         ['antihypertensive', 'nitrate'],
         ['decongestant'],
@@ -56,10 +52,20 @@ export const bloodPressureRules: Rule[] = [
         ['hawthorn'],
         'Hawthorn may lower blood pressure further, and make you dizzy.',
     ),
+    avoid(
+        ['carvedilol', 'propranolol', 'sotalol'],
+        ['beta-agonist'],
+        'This kind of beta-blocker can set off a severe asthma attack, and blocks the reliever. Still use the reliever if you wheeze, and get emergency help if it does not work.',
+    ),
     caution(
         ['beta-blocker'],
         ['beta-agonist'],
         'A beta-blocker can tighten the airways and make the reliever work less well. Report any new wheezing.',
+    ),
+    expected(
+        ['alpha-blocker'],
+        ['nitrate'],
+        'Together they can make you faint on standing. Get up slowly, and sit down to use a nitrate under the tongue.',
     ),
     expected(
         ['antihypertensive', 'nitrate'],

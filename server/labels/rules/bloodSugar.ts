@@ -1,10 +1,23 @@
-import { caution, expected, type Rule } from './rule';
+import { avoid, caution, expected, type Rule } from './rule';
+
+const SUGAR_FALLS =
+    'Together they make low blood sugar more likely. Test more often after any change, and around exercise.';
 
 export const bloodSugarRules: Rule[] = [
+    avoid(
+        ['sulfonylurea'],
+        ['sulfonylurea', 'miconazole'],
+        'Blood sugar can fall dangerously low, and stay low for hours.',
+    ),
+    caution(
+        ['insulins'],
+        ['insulins'],
+        'A long-acting and a mealtime insulin are often paired, but two of one kind are not. Check the pen each time, since a mix-up can drop your sugar too low.',
+    ),
     caution(
         ['insulins', 'sulfonylurea'],
-        ['diabetes-medicine'],
-        'Together they make low blood sugar more likely. Test more often after any change, and around exercise.',
+        ['sulfonylurea', 'sglt2-inhibitor', 'semaglutide', 'sitagliptin', 'ginseng'],
+        SUGAR_FALLS,
     ),
     caution(
         ['insulins', 'sulfonylurea'],
@@ -31,6 +44,7 @@ export const bloodSugarRules: Rule[] = [
         ['ranolazine'],
         'The level of metformin rises, so the prescriber may limit it.',
     ),
+    expected(['insulins', 'sulfonylurea'], ['diabetes-medicine'], SUGAR_FALLS),
     expected(
         ['diabetes-medicine'],
         ['antihypertensive', 'aspirin', 'levothyroxine'],

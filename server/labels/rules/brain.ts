@@ -11,6 +11,16 @@ export const brainRules: Rule[] = [
         ['ssri', 'snri', "St John's wort"],
         'Together they can cause a dangerous serotonin reaction, with agitation, fever and twitching.',
     ),
+    avoid(
+        ['oxycodone'],
+        ['strong-cyp3a-inhibitor'],
+        'Oxycodone builds up in the body, and can slow or stop your breathing.',
+    ),
+    avoid(
+        ['duloxetine'],
+        ['ciprofloxacin'],
+        'Duloxetine can build up to several times its usual level. Get help for agitation, fever or twitching.',
+    ),
     caution(
         ['serotonergic'],
         ['serotonergic'],
@@ -24,7 +34,7 @@ export const brainRules: Rule[] = [
     caution(
         ['diazepam', 'oxycodone', 'zolpidem'],
         ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
-        'The medicine that makes you drowsy can build up and last longer. Take care over falls and driving.',
+        'The medicine that makes you drowsy can build up and last longer. Take care over falls and driving, and get help for slow breathing.',
     ),
     caution(
         ['diazepam'],
@@ -40,6 +50,11 @@ export const brainRules: Rule[] = [
         ['bupropion'],
         ['tramadol', 'tricyclic', 'ssri', 'snri'],
         'Together they make side effects, including seizures, more likely.',
+    ),
+    caution(
+        ['codeine', 'tramadol'],
+        ['cyp2d6-inhibitor'],
+        'The painkiller may work less well. Ask for advice instead of taking more.',
     ),
     caution(
         ['varenicline'],

@@ -63,8 +63,18 @@ export const clottingRules: Rule[] = [
     ),
     caution(
         ['aspirin'],
-        ['nsaid', 'metamizole'],
+        ['ibuprofen', 'naproxen'],
         'The painkiller can block aspirin’s protection of the heart, and together they raise the risk of stomach bleeding.',
+    ),
+    caution(
+        ['aspirin'],
+        ['metamizole'],
+        'The painkiller can block aspirin’s protection of the heart.',
+    ),
+    caution(
+        ['aspirin'],
+        ['nsaid'],
+        'Together they raise the risk of stomach bleeding, and the painkiller makes another heart attack more likely.',
     ),
     caution(
         ['p2y12-inhibitor'],
@@ -75,6 +85,11 @@ export const clottingRules: Rule[] = [
         ['anticoagulant'],
         ['antiplatelet'],
         'Together they raise the risk of bleeding. Cardiologists do prescribe both, often for a set time, so check that yours knows.',
+    ),
+    caution(
+        ['clopidogrel'],
+        ['fluoxetine'],
+        'Fluoxetine may make clopidogrel protect less well against clots, and it adds to the risk of bleeding.',
     ),
     caution(
         ['anticoagulant', 'antiplatelet', 'nsaid'],
@@ -147,7 +162,6 @@ export const clottingRules: Rule[] = [
             'cyclosporine',
             'ranolazine',
             'corticosteroid',
-            'proton-pump-inhibitor',
             'rosuvastatin',
             'simvastatin',
             'red yeast rice',
@@ -165,7 +179,7 @@ export const clottingRules: Rule[] = [
     ),
     expected(
         ['coumarin'],
-        ['atorvastatin', 'amlodipine', 'propranolol', 'famotidine'],
+        ['atorvastatin', 'amlodipine', 'propranolol', 'acid-reducer'],
         'The effect of the blood thinner can shift a little. Tell your INR clinic when the other medicine starts or stops.',
     ),
     expected(

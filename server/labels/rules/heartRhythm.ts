@@ -38,8 +38,8 @@ export const heartRhythmRules: Rule[] = [
     ),
     caution(
         ['beta-blocker'],
-        ['diltiazem', 'amiodarone', 'dronedarone', 'flecainide', 'digoxin', 'ivabradine'],
-        'Both slow the heart. Report dizziness, faintness or a very slow pulse.',
+        ['diltiazem', 'amiodarone', 'dronedarone', 'flecainide', 'digoxin'],
+        'They are sometimes paired on purpose, but both slow the heart. Report dizziness, faintness or a very slow pulse.',
     ),
     caution(
         ['digoxin'],
@@ -83,16 +83,16 @@ export const heartRhythmRules: Rule[] = [
     ),
     caution(
         ['decongestant', 'beta-agonist'],
-        ['digoxin', 'tricyclic', 'decongestant'],
+        ['digoxin', 'antiarrhythmic', 'tricyclic', 'decongestant'],
         'Together they can make the heart race or beat unevenly.',
     ),
     caution(
-        ['qt-prolonging'],
+        ['qt-prolonging', 'ivabradine'],
         ['qt-prolonging'],
         'Both affect the heart’s electrical timing, which makes a dangerous rhythm more likely. Get help if you faint or your heart races.',
     ),
     caution(
-        ['sertraline'],
+        ['sertraline', 'fluoxetine', 'venlafaxine', 'mirtazapine', 'metronidazole', 'itraconazole'],
         ['antiarrhythmic', 'erythromycin'],
         'Together they can affect the heart’s electrical timing. Get help if you faint or your heart races.',
     ),
@@ -115,6 +115,11 @@ export const heartRhythmRules: Rule[] = [
         ['amiodarone'],
         ['loratadine'],
         'Rhythm problems have been reported with these together. Get help if you faint or your heart races.',
+    ),
+    expected(
+        ['beta-blocker'],
+        ['ivabradine'],
+        'They are paired to slow the heart further. Report dizziness, faintness or a very slow pulse.',
     ),
     expected(
         ['metoprolol', 'nebivolol'],

@@ -97,14 +97,34 @@ export const kidneyRules: Rule[] = [
         'Together they raise uric acid, which can bring on gout.',
     ),
     caution(
+        ['thiazide'],
+        ['allopurinol'],
+        'A severe reaction to allopurinol is more likely, above all with weak kidneys. Get advice at once for a rash or fever.',
+    ),
+    caution(
+        ['thiazide'],
+        ['calcium'],
+        'The water tablet makes the body keep calcium, which can rise too far. Report thirst, nausea or confusion.',
+    ),
+    caution(
         ['diuretic'],
-        ['ssri', 'snri'],
+        ['ssri', 'snri', 'carbamazepine'],
         'Sodium can fall too low, above all in older people. Report confusion or unsteadiness.',
+    ),
+    expected(
+        ['ace-inhibitor'],
+        ['allopurinol'],
+        'Rarely, they cause a severe reaction together. Get advice at once for a rash, or a fever with a sore throat.',
+    ),
+    expected(
+        ['thiazide'],
+        ['vitamin D'],
+        'Large amounts of vitamin D can raise calcium too far with this water tablet.',
     ),
     expected(
         ['sglt2-inhibitor'],
         ['diuretic'],
-        'Both help a weak heart by clearing fluid. Ask for advice if you feel dizzy or cannot drink enough.',
+        'Both make you pass more water. Ask for advice if you feel dizzy or cannot drink enough.',
     ),
     expected(
         ['diuretic'],

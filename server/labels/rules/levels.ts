@@ -35,6 +35,26 @@ export const levelRules: Rule[] = [
         'One slows the clearing of the other, so side effects are more likely. The prescriber may need to make a change.',
     ),
     caution(
+        ['citalopram', 'escitalopram'],
+        ['cyp2c19-inhibitor'],
+        'The antidepressant can build up and affect the heart’s rhythm, so the prescriber may limit it.',
+    ),
+    caution(
+        ['corticosteroid'],
+        ['strong-cyp3a-inhibitor'],
+        'The steroid can build up, and raise blood pressure and blood sugar.',
+    ),
+    caution(
+        ['celecoxib'],
+        ['fluconazole'],
+        'The level of celecoxib rises, and with it the risk to the heart and stomach.',
+    ),
+    caution(
+        ['allopurinol'],
+        ['amoxicillin'],
+        'A rash is more likely with both. Get advice at once if one appears.',
+    ),
+    caution(
         ['cyclosporine'],
         ['corticosteroid'],
         'Each can raise the level of the other, and seizures have been reported.',

@@ -21,7 +21,7 @@ export const muscleRules: Rule[] = [
     ),
     caution(
         ['atorvastatin'],
-        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor', 'macrolide', 'azole', 'amiodarone'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor', 'azole', 'amiodarone', 'ranolazine'],
         STATIN_RISES,
     ),
     caution(
@@ -38,7 +38,7 @@ export const muscleRules: Rule[] = [
     ),
     caution(
         ['rosuvastatin'],
-        ['ticagrelor', 'clopidogrel', 'ritonavir', 'febuxostat'],
+        ['ticagrelor', 'dronedarone', 'ritonavir', 'febuxostat'],
         STATIN_RISES,
     ),
     caution(['pravastatin'], ['macrolide', 'bempedoic acid'], STATIN_RISES),
@@ -53,8 +53,15 @@ export const muscleRules: Rule[] = [
         'Muscle damage has been reported with these together. Report muscle pain, weakness or dark urine.',
     ),
     caution(['ezetimibe'], ['fibrate'], 'Together they make gallstones more likely.'),
+    caution(
+        ['quinolone'],
+        ['corticosteroid'],
+        'A tendon is much more likely to tear, above all over 60. Stop exercising and get advice at once if one hurts.',
+    ),
+    expected(['rosuvastatin'], ['clopidogrel'], STATIN_RISES),
     expected(
-        ['statin'],
+        // By name, since red yeast rice is a statin that nobody prescribes.
+        ['atorvastatin', 'pravastatin', 'rosuvastatin', 'simvastatin'],
         ['ezetimibe', 'evolocumab', 'alirocumab'],
         'They lower cholesterol in different ways, and work better together. Report muscle pain that you cannot explain.',
     ),
