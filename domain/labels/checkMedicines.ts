@@ -4,7 +4,9 @@ import {
     findInteractions,
     type Interaction,
 } from './interactions';
+import type { LabelFacts } from './label';
 import type { Recognise } from './recognise';
+import { phraseOf } from './words';
 
 export interface NamedMedicine {
     id: string;
@@ -45,11 +47,23 @@ function worstBetween(ours: CheckableLabel[], theirs: CheckableLabel[]): Interac
         .sort(bySeriousness)[0];
 }
 
+/** After a name, these mark a product with a further ingredient, as "Co-" does before one. */
+const ADDITIONS = 'plus|comp|complex|complete|duo|d|dm|pm|night|cold|flu|sinus|cough';
+
+/** True for "Zyrtec-D" and "Co-Diovan", which hold more than Zyrtec and Diovan do. */
+function addsTo({ title, names }: LabelFacts, typed: string): boolean {
+    const known = [title, ...names].map(phraseOf).join('|');
+    return new RegExp(`\\b(co (${known})|(${known}) (${ADDITIONS}))\\b`).test(phraseOf(typed));
+}
+
 /** False for free text such as "amlodipine/benazepril", of which only one part is known. */
 function isWhollyKnown({ name, labelSetId }: NamedMedicine, source: LabelSource): boolean {
     if (labelSetId && source.find(labelSetId)) return true;
+    const named = source.recognise(name);
+    if (!named.length || named.some((label) => addsTo(label, name))) return false;
+    if (named.some(({ title }) => phraseOf(title) === phraseOf(name))) return true;
     const unknown = name.split(/[/+]/).filter((part) => !source.recognise(part).length);
-    return source.recognise(name).length > 0 && !unknown.some((part) => /^\s*[a-z]{5}/i.test(part));
+    return !unknown.some((part) => /^\s*[a-z]{5}/i.test(part));
 }
 
 /** Checks medicines that are taken together, and gives each one's result by its id. */

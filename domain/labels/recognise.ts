@@ -7,6 +7,10 @@ export const MINERALS = ['calcium', 'magnesium', 'potassium'];
 const BETWEEN_MEDICINES = /[/+&,;]|\b(?:and|with|plus)\b/i;
 const MOST_WORDS_IN_A_NAME = 5;
 
+/** Phrases that hold a medicine's name and mean something else: 5-ASA is mesalazine. */
+const NOT_THE_MEDICINE =
+    /\b(5-asa|non[ -]aspirin|(aspirin|iron)[ -]free|calcium[ -](channel|blocker|antagonist)|potassium[ -]sparing|nitro[ -]furan)/gi;
+
 /** The labels whose names stand in a text, as whole words and spelled right. */
 export type Recognise = (text: string) => LabelFacts[];
 
@@ -29,7 +33,8 @@ export function createRecogniser(labels: LabelFacts[]): Recognise {
         return name;
     }
 
-    return (text) => {
+    return (typed) => {
+        const text = typed.replace(NOT_THE_MEDICINE, ' ');
         const words = wordsOf(text);
         const found: LabelFacts[] = [];
         for (let start = 0; start < words.length;) {

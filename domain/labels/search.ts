@@ -1,7 +1,9 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
 
 import type { LabelFacts } from './label';
+import { LOOKALIKES } from './lookalikes';
 import { nameWords, queryWords } from './query';
+import { wordsOf } from './words';
 
 export const MOST_MATCHES = 8;
 
@@ -16,7 +18,10 @@ export interface LabelMatch<Found extends LabelFacts = LabelFacts> {
 export type LabelSearch<Found extends LabelFacts> = (typed: string) => LabelMatch<Found>[];
 
 /** Swapping two letters counts as two slips. */
-const slipsAllowed = ({ length }: string): number => (length < 4 ? 0 : length < 6 ? 1 : 2);
+function slipsAllowed(word: string): number {
+    if (word.length < 4 || LOOKALIKES.has(word)) return 0;
+    return word.length < 6 ? 1 : 2;
+}
 
 /** Indexed too, so that a slip in the first letters is caught before the whole name is typed. */
 const startOf = (word: string): string => word.slice(0, 6);
@@ -25,8 +30,14 @@ const startOf = (word: string): string => word.slice(0, 6);
 const ATTEMPTS: SearchOptions[] = [
     { combineWith: 'AND', prefix: true },
     { combineWith: 'AND', prefix: true, fuzzy: slipsAllowed },
-    { combineWith: 'OR', prefix: ({ length }) => length > 3, fuzzy: slipsAllowed },
-    { combineWith: 'AND', fields: ['start'], fuzzy: slipsAllowed },
+    {
+        combineWith: 'OR',
+        prefix: ({ length }) => length > 3,
+        fuzzy: slipsAllowed,
+        // The D of "Zyrtec-D" tells less than the brand does.
+        boostTerm: ({ length }) => (length > 2 ? 1 : 0.3),
+    },
+    { combineWith: 'AND', fields: ['start'], fuzzy: (word) => Math.min(slipsAllowed(word), 1) },
 ];
 
 export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): LabelSearch<Found> {
@@ -53,9 +64,11 @@ export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): La
             const weight = name === label.title ? 2 : 1;
             // The whole name, then the start of a title, then the start of any other name.
             const fit = phrase === query ? 3 : phrase.startsWith(query) ? weight : 0;
-            return [{ entry, fit, score: score * weight }];
+            return [{ entry, fit, score: score * weight, size: wordsOf(name).length }];
         });
-        hits.sort((one, other) => other.fit - one.fit || other.score - one.score);
+        hits.sort(
+            (one, other) => other.fit - one.fit || other.score - one.score || one.size - other.size,
+        );
         return hits.map(({ entry }) => entry);
     }
 

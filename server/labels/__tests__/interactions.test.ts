@@ -27,6 +27,7 @@ test.each([
     ['ticagrelor', 'clopidogrel', 'avoid', /replaces the other/],
     ['ticagrelor', 'acetaminophen-aspirin-caffeine', 'caution', /bleeding/],
     ['aspirin', 'ibuprofen', 'caution', /aspirin’s protection/],
+    ['aspirin', 'celecoxib', 'caution', /^Together they raise the risk of stomach bleeding/],
     ['sacubitril-valsartan', 'ramipril', 'avoid', /swell/],
     ['ticagrelor', 'st-johns-wort', 'avoid', /stent/],
     ['colchicine', 'clarithromycin', 'avoid', /fatal/],
@@ -52,6 +53,8 @@ test.each([
     ['ramipril', 'simvastatin'],
     ['ticagrelor', 'acetaminophen'],
     ['nitrofurantoin', 'sildenafil'],
+    ['atorvastatin', 'azithromycin'],
+    ['ezetimibe', 'red-yeast-rice'],
 ])('%s with %s gives nothing', (one, other) => {
     expect(between(one, other)).toEqual([]);
 });
@@ -98,6 +101,12 @@ describe('medicines typed as free text', () => {
         ['Voltaren gel', ['Diclofenac gel']],
         ['Penicillin V potassium', []],
         ['asprin', []],
+        ['tylenol 3', ['Acetaminophen/codeine']],
+        ['Tylenol 325', ['Acetaminophen']],
+        ['5-ASA', []],
+        ['non-aspirin pain reliever', []],
+        ['calcium channel blocker', []],
+        ['Beechams Powders', []],
     ])('%s is checked as %j', (name, titles) => {
         expect(checkTyped(name).checkedAs).toEqual(titles);
     });
@@ -119,6 +128,20 @@ describe('medicines typed as free text', () => {
             notCheckedWith: ['amlodipine/benazepril'],
             clashes: [],
         });
+    });
+
+    test('a brand with something added can warn, but is otherwise not checked', () => {
+        for (const name of ['Zyrtec-D', 'Co-Diovan', 'Micardis Plus', 'Tylenol PM']) {
+            expect(checkTyped(name, 'Concor')).toMatchObject({ checkedAs: [], clashes: [] });
+        }
+        expect(checkTyped('Advil Cold & Sinus', 'Eliquis').clashes).toMatchObject([
+            { level: 'avoid' },
+        ]);
+    });
+
+    test('every bundled name is checked when it is typed alone', () => {
+        const names = bundled.labels.flatMap(({ title, names }) => [title, ...names]);
+        expect(names.filter((name) => !checkTyped(name).checkedAs.length)).toEqual([]);
     });
 
     test('the name stands in for a label that is not on the device', () => {

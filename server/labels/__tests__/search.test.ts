@@ -17,7 +17,13 @@ test.each([
     ['vitamin d3', 'vitamin-d', false],
     ['valsartán', 'valsartan', false],
     ['valsartan sacubitril', 'sacubitril-valsartan', false],
+    ['Tylenol', 'acetaminophen', false],
     ['asprin', 'aspirin', true],
+    ['eloquis', 'apixaban', true],
+    ['metropolol', 'metoprolol', true],
+    ['st johns wart', 'st-johns-wort', true],
+    ['Aleve-D', 'naproxen', true],
+    ['vitamin d tablets', 'vitamin-d', true],
     ['ibuprofeno', 'ibuprofen', true],
     ['clopidgorel', 'clopidogrel', true],
     ['atorba', 'atorvastatin', true],
@@ -31,6 +37,13 @@ test.each([
 test.each(['', '   ', '75', '%_\\', 'zzzzqqq'])('"%s" finds nothing', (typed) => {
     expect(bundled.search(typed)).toEqual([]);
 });
+
+test.each(['felodipine', 'Clonazepam', 'digitoxin', 'nadolol', 'Prograf', 'Calpol'])(
+    '%s is not taken for a slip of another medicine',
+    (typed) => {
+        expect(bundled.search(typed)).toEqual([]);
+    },
+);
 
 test('a slip offers the generic name before a brand that is spelled much like it', () => {
     expect(bundled.search('asprin')[0].name).toBe('Aspirin');
