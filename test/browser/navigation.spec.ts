@@ -10,6 +10,7 @@ test('a second tab waits until it is told to take over', async ({ server, open }
     await second.goto('/treatment');
     await expect(second.getByText('Mendbeat is open in another tab')).toBeVisible();
     await expectAccessible(second);
+    await expect(second).toHaveURL('/treatment');
 
     await press(second, 'Use here');
     await expect(second.getByRole('heading', { name: 'Treatment', level: 1 })).toBeVisible();

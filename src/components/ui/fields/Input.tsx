@@ -54,7 +54,7 @@ export function Input(props: InputProps): ReactNode {
                         )}
                         {button ? <View style={styles.button}>{button}</View> : null}
                     </View>
-                    {unit ? <Text>{unit}</Text> : null}
+                    {unit ? <Text style={styles.unit}>{unit}</Text> : null}
                 </Inline>
             )}
         </FieldFrame>
@@ -62,7 +62,8 @@ export function Input(props: InputProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-    holder: { flex: 1, minWidth: 72, justifyContent: 'center' },
+    holder: { flex: 1, justifyContent: 'center' },
+    unit: { flexShrink: 0, maxWidth: '60%' },
     multiline: {
         maxHeight: 4 * size.control,
         verticalAlign: 'top',
