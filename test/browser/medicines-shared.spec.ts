@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { confirm } from 'domain/agenda/acts';
 import { MOST_PHOTO_CHARACTERS } from 'domain/medicines/records';
 
 import { link, newPatient, newProfessional } from '../support/accounts';
@@ -17,9 +18,10 @@ async function prescribe(server: TestServer) {
     server.clock.set(new Date('2027-01-11T12:00+01:00'));
     const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
     await link(patient, nurse);
-    const writes = await new MedicineDevice().enter({ strength: '5 mg', labelSetId: 'ramipril' });
+    const device = new MedicineDevice();
+    const writes = await device.enter({ strength: '5 mg', labelSetId: 'ramipril' });
     await seed(nurse, patient.user.id, ...writes!);
-    return { patient, nurse, folder: `/patients/${patient.user.id}` };
+    return { patient, nurse, device, folder: `/patients/${patient.user.id}` };
 }
 
 test('a dose raised while the patient moves its time offline is raised to both', async ({
@@ -71,6 +73,20 @@ test('a dose raised while the patient moves its time offline is raised to both',
     await shows(portal, 'Stopped today');
     await portal.goto('/patients');
     await shows(portal, 'Stopped Ramipril');
+});
+
+test('a professional cannot delete a medicine that the patient is taking', async ({
+    server,
+    open,
+}) => {
+    const { patient, nurse, folder, device } = await prescribe(server);
+    const [dose] = device.occurrences('2027-01-11');
+    await seed(patient, patient.user.id, confirm(dose, server.clock.now()));
+
+    const portal = await open(nurse, { path: folder + DETAIL, width: 1280 });
+    await press(portal, 'Delete: added by mistake');
+    await shows(portal, 'Choose Stop instead');
+    await expect(portal.getByRole('button', { name: 'Delete', exact: true })).toBeHidden();
 });
 
 /** A large photo of noise, which compresses worst, with a place in its Exif segment. */

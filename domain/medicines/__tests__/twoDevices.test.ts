@@ -72,7 +72,6 @@ class Party extends MedicineDevice {
     stops = new Set<number>();
     lifted = new Set<number>();
     confirmed = new Set<string>();
-    wasTold = false;
 
     get today() {
         return localDate(this.now, this.zone);
@@ -141,7 +140,8 @@ function someGapShrank(party: Party, before: PlannedDose[], onlyBelowSchedule: b
         const dosing = dosingOn(regimen, next.date);
         const shortest = shortestGapMinutes(dosing) * MINUTE - HOUR;
         const limit = onlyBelowSchedule ? shortest : daysInRound(dosing.repeat) * DAY;
-        return new Date(next.dueAt) > now && ms < Math.min(were.get(id)?.ms ?? shortest, limit);
+        const was = were.get(id) ?? [...were.values()].find((wait) => wait.next.id === next.id);
+        return new Date(next.dueAt) > now && ms < Math.min(was?.ms ?? shortest, limit);
     });
 }
 
@@ -194,15 +194,15 @@ function sync([phone, other]: Party[], lastSync: Date) {
     );
 
     const unchecked = changesToCheck(phone.plans, phone.list('regimen-checks'), phone.actor);
-    const toldElsewhere = other.wasTold && other.actor.role === 'patient';
+    const seenElsewhere = other.actor.role === 'patient' && !someGapShrank(phone, befores[1], true);
     if (someGapShrank(phone, befores[0], true))
-        expect(unchecked.length > 0 || toldElsewhere).toBe(true);
+        expect(unchecked.length > 0 || seenElsewhere).toBe(true);
     phone.save(...unchecked.flatMap(({ writes }) => writes));
 
     for (const [index, party] of [phone, other].entries()) {
         expectSamePast(party, befores[index], lastSync);
         expectSound(party);
-        Object.assign(party, { wasTold: false, zone: party.regimen.zone });
+        party.zone = party.regimen.zone;
     }
 }
 
@@ -227,7 +227,6 @@ async function play(secondRole: Role, turns: Turn[]) {
         const wasTold = await party.perform(one);
 
         if (someGapShrank(party, before, endsAHalt)) expect(wasTold).toBe(true);
-        party.wasTold ||= wasTold;
         expectSamePast(party, before, now);
         expectSound(party);
     }

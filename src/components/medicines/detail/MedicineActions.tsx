@@ -63,6 +63,7 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
     const { pause } = currentRegimen(plan, now);
     return (
         <Column gap="sm">
+            <Button icon="create-outline" label={t('common:edit')} onPress={edit} />
             {pause && (
                 <Button
                     kind="secondary"
@@ -71,7 +72,6 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
                     onPress={resume.run}
                 />
             )}
-            <Button icon="create-outline" label={t('common:edit')} onPress={edit} />
             <Grid minWidth={pause ? 170 : 115} gap="sm">
                 <Button
                     kind="secondary"
