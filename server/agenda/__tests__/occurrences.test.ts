@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { confirm, leaveOut, undo } from 'domain/agenda/acts';
 import { occurrenceFields } from 'domain/agenda/occurrence';
-import { revise, stopMedicine } from 'domain/medicines/revise';
+import { stopMedicine } from 'domain/medicines/halts';
+import { revise } from 'domain/medicines/revise';
 import { put, remove } from 'domain/records/writes';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { at, day, planTask, prescribe, tablets } from 'test/support/agenda';

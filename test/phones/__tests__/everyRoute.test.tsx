@@ -1,22 +1,12 @@
-import { ExpoRoot, router } from 'expo-router';
-import { act, getMockContext, render, screen, waitFor } from 'expo-router/testing-library';
-import { WebSocket } from 'ws';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
-import { StartUp } from 'src/components/navigation/StartUp';
-import { createAccount } from 'src/context/account/account';
-import { AccountContext } from 'src/context/account/AccountProvider';
-import { DeviceContext } from 'src/context/device';
 import { createFakeDevice } from 'test/fakes/device';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { everyAddress } from 'test/support/addresses';
+import { launchApp } from 'test/support/phoneApp';
 import { seedHistory } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
-
-jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-// The router's testing library swaps in a mock that lacks Reanimated's CSS animations.
-jest.dontMock('react-native-reanimated');
-Object.assign(globalThis, { WebSocket });
 
 let server, people, history;
 beforeAll(async () => {
@@ -32,17 +22,7 @@ it.each(['nobody', 'patient', 'professional'])(
     async (who) => {
         const errors = jest.spyOn(console, 'error');
         const device = createFakeDevice(server.url);
-        const account = createAccount(device);
-        await device.credentials.save(people[who] ?? null);
-        render(
-            <DeviceContext value={device}>
-                <AccountContext value={account}>
-                    <StartUp>
-                        <ExpoRoot context={getMockContext('./app')} location="/" />
-                    </StartUp>
-                </AccountContext>
-            </DeviceContext>,
-        );
+        const account = await launchApp(device, people[who] ?? null);
 
         const settled = () =>
             waitFor(

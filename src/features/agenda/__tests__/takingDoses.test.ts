@@ -5,7 +5,8 @@ import { confirm, confirmTakenAt, skip, undo } from 'domain/agenda/acts';
 import { adherence } from 'domain/agenda/adherence';
 import { recordUse } from 'domain/agenda/asNeeded';
 import { dayGroups } from 'domain/agenda/day';
-import { pauseMedicine, revise, stopMedicine } from 'domain/medicines/revise';
+import { stopMedicine } from 'domain/medicines/halts';
+import { revise } from 'domain/medicines/revise';
 import { countSupply, supplyOutlook } from 'domain/medicines/supply';
 import { moveToZone } from 'domain/medicines/zoneMove';
 import { remove } from 'domain/records/writes';
@@ -151,7 +152,7 @@ it('keeps a spray used at 14:02 and 14:07 as two records, and never misses one',
 
 it('counts adherence over doses that were due, without a pause or the dose of this hour', async () => {
     const { agenda, save, medicine } = await taking('08:00');
-    await save(pauseMedicine(medicine.plan, { from: day(3), resumeOn: day(8) }, 'Surgery', now()));
+    await save(revise(medicine.plan, { pause: { from: day(3), resumeOn: day(8) } }, now()).write);
     const [taken, skipped] = await agenda(0, 2);
     await save(confirm(taken, at('08:00')), skip(skipped, 'ran-out'));
     jest.setSystemTime(at('08:30', 8));

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { confirm, skip, undo } from 'domain/agenda/acts';
 import { isOpen } from 'domain/agenda/status';
-import { pauseMedicine, resumeMedicine, revise } from 'domain/medicines/revise';
+import { revise } from 'domain/medicines/revise';
 import { moveToZone } from 'domain/medicines/zoneMove';
 import { MINUTE } from 'domain/time/units';
 import { readMedicinePlans } from 'src/features/medicines/useMedicinePlans';
@@ -91,9 +91,9 @@ const CHANGES = {
         revise(plan, { dosing: tablets('90 mg', [hour(pick), hour(pick + 9)]) }, now).write,
     ],
     pause: ({ plan, pick, now }) => [
-        pauseMedicine(plan, { from: day(), resumeOn: day(1 + (pick % 6)) }, '', now),
+        revise(plan, { pause: { from: day(), resumeOn: day(1 + (pick % 6)) } }, now).write,
     ],
-    resume: ({ plan, now }) => [resumeMedicine(plan, now)],
+    resume: ({ plan, now }) => [revise(plan, { pause: null }, now, { adds: 'now' }).write],
     travel: ({ plans, pick, now }) => moveToZone(plans, ZONES[pick % 3], now).writes,
 };
 

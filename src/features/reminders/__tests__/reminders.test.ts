@@ -1,5 +1,6 @@
 import { confirm, leaveOut } from 'domain/agenda/acts';
-import { pauseMedicine, revise, stopMedicine } from 'domain/medicines/revise';
+import { stopMedicine } from 'domain/medicines/halts';
+import { revise } from 'domain/medicines/revise';
 import { countSupply } from 'domain/medicines/supply';
 import { put, remove } from 'domain/records/writes';
 import { confirmableUnseen, foremost } from 'domain/reminders/answer';
@@ -88,7 +89,7 @@ it('confirms nothing unseen when one of a notification’s medicines has since b
 it('has no reminders and no misses in a five-day pause, and resumes by itself', async () => {
     const { plan, writes } = medicineAt('08:00');
     const { agenda, save, waitingOn } = await remindingPhone(writes);
-    await save(pauseMedicine(plan, { from: day(1), resumeOn: day(6) }, 'Surgery', new Date()));
+    await save(revise(plan, { pause: { from: day(1), resumeOn: day(6) } }, new Date()).write);
     expect([1, 2, 3, 4, 5].flatMap(waitingOn)).toEqual([]);
     expect(await agenda(1, 5)).toEqual([]);
     expect(waitingOn(6)).toEqual(['08:00 1 dose, due at 08:00']);

@@ -1,21 +1,13 @@
-import { ExpoRoot, router } from 'expo-router';
-import { act, getMockContext, render, screen } from 'expo-router/testing-library';
-import { WebSocket } from 'ws';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { localDate, localTime } from 'domain/time/zone';
-import { createAccount } from 'src/context/account/account';
-import { AccountContext } from 'src/context/account/AccountProvider';
-import { DeviceContext } from 'src/context/device';
 import { createFakeDevice } from 'test/fakes/device';
 import { newPatient } from 'test/support/accounts';
 import { MADRID, prescribe, tablets } from 'test/support/agenda';
+import { launchApp } from 'test/support/phoneApp';
 import { seed } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
-
-jest.mock('react-native-pdf', () => 'Pdf');
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.dontMock('react-native-reanimated');
-Object.assign(globalThis, { WebSocket });
 
 let server;
 beforeAll(async () => {
@@ -35,15 +27,7 @@ it('confirms and shows the dose whose Taken button started the app, over the Age
     jest.spyOn(device.notifier, 'onResponse').mockImplementationOnce((listener) => {
         listener({ action: 'confirm', subject });
     });
-    const account = createAccount(device);
-    await device.credentials.save(patient);
-    render(
-        <DeviceContext value={device}>
-            <AccountContext value={account}>
-                <ExpoRoot context={getMockContext('./app')} location="/" />
-            </AccountContext>
-        </DeviceContext>,
-    );
+    const account = await launchApp(device, patient);
 
     const slowly = { timeout: 30_000 };
     expect(await screen.findByText('Change the time', {}, slowly)).toBeOnTheScreen();
