@@ -39,7 +39,7 @@ export function StrengthFields({ labelSetId }: Props): ReactNode {
                     onChange={(chosen) => answer('strength', chosen)}
                 />
             )}
-            <Grid minWidth={130} maxColumns={2}>
+            <Grid minWidth={160}>
                 <InputField
                     control={control}
                     name="strength"
