@@ -46,6 +46,7 @@ export function TakeButton({ doses, nearby, now }: Props): ReactNode {
                     kind={status === 'due' && isDrug(first) ? 'primary' : 'secondary'}
                     icon="checkmark"
                     label={label()}
+                    busy={take.busy}
                     onPress={() => take.run(open, nearby)}
                 />
             </Column>
