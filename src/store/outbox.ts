@@ -7,6 +7,8 @@ import type { StoreEvent, StoreParts } from './storeParts';
 /** A write that the server does not have. */
 export interface Unsent extends Change {
     position: number;
+    /** The length of its JSON. */
+    characters: number;
     restored: boolean;
     /** Why the server will not take it. Without one it is still waiting to be sent. */
     refusal: string | null;
@@ -38,6 +40,7 @@ export async function readOutbox(
     return rows.map((row) => ({
         ...changeIn(row),
         position: row.position,
+        characters: row.body.length,
         restored: Boolean(row.restored),
         refusal: row.refusal,
     }));

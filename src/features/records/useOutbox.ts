@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { TypeName } from 'domain/records/registry';
 import { useSession } from 'src/context/account/AccountProvider';
 import type { Unsent } from 'src/store/outbox';
 import type { StoreEvent } from 'src/store/storeParts';
@@ -15,11 +14,4 @@ export function useUnsentCount(): UseQueryResult<{ waiting: number; refused: num
 
 export function useRefusedWrites(): UseQueryResult<Unsent[]> {
     return useStoreQuery(['outbox', 'refused'], anyChange, useSession().store.outbox.refused);
-}
-
-/** The writes of one type that the server does not have, waiting and refused alike. */
-export function useUnsent(type: TypeName): UseQueryResult<Unsent[]> {
-    const { outbox } = useSession().store;
-    const staleAfter = ({ types }: StoreEvent): boolean => types.includes(type);
-    return useStoreQuery(['outbox', type], staleAfter, () => outbox.ofType(type));
 }

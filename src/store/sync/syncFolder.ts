@@ -13,8 +13,8 @@ export type SendSync = (patientId: string, request: SyncRequest) => Promise<Sync
 /** As many of the waiting writes as one request takes, and always the first. */
 function fillRequest(waiting: Unsent[]): Unsent[] {
     let characters = 0;
-    return waiting.slice(0, SYNC_BATCH.changes).filter(({ record }, index) => {
-        characters += JSON.stringify(record).length;
+    return waiting.slice(0, SYNC_BATCH.changes).filter((unsent, index) => {
+        characters += unsent.characters;
         return index === 0 || characters <= SYNC_BATCH.characters;
     });
 }
