@@ -1,8 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { Root } from 'src/Root';
+import { createRoot } from 'src/Root';
 import { createDevice } from 'src/services/createDevice';
 
 // The portal talks to the server that served it. A phone is built for one clinic's server.
@@ -11,4 +10,4 @@ const serverUrl: unknown =
 if (typeof serverUrl !== 'string') throw new Error('Build the app with EXPO_PUBLIC_SERVER_URL set');
 
 const device = createDevice(serverUrl.replace(/\/$/, ''));
-registerRootComponent(() => createElement(Root, { device }));
+registerRootComponent(createRoot(device));

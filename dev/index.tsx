@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
-import { Root } from 'src/Root';
+import { createRoot } from 'src/Root';
 import { createDevice } from 'src/services/createDevice';
 
 import { createSimulatedStrap } from './strap/simulatedStrap';
@@ -14,11 +14,11 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const real = createDevice(`http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`);
 
 const strap = createSimulatedStrap();
-const device = { ...real, monitors: [...real.monitors, strap.source] };
+const Root = createRoot({ ...real, monitors: [...real.monitors, strap.source] });
 
 registerRootComponent(() => (
     <>
-        <Root device={device} />
+        <Root />
         <StrapPanel strap={strap} />
     </>
 ));

@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ComponentType } from 'react';
 
 import { StartUp } from './components/navigation/StartUp';
 import { createAccount } from './context/account/account';
@@ -9,20 +9,18 @@ import type { Device } from './services/device';
 
 const routes = require.context('../app');
 
-interface Props {
-    device: Device;
-}
-
-export function Root({ device }: Props): ReactNode {
-    // Above the router, which may mount its layouts afresh when the browser goes back.
-    const [account] = useState(() => createAccount(device));
-    return (
-        <DeviceContext value={device}>
-            <AccountContext value={account}>
-                <StartUp>
-                    <ExpoRoot context={routes} />
-                </StartUp>
-            </AccountContext>
-        </DeviceContext>
-    );
+export function createRoot(device: Device): ComponentType {
+    // Outside React, because Android mounts the app afresh whenever it makes a new activity.
+    const account = createAccount(device);
+    return function Root() {
+        return (
+            <DeviceContext value={device}>
+                <AccountContext value={account}>
+                    <StartUp>
+                        <ExpoRoot context={routes} />
+                    </StartUp>
+                </AccountContext>
+            </DeviceContext>
+        );
+    };
 }
