@@ -14,6 +14,8 @@ export interface SyncRequest {
     /** The `epoch` of the last reply. If the server's differs, it answers with nothing else. */
     epoch?: string;
     changes: SentChange[];
+    /** Asks for records as they are stored, without the fields that a GET works out. */
+    asStored: true;
 }
 
 /** A change that the server will not store, and why, in words fit to show. */

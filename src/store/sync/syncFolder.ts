@@ -68,7 +68,7 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
     const sent = fillRequest(waiting);
 
     const changes = sent.map(({ type, record, restored }) => ({ type, record, restored }));
-    const reply = await send(patientId, { since, epoch, changes });
+    const reply = await send(patientId, { since, epoch, changes, asStored: true });
     await parts.serverClock.setTo(reply.serverTime);
 
     if (epoch && reply.epoch !== epoch) {
