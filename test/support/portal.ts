@@ -13,7 +13,7 @@ export interface PortalOptions {
     /** Leaves the browser's clock and sockets alone, for timing. `setTime` and `cutOff` need them. */
     untouched?: boolean;
     /** Runs before the first page loads. */
-    prepare?: (page: Page) => Promise<unknown>;
+    prepare?: (page: Page) => unknown;
 }
 
 const lines = new WeakMap<Page, { cut: boolean; sockets: WebSocketRoute[] }>();
