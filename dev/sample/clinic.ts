@@ -1,46 +1,111 @@
-import type { Role } from 'domain/records/recordType';
+import { eq } from 'drizzle-orm';
+
 import { put } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
-import { localDate } from 'domain/time/zone';
+import { HOUR, MINUTE } from 'domain/time/units';
+import { instantAt, localDate } from 'domain/time/zone';
 import { hashPassword } from 'server/account/secrets';
 import { createUser, findUser } from 'server/account/users';
 import { grantAccess } from 'server/care-links/consent';
 import type { DataContext } from 'server/context';
+import { review, setWaiting } from 'server/patients/review';
 import { withFolder } from 'server/records/folder';
 import { storeChanges } from 'server/records/storeRows';
+import { folders } from 'server/records/tables';
 
 import { storeHistory } from './history';
+import { addedIbuprofen, type News, question, urgentPressure } from './news';
 import { sampleChange } from './samplePatient';
 
 export const SAMPLE_PASSWORD = 'sample-clinic';
 
 export const NURSE = { email: 'nurse@example.org', displayName: 'Sample Nurse' };
 
-export const PATIENTS = [
-    { email: 'patient@example.org', displayName: 'Sample Patient A', birthYear: 1955, days: 84 },
-    { email: 'patient-b@example.org', displayName: 'Sample Patient B', birthYear: 1948, days: 38 },
-    { email: 'patient-c@example.org', displayName: 'Sample Patient C', birthYear: 1961, days: 6 },
+interface Story {
+    letter: string;
+    birthYear: number;
+    days: number;
+    syncedAgo: number;
+    news?: News;
+    /** Has confirmed nothing since that sync. */
+    silent?: boolean;
+}
+
+const STORIES: Story[] = [
+    { letter: 'A', birthYear: 1955, days: 84, syncedAgo: 25 * MINUTE, news: question },
+    { letter: 'B', birthYear: 1948, days: 17, syncedAgo: 4 * MINUTE, news: urgentPressure },
+    { letter: 'C', birthYear: 1961, days: 4, syncedAgo: 26 * HOUR, silent: true },
+    { letter: 'D', birthYear: 1952, days: 38, syncedAgo: 50 * MINUTE, news: addedIbuprofen },
+    { letter: 'E', birthYear: 1944, days: 59, syncedAgo: 2 * HOUR },
+    { letter: 'F', birthYear: 1967, days: 26, syncedAgo: 3 * HOUR },
 ];
 
-/** Fills a new database with a nurse and three patients. One that has them is left as it is. */
+export const PATIENTS = STORIES.map(({ letter, ...story }, place) => ({
+    ...story,
+    displayName: `Sample Patient ${letter}`,
+    email: `patient${place ? `-${letter.toLowerCase()}` : ''}@example.org`,
+}));
+
+interface Clinic {
+    context: DataContext;
+    zone: string;
+    professionalId: string;
+    passwordHash: string;
+}
+
+const asOf = (context: DataContext, time: Date): DataContext => ({
+    ...context,
+    clock: { now: () => time },
+});
+
+/** Registers a patient and links the nurse, on the afternoon before their history starts. */
+async function enrol(clinic: Clinic, person: (typeof PATIENTS)[number]): Promise<string> {
+    const { context, zone, professionalId, passwordHash } = clinic;
+    const date = addDays(localDate(context.clock.now(), zone), -person.days - 1);
+    const at = instantAt(date, '16:45', zone);
+    const account = { ...person, role: 'patient', passwordHash } as const;
+    const { id: patientId } = await createUser(context.database, account, at);
+
+    const profile = { ...person, eventDate: addDays(date, -3), timeZone: zone };
+    await withFolder(asOf(context, at), patientId, async (folder) => {
+        await storeChanges(folder, [sampleChange(folder, put('profiles', patientId, profile), at)]);
+        await grantAccess(folder, professionalId);
+    });
+    return patientId;
+}
+
+/** Gives a patient a history that the nurse has reviewed, and then their news. */
+async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): Promise<void> {
+    const { zone, professionalId } = clinic;
+    const at = new Date(clinic.context.clock.now().getTime() - person.syncedAgo);
+    const context = person.silent ? asOf(clinic.context, at) : clinic.context;
+    const patientId = await enrol({ ...clinic, context }, person);
+    const who = { patientId, professionalId, zone, days: person.days };
+    const history = await storeHistory(context, who);
+    const lastWritten = Math.max(...history.map(({ record }) => Date.parse(record.updatedAt)));
+
+    await withFolder(context, patientId, async (folder) => {
+        const missedSoFar = { id: 'missed-doses', at: folder.now.toISOString() };
+        await review(folder, professionalId, { alerts: [missedSoFar], reviewed: true });
+        await setWaiting(folder, professionalId, false);
+
+        const news = person.news?.(who, at).map((write) => sampleChange(who, write, at));
+        await storeChanges(folder, news ?? []);
+        await folder.database
+            .update(folders)
+            .set({ lastSyncAt: new Date(Math.max(+at, lastWritten)), pulledUntil: folder.stamp })
+            .where(eq(folders.patientId, patientId));
+    });
+}
+
+/** Fills a new database with a nurse and six patients. One that has them is left as it is. */
 export async function loadSampleClinic(context: DataContext, zone: string): Promise<void> {
     const { database, clock } = context;
     if (await findUser(database, NURSE.email)) return;
 
-    const now = clock.now();
     const passwordHash = await hashPassword(SAMPLE_PASSWORD);
-    const enrol = async (person: typeof NURSE, role: Role): Promise<string> =>
-        (await createUser(database, { ...person, role, passwordHash }, now)).id;
-
-    const professionalId = await enrol(NURSE, 'professional');
-    for (const { days, ...person } of PATIENTS) {
-        const patientId = await enrol(person, 'patient');
-        const eventDate = addDays(localDate(now, zone), -days - 4);
-        const profile = put('profiles', patientId, { ...person, eventDate, timeZone: zone });
-        await withFolder(context, patientId, async (folder) => {
-            await storeChanges(folder, [sampleChange({ patientId }, profile, now)]);
-            await grantAccess(folder, professionalId);
-        });
-        await storeHistory(context, { patientId, professionalId, zone, days });
-    }
+    const nurse = { ...NURSE, role: 'professional', passwordHash } as const;
+    const { id: professionalId } = await createUser(database, nurse, clock.now());
+    const clinic = { context, zone, professionalId, passwordHash };
+    await Promise.all(PATIENTS.map((person) => loadPatient(clinic, person)));
 }
