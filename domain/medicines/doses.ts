@@ -1,3 +1,6 @@
+import { dequal } from 'dequal';
+
+import { OVERDUE_FROM } from 'domain/agenda/status';
 import { derivedId } from 'domain/records/derivedId';
 import { addDays, datesFrom } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
@@ -56,22 +59,46 @@ function dosesUnder({ regimen, change }: Period, date: string, idStem: string): 
     }));
 }
 
+/**
+ * A dose that is still being asked for must not go on naming an amount that has been corrected.
+ * With more or fewer doses, though, the new amount belongs to another day than the one begun.
+ */
+function takesNewAmount(dose: PlannedDose, { before, regimen, change }: Period): boolean {
+    return (
+        Date.parse(change.from) - Date.parse(dose.dueAt) < OVERDUE_FROM &&
+        dose.date === localDate(change.from, dose.zone) &&
+        before?.dosing.slots.length === regimen.dosing.slots.length &&
+        dequal(before.dosing.repeat, regimen.dosing.repeat)
+    );
+}
+
+/** What a change does to a dose that had already fallen due. Its time never moves. */
+function overtaken(dose: PlannedDose, wanted: PlannedDose[], period: Period): PlannedDose {
+    if (dose.withdrawnAt) return dose;
+    if (stateOn(period.regimen, dose.date) !== 'taking') {
+        return { ...dose, withdrawnAt: period.change.from };
+    }
+    const renewed = wanted.find(({ slot }) => slot === dose.slot);
+    return renewed && takesNewAmount(dose, period) ? atTimeOf(dose, renewed) : dose;
+}
+
+function atTimeOf({ dueAt, zone }: PlannedDose, dose: PlannedDose): PlannedDose {
+    return { ...dose, dueAt, zone };
+}
+
 /** What becomes of one day's doses when a change asks for `wanted` instead. */
 function afterChange(doses: PlannedDose[], wanted: PlannedDose[], period: Period): PlannedDose[] {
     const { from, addsFrom } = period.change;
     const past = doses
         .filter((dose) => dose.dueAt <= from)
-        .map((dose) => {
-            const goesOn = stateOn(period.regimen, dose.date) === 'taking';
-            return goesOn ? dose : { ...dose, withdrawnAt: dose.withdrawnAt ?? from };
-        });
+        .map((dose) => overtaken(dose, wanted, period));
     const coming = wanted.flatMap((dose) => {
         const former = doses.find(({ slot }) => slot === dose.slot);
         // Only a new medicine may begin with a dose that is already due.
         const isAhead = dose.dueAt > from || !period.before;
         if (!former) return isAhead && dose.dueAt >= addsFrom ? [dose] : [];
         if (former.dueAt <= from) return [];
-        return [isAhead ? dose : { ...dose, dueAt: former.dueAt, zone: former.zone }];
+        return [isAhead ? dose : atTimeOf(former, dose)];
     });
     const isLeftOut = (dose: PlannedDose): boolean =>
         period.leftOut.some(({ id, dueAt }) => id === dose.id && dueAt === dose.dueAt);

@@ -15,6 +15,21 @@ describe('an edit', () => {
         expect(strengths).toEqual(['2.5 mg', '2.5 mg', '2.5 mg', '5 mg']);
     });
 
+    test('corrects the amount of a dose that is still due, but not its time', async () => {
+        await phone.enter({ strength: '5 mg', amount: '2' });
+        await phone.on(`${MONDAY} 10:00`).enter({ ...at('11:00'), amount: '1' });
+        expect(phone.doses(MONDAY)).toEqual(['08:00 1 × 5 mg']);
+        await phone.on(`${MONDAY} 10:01`).enter({ strength: '10 mg' });
+        expect(phone.doses(MONDAY)).toEqual(['08:00 1 × 5 mg']);
+    });
+
+    test('leaves a dose that was just confirmed at the amount taken', async () => {
+        await phone.enter({ amount: '2' });
+        phone.on(`${MONDAY} 08:05`).take();
+        await phone.on(`${MONDAY} 08:20`).enter({ amount: '1' });
+        expect(phone.doses(MONDAY, TUESDAY)).toEqual(['08:00 2', '08:00 1']);
+    });
+
     test('at noon from 16:00 to 17:50 gives one dose and one reminder, at 17:50', async () => {
         await phone.enter(at('16:00'));
         await phone.on(`${MONDAY} 12:00`).enter(at('17:50'));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { confirm } from 'domain/agenda/acts';
-import { isOpen } from 'domain/agenda/status';
+import { isOpen, OVERDUE_FROM } from 'domain/agenda/status';
 import type { Role } from 'domain/records/recordType';
 import { planReminders } from 'domain/reminders/plan';
 import { addDays } from 'domain/time/calendar';
@@ -145,12 +145,16 @@ function someGapShrank(party: Party, before: PlannedDose[], onlyBelowSchedule: b
     });
 }
 
+/** A dose that is still due keeps its place, and may only have its amount corrected. */
 function expectSamePast(party: Party, before: PlannedDose[], until: Date) {
+    const isStillDue = ({ dueAt }: PlannedDose) => +until - Date.parse(dueAt) < OVERDUE_FROM;
     const past = (doses: PlannedDose[]) =>
         JSON.stringify(
             doses
                 .filter(({ dueAt }) => new Date(dueAt) <= until)
-                .map((dose) => ({ ...dose, withdrawnAt: null })),
+                .map((dose) =>
+                    isStillDue(dose) ? dose.id + dose.dueAt : { ...dose, withdrawnAt: null },
+                ),
         );
     expect(past(party.planned())).toBe(past(before));
 }
