@@ -6,7 +6,7 @@ import {
 } from './interactions';
 import type { LabelFacts } from './label';
 import type { Recognise } from './recognise';
-import { phraseOf } from './words';
+import { distinct, phraseOf } from './words';
 
 export interface NamedMedicine {
     id: string;
@@ -41,6 +41,20 @@ function labelsOf(medicine: NamedMedicine, source: LabelSource): CheckableLabel[
     return [chosen, ...named.filter(({ ingredients }) => ingredients.some(isFurther))];
 }
 
+/** Whether two medicines have the same ingredients. Gives nothing if either is unknown. */
+export function haveSameIngredients(
+    one: NamedMedicine,
+    other: NamedMedicine,
+    source: LabelSource,
+): boolean | undefined {
+    const [ours, theirs] = [one, other].map((medicine) =>
+        distinct(labelsOf(medicine, source).flatMap(({ ingredients }) => ingredients))
+            .sort()
+            .join(),
+    );
+    return ours && theirs ? ours === theirs : undefined;
+}
+
 function worstBetween(ours: CheckableLabel[], theirs: CheckableLabel[]): Interaction | undefined {
     return ours
         .flatMap((one) => theirs.flatMap((other) => findInteractions([one, other])))
@@ -71,7 +85,9 @@ export function checkMedicines(
     medicines: NamedMedicine[],
     source: LabelSource,
 ): Map<string, MedicineCheck> {
-    const all = medicines.map((medicine) => ({
+    // By name, so that the same one of several equal clashes always comes first.
+    const sorted = [...medicines].sort((one, other) => one.name.localeCompare(other.name));
+    const all = sorted.map((medicine) => ({
         ...medicine,
         labels: labelsOf(medicine, source),
         isKnown: isWhollyKnown(medicine, source),

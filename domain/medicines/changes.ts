@@ -8,16 +8,18 @@ import { changedGaps, type Gap } from './gaps';
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
 import type { RegimenChange, RegimenCheck } from './records';
 
-type ChangeKind = 'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted';
+type ChangeKind =
+    'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted' | 'deleted';
 
 /** What a change's author set out to do. `moved` is a move to another time zone. */
-export function changeKind({ regimen, replaces }: RegimenChange): ChangeKind {
+export function changeKind({ regimen, replaces, renamed, deletedName }: RegimenChange): ChangeKind {
+    if (deletedName) return 'deleted';
     if (!replaces) return 'added';
     if (regimen.stops.length > replaces.stops.length) return 'stopped';
     if (regimen.stops.length < replaces.stops.length) return 'restarted';
     if (replaces.endDate && regimen.startDate > replaces.endDate) return 'restarted';
     if (!dequal(regimen.pause, replaces.pause)) return regimen.pause ? 'paused' : 'resumed';
-    return dequal(regimen, { ...replaces, zone: regimen.zone }) ? 'moved' : 'changed';
+    return !renamed && dequal(regimen, { ...replaces, zone: regimen.zone }) ? 'moved' : 'changed';
 }
 
 /** The stop or the pause that stands, if there is one. */
@@ -46,19 +48,25 @@ export function checkOf(regimenId: string, conflict: boolean, viewerId: string):
 }
 
 /** Everyone is shown conflicts. The patient is also shown whatever the care team changed. */
+export function newsTo(
+    viewer: Actor,
+    checks: RegimenCheck[],
+): (change: RegimenChange, conflict: boolean) => boolean {
+    const own = checks.filter(({ createdBy }) => createdBy === viewer.id);
+    const checked = new Set(own.map(({ regimenId, conflict }) => `${regimenId}${conflict}`));
+    return (change, conflict) =>
+        (conflict || (viewer.role === 'patient' && change.createdBy !== viewer.id)) &&
+        !checked.has(`${change.id}${conflict}`);
+}
+
 export function changesToCheck(
     plans: MedicinePlan[],
     checks: RegimenCheck[],
     viewer: Actor,
 ): UncheckedChanges[] {
-    const own = checks.filter(({ createdBy }) => createdBy === viewer.id);
-    const checked = new Set(own.map(({ regimenId, conflict }) => `${regimenId}${conflict}`));
-    const isNews = ({ change, conflict }: Period): boolean =>
-        (conflict || (viewer.role === 'patient' && change.createdBy !== viewer.id)) &&
-        !checked.has(`${change.id}${conflict}`);
-
+    const isNews = newsTo(viewer, checks);
     return plans.flatMap((plan) => {
-        const [first, ...rest] = plan.periods.filter(isNews);
+        const [first, ...rest] = plan.periods.filter((one) => isNews(one.change, one.conflict));
         if (!first) return [];
         const writes = [first, ...rest].map((one) =>
             checkOf(one.change.id, one.conflict, viewer.id),

@@ -49,3 +49,9 @@ export function splitAmount(typed: string): { number: string; unit: string } {
     const unit = UNITS.find((known) => [known, pluralOf(known)].includes(words.toLowerCase()));
     return { number: number.trim(), unit: unit ?? words };
 }
+
+/** `2 puffs` is 2 where puffs are counted. Any other unit stays, for the field to refuse. */
+export function withoutUnit(typed: string, unit: string): string {
+    const parts = splitAmount(typed);
+    return parts.unit === unit ? parts.number : typed;
+}

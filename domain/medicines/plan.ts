@@ -35,6 +35,7 @@ function periodAfter(previous: Period | undefined, change: RegimenChange): Perio
     const seen = seenOn(change.replaces ?? change.regimen, today);
     const wanted = seenOn(change.regimen, today);
     if (dequal(before, seen)) return { ...period, before, regimen: wanted };
+    if (dequal(seen, wanted)) return { ...period, before, regimen: before };
 
     const agree = dequal(before, wanted) || (before.stops.length > 0 && wanted.stops.length > 0);
     return { ...period, before, regimen: mergeRegimens(before, seen, wanted), conflict: !agree };

@@ -16,7 +16,7 @@ export const medicineFields = z.object({
 /** One decision about a medicine: the regimen that its author wanted, and the one they saw. */
 const regimenFields = z.object({
     medicineId: id,
-    /** When it was decided. It has no say over a dose that was due by then. */
+    /** When it was decided. It moves no dose that was due by then. */
     from: instant,
     regimen,
     replaces: regimen.nullable(),
@@ -31,7 +31,16 @@ const regimenFields = z.object({
         .default([]),
     /** Why it was stopped or paused. */
     reason: text(500).default(''),
+    renamed: z
+        .object({ before: text(200), after: text(200) })
+        .nullable()
+        .default(null),
+    /** Set on the one change that outlasts a medicine which the care team deleted. */
+    deletedName: text(200).nullable().default(null),
 });
+
+/** The topic of the changes that no longer have a medicine. */
+export const DELETIONS = 'deletions';
 
 /** Says that its author has looked at a change, and whether it was then known to be in conflict. */
 const checkFields = z.object({ regimenId: id, conflict: z.boolean() });
@@ -87,7 +96,7 @@ export const medicineRecords = {
         fields: regimenFields,
         writers: EVERYONE,
         at: (change) => change.from,
-        topic: (change) => change.medicineId,
+        topic: (change) => (change.deletedName ? DELETIONS : change.medicineId),
         merge: (held, incoming) => deletionAmong(held, incoming) ?? held,
     }),
     'regimen-checks': defineRecordType({ fields: checkFields, writers: EVERYONE }),

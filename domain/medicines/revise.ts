@@ -6,6 +6,7 @@ import { instantAt, localDate } from 'domain/time/zone';
 
 import type { PlannedDose } from './doses';
 import { currentRegimen, type MedicinePlan, planOf } from './plan';
+import type { RegimenChange } from './records';
 import type { Regimen } from './regimen';
 
 /** A change that is ready to save, with the plan that it would give. */
@@ -14,13 +15,14 @@ export interface Revision {
     write: Write;
 }
 
-export interface RevisionOptions {
+export interface RevisionOptions extends Partial<
+    Pick<RegimenChange, 'reason' | 'renamed' | 'deletedName'>
+> {
     /** The regimen that the author began from, if another may have arrived since. */
     seen?: Regimen;
     /** When added doses begin. Only a new medicine can have `today`, which includes past times. */
     adds?: 'today' | 'now' | 'tomorrow';
     leftOut?: PlannedDose[];
-    reason?: string;
 }
 
 /** Every change to a schedule is made here. */
@@ -47,6 +49,8 @@ export function revise(
         addsFrom: (adds === 'now' ? now : instantAt(firstDay, '00:00', wanted.zone)).toISOString(),
         leftOut: leftOut.map(({ id, dueAt }) => ({ id, dueAt })),
         reason: options.reason ?? '',
+        renamed: options.renamed ?? null,
+        deletedName: options.deletedName ?? null,
     };
     const id = derivedId('regimens', JSON.stringify(fields));
     // A preview needs no true author, so the medicine's envelope serves.

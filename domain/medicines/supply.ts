@@ -10,6 +10,7 @@ import { DAY } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
 import { plannedDoses } from './doses';
+import { withoutUnit } from './forms';
 import { currentRegimen, type MedicinePlan } from './plan';
 import { MOST_SUPPLY, type Supply } from './records';
 import { slotsOn } from './schedule';
@@ -68,9 +69,14 @@ export function supplyOutlook(
     return { left, runsOut: null, refillDue: left < oneDayOfUse };
 }
 
-export const supplyForm = z.object({
-    count: typedNumber().pipe(z.number().max(MOST_SUPPLY, `Enter ${MOST_SUPPLY} or less`)),
-});
+export function supplyForm(unit: string): z.ZodType<{ count: number }, { count: string }> {
+    const count = z
+        .string()
+        .transform((typed) => withoutUnit(typed, unit))
+        .pipe(typedNumber())
+        .pipe(z.number().max(MOST_SUPPLY, `Enter ${MOST_SUPPLY} or less`));
+    return z.object({ count });
+}
 
 export function countSupply(medicineId: string, count: number, now: Date): Write {
     return put('supplies', medicineId, { count, countedAt: now.toISOString() });

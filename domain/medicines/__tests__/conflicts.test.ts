@@ -93,6 +93,17 @@ describe.each([
         expect(toCheck(nurse)).toEqual([]);
     });
 
+    test('a corrected name is shown to the patient, and leaves their moved time alone', async () => {
+        await nurse.enter({ name: 'Tritace' });
+        await patient.enter(at('09:00'));
+        patient.syncWith(nurse);
+        expect(patient.doses(TOMORROW)).toEqual(['09:00 1 × 5 mg']);
+        expect(toCheck(patient)[0].periods[0].change.renamed).toEqual({
+            before: 'Ramipril',
+            after: 'Tritace',
+        });
+    });
+
     test('an edit does not bring back a deleted medicine', async () => {
         nurse.save(remove('medicines', MEDICINE_ID));
         await patient.enter({ name: 'Ramipril (Tritace)', amount: '2' });

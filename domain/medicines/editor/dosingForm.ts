@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
 import { calendarDate, timeOfDay } from 'domain/input/fields';
 
-import { splitAmount } from '../forms';
+import { withoutUnit } from '../forms';
 import { asNeeded, dayCount, doseAmount, dosing, type Dosing, type Repeat } from '../regimen';
 import { identifySlots } from '../slots';
 import { type DosingValues, hasAmountPerTime } from './dosingValues';
@@ -36,18 +36,14 @@ export function withoutHiddenFields<Values extends DosingValues>(
     const isDrug = kind === 'drug';
     const perTime = hasAmountPerTime(values);
     const repeat = whenNeeded ? 'daily' : values.repeat;
-    const number = (typed: string): string => {
-        const parts = splitAmount(typed);
-        return parts.unit === unit ? parts.number : typed;
-    };
     return {
         ...values,
         ...(!isDrug && { strength: '', form: '', unit: '' }),
         ...(!(isDrug && whenNeeded) && { dailyMax: '', minGap: '' }),
-        amount: isDrug && !perTime ? number(values.amount) : null,
+        amount: isDrug && !perTime ? withoutUnit(values.amount, unit) : null,
         times: (whenNeeded ? [] : values.times).map((row) => ({
             time: row.time,
-            amount: perTime ? number(row.amount) : null,
+            amount: perTime ? withoutUnit(row.amount, unit) : null,
         })),
         whenNeeded: whenNeeded || values.times.length ? whenNeeded : null,
         weekdays: repeat === 'weekdays' ? values.weekdays : null,

@@ -4,6 +4,7 @@ import { calendarDate } from 'domain/input/fields';
 
 import { type Medicine, medicineFields } from '../records';
 import { type Dosing, regimen, type Regimen } from '../regimen';
+import { namesStrength, splitStrength } from '../strength';
 import { dosingAnswers, dosingOf, optionalDate, withoutHiddenFields } from './dosingForm';
 import { BLANK_DOSING, dosingValues, type DosingValues } from './dosingValues';
 import { draftStep, type DraftStep } from './stepForm';
@@ -86,6 +87,16 @@ function checkDates(answers: Answers, today: string, context: z.RefinementCtx): 
     }
 }
 
+function withStrengthApart(answers: Answers, context: z.RefinementCtx): Answers {
+    const split = splitStrength(answers.name);
+    if (answers.kind !== 'drug' || !split.strength) return answers;
+    if (answers.strength && !namesStrength(answers.strength, split.strength)) {
+        const message = 'This gives another strength than the one below. Check the pack';
+        context.addIssue({ code: 'custom', path: ['name'], message });
+    }
+    return { ...answers, ...split };
+}
+
 /** `isUnderWay` is for a medicine that is being changed, rather than begun or restarted. */
 export function medicineForm(
     today: string,
@@ -101,6 +112,7 @@ export function medicineForm(
         .pipe(
             medicineAnswers.superRefine((answers, context) => checkDates(answers, today, context)),
         )
+        .transform(withStrengthApart)
         .transform((answers) => {
             const { instructions, startDate, endDate, changeFrom, steps } = answers;
             const startsOn = changeFrom ?? (isUnderWay && today > startDate ? today : startDate);

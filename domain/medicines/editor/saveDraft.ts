@@ -102,7 +102,7 @@ async function withStepsSettled(
 
 async function nextRegimen(
     draft: MedicineDraft,
-    seen: Regimen,
+    { details, regimen: seen }: NonNullable<Saving['opened']>,
     saving: Saving,
 ): Promise<Write[] | undefined> {
     const { mode, plan, zone, now, ask } = saving;
@@ -111,9 +111,11 @@ async function nextRegimen(
     if (!settled) return undefined;
     const lifted = mode === 'restart' && { stops: [], pause: null };
     const wanted = { ...seen, ...scheduleOf(settled, seen), zone, ...lifted };
-    if (dequal(wanted, seen)) return [];
+    const { name } = draft.details;
+    const renamed = name === details.name ? null : { before: plan.medicine.name, after: name };
+    if (!renamed && dequal(wanted, seen)) return [];
     const revised = (options: RevisionOptions): Revision =>
-        revise(plan, wanted, now, { seen, ...options });
+        revise(plan, wanted, now, { seen, renamed, ...options });
 
     const anyway = dosesToday(revised({ adds: 'tomorrow' }), saving).map(({ id }) => id);
     const added = dosesToday(revised({ adds: 'now' }), saving).filter(
@@ -136,7 +138,7 @@ export async function saveDraft(
     const { plan, opened } = saving;
     if (!(await amountsAreMeant(draft, saving))) return undefined;
     const writes = await (opened
-        ? nextRegimen(draft, opened.regimen, saving)
+        ? nextRegimen(draft, opened, saving)
         : firstRegimen(draft, saving));
     if (!writes || (opened && dequal(medicineFields.parse(opened.details), draft.details))) {
         return writes;

@@ -8,13 +8,18 @@ import { localDate } from 'domain/time/zone';
 import { Banner, Column, Row, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { changeWords, differencesBetween, gapWords } from 'src/features/medicines/changeWords';
+import {
+    changeWords,
+    differencesBetween,
+    gapWords,
+    nameDifferences,
+} from 'src/features/medicines/changeWords';
 import { medicineTitle } from 'src/features/medicines/doseWords';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
 import { stateWords } from 'src/features/medicines/stateWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
-import { formatDateTime, formatFacts } from 'src/locales/format';
+import { formatDateTime } from 'src/locales/format';
 
 import { Differences } from './Differences';
 import { MedicinePicture } from './MedicinePicture';
@@ -44,13 +49,11 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
         <Column gap="sm">
             <Row
                 title={medicineTitle(name, after.dosing.strength)}
-                detail={formatFacts(
-                    changeWords(change, authorName(change.createdBy)),
-                    formatDateTime(change.from, zone, now),
-                )}
+                detail={changeWords(change, authorName(change.createdBy))}
                 leading={<MedicinePicture medicineId={id} kind={kind} form={after.dosing.form} />}
                 onPress={() => router.push(`/medicines/${id}`)}
             >
+                <Text variant="caption">{formatDateTime(change.from, zone, now)}</Text>
                 {!isHalted && (crossed || !differences.length) && (
                     <Text variant="label">{regimenSentence(after, today)}</Text>
                 )}
@@ -70,6 +73,7 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
                     message={haltOf(plan, now)?.reason}
                 />
             )}
+            <Differences differences={nameDifferences(periods.map((one) => one.change))} />
             <Differences differences={differences} />
             {gap && (
                 <Banner

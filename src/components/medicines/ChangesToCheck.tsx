@@ -6,20 +6,24 @@ import { useFolder } from 'src/context/folder';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
 import { ChangeToCheck } from './ChangeToCheck';
+import { DeletionToCheck } from './DeletionToCheck';
 
 /** What the care team changed, and any changes that crossed, until the reader says they saw it. */
 export function ChangesToCheck(): ReactNode {
     const { t } = useTranslation('medicines');
     const { records } = useFolder();
-    const unchecked = useChangesToCheck();
-    const check = useCommand(() => records.save(...unchecked.flatMap(({ writes }) => writes)));
-    if (!unchecked.length) return null;
+    const { changed, deleted, writes } = useChangesToCheck();
+    const check = useCommand(() => records.save(...writes));
+    const count = changed.length + deleted.length;
+    if (!count) return null;
 
-    const count = unchecked.length;
     return (
         <Card tab={{ label: t('check.title', { count }), tone: 'info', icon: 'swap-horizontal' }}>
             <Column gap="xl">
-                {unchecked.map((changes) => (
+                {deleted.map((change) => (
+                    <DeletionToCheck key={change.id} change={change} />
+                ))}
+                {changed.map((changes) => (
                     <ChangeToCheck key={changes.plan.medicine.id} {...changes} />
                 ))}
             </Column>

@@ -54,6 +54,14 @@ const TOPICS = {
     zone: ({ zone }) => zoneWords(zone),
 } satisfies Record<string, Words>;
 
+/** The name before the first of these changes, beside the name after the last. */
+export function nameDifferences(changes: RegimenChange[]): Difference[] {
+    const [first, ...rest] = changes.flatMap(({ renamed }) => renamed ?? []);
+    if (!first) return [];
+    const { after } = rest.at(-1) ?? first;
+    return [{ topic: t('changes.topic.name'), before: first.before, after }];
+}
+
 export function differencesBetween(before: Regimen, after: Regimen, today: string): Difference[] {
     return (Object.keys(TOPICS) as (keyof typeof TOPICS)[])
         .map((topic) => ({

@@ -33,7 +33,12 @@ export function formWords(form: string): string {
     return isForm(form) ? t(`form.${form}`) : form;
 }
 
+/** No line ends between a number and its unit. */
+export function strengthWords(strength: string): string {
+    return strength.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** Ticagrelor 90 mg */
 export function medicineTitle(name: string, strength: string): string {
-    return name.endsWith(` ${strength}`) ? name : `${name} ${strength}`.trim();
+    return name.endsWith(` ${strength}`) ? name : `${name} ${strengthWords(strength)}`.trim();
 }

@@ -4,7 +4,7 @@ import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
-import { amountWords } from './doseWords';
+import { amountWords, strengthWords } from './doseWords';
 
 const t = i18n.getFixedT(null, 'medicines');
 
@@ -58,7 +58,7 @@ export function strengthAndDosingWords({
     function howMuch(amount: number | null): string {
         const words = amountWords({ amount, unit });
         return words && strength
-            ? t('schedule.ofStrength', { amount: words, strength })
+            ? t('schedule.ofStrength', { amount: words, strength: strengthWords(strength) })
             : words || strength;
     }
     if (asNeeded) return asNeededWords(asNeeded, howMuch(asNeeded.amount));

@@ -6,7 +6,11 @@ import { localDate } from 'domain/time/zone';
 import { Button, Card, Chip, Column, Section, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { changeWords, differencesBetween } from 'src/features/medicines/changeWords';
+import {
+    changeWords,
+    differencesBetween,
+    nameDifferences,
+} from 'src/features/medicines/changeWords';
 import {
     capitalised,
     stepsWords,
@@ -32,6 +36,7 @@ function Entry({ period, now }: { period: Period; now: Date }): ReactNode {
             </Column>
             {period.conflict && <Chip tone="warning" icon="shuffle" label={t('changes.crossed')} />}
             {reason ? <Text>{reason}</Text> : null}
+            <Differences differences={nameDifferences([period.change])} />
             {replaces ? (
                 <Differences differences={differencesBetween(replaces, regimen, today)} />
             ) : (

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteMedicine } from 'domain/medicines/deletion';
-import { currentState, type MedicinePlan } from 'domain/medicines/plan';
-import { isActive } from 'domain/medicines/schedule';
+import { deleteMedicine, deletionNotice } from 'domain/medicines/deletion';
+import type { MedicinePlan } from 'domain/medicines/plan';
 import { remove } from 'domain/records/writes';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
@@ -21,15 +20,7 @@ export function DeleteButton({ plan }: Props): ReactNode {
     const toast = useToast();
     const { id, name } = plan.medicine;
 
-    /** A deletion leaves nothing to tell the patient by, so they would go on out of habit. */
-    async function mustStopFirst(): Promise<boolean> {
-        if (viewer.role === 'patient' || !isActive(currentState(plan, new Date()))) return false;
-        const acts = await records.list('occurrences', { topic: id, newestFirst: true, limit: 50 });
-        return acts.some(({ status }) => status === 'done');
-    }
-
     const erase = useCommand(async () => {
-        if (await mustStopFirst()) return dialog.tell(t('delete.inUse', { returnObjects: true }));
         const agreed = await dialog.confirm({
             title: t('delete.title', { name }),
             message: t(`delete.message.${viewer.role}`),
@@ -41,7 +32,8 @@ export function DeleteButton({ plan }: Props): ReactNode {
         const advice = (await records.list('recommendations', { topic: id }))
             .filter(({ authorId }) => viewer.role === 'patient' || authorId === viewer.id)
             .map((recommendation) => remove('recommendations', recommendation.id));
-        await records.save(...deleteMedicine(id, regimens), ...advice);
+        const notice = viewer.role === 'patient' ? [] : [deletionNotice(plan, new Date())];
+        await records.save(...notice, ...deleteMedicine(id, regimens), ...advice);
         toast(t('delete.done', { name }));
         router.back('/treatment');
     });

@@ -30,7 +30,7 @@ export function SupplySheet({ task, medicineId, unit, counted, onClose }: Props)
     const { records } = useFolder();
     const toast = useToast();
     const form = useSaveForm({
-        schema: supplyForm,
+        schema: supplyForm(unit),
         defaultValues: { count: '' },
         onSave: async ({ count }) => {
             await records.save(

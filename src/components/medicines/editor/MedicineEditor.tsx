@@ -17,6 +17,7 @@ import { ReadBack } from './ReadBack';
 import { StepsField } from './StepsField';
 import { StrengthFields } from './StrengthFields';
 import { TimesFields } from './TimesFields';
+import { useNameQuestions } from './useNameQuestions';
 
 interface Props extends Pick<Saving, 'mode' | 'plan' | 'opened'> {
     values: MedicineValues;
@@ -32,11 +33,13 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     const today = useToday();
     const saveDraft = useSaveDraft();
     const questionsFor = useSaveQuestions();
+    const isNameMeant = useNameQuestions(editing);
     const schema = useMemo(() => medicineForm(today, mode === 'edit'), [today, mode]);
     const form = useSaveForm({
         schema,
         defaultValues: values,
         onSave: async (draft) => {
+            if (!(await isNameMeant(draft.details))) return false;
             const ask = questionsFor(draft.details.kind);
             if (!(await saveDraft(draft, { ...editing, ask }))) return false;
             toast(t('editor.saved', { name: draft.details.name }));

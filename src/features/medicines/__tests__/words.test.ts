@@ -54,8 +54,8 @@ test('a change lists only what differs, old beside new', async () => {
     expect(differencesBetween(before!, regimen, TODAY)).toEqual([
         {
             topic: 'Schedule',
-            before: '1 tablet of 5 mg at 08:00, every day',
-            after: '1 tablet of 5 mg at 09:00, every day',
+            before: '1 tablet of 5\u00a0mg at 08:00, every day',
+            after: '1 tablet of 5\u00a0mg at 09:00, every day',
         },
         { topic: 'End date', before: 'None', after: '1 February 2027' },
     ]);

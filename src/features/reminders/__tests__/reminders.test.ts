@@ -152,5 +152,5 @@ it('names no medicine or task in any notification until the patient asks for tha
     expect(JSON.stringify(phone.notifier.scheduled)).not.toMatch(/Ticagrelor|90 mg|Cardiology/);
 
     await phone.save(put('profiles', phone.id, { ...PROFILE, remindersNameMedicines: true }));
-    expect(phone.waitingOn(1)[0]).toBe('08:00 Ticagrelor 90 mg, due at 08:00');
+    expect(phone.waitingOn(1)[0]).toBe('08:00 Ticagrelor 90\u00a0mg, due at 08:00');
 });
