@@ -79,7 +79,8 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
         borderRadius: radius.control,
     },
     words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
-    trailing: { maxWidth: '100%' },
+    // Unless this can shrink too, a phone squeezes the words to nothing rather than wrap.
+    trailing: { maxWidth: '100%', flexShrink: 1 },
     actionBelow: { paddingHorizontal: space.md, paddingBottom: space.md },
     actionBeside: { maxWidth: '45%', paddingRight: space.md, paddingVertical: space.xs },
 }));

@@ -74,5 +74,6 @@ const useStyles = makeStyles(({ size, space }) => ({
     masthead: { paddingTop: space.md, paddingBottom: space.xl },
     lead: { flexGrow: 1, flexShrink: 1, minHeight: size.control },
     back: { marginLeft: -space.md },
-    actions: { maxWidth: '100%' },
+    // Unless these can shrink too, a phone squeezes the title rather than wrap.
+    actions: { maxWidth: '100%', flexShrink: 1 },
 }));

@@ -33,7 +33,7 @@ export function OptionCard({ role, option, chosen, compact, focusRef, onPress }:
             style={[box.box, box.line, compact && styles.compact, chosen && box.chosen]}
         >
             <Icon name={MARKS[role][chosen ? 'on' : 'off']} color={chosen ? 'link' : 'border'} />
-            <View style={styles.words}>
+            <View style={[styles.words, !compact && styles.fill]}>
                 <Text variant={compact ? 'label' : 'strong'}>{option.label}</Text>
                 {option.detail ? <Text variant="caption">{option.detail}</Text> : null}
             </View>
@@ -51,5 +51,7 @@ const useStyles = makeStyles(({ size, space }) => ({
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
     },
-    words: { flexGrow: 1, flexShrink: 1 },
+    words: { flexShrink: 1 },
+    // On a phone, a child that grows stretches its card over the whole line.
+    fill: { flexGrow: 1 },
 }));
