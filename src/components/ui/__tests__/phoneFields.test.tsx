@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { calendarDate, timeOfDay } from 'domain/input/fields';
@@ -84,6 +84,15 @@ test('the phone’s pickers give plain dates, times and typed values', async () 
     await waitFor(() =>
         expect(onSave).toHaveBeenCalledWith({ time: '02:30', end: '2027-03-28', every: 7 }),
     );
+});
+
+test('a screen reader gets a list’s options as radio buttons', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    const onSave = await openForm();
+    expect(await screen.findByRole('radio', { name: 'Every day' })).toBeChecked();
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Every week' })));
+    await press('Save');
+    expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ every: 7 }));
 });
 
 test('a failed save is shown, keeps the answers and can be tried again', async () => {

@@ -5,15 +5,20 @@ import { SelectList } from 'react-native-dropdown-select-list';
 
 import { Icon } from '../Icon';
 import { makeStyles } from '../theme';
+import { useScreenReader } from '../useScreenReader';
 import { useBoxStyles } from './boxStyles';
 import type { PickOneProps } from './control';
 import { FieldFrame } from './FieldFrame';
+import { Radios } from './Radios';
 
 export function Select<Value>(props: PickOneProps<Value>): ReactNode {
     const { options, value, onChange, error } = props;
     const { t } = useTranslation();
     const styles = useStyles();
     const box = useBoxStyles();
+    // The list takes neither a name nor roles, and does not say which option is chosen.
+    if (useScreenReader()) return <Radios {...props} compact />;
+
     const items = options.map((option) => ({ key: String(option.value), value: option.label }));
 
     function pick(key: string): void {

@@ -22,14 +22,16 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
                 {hint ? <Text variant="caption">{hint}</Text> : null}
             </Pressable>
             <Switch
-                aria-label={label}
+                // A phone's switch does not read `aria-label`.
+                accessibilityLabel={label}
                 value={value}
                 onValueChange={onChange}
                 trackColor={{ false: colors.border, true: colors.link }}
                 ios_backgroundColor={colors.border}
                 thumbColor={colors.paper}
-                {...Platform.select({
+                {...Platform.select<object>({
                     web: { activeThumbColor: colors.paper, style: styles.browserSwitch },
+                    default: { style: styles.phoneSwitch },
                 })}
             />
         </View>
@@ -46,4 +48,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     },
     words: { flex: 1, gap: 2, padding: space.lg },
     browserSwitch: { height: 30 },
+    phoneSwitch: { alignSelf: 'center' },
 }));
