@@ -44,6 +44,7 @@ export function BeforeScreen(): ReactNode {
                 { value: true, label: t('before.yes'), kind: 'primary' },
                 { value: false, label: t('before.no'), kind: 'secondary' },
             ],
+            cancel: null,
         });
         if (feelsWell === false) router.replace('/training/rest');
         if (!feelsWell) return;

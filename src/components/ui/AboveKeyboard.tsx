@@ -1,5 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { KeyboardPadding } from './KeyboardPadding';
 
 interface Props {
     children: ReactNode;
@@ -18,13 +20,9 @@ export function AboveKeyboard({ children }: Props): ReactNode {
                 frame.current?.measure((_x, _y, _w, _h, _pageX, pageY) => setTop(pageY))
             }
         >
-            <KeyboardAvoidingView
-                behavior="padding"
-                keyboardVerticalOffset={top}
-                style={styles.fill}
-            >
+            <KeyboardPadding keyboardVerticalOffset={top} style={styles.fill}>
                 {children}
-            </KeyboardAvoidingView>
+            </KeyboardPadding>
         </View>
     );
 }

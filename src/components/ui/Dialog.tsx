@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { space } from 'designs/space';
@@ -8,6 +8,7 @@ import { useObservable } from 'src/context/useObservable';
 import { Button } from './Button';
 import { Column } from './Column';
 import { createDialogs, type Dialogs } from './dialogs';
+import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -19,25 +20,24 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
     return (
         <DialogContext value={dialogs}>
             {children}
-            <DialogOutlet />
+            <FirstQuestion />
         </DialogContext>
     );
 }
 
-/** iOS shows a modal over another only from inside it, so each sheet has an outlet of its own. */
-export function DialogOutlet(): ReactNode {
+function FirstQuestion(): ReactNode {
     const { t } = useTranslation();
-    const { state, addOutlet } = useDialog();
-    const id = useId();
-    useEffect(() => addOutlet(id), [addOutlet, id]);
-
-    const { questions, outlets } = useObservable(state);
-    const [question] = questions;
-    if (!question || outlets.at(-1) !== id) return null;
+    const [question] = useObservable(useDialog().questions);
+    if (!question) return null;
 
     const { title, message, choices, cancel = t('cancel'), answer } = question;
     return (
-        <Overlay place="centre" title={title} onClose={() => answer()}>
+        <Overlay
+            place="centre"
+            title={title}
+            aside={!cancel && <IconButton icon="close" label={t('close')} onPress={answer} />}
+            onClose={() => answer()}
+        >
             {message ? <Text>{message}</Text> : null}
             <Column gap="sm" style={{ marginTop: space.sm }}>
                 {choices.map(({ label, kind }, index) => (
@@ -48,12 +48,16 @@ export function DialogOutlet(): ReactNode {
                         onPress={() => answer(index)}
                     />
                 ))}
-                <Button
-                    label={cancel}
-                    // With nothing harmless to choose, backing out is the main way on.
-                    kind={choices.every(({ kind }) => kind === 'danger') ? 'primary' : 'secondary'}
-                    onPress={answer}
-                />
+                {cancel ? (
+                    <Button
+                        label={cancel}
+                        // With nothing harmless to choose, backing out is the main way on.
+                        kind={
+                            choices.every(({ kind }) => kind === 'danger') ? 'primary' : 'secondary'
+                        }
+                        onPress={answer}
+                    />
+                ) : null}
             </Column>
         </Overlay>
     );

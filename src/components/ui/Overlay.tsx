@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from './Appear';
 import { Column } from './Column';
+import { FormScroll } from './FormScroll';
 import { Inline } from './Inline';
+import { KeyboardPadding } from './KeyboardPadding';
+import { Layer } from './Layer';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
@@ -25,15 +28,8 @@ export function Overlay({ title, aside, place, footer, onClose, children }: Prop
     const { top, bottom } = useSafeAreaInsets();
     const docked = place === 'bottom' && [styles.docked, { paddingBottom: bottom }];
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
-            onRequestClose={onClose}
-        >
-            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, styles[place]]}>
+        <Layer title={title} onClose={onClose}>
+            <KeyboardPadding style={[styles.scrim, styles[place]]}>
                 <View
                     style={StyleSheet.absoluteFill}
                     onStartShouldSetResponder={() => true}
@@ -43,24 +39,21 @@ export function Overlay({ title, aside, place, footer, onClose, children }: Prop
                     onAccessibilityEscape={onClose}
                     style={[styles.panel, { marginTop: top }, docked]}
                 >
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.content}
-                    >
+                    <FormScroll contentContainerStyle={styles.content}>
                         <Inline justify="space-between">
                             <Text variant="heading">{title}</Text>
                             {aside}
                         </Inline>
                         {children}
-                    </ScrollView>
+                    </FormScroll>
                     {footer ? (
                         <Column gap="sm" style={styles.footer}>
                             {footer}
                         </Column>
                     ) : null}
                 </Appear>
-            </KeyboardAvoidingView>
-        </Modal>
+            </KeyboardPadding>
+        </Layer>
     );
 }
 

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useRef, useState } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, type ScrollView } from 'react-native';
 
+import { FormScroll } from './FormScroll';
 import { makeStyles } from './theme';
 
 interface Props {
@@ -25,12 +26,10 @@ export function Scroller({ ref, children }: Props): ReactNode {
     }
 
     return (
-        <ScrollView
+        <FormScroll
             ref={ref}
             // Lets a keyboard scroll a page that has no controls on it.
             tabIndex={Platform.select({ web: 0 as const })}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
             onLayout={({ nativeEvent }) => note({ frame: nativeEvent.layout.height })}
             onContentSizeChange={(_width, content) => note({ content })}
@@ -38,7 +37,7 @@ export function Scroller({ ref, children }: Props): ReactNode {
             contentContainerStyle={styles.content}
         >
             {children}
-        </ScrollView>
+        </FormScroll>
     );
 }
 

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DialogOutlet } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useIsWide } from './useWindow';
@@ -27,7 +26,6 @@ export function Sheet({ children, ...props }: Props): ReactNode {
             aside={<IconButton icon="close" label={t('close')} onPress={props.onClose} />}
         >
             {children}
-            <DialogOutlet />
         </Overlay>
     );
 }

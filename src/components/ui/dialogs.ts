@@ -1,12 +1,12 @@
-import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
+import { createObservable, type Observable } from 'src/utils/signal';
 
 import type { ButtonKind } from './Button';
 
 interface Wording {
     title: string;
     message?: string;
-    /** The label of the way out. */
-    cancel?: string;
+    /** The label of the way out. With `null`, where a choice says no already, it is a cross. */
+    cancel?: string | null;
 }
 
 interface Choice<Value> {
@@ -27,35 +27,23 @@ export interface Dialogs {
     ) => Promise<Value | undefined>;
     confirm: (question: Wording & { confirm: string; danger?: boolean }) => Promise<boolean>;
     tell: (notice: Required<Wording>) => Promise<void>;
-    /** The first question shows in the last outlet. */
-    state: Observable<{ questions: Question[]; outlets: string[] }>;
-    addOutlet: (id: string) => Unsubscribe;
+    /** Those still to be answered, oldest first. */
+    questions: Observable<Question[]>;
 }
 
 export function createDialogs(): Dialogs {
-    const questions = new Set<Question>();
-    const outlets = new Set<string>();
-    const state = createObservable({ questions: [...questions], outlets: [...outlets] });
-
-    function hold<Item>(items: Set<Item>, item: Item): Unsubscribe {
-        const publish = (): void => state.set({ questions: [...questions], outlets: [...outlets] });
-        items.add(item);
-        publish();
-        return () => {
-            items.delete(item);
-            publish();
-        };
-    }
+    const questions = createObservable<Question[]>([]);
 
     const choose: Dialogs['choose'] = (question) =>
         new Promise((resolve) => {
-            const release = hold(questions, {
+            const asked: Question = {
                 ...question,
                 answer: (index = -1) => {
-                    release();
+                    questions.set(questions.current().filter((other) => other !== asked));
                     resolve(question.choices[index]?.value);
                 },
-            });
+            };
+            questions.set([...questions.current(), asked]);
         });
 
     return {
@@ -65,7 +53,6 @@ export function createDialogs(): Dialogs {
             return (await choose({ ...wording, choices: [{ value: true, label, kind }] })) ?? false;
         },
         tell: (notice) => choose<never>({ ...notice, choices: [] }),
-        state,
-        addOutlet: (id) => hold(outlets, id),
+        questions,
     };
 }
