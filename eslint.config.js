@@ -9,6 +9,19 @@ const zonePlugin = {
     message: 'It gives wrong minutes on Hermes. Use domain/time/zone.',
 };
 
+/** Built-ins that TypeScript, Node and browsers all accept, and that throw on a phone. */
+const NOT_ON_HERMES = [
+    ...['toSorted', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map(
+        (property) => ({ property }),
+    ),
+    ...['union', 'intersection'].map((property) => ({ property, allowObjects: ['z'] })),
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+    { object: 'crypto' },
+].map((builtIn) => ({ ...builtIn, message: 'Hermes, the phones’ engine, does not have it.' }));
+
 /** Imports run one way: `files` may not import from the layers or packages in `above`. */
 function layer(files, above) {
     const direction = {
@@ -61,6 +74,11 @@ module.exports = defineConfig(
     layer(['designs/**'], ['server', 'src']),
     layer(['server/**'], ['src', 'designs']),
     layer(['domain/**'], ['server', 'src', 'designs', 'react.*', 'expo.*', 'pg', 'drizzle-orm']),
+    {
+        files: ['index.ts', '{app,designs,domain,src}/**'],
+        ignores: [...TESTS, '**/*.web.*'],
+        rules: { 'no-restricted-properties': ['error', ...NOT_ON_HERMES] },
+    },
     {
         files: ['domain/**'],
         ignores: TESTS,
