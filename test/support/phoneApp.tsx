@@ -7,6 +7,7 @@ import { AccountContext } from 'src/context/account/AccountProvider';
 import { DeviceContext } from 'src/context/device';
 
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // The router's testing library swaps in a mock that lacks Reanimated's CSS animations.
 jest.dontMock('react-native-reanimated');
