@@ -1,12 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from 'src/components/ui';
+import { Button, DOUBLE_TAP_MS } from 'src/components/ui';
 import { usePhase, useTrainer } from 'src/features/training/useTrainer';
 
-/** An unsteady finger should not skip the main phase along with the warm-up. */
-const DOUBLE_TAP_MS = 600;
-
+/** A double tap does not skip the main phase along with the warm-up. */
 export function NextPhaseButton(): ReactNode {
     const { t } = useTranslation('training');
     const { send } = useTrainer();

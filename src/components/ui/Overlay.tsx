@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { FormScroll } from './FormScroll';
 import { Inline } from './Inline';
 import { KeyboardPadding } from './KeyboardPadding';
 import { Layer } from './Layer';
+import { DOUBLE_TAP_MS } from './Tappable';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
@@ -17,7 +18,7 @@ interface Props {
     aside?: ReactNode;
     place: 'centre' | 'bottom';
     footer?: ReactNode;
-    /** Escape, Android's back, or a tap outside. */
+    /** Escape, Android's back, or a tap above a panel at the bottom. */
     onClose: () => void;
     children: ReactNode;
 }
@@ -27,13 +28,19 @@ export function Overlay({ title, aside, place, footer, onClose, children }: Prop
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const docked = place === 'bottom' && [styles.docked, { paddingBottom: bottom }];
+    const [openedAt] = useState(() => performance.now());
+
+    function tapOutside(): void {
+        if (docked && performance.now() - openedAt >= DOUBLE_TAP_MS) onClose();
+    }
+
     return (
         <Layer title={title} onClose={onClose}>
             <KeyboardPadding style={[styles.scrim, styles[place]]}>
                 <View
                     style={StyleSheet.absoluteFill}
                     onStartShouldSetResponder={() => true}
-                    onResponderRelease={onClose}
+                    onResponderRelease={tapOutside}
                 />
                 <Appear
                     onAccessibilityEscape={onClose}

@@ -10,6 +10,9 @@ import {
 
 import { choiceKeys } from './choiceKeys';
 
+/** An unsteady finger taps twice within this time, and means it once. */
+export const DOUBLE_TAP_MS = 600;
+
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
     style?: StyleProp<ViewStyle>;

@@ -23,7 +23,7 @@ export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { Stat } from './Stat';
-export { Tappable } from './Tappable';
+export { DOUBLE_TAP_MS, Tappable } from './Tappable';
 export { Text } from './Text';
 export { goBack } from './goBack';
 export { useCommand } from './useCommand';
