@@ -5,6 +5,7 @@ import { createFakeDevice } from 'test/fakes/device';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { everyAddress } from 'test/support/addresses';
 import { launchApp } from 'test/support/phoneApp';
+import { phoneFaults } from 'test/support/phoneFaults';
 import { seedHistory } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
 
@@ -38,6 +39,7 @@ it.each(['nobody', 'patient', 'professional'])(
             await settled();
             const lost = screen.queryAllByText(/can’t find that|went wrong|couldn’t load/i);
             expect([address, lost.length > 0]).toEqual([address, address === '/not-found']);
+            expect([address, ...phoneFaults(screen.toJSON())]).toEqual([address]);
         }
 
         await act(() => account.leave('chosen'));
