@@ -1,0 +1,6 @@
+module.exports = {
+    dependencies: {
+        // Only Android uses it. On iOS it would put itself between a tap on a reminder and the app.
+        'react-native-notify-kit': { platforms: { ios: null } },
+    },
+};
