@@ -30,6 +30,8 @@ export interface TypeRules {
         records: Stored<object>[],
         filter: RecordFilter,
     ): Promise<object[]> | object[];
+    /** Records of another type that `get` shows as part of this one. */
+    part?: { type: TypeName; wholeId(part: Stored<object>): string };
     /** Turns the body of a `PUT` into changes, which are checked and stored all or none. */
     put?(folder: LockedFolder, sent: Submission['record'], writer: Actor): Promise<Submission[]>;
     /** The same for a `DELETE`, given the tombstone that it would leave. */

@@ -38,8 +38,8 @@ export const registerRequest = z
         email: emailAddress,
         password: newPassword,
         role: z.enum(['patient', 'professional'], 'Choose patient or professional'),
-        displayName: text(100).optional(),
-        inviteCode: typedCode(INVITE_CODE).optional(),
+        displayName: text(100).nullish(),
+        inviteCode: typedCode(INVITE_CODE).nullish(),
     })
     .refine(({ role, inviteCode }) => role === 'patient' || inviteCode, {
         path: ['inviteCode'],

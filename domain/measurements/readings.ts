@@ -17,6 +17,13 @@ function whole(subject: string, range: RangeName, ending?: string): z.ZodNumber 
     return decimal(subject, range, ending).int('Enter a whole number');
 }
 
+function optionalText(max: number) {
+    return text(max)
+        .nullable()
+        .transform((words) => words ?? '')
+        .default('');
+}
+
 /** The rules of each kind's values, for the form, the store and the server alike. */
 export const readingValues = {
     weight: z.object({ kg: decimal('Weight', 'kg', ' kg') }),
@@ -31,7 +38,7 @@ export const readingValues = {
             error: 'Systolic must be higher than diastolic',
         }),
     hr: z.object({ bpm: whole('Heart rate', 'bpm', IF_REAL) }),
-    diet: z.object({ score: whole('The score', 'dietScore'), note: text(1000).default('') }),
+    diet: z.object({ score: whole('The score', 'dietScore'), note: optionalText(1000) }),
     exercise: z.object({
         minutes: whole('Minutes', 'minutes'),
         /** One of `EXERCISE_TYPES`, or the patient's own word. */
@@ -43,7 +50,7 @@ export const readingValues = {
         test: requiredText(80, 'Say which test it was'),
         value: decimal('The result', 'labValue'),
         /** Empty for a ratio, such as INR. */
-        unit: text(24).default(''),
+        unit: optionalText(24),
     }),
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant, requiredText } from 'domain/input/fields';
+import { id, instant, requiredText, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
 export const messageBody = requiredText(4000, 'Type a message');
@@ -13,6 +13,8 @@ const messageFields = z.object({
     /** When the server took it, which orders a thread. `createdAt` is when it was written. */
     sentAt: instant,
     readAt: instant.nullable().default(null),
+    /** What its sender called it on the socket, where that could not be its id. */
+    clientId: text(200).optional(),
 });
 
 export type Message = Stored<z.output<typeof messageFields>>;

@@ -4,7 +4,7 @@ import { calendarDate, instant, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
 import { findQuestionnaire, questionnaireOf } from './catalogue';
-import type { Question } from './questionnaire';
+import type { AnswerValues, Question, Questionnaire } from './questionnaire';
 
 const CHOOSE_ONE = 'Choose an answer';
 const UNKNOWN = 'Choose a questionnaire';
@@ -27,21 +27,44 @@ export function newAssignment(today: string): typeof assignmentFields {
     return assignmentFields.extend({ dueDate });
 }
 
+/** An option that was given in its words is stored as its position, like any other. */
+function byPosition({ questions }: Questionnaire, answers: AnswerValues): AnswerValues {
+    const chosen = questions.flatMap((question): [string, number][] => {
+        const options = question.type === 'text' ? [] : question.options;
+        const position = options.findIndex((option) => option === answers[question.id]);
+        return position < 0 ? [] : [[question.id, position]];
+    });
+    return { ...answers, ...Object.fromEntries(chosen) };
+}
+
 const answersFields = z
     .object({
         questionnaireId,
-        answers: z.record(z.string().max(40), z.union([z.number(), typedAnswer], CHOOSE_ONE)),
+        answers: z.record(
+            z.string().max(40),
+            z.union([z.number(), typedAnswer], CHOOSE_ONE),
+            'Give each answer under its question’s id',
+        ),
         completedAt: instant,
     })
+    .overwrite((sheet) => ({
+        ...sheet,
+        answers: byPosition(questionnaireOf(sheet), sheet.answers),
+    }))
     .superRefine((sheet, context) => {
         const { questions } = questionnaireOf(sheet);
         const refuse = (message: string): void =>
             context.addIssue({ code: 'custom', path: ['answers'], message });
 
-        const open = questions.findIndex(
+        const open = questions.find(
             (question) => !answerTo(question).safeParse(sheet.answers[question.id]).success,
         );
-        if (open >= 0) refuse(`Answer question ${open + 1}`);
+        if (open) {
+            const kind =
+                open.type === 'text' ? 'text' : `an option from 0 to ${open.options.length - 1}`;
+            const how = open.id in sheet.answers ? ` with ${kind}` : '';
+            refuse(`Answer question ${questions.indexOf(open) + 1}${how}`);
+        }
         if (Object.keys(sheet.answers).some((key) => !questions.some(({ id }) => id === key))) {
             refuse('One of the answers belongs to no question');
         }

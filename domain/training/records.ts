@@ -11,6 +11,7 @@ export type Symptom = (typeof SYMPTOMS)[number];
 
 export const LONGEST_SESSION_SECONDS = 6 * 60 * 60;
 export const SECONDS_PER_STORED_SAMPLE = 5;
+const MOST_SAMPLES = LONGEST_SESSION_SECONDS / SECONDS_PER_STORED_SAMPLE + 1;
 
 function whole(least: number, most: number, what: string): z.ZodInt {
     const message = `Enter ${what} from ${least} to ${most}`;
@@ -18,6 +19,8 @@ function whole(least: number, most: number, what: string): z.ZodInt {
 }
 
 const bpm = whole(BELIEVABLE_BPM.low, BELIEVABLE_BPM.high, 'a heart rate');
+/** Some clients write 0 for a session without a monitor. */
+const bpmIfAny = z.preprocess((rate: number | null) => (rate === 0 ? null : rate), bpm.nullable());
 const seconds = whole(0, LONGEST_SESSION_SECONDS, 'whole seconds');
 const percent = whole(0, 100, 'a percentage');
 
@@ -44,10 +47,10 @@ const sessionFields = z
         /** For the chart alone: the figures below come from every second. `t` leaves pauses out. */
         samples: z
             .array(z.object({ t: seconds, bpm }))
-            .max(LONGEST_SESSION_SECONDS / SECONDS_PER_STORED_SAMPLE + 1)
+            .max(MOST_SAMPLES, `Send at most ${MOST_SAMPLES} samples, one for every five seconds`)
             .default([]),
-        avgBpm: bpm.nullable().default(null),
-        maxBpm: bpm.nullable().default(null),
+        avgBpm: bpmIfAny.default(null),
+        maxBpm: bpmIfAny.default(null),
         timeInZonePct: percent.nullable().default(null),
         mainInZonePct: percent.nullable().default(null),
         secondsBelow: seconds.default(0),

@@ -84,7 +84,9 @@ test('the log says what failed and where, but holds no health data, token, code 
     await apiOf(other).get(`${other.url}/verify?email=${patient.email}&code=ABCDEF`);
     expect((await syncThroughOther(diet)).status).toBe(200);
 
-    expect([failed.status, Object.keys(failed.data)]).toEqual([500, ['message']]);
+    expect(failed.data.rejected).toMatchObject([
+        { message: 'The server could not store this. Try it again later.' },
+    ]);
     expect(other.log()).toMatch(/DatabaseError.*23514.*rows\.ts/);
     for (const secret of [
         'doughnuts',

@@ -14,6 +14,9 @@ export const accountArea: ServerArea = {
         meRoutes(api, context);
     },
     commands: accountCommands,
+    types: {
+        profiles: { get: (_, profiles) => profiles.map((one) => ({ ...one, userId: one.id })) },
+    },
 
     async afterWrite({ database, patientId }, changes) {
         const profile = changes.find(({ type }) => type === 'profiles')?.record;

@@ -50,11 +50,11 @@ async function mailCode(context: ServerContext, email: string, code: string): Pr
 /** The attempt is kept for a taken address too, so that what follows looks the same for both. */
 export async function register(
     context: ServerContext,
-    { email, password, role, displayName, inviteCode = '' }: z.output<typeof registerRequest>,
+    { email, password, role, displayName, inviteCode }: z.output<typeof registerRequest>,
 ): Promise<void> {
     const { database, clock } = context;
     const isProfessional = role === 'professional';
-    const invite = isProfessional ? await findInvite(context, inviteCode) : undefined;
+    const invite = isProfessional ? await findInvite(context, inviteCode ?? '') : undefined;
     if (isProfessional && !invite) throw invalid('inviteCode', INVITE_GONE);
 
     const code = randomSixDigits();

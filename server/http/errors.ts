@@ -14,7 +14,7 @@ const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENOTFOUND|EAI_|08|53|57)/;
 /** pg gives no code to a connection that broke or never came. */
 const OUTAGE_MESSAGE = /^Connection terminated|connection error|trying to connect/;
 
-function isOutage(error: unknown): boolean {
+export function isOutage(error: unknown): boolean {
     if (!error) return false;
     const { code = '', message, cause } = error as NodeJS.ErrnoException;
     return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || isOutage(cause);

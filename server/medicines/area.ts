@@ -2,14 +2,8 @@ import { dequal } from 'dequal';
 
 import { instant } from 'domain/input/fields';
 import { deleteMedicine } from 'domain/medicines/deletion';
-import {
-    currentRegimen,
-    type MedicinePlan,
-    planOf,
-    plansOf,
-    unsavedPlan,
-} from 'domain/medicines/plan';
-import type { Medicine } from 'domain/medicines/records';
+import { currentRegimen, type MedicinePlan, planOf, unsavedPlan } from 'domain/medicines/plan';
+import type { Medicine, RegimenChange } from 'domain/medicines/records';
 import { revise } from 'domain/medicines/revise';
 import type { ServerArea, Submission } from 'server/area';
 import { invalid } from 'server/http/refusal';
@@ -18,6 +12,7 @@ import { readRecords } from 'server/records/readRecords';
 import { readHeld } from 'server/records/rows';
 
 import { flatFields, flatten, withFlatFields } from './flatFields';
+import { keepLatestPlans, readLatestPlans } from './latestPlans';
 
 const sentFields = flatFields.extend({ updatedAt: instant });
 
@@ -27,7 +22,7 @@ function lastWritten({ medicine, periods }: MedicinePlan): string {
 }
 
 async function withCurrentRegimens(folder: Folder, medicines: Medicine[]): Promise<object[]> {
-    return plansOf(medicines, await readRecords(folder, 'regimens')).map((plan) => {
+    return (await readLatestPlans(folder, medicines)).map((plan) => {
         const regimen = currentRegimen(plan, folder.now);
         return { ...plan.medicine, ...flatten(regimen), regimen, updatedAt: lastWritten(plan) };
     });
@@ -46,19 +41,20 @@ async function regimenFrom(
 
     const [held] = (await readHeld(folder, [{ type: 'medicines', record: sent }])).values();
     if (held?.record.deleted) return [];
-    const plan = held
-        ? planOf(held.record as Medicine, await readRecords(folder, 'regimens', { topic: sent.id }))
-        : unsavedPlan(sent.id, at);
-    if (held && updatedAt < lastWritten(plan)) return [];
+    const [latest = unsavedPlan(sent.id, at)] = held
+        ? await readLatestPlans(folder, [held.record as Medicine])
+        : [];
+    if (held && updatedAt < lastWritten(latest)) return [];
 
     const [profile] = await readRecords(folder, 'profiles');
-    const current = currentRegimen(plan, at);
+    const current = currentRegimen(latest, at);
     const wanted = { ...withFlatFields(current, fields, at), zone: profile?.timeZone ?? 'UTC' };
     if (wanted.endDate && wanted.endDate < wanted.startDate) {
         throw invalid('endDate', 'The end cannot be before the start');
     }
     if (dequal(wanted, current)) return [];
 
+    const plan = planOf(latest.medicine, await readRecords(folder, 'regimens', { topic: sent.id }));
     const afterChange = current.stops.length ? 'now' : 'tomorrow';
     const { write } = revise(plan, wanted, at, {
         adds: plan.periods.length ? afterChange : 'today',
@@ -67,9 +63,11 @@ async function regimenFrom(
 }
 
 export const medicinesArea: ServerArea = {
+    afterWrite: keepLatestPlans,
     types: {
         medicines: {
             get: withCurrentRegimens,
+            part: { type: 'regimens', wholeId: ({ medicineId }: RegimenChange) => medicineId },
             implies: regimenFrom,
             remove: async (folder, sent) => {
                 const regimens = await readRecords(folder, 'regimens', { topic: sent.id });

@@ -5,7 +5,7 @@ import { derivedId } from 'domain/records/derivedId';
 import type { Caller } from 'server/account/caller';
 import type { Submission } from 'server/area';
 import type { DataContext } from 'server/context';
-import { noAccess, notAllowed, Refusal } from 'server/http/refusal';
+import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 import { type LockedFolder, mayOpen, withFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 import { submitWhole } from 'server/records/submit';
@@ -26,15 +26,16 @@ async function storeUnlessRepeat(
 
 function send(context: DataContext, caller: Caller, frame: Send): Promise<Message | undefined> {
     const { clientId, recipientId, body, writtenAt } = frame;
+    if (!clientId) throw invalid('clientId', 'Give a clientId: text of up to 200 characters');
+    const ownId = id.safeParse(clientId).data;
     const patientId = caller.role === 'patient' ? caller.id : id.safeParse(recipientId).data;
     if (!patientId) throw noAccess();
 
     return withFolder(context, patientId, async (folder) => {
         const now = folder.now.toISOString();
         const repeated = await storeUnlessRepeat(folder, caller, {
-            id:
-                id.safeParse(clientId).data ??
-                derivedId('message', caller.id, clientId.toWellFormed()),
+            id: ownId ?? derivedId('message', caller.id, clientId.toWellFormed()),
+            clientId: ownId ? undefined : clientId,
             threadPatientId: patientId,
             senderId: caller.id,
             recipientId,
@@ -49,9 +50,13 @@ function send(context: DataContext, caller: Caller, frame: Send): Promise<Messag
 }
 
 function markRead(context: DataContext, caller: Caller, frame: Read): Promise<Message | undefined> {
-    return withFolder(context, frame.patientId, async (folder) => {
+    const patientId = id.safeParse(frame.patientId).data;
+    const messageId = id.safeParse(frame.messageId).data;
+    if (!patientId || !messageId) throw invalid('messageId', 'Give a patientId and a messageId');
+
+    return withFolder(context, patientId, async (folder) => {
         if (!mayOpen(caller, folder)) throw noAccess();
-        const [message] = await readRecords(folder, 'messages', { ids: [frame.messageId] });
+        const [message] = await readRecords(folder, 'messages', { ids: [messageId] });
         if (message?.recipientId !== caller.id) throw notAllowed();
         return storeUnlessRepeat(folder, caller, { ...message, readAt: folder.now.toISOString() });
     });

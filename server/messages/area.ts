@@ -9,8 +9,15 @@ export const messagesArea: ServerArea = {
             accept({ careTeam, now }, message: Message, held) {
                 const time = now.toISOString();
                 if (held) return { ...message, readAt: message.readAt && time };
-                if (careTeam.includes(professionalIn(message))) return { ...message, sentAt: time };
-                throw new Refusal(403, 'This person is no longer in your care team.');
+                if (!careTeam.includes(professionalIn(message))) {
+                    throw new Refusal(403, 'This person is no longer in your care team.');
+                }
+                const { createdAt, sentAt } = message;
+                return {
+                    ...message,
+                    createdAt: sentAt < createdAt ? sentAt : createdAt,
+                    sentAt: time,
+                };
             },
         },
     },

@@ -5,6 +5,7 @@ import { findingsInPeriod, isPrescribed } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
 import type { StoredChange } from 'server/area';
 import { checkOnServer } from 'server/labels/checkOnServer';
+import { readLatestPlans } from 'server/medicines/latestPlans';
 import type { LockedFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
@@ -54,18 +55,22 @@ export async function medicineAlerts(
     const touched = new Set(changes.flatMap(medicineIdIn));
     if (!touched.size) return deleted;
 
-    const plans = plansOf(
-        ...(await Promise.all([readRecords(folder, 'medicines'), readRecords(folder, 'regimens')])),
-    );
-    const inUse = plans
+    const [medicines, regimens] = await Promise.all([
+        readRecords(folder, 'medicines'),
+        readRecords(folder, 'regimens', { topics: [...touched] }),
+    ]);
+    const inUse = (await readLatestPlans(folder, medicines))
         .filter((plan) => plan.medicine.kind === 'drug' && isActive(currentState(plan, folder.now)))
         .map(({ medicine }) => medicine);
     const checks = await checkOnServer(folder.database, inUse);
-    const clashesOf = ({ id }: Medicine): string[] =>
-        (checks.get(id)?.clashes ?? [])
-            .filter(({ level }) => level !== 'expected')
-            .map(({ other }) => other.name);
+    const clashesOf = ({ id }: Medicine): string[] => {
+        const clashes = checks.get(id)?.clashes.filter(({ level }) => level !== 'expected');
+        return [...new Set(clashes?.map(({ other }) => other.name))];
+    };
 
-    const changed = plans.filter(({ medicine }) => touched.has(medicine.id));
+    const changed = plansOf(
+        medicines.filter(({ id }) => touched.has(id)),
+        regimens,
+    );
     return [...deleted, ...changed.map((plan) => planAlerts(plan, clashesOf(plan.medicine)))];
 }

@@ -26,7 +26,11 @@ export const questionnairesArea: ServerArea = {
         });
     },
     types: {
-        assignments: { get: presentAssignments, put: splitAssignment },
+        assignments: {
+            get: presentAssignments,
+            put: splitAssignment,
+            part: { type: 'answers', wholeId: (sheet) => sheet.id },
+        },
         answers: { put: answerInTime },
     },
 };

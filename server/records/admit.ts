@@ -9,6 +9,7 @@ import { rulesFor, type Submission } from 'server/area';
 import { invalid, notAllowed } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 
+import { withHeldAdditions } from './additions';
 import type { LockedFolder } from './folder';
 
 export interface Writer extends Actor {
@@ -88,7 +89,7 @@ export function admit(
     };
     const record: Version = claimed.deleted
         ? { ...envelope, deleted: true }
-        : { ...parse(fieldsOf.get(type)!, sent), ...envelope };
+        : { ...parse(fieldsOf.get(type)!, withHeldAdditions(type, sent, held)), ...envelope };
     if (givenBack) return settle({ type, record }, held);
 
     if (!mayWrite(writer, { type, record }, held)) throw notAllowed();

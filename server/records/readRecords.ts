@@ -10,6 +10,7 @@ import { type RecordTable, tableOf } from './tables';
 export interface RecordFilter {
     ids?: string[];
     topic?: string;
+    topics?: string[];
     /** Instants. `from` is included and `to` is not. */
     from?: string;
     to?: string;
@@ -28,12 +29,13 @@ export interface RecordPage {
 }
 
 function matching(table: RecordTable, patientId: string, filter: RecordFilter): SQL | undefined {
-    const { ids, topic, from, to, after } = filter;
+    const { ids, topic, topics, from, to, after } = filter;
     return and(
         eq(table.patientId, patientId),
         eq(table.deleted, false),
         ids && inArray(table.id, ids),
         topic ? eq(table.topic, topic) : undefined,
+        topics && inArray(table.topic, topics),
         from ? gte(table.at, new Date(from)) : undefined,
         to ? lt(table.at, new Date(to)) : undefined,
         after && sql`(${table.at}, ${table.id}) > (${after.at}, ${after.id})`,

@@ -1,14 +1,25 @@
+import type { FastifyBaseLogger } from 'fastify';
+
 import type { Rejection, SyncReply } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
 import type { Submission } from 'server/area';
 import type { DataContext } from 'server/context';
 import { noAccess } from 'server/http/refusal';
 
+import { isFault, storeAroundFaults } from './aroundFaults';
 import { withFolder } from './folder';
 import { noteProgress } from './progress';
 import { type Page, pull, type Stamps } from './pull';
 import { keyOf } from './rows';
 import { type Outcome, submit } from './submit';
+import { showWholes, submitWithWholes } from './wholes';
+
+interface Request {
+    since: number;
+    epoch?: string;
+    changes: Submission[];
+    asStored?: boolean;
+}
 
 const NOTHING_NEW: Page = { changes: null, lastStamp: null, more: false };
 
@@ -30,11 +41,37 @@ function corrections(outcomes: Outcome[], pulled: Stamps): string[] {
     });
 }
 
+/** All at once, and only after a fault in parts. `own` are the stamps that they were given. */
+async function push(
+    context: DataContext,
+    caller: Caller,
+    patientId: string,
+    { changes, asStored }: Request,
+): Promise<{ outcomes: Outcome[]; own: Stamps }> {
+    const attempt = (inParts: boolean): ReturnType<typeof push> =>
+        withFolder(context, patientId, async (folder) => {
+            const after = folder.stamp;
+            const store = (some: Submission[]): Promise<Outcome[]> =>
+                (asStored ? submit : submitWithWholes)(folder, caller, some);
+            const outcomes = await (inParts
+                ? storeAroundFaults(folder, changes, store)
+                : store(changes));
+            return { outcomes, own: { after, until: folder.stamp } };
+        });
+    try {
+        return await attempt(false);
+    } catch (error) {
+        if (!isFault(error)) throw error;
+        return attempt(true);
+    }
+}
+
 /** Stores a device's changes and answers with the folder's: a `SyncReply`, as JSON text. */
 export async function sync(
     context: DataContext,
     caller: Caller,
-    request: { since: number; epoch?: string; changes: Submission[] },
+    request: Request,
+    log: FastifyBaseLogger,
 ): Promise<string> {
     const { folder, epoch } = caller;
     if (!folder) throw noAccess();
@@ -54,21 +91,20 @@ export async function sync(
     // First, so that a care team that hears of these changes finds the time of the sync with them.
     if (caller.role === 'patient') await noteProgress(context, folder, since);
 
-    const own = { after: folder.stamp, until: folder.stamp };
-    let outcomes: Outcome[] = [];
-    if (request.changes.length) {
-        await withFolder(context, folder.patientId, async (locked) => {
-            own.after = locked.stamp;
-            outcomes = await submit(locked, caller, request.changes);
-            own.until = locked.stamp;
-        });
-    }
+    const { database, clock, areas } = context;
+    const { patientId, stamp } = folder;
+    const { outcomes, own } = request.changes.length
+        ? await push(context, caller, patientId, request)
+        : { outcomes: [], own: { after: stamp, until: stamp } };
+    const faults = outcomes.flatMap(({ refusal }) => refusal?.cause ?? []);
+    if (faults.length) log.error({ err: faults[0], count: faults.length }, 'changes not stored');
 
     const isBehind = since < own.after;
-    const page = isBehind
-        ? await pull(context.database, folder.patientId, caller, since, own)
-        : NOTHING_NEW;
+    const page = isBehind ? await pull(database, patientId, caller, since, own) : NOTHING_NEW;
     const until = Math.max(page.lastStamp ?? since, page.more ? 0 : own.until);
     const changes = corrections(outcomes, { after: since, until }).concat(page.changes ?? []);
-    return reply(changes, { rejected: rejections(outcomes), until, more: page.more });
+    const shown = request.asStored
+        ? changes
+        : await showWholes({ database, patientId, now: clock.now() }, areas, changes);
+    return reply(shown, { rejected: rejections(outcomes), until, more: page.more });
 }

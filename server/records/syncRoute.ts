@@ -20,6 +20,7 @@ const change = z.object({ type: z.string().max(100), record });
 const syncRequest = z.object({
     since: z.int('Send the "until" of the last reply, or 0').min(0),
     epoch: z.string().optional(),
+    asStored: z.boolean().optional().describe('Leaves out the fields that a `GET` works out'),
     changes: z
         .array(change.extend({ restored: z.boolean().optional() }))
         .max(LIMITS.changesPerSync, `Send at most ${LIMITS.changesPerSync} changes at a time`)
@@ -57,7 +58,7 @@ export function syncRoute(api: Api, context: DataContext): void {
                     'a device is ahead of the database: if that was restored, run after-restore',
                 );
             }
-            const json = await sync(context, caller, body);
+            const json = await sync(context, caller, body, log);
             return reply.type('application/json; charset=utf-8').send(json);
         },
     });

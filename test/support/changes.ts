@@ -16,5 +16,5 @@ export function weightChange({ user }: TestAccount, kg: number, overrides: objec
 /** One sync request, which has to succeed. */
 export async function syncAs({ api }: TestAccount, patient: TestAccount, request: object = {}) {
     const path = `patients/${patient.user.id}/sync`;
-    return bodyOf(await api.post<SyncReply>(path, { since: 0, changes: [], ...request }));
+    return bodyOf(await api.post<SyncReply>(path, { since: 0, asStored: true, ...request }));
 }

@@ -76,7 +76,9 @@ describe('a sheet of answers', () => {
     });
 
     it.each([4, -1, 1.5, '1'])('refuses %p as an answer to a scale of four', (answer) => {
-        expect(refusal(sheet(GAD_7, [0, answer, 0, 0, 0, 0, 0]))).toBe('Answer question 2');
+        expect(refusal(sheet(GAD_7, [0, answer, 0, 0, 0, 0, 0]))).toBe(
+            'Answer question 2 with an option from 0 to 3',
+        );
     });
 
     it('refuses an answer to no question, and an unknown questionnaire', () => {

@@ -115,6 +115,13 @@ CREATE TABLE "label_products" (
 	"search_keys" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "latest_periods" (
+	"patient_id" uuid NOT NULL,
+	"medicine_id" uuid NOT NULL,
+	"period" json NOT NULL,
+	CONSTRAINT "latest_periods_patient_id_medicine_id_pk" PRIMARY KEY("patient_id","medicine_id")
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"patient_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -437,6 +444,7 @@ ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "agenda_rolls" ADD CONSTRAINT "agenda_rolls_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_occurrences" ADD CONSTRAINT "open_occurrences_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "label_pictures" ADD CONSTRAINT "label_pictures_name_label_picture_files_name_fk" FOREIGN KEY ("name") REFERENCES "public"."label_picture_files"("name") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "latest_periods" ADD CONSTRAINT "latest_periods_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tally_reviews" ADD CONSTRAINT "tally_reviews_patient_id_folders_patient_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."folders"("patient_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tally_reviews" ADD CONSTRAINT "tally_reviews_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -465,7 +473,7 @@ CREATE INDEX "missed_doses" ON "open_occurrences" USING btree ("patient_id","mis
 CREATE INDEX "imported_labels_product" ON "imported_labels" USING btree ("product","strength_count");--> statement-breakpoint
 CREATE INDEX "label_pictures_name" ON "label_pictures" USING btree ("name");--> statement-breakpoint
 CREATE INDEX "label_products_search" ON "label_products" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "alerts_waiting_for_index" ON "alerts" USING gin ("waiting_for");--> statement-breakpoint
+CREATE INDEX "open_alerts" ON "alerts" USING btree ("patient_id","kind","severity","at" DESC NULLS FIRST,"waiting_for") WHERE "alerts"."waiting_for" <> '{}';--> statement-breakpoint
 CREATE INDEX "folders_care_team_index" ON "folders" USING gin ("care_team");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_stamp_index" ON "profiles" USING btree ("patient_id","stamp");--> statement-breakpoint
 CREATE INDEX "profiles_patient_id_at_index" ON "profiles" USING btree ("patient_id","at");--> statement-breakpoint

@@ -119,3 +119,15 @@ test('a stored message can be neither edited nor deleted', async () => {
     }
     expect(await thread()).toEqual([message]);
 });
+
+test('a clientId that is no UUID comes back with its message', async () => {
+    phone.send(messageTo(nurse, 'Hello', 'draft-2'));
+    expect((await phone.next('message.new')).message.clientId).toBe('draft-2');
+});
+
+test('a frame that lacks an id is refused with the reason', async () => {
+    phone.send(messageTo(nurse, 'Hello', null));
+    phone.send({ type: 'message.read', messageId: randomUUID() });
+    expect((await phone.next('message.refused')).reason).toContain('clientId');
+    expect((await phone.next('message.refused')).reason).toContain('patientId');
+});
