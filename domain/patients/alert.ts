@@ -45,5 +45,5 @@ export type TallyKind = Tally['kind'];
 /** Among equally grave alerts, the latest comes first. */
 export function gravestFirst(a: Alert, b: Alert): number {
     const graver = SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
-    return graver || Date.parse(b.at) - Date.parse(a.at);
+    return graver || Number(b.at > a.at) - Number(b.at < a.at);
 }

@@ -43,7 +43,7 @@ export const reviewRequest = z.object({
 
 export type ReviewRequest = z.output<typeof reviewRequest>;
 
-const byName = new Intl.Collator('en');
+const byName = new Intl.Collator('en', { numeric: true });
 
 function loadOf({ alerts }: ListedPatient): number[] {
     return SEVERITIES.map((severity) =>

@@ -27,13 +27,17 @@ interface Asked extends DataContext {
 
 type Found = [patientId: string, alert: Alert];
 
+/** The first test is what lets PostgreSQL use the partial index. */
+const WAITING = `waiting_for <> '{}' AND $1 = ANY (waiting_for) AND patient_id = wanted`;
+
+// Each patient's alerts are counted from the index alone, and only the gravest are read whole.
 const RAISED = `
-    SELECT * FROM (
-        SELECT patient_id AS "patientId", id, record_id AS "recordId", severity, at, finding,
-            count(*) OVER of_kind::int, row_number() OVER (of_kind ORDER BY severity, at DESC) AS place
-        FROM alerts WHERE waiting_for @> ARRAY[$1::uuid] AND patient_id = ANY($2)
-        WINDOW of_kind AS (PARTITION BY patient_id, kind)
-    ) AS ranked WHERE place <= $3`;
+    SELECT wanted AS "patientId", count, gravest.* FROM unnest($2::uuid[]) AS wanted,
+    LATERAL (SELECT kind, count(*)::int FROM alerts WHERE ${WAITING} GROUP BY kind) AS counted,
+    LATERAL (
+        SELECT id, record_id AS "recordId", severity, at, finding FROM alerts
+        WHERE ${WAITING} AND kind = counted.kind ORDER BY severity, at DESC LIMIT $3
+    ) AS gravest`;
 
 const UNREAD = `
     SELECT patient_id AS "patientId", count, at FROM (${UNREAD_BY_PATIENT}) AS unread
@@ -58,7 +62,7 @@ async function raised({ database, professionalId, patients, perKind }: Asked): P
     const { rows } = await database.$client.query<Raised>(RAISED, values);
     return rows.map(({ patientId, finding, id, recordId, severity, at, count }) => [
         patientId,
-        { ...finding, id, recordId, severity, at: at.toISOString(), count },
+        { id, recordId, severity, at: at.toISOString(), count, ...finding },
     ]);
 }
 
@@ -83,7 +87,7 @@ async function missed({ database, clock, patients }: Asked): Promise<Found[]> {
     const rows = await missedDoses(database, clock.now(), wanted);
     return rows.map(({ patientId, count, lastMissedAt, date }) => [
         patientId,
-        { ...tally('missed-doses', count, lastMissedAt), date },
+        { date, ...tally('missed-doses', count, lastMissedAt) },
     ]);
 }
 

@@ -2,6 +2,8 @@ import type { Finding } from 'domain/patients/alert';
 import { severityOf } from 'domain/patients/findings';
 import type { LockedFolder } from 'server/records/folder';
 
+import { MOST_WAITING } from './tables';
+
 /** All the alerts that one record now calls for, which may be none. */
 export interface RecordAlerts {
     recordId: string;
@@ -18,7 +20,10 @@ const REPLACE = `
     )
     INSERT INTO alerts (patient_id, id, record_id, kind, severity, at, finding, waiting_for)
     SELECT $1, id, "recordId", finding->>'kind', severity, at, finding,
-        ARRAY(SELECT topic::uuid FROM care_links WHERE patient_id = $1 AND NOT deleted)
+        ARRAY(
+            SELECT topic::uuid FROM care_links WHERE patient_id = $1 AND NOT deleted
+            ORDER BY body->>'status' <> 'active' LIMIT ${MOST_WAITING}
+        )
     FROM raised
     ON CONFLICT (patient_id, id) DO UPDATE
     SET severity = excluded.severity, at = excluded.at, finding = excluded.finding,

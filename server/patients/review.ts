@@ -6,7 +6,7 @@ import { MINUTE } from 'domain/time/units';
 import { invalid } from 'server/http/refusal';
 import type { Folder } from 'server/records/folder';
 
-import { alerts, tallyReviews } from './tables';
+import { alerts, MOST_WAITING, tallyReviews } from './tables';
 
 /** Without `ids`, it is for every alert of the patient's. */
 export async function setWaiting(
@@ -16,9 +16,10 @@ export async function setWaiting(
     ids?: string[],
 ): Promise<void> {
     const others = sql`array_remove(${alerts.waitingFor}, ${professionalId})`;
+    const added = sql`(array_append(${others}, ${professionalId}))[:${MOST_WAITING}]`;
     await database
         .update(alerts)
-        .set({ waitingFor: waiting ? sql`array_append(${others}, ${professionalId})` : others })
+        .set({ waitingFor: waiting ? added : others })
         .where(and(eq(alerts.patientId, patientId), ids && inArray(alerts.id, ids)));
 }
 

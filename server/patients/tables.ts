@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { type Finding, SEVERITIES } from 'domain/patients/alert';
@@ -11,6 +12,9 @@ const patientId = () =>
     uuid()
         .notNull()
         .references(() => folders.patientId, { onDelete: 'cascade' });
+
+/** As many as fit in an index entry, which is three times a full care team. */
+export const MOST_WAITING = 150;
 
 /** Kept as records are written, so that the Patient List never reads a patient's history. */
 export const alerts = pgTable(
@@ -28,7 +32,16 @@ export const alerts = pgTable(
     },
     (table) => [
         primaryKey({ columns: [table.patientId, table.id] }),
-        index().using('gin', table.waitingFor),
+        // It holds all that counting a patient's alerts needs.
+        index('open_alerts')
+            .on(
+                table.patientId,
+                table.kind,
+                table.severity,
+                table.at.desc().nullsFirst(),
+                table.waitingFor,
+            )
+            .where(sql`${table.waitingFor} <> '{}'`),
     ],
 );
 
