@@ -1,4 +1,4 @@
-import { checkOf } from 'domain/medicines/changes';
+import { asChange, checkOf } from 'domain/medicines/changes';
 import { unitsOf } from 'domain/medicines/forms';
 import { type MedicinePlan, planOf, plansOf } from 'domain/medicines/plan';
 import type { Medicine, RegimenChange } from 'domain/medicines/records';
@@ -134,7 +134,15 @@ export function sampleMedicines(patient: SamplePatient): Change[] {
         if (recommendation) {
             const advice = { medicineId: id, authorId: professionalId, text: recommendation };
             const given = put('recommendations', sampleId(patient, 'advice', id), advice);
-            changes.push(sampleChange(patient, given, at, professionalId));
+            const read = asChange({
+                id: given.id,
+                text: recommendation,
+                createdBy: professionalId,
+            });
+            changes.push(
+                sampleChange(patient, given, at, professionalId),
+                sampleChange(patient, checkOf(read.id, false, patientId), at),
+            );
         }
         if (supply) {
             const countedAt = startOf(Math.max(0, days - 3));

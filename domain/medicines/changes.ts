@@ -6,7 +6,7 @@ import { put, type Write } from 'domain/records/writes';
 
 import { changedGaps, type Gap } from './gaps';
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
-import type { RegimenChange, RegimenCheck } from './records';
+import type { Recommendation, RegimenChange, RegimenCheck } from './records';
 
 type ChangeKind =
     'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted' | 'deleted';
@@ -47,11 +47,22 @@ export function checkOf(regimenId: string, conflict: boolean, viewerId: string):
     return put('regimen-checks', id, { regimenId, conflict });
 }
 
+type Authored = Pick<RegimenChange, 'id' | 'createdBy'>;
+
+/** A recommendation is checked like a change, and is a new one each time that it is reworded. */
+export function asChange({
+    id,
+    text,
+    createdBy,
+}: Pick<Recommendation, keyof Authored | 'text'>): Authored {
+    return { id: derivedId(id, text), createdBy };
+}
+
 /** Everyone is shown conflicts. The patient is also shown whatever the care team changed. */
 export function newsTo(
     viewer: Actor,
     checks: RegimenCheck[],
-): (change: RegimenChange, conflict: boolean) => boolean {
+): (change: Authored, conflict: boolean) => boolean {
     const own = checks.filter(({ createdBy }) => createdBy === viewer.id);
     const checked = new Set(own.map(({ regimenId, conflict }) => `${regimenId}${conflict}`));
     return (change, conflict) =>

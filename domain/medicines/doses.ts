@@ -2,12 +2,12 @@ import { dequal } from 'dequal';
 
 import { OVERDUE_FROM } from 'domain/agenda/status';
 import { derivedId } from 'domain/records/derivedId';
-import { addDays, datesFrom } from 'domain/time/calendar';
+import { datesFrom } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 
-import { currentRegimen, type MedicinePlan, type Period } from './plan';
-import { daysInRound, dosingOn, slotsOn, stateOn } from './schedule';
+import type { MedicinePlan, Period } from './plan';
+import { dosingOn, slotsOn, stateOn } from './schedule';
 
 export interface PlannedDose {
     /** The same on every device, for one medicine, date and slot. */
@@ -60,10 +60,10 @@ function dosesUnder({ regimen, change }: Period, date: string, idStem: string): 
 }
 
 /**
- * A dose that is still being asked for must not go on naming an amount that has been corrected.
+ * A dose that is still due follows a corrected amount, and comes back if a halt is taken back.
  * With more or fewer doses, though, the new amount belongs to another day than the one begun.
  */
-function takesNewAmount(dose: PlannedDose, { before, regimen, change }: Period): boolean {
+function followsChange(dose: PlannedDose, { before, regimen, change }: Period): boolean {
     return (
         Date.parse(change.from) - Date.parse(dose.dueAt) < OVERDUE_FROM &&
         dose.date === localDate(change.from, dose.zone) &&
@@ -74,12 +74,11 @@ function takesNewAmount(dose: PlannedDose, { before, regimen, change }: Period):
 
 /** What a change does to a dose that had already fallen due. Its time never moves. */
 function overtaken(dose: PlannedDose, wanted: PlannedDose[], period: Period): PlannedDose {
-    if (dose.withdrawnAt) return dose;
     if (stateOn(period.regimen, dose.date) !== 'taking') {
-        return { ...dose, withdrawnAt: period.change.from };
+        return { ...dose, withdrawnAt: dose.withdrawnAt ?? period.change.from };
     }
     const renewed = wanted.find(({ slot }) => slot === dose.slot);
-    return renewed && takesNewAmount(dose, period) ? atTimeOf(dose, renewed) : dose;
+    return renewed && followsChange(dose, period) ? atTimeOf(dose, renewed) : dose;
 }
 
 function atTimeOf({ dueAt, zone }: PlannedDose, dose: PlannedDose): PlannedDose {
@@ -121,12 +120,4 @@ export function plannedDoses(plan: MedicinePlan, first: string, last: string): P
     return datesFrom(first, last)
         .flatMap((date) => dosesOn(periods, date, idStem))
         .sort((a, b) => (a.dueAt + a.id < b.dueAt + b.id ? -1 : 1));
-}
-
-/** The first dose to fall due within one round of the schedule. */
-export function nextDose(plan: MedicinePlan, now: Date): PlannedDose | undefined {
-    const { dosing, zone } = currentRegimen(plan, now);
-    const today = localDate(now, zone);
-    const doses = plannedDoses(plan, today, addDays(today, daysInRound(dosing.repeat)));
-    return doses.find(({ dueAt }) => dueAt > now.toISOString());
 }

@@ -13,6 +13,7 @@ import { plannedDoses } from './doses';
 import { withoutUnit } from './forms';
 import { currentRegimen, type MedicinePlan } from './plan';
 import { MOST_SUPPLY, type Supply } from './records';
+import type { Dosing, Regimen, Step } from './regimen';
 import { slotsOn } from './schedule';
 
 export interface SupplyOutlook {
@@ -67,6 +68,22 @@ export function supplyOutlook(
     const { asNeeded } = regimen.dosing;
     const oneDayOfUse = asNeeded ? total([asNeeded]) * (asNeeded.dailyMax ?? 1) : 0;
     return { left, runsOut: null, refillDue: left < oneDayOfUse };
+}
+
+/** Whether the count was of another strength or form than is taken now. */
+export function isOfFormerPack(plan: MedicinePlan, { countedAt }: Supply, now: Date): boolean {
+    const periods = plan.periods.filter(({ change }, index) => !index || change.from <= countedAt);
+    const counted = currentRegimen({ ...plan, periods }, new Date(countedAt)).dosing;
+    return !isSamePack(counted, currentRegimen(plan, now).dosing);
+}
+
+/** The first planned step that the present pack does not serve. */
+export function nextPack({ dosing, steps }: Regimen): Step | undefined {
+    return steps.find((step) => !isSamePack(step.dosing, dosing));
+}
+
+function isSamePack(one: Dosing, other: Dosing): boolean {
+    return one.strength === other.strength && one.unit === other.unit;
 }
 
 export function supplyForm(unit: string): z.ZodType<{ count: number }, { count: string }> {

@@ -59,7 +59,10 @@ test('a dose raised while the patient moves its time offline is raised to both',
         await shows(page, '1 tablet of 5 mg at 08:00, every day');
         await shows(page, '2 tablets of 5 mg at 09:00, every day');
         await expectAccessible(page);
-        await press(page, 'I have seen this');
+        await expect(page.getByText('Advice from Sample Nurse')).toHaveCount(
+            page === phone ? 1 : 0,
+        );
+        await press(page, /^I have seen/);
         await expect(page.getByText('Two changes crossed')).toBeHidden();
     }
 

@@ -1,7 +1,5 @@
 import { at, MedicineDevice, step } from 'test/support/medicineDevice';
 
-import { nextDose } from '../doses';
-
 let phone: MedicineDevice;
 beforeEach(() => {
     phone = new MedicineDevice().on('2027-01-11 06:00');
@@ -28,7 +26,6 @@ describe('schedules', () => {
     test('chosen weekdays have doses, and the others none', async () => {
         await phone.enter({ repeat: 'weekdays', weekdays: [3, 7] });
         expect(daysWithDoses('2027-01-11', '2027-01-24')).toEqual([13, 17, 20, 24]);
-        expect(nextDose(phone.plan, phone.now)?.date).toBe('2027-01-13');
     });
 
     test('days on and days off count from the day given, even one before it was entered', async () => {
@@ -142,6 +139,16 @@ describe('pausing and stopping', () => {
 
         await phone.on('2027-01-24 12:00').enter();
         expect(phone.doses('2027-01-21', '2027-01-25')).toEqual(['08:00 1']);
+    });
+
+    test.each([
+        ['08:35', 'due'],
+        ['10:01', 'withdrawn'],
+    ])('an 08:00 dose that is paused at 08:30 and resumed at %s is %s', async (time, status) => {
+        await phone.enter();
+        await phone.on('2027-01-11 08:30').pause({ from: '2027-01-11', resumeOn: null });
+        await phone.on(`2027-01-11 ${time}`).pause(null);
+        expect(phone.statuses('2027-01-11')).toEqual([status]);
     });
 
     test('a dose that is still due when its medicine is stopped is neither asked for nor missed', async () => {

@@ -2,7 +2,14 @@ import { undo } from 'domain/agenda/acts';
 import { datesFrom } from 'domain/time/calendar';
 import { at, MEDICINE_ID, MedicineDevice, step } from 'test/support/medicineDevice';
 
-import { addToSupply, countSupply, supplyOutlook } from '../supply';
+import {
+    addToSupply,
+    countSupply,
+    isOfFormerPack,
+    nextPack,
+    supplyForm,
+    supplyOutlook,
+} from '../supply';
 
 async function counted(count: number, typed = {}) {
     const phone = new MedicineDevice().on('2027-01-11 06:00');
@@ -82,4 +89,20 @@ test('doses taken after the count reached zero are not owed by the next pack', a
     for (const date of datesFrom('2027-01-11', '2027-01-14')) phone.on(`${date} 08:00`).take();
     getMore(phone, 28);
     expect(outlook(phone).left).toBe(28);
+});
+
+test('a count of one strength is not taken for a count of the next', async () => {
+    const steps = [step('2027-01-25', { strength: '5 mg' })];
+    const phone = await counted(56, { strength: '2.5 mg', steps });
+    const isStale = () => isOfFormerPack(phone.plan, phone.list('supplies')[0], phone.now);
+    expect([nextPack(phone.regimen)?.from, isStale()]).toEqual(['2027-01-25', false]);
+    phone.on('2027-01-25 07:00');
+    expect([nextPack(phone.regimen), isStale()]).toEqual([undefined, true]);
+    phone.save(countSupply(MEDICINE_ID, 28, phone.now));
+    expect(isStale()).toBe(false);
+});
+
+test('a count may be typed with its unit, but not in packs', () => {
+    expect(supplyForm('tablet').parse({ count: '28 Tablets' })).toEqual({ count: 28 });
+    expect(supplyForm('tablet').safeParse({ count: '2 packs' }).success).toBe(false);
 });

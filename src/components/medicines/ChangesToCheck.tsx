@@ -5,16 +5,17 @@ import { Button, Card, Column, useCommand } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
-import { ChangeToCheck } from './ChangeToCheck';
-import { DeletionToCheck } from './DeletionToCheck';
+import { AdviceToCheck } from './news/AdviceToCheck';
+import { ChangeToCheck } from './news/ChangeToCheck';
+import { DeletionToCheck } from './news/DeletionToCheck';
 
 /** What the care team changed, and any changes that crossed, until the reader says they saw it. */
 export function ChangesToCheck(): ReactNode {
     const { t } = useTranslation('medicines');
     const { records } = useFolder();
-    const { changed, deleted, writes } = useChangesToCheck();
+    const { changed, deleted, advised, writes } = useChangesToCheck();
     const check = useCommand(() => records.save(...writes));
-    const count = changed.length + deleted.length;
+    const count = changed.length + deleted.length + advised.length;
     if (!count) return null;
 
     return (
@@ -25,6 +26,9 @@ export function ChangesToCheck(): ReactNode {
                 ))}
                 {changed.map((changes) => (
                     <ChangeToCheck key={changes.plan.medicine.id} {...changes} />
+                ))}
+                {advised.map((advice) => (
+                    <AdviceToCheck key={advice.recommendation.id} {...advice} />
                 ))}
             </Column>
             <Button

@@ -1,16 +1,26 @@
 import { useMemo } from 'react';
 
-import { changesToCheck, checkOf, newsTo, type UncheckedChanges } from 'domain/medicines/changes';
-import { DELETIONS, type RegimenChange } from 'domain/medicines/records';
+import {
+    asChange,
+    changesToCheck,
+    checkOf,
+    newsTo,
+    type UncheckedChanges,
+} from 'domain/medicines/changes';
+import type { MedicinePlan } from 'domain/medicines/plan';
+import { DELETIONS, type Recommendation, type RegimenChange } from 'domain/medicines/records';
 import type { Write } from 'domain/records/writes';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
 import { useMedicinePlans } from './useMedicinePlans';
 
+const TYPES = ['regimen-checks', 'regimens', 'recommendations'] as const;
+
 interface ToCheck {
     changed: UncheckedChanges[];
     deleted: RegimenChange[];
+    advised: { plan: MedicinePlan; recommendation: Recommendation }[];
     /** Record that all of it has been looked at. */
     writes: Write[];
 }
@@ -18,22 +28,28 @@ interface ToCheck {
 export function useChangesToCheck(): ToCheck {
     const { viewer } = useFolder();
     const plans = useMedicinePlans().data;
-    const read = useFolderQuery(['regimen-checks'], ['regimen-checks', 'regimens'], (records) =>
+    const read = useFolderQuery(['changes-to-check'], TYPES, (records) =>
         Promise.all([
             records.list('regimen-checks'),
             records.list('regimens', { topic: DELETIONS }),
+            records.list('recommendations'),
         ]),
     ).data;
     return useMemo(() => {
-        if (!plans || !read) return { changed: [], deleted: [], writes: [] };
-        const [checks, deletions] = read;
+        if (!plans || !read) return { changed: [], deleted: [], advised: [], writes: [] };
+        const [checks, deletions, recommendations] = read;
         const isNews = newsTo(viewer, checks);
         const changed = changesToCheck(plans, checks, viewer);
         const deleted = deletions.filter((change) => isNews(change, false));
+        const advised = recommendations.flatMap((recommendation) => {
+            const plan = plans.find(({ medicine }) => medicine.id === recommendation.medicineId);
+            return plan && isNews(asChange(recommendation), false) ? { plan, recommendation } : [];
+        });
+        const single = [...deleted, ...advised.map((one) => asChange(one.recommendation))];
         const writes = [
             ...changed.flatMap((one) => one.writes),
-            ...deleted.map(({ id }) => checkOf(id, false, viewer.id)),
+            ...single.map(({ id }) => checkOf(id, false, viewer.id)),
         ];
-        return { changed, deleted, writes };
+        return { changed, deleted, advised, writes };
     }, [plans, read, viewer]);
 }

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isAhead } from 'domain/agenda/status';
 import { haltOf } from 'domain/medicines/changes';
-import { nextDose } from 'domain/medicines/doses';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
-import { isActive } from 'domain/medicines/schedule';
+import { daysInRound, isActive } from 'domain/medicines/schedule';
+import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
-import { Card, Column, Inline, Text } from 'src/components/ui';
+import { Card, Column, Inline, Text, useLargeText } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { useOccurrences } from 'src/features/agenda/useOccurrences';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { changeWords } from 'src/features/medicines/changeWords';
 import { capitalised, dosingWords, stepsWords } from 'src/features/medicines/scheduleWords';
 import { pauseWords, stateWords, zoneWords } from 'src/features/medicines/stateWords';
-import { formatDate, formatRelativeDay } from 'src/locales/format';
+import { formatDate, formatDateTime } from 'src/locales/format';
 
 import { MedicinePicture } from '../MedicinePicture';
 import { STATE_LOOKS } from '../stateLooks';
@@ -37,6 +39,7 @@ function Fact({ label, value }: { label: string; value?: string | false | null }
 export function ScheduleCard({ plan, now }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { zone } = useFolder();
+    const cramped = useLargeText();
     const authorName = useAuthorName();
     const { id, kind, reason } = plan.medicine;
     const today = localDate(now, zone);
@@ -45,13 +48,18 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
     const { dosing, steps, pause, startDate, endDate } = regimen;
     const schedule = capitalised(dosingWords(dosing));
     const halt = haltOf(plan, now);
-    const next = dosing.repeat.kind !== 'daily' && nextDose(plan, now);
+    const round = useOccurrences(
+        addDays(today, -1),
+        addDays(today, daysInRound(dosing.repeat)),
+        id,
+    );
+    const next = round.data?.find((dose) => isAhead(dose, now));
     const dates = { start: formatDate(startDate), end: endDate && formatDate(endDate) };
 
     return (
         <Card tab={{ ...STATE_LOOKS[state], label: stateWords(plan, now) }}>
             <Inline gap="md">
-                <MedicinePicture medicineId={id} kind={kind} form={dosing.form} />
+                {!cramped && <MedicinePicture medicineId={id} kind={kind} form={dosing.form} />}
                 <Column grow>
                     {isActive(state) && state !== 'paused' ? (
                         <Text variant="heading">{schedule}</Text>
@@ -68,7 +76,7 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 <Fact label={changeWords(halt, authorName(halt.createdBy))} value={halt.reason} />
             )}
             <Fact label={t('editor.instructions')} value={regimen.instructions} />
-            <Fact label={t('detail.next')} value={next && formatRelativeDay(next.date, today)} />
+            <Fact label={t('detail.next')} value={next && formatDateTime(next.dueAt, zone, now)} />
             <Fact label={t('changes.topic.steps')} value={stepsWords(steps, today)} />
             <Fact
                 label={t('detail.plannedPause')}

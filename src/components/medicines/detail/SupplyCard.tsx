@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
-import { supplyOutlook } from 'domain/medicines/supply';
+import { isOfFormerPack, nextPack, supplyOutlook } from 'domain/medicines/supply';
 import { Banner, Button, Card, Grid, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { amountWords } from 'src/features/medicines/doseWords';
@@ -25,7 +25,9 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
     const counted = supplies?.get(plan.medicine.id);
     if (!supplies || !(counted || isPatient)) return null;
 
-    const { unit } = currentRegimen(plan, now).dosing;
+    const regimen = currentRegimen(plan, now);
+    const { unit } = regimen.dosing;
+    const step = counted && nextPack(regimen);
     const outlook = counted && supplyOutlook(plan, counted.supply, counted.acts, now);
     return (
         <Card title={t('supply.title')}>
@@ -51,6 +53,14 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
                         date: formatDate(outlook.runsOut.refillOn, 'dayMonth'),
                     })}
                 </Text>
+            )}
+            {counted && isOfFormerPack(plan, counted.supply, now) && (
+                <Banner tone="warning" message={t('supply.formerPack')} />
+            )}
+            {step && (
+                <Banner
+                    message={t('supply.nextPack', { date: formatDate(step.from, 'dayMonth') })}
+                />
             )}
             {isPatient && (
                 <Grid minWidth={145} gap="sm">
