@@ -80,12 +80,13 @@ export function useHappeningWords(medicines: Medicine[]): (one: Happening) => Ha
                     text: repeatWords(record),
                     path: record.sourceId ? '/training' : `/tasks/${record.id}/edit`,
                 };
-            case 'regimens':
-                return ofMedicine(
-                    record.medicineId,
-                    changeWords(record, nameOf(record.createdBy)),
-                    record.reason,
-                );
+            case 'regimens': {
+                const change = changeWords(record, nameOf(record.createdBy));
+                const words = ofMedicine(record.medicineId, change, record.reason);
+                return record.deletedName
+                    ? { ...words, title: record.deletedName, path: undefined }
+                    : words;
+            }
             case 'recommendations':
                 return ofMedicine(record.medicineId, by(t('line.recommendation')), record.text);
             case 'supplies':
