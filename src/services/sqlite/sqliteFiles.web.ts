@@ -3,26 +3,24 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 import { openExpoConnection } from './expoConnection';
 import type { SqliteFiles } from './sqlite';
 
-const JUST_RELOADED = 'mendbeat-reloaded';
-
 /**
- * The page before this one may not have let go of the files yet. SQLite's worker never recovers
- * from that, so the only way to try again is a new page.
+ * After a reload, the last page's SQLite worker can hold its files for seconds more. A new worker
+ * that meets them locked never recovers.
  */
-function reloadOnce(error: unknown): Promise<never> {
-    if (sessionStorage.getItem(JUST_RELOADED)) throw error;
-    sessionStorage.setItem(JUST_RELOADED, 'yes');
-    location.reload();
-    return new Promise(() => undefined);
+async function waitForFiles(): Promise<void> {
+    const watcher = new Worker(new URL('./filesFree.worker', window.location.href));
+    await new Promise((resolve) => (watcher.onmessage = watcher.onerror = resolve));
+    watcher.terminate();
 }
 
+let filesFree: Promise<void> | undefined;
+
 export const sqliteFiles: SqliteFiles = {
-    open: (name) => {
+    open: async (name) => {
         // Otherwise a browser that is short of space may drop records that are not sent yet.
         void navigator.storage.persist();
-        return openExpoConnection(name)
-            .catch(reloadOnce)
-            .finally(() => sessionStorage.removeItem(JUST_RELOADED));
+        await (filesFree ??= waitForFiles());
+        return openExpoConnection(name);
     },
     erase: (name) => deleteDatabaseAsync(name),
 };
