@@ -9,7 +9,7 @@ import { Page } from './Page';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
 import { makeStyles } from './theme';
-import { ToastOutlet } from './Toast';
+import { ToastOutlet, ToastRoom } from './Toast';
 import { usePageArrival } from './usePageArrival';
 import { useIsWide, useShortWindow } from './useWindow';
 
@@ -61,6 +61,7 @@ export function Screen(props: Props): ReactNode {
                             {!pinned && top}
                             <Column style={[lane, styles.content]}>{children}</Column>
                             {!pinned && bottom}
+                            {!wideWindow && <ToastRoom />}
                         </Scroller>
                     ) : (
                         <Column grow style={lane}>

@@ -13,6 +13,7 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { useCommand } from './useCommand';
+import { useTextScale } from './useWindow';
 
 type Undo = () => Promise<unknown>;
 type ShowToast = (message: string, options?: { undo?: Undo }) => void;
@@ -46,6 +47,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
             <CurrentToast value={toast}>{children}</CurrentToast>
         </ShowToastContext>
     );
+}
+
+/** About the height of a toast of two lines. */
+const TOAST_ROOM = 80;
+
+/** Goes at the end of what scrolls, so that its last row can be brought clear of a toast. */
+export function ToastRoom(): ReactNode {
+    const height = TOAST_ROOM * useTextScale();
+    // It stays after the toast has gone, or the rows would move under a finger.
+    const [needed, setNeeded] = useState(false);
+    if (use(CurrentToast) && !needed) setNeeded(true);
+    return needed && <View style={{ height }} />;
 }
 
 /** Floats the toast at the bottom of its parent. */
