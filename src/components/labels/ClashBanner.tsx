@@ -6,6 +6,7 @@ import type { Clash } from 'domain/labels/checkMedicines';
 import type { InteractionLevel } from 'domain/labels/label';
 import { distinct } from 'domain/labels/words';
 import { Banner, Column, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
 import { formatList } from 'src/locales/format';
 
 import { LEVEL_LOOKS } from './levelLooks';
@@ -20,9 +21,10 @@ interface Props {
 /** A medicine's interactions of one level. Medicines with the same reason are named together. */
 export function ClashBanner({ level, clashes, advice }: Props): ReactNode {
     const { t } = useTranslation('labels');
+    const { viewer } = useFolder();
     const { ink } = tones[LEVEL_LOOKS[level].tone];
     return (
-        <Banner {...LEVEL_LOOKS[level]} title={t(`banner.${level}`)}>
+        <Banner {...LEVEL_LOOKS[level]} title={t(`banner.${viewer.role}.${level}`)}>
             <Column gap="sm">
                 {distinct(clashes.map(({ reason }) => reason)).map((reason) => {
                     const alike = clashes.filter((clash) => clash.reason === reason);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MedicineCheck } from 'domain/labels/checkMedicines';
 import { bySeriousness } from 'domain/labels/interactions';
 import { Row, Section, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
 import { formatList } from 'src/locales/format';
 
 import { LEVEL_LOOKS } from './levelLooks';
@@ -15,6 +16,7 @@ interface Props {
 /** Explains the chips of a list of medicines: each pair that needs care, once, with its reason. */
 export function InteractionNote({ checks = new Map() }: Props): ReactNode {
     const { t } = useTranslation('labels');
+    const { viewer } = useFolder();
     const all = [...checks].flatMap(([id, { clashes }]) =>
         clashes.map((clash) => ({ ...clash, id })),
     );
@@ -36,7 +38,7 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
                     key={id + other.id}
                     {...LEVEL_LOOKS[level]}
                     title={formatList([names.get(id) ?? '', other.name].sort())}
-                    detail={`${t(`banner.${level}`)}. ${title ? t('quote', { title, reason }) : reason}`}
+                    detail={`${t(`banner.${viewer.role}.${level}`)}. ${title ? t('quote', { title, reason }) : reason}`}
                 />
             ))}
         </Section>
