@@ -8,12 +8,19 @@ interface ZoneClock {
 
 const clocks = new Map<string, ZoneClock>();
 
-function clockIn(timeZone: string): ZoneClock {
-    // Zone names ignore case, so one entry serves every spelling.
-    const name = timeZone.toLowerCase();
-    let clock = clocks.get(name);
-    if (!clock) {
-        const format = new Intl.DateTimeFormat('en-US', {
+/** An older phone may know a zone that was saved on another device only by its former name. */
+const FORMER_NAMES = new Map([
+    ['america/nuuk', 'America/Godthab'],
+    ['asia/ho_chi_minh', 'Asia/Saigon'],
+    ['asia/kathmandu', 'Asia/Katmandu'],
+    ['asia/kolkata', 'Asia/Calcutta'],
+    ['asia/yangon', 'Asia/Rangoon'],
+    ['europe/kyiv', 'Europe/Kiev'],
+]);
+
+function formatIn(timeZone: string): Intl.DateTimeFormat {
+    try {
+        return new Intl.DateTimeFormat('en-US', {
             timeZone,
             hourCycle: 'h23',
             year: 'numeric',
@@ -23,9 +30,18 @@ function clockIn(timeZone: string): ZoneClock {
             minute: 'numeric',
             second: 'numeric',
         });
-        clock = { format, midnightOffsets: new Map() };
-        clocks.set(name, clock);
+    } catch (error) {
+        const former = FORMER_NAMES.get(timeZone.toLowerCase());
+        if (!former) throw error;
+        return formatIn(former);
     }
+}
+
+function clockIn(timeZone: string): ZoneClock {
+    // Zone names ignore case, so one entry serves every spelling.
+    const name = timeZone.toLowerCase();
+    const clock = clocks.get(name) ?? { format: formatIn(timeZone), midnightOffsets: new Map() };
+    clocks.set(name, clock);
     return clock;
 }
 

@@ -58,3 +58,13 @@ it('tells a zone from other text', () => {
         false,
     ]);
 });
+
+it('uses the former name of a zone on a system that lacks the new one', () => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+        throw new RangeError('Invalid time zone');
+    });
+    jest.isolateModules(() => {
+        const zone = jest.requireActual('../zone');
+        expect(zone.localTime('2027-01-07T08:00Z', 'Europe/Kyiv')).toBe('10:00');
+    });
+});
