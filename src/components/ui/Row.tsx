@@ -53,7 +53,9 @@ export function Row(props: Props): ReactNode {
             {onPress ? (
                 <Tappable onPress={onPress} style={styles.main}>
                     {content}
-                    {!action && <Icon name="chevron-forward" size="small" color="body" />}
+                    {!action && !cramped && (
+                        <Icon name="chevron-forward" size="small" color="body" />
+                    )}
                 </Tappable>
             ) : (
                 <View style={styles.main}>{content}</View>
