@@ -37,7 +37,7 @@ test('an urgent reading rises to the top of an open list, leads to its record an
 
     await portal.getByRole('button', { name: 'Mark reviewed' }).click();
     await expect(portal.getByText('Nothing to review')).toBeVisible();
-    await portal.getByRole('button', { name: 'All patients' }).click();
+    await portal.getByRole('button', { name: 'Back to the list' }).click();
     await expect(portal.getByText('2 patients, no alerts')).toBeVisible();
 });
 

@@ -33,7 +33,7 @@ export const MessageBubble = memo(function MessageBubble({ bubble, otherName }: 
                 {message.body}
             </Text>
             <Inline gap="xs" justify={own ? 'flex-end' : 'flex-start'}>
-                <Text variant="caption">
+                <Text variant="caption" numberOfLines={own ? undefined : 1}>
                     {formatFacts(time, own ? t(`state.${state}`) : otherName)}
                 </Text>
                 {own && <Icon name={ICONS[state]} size="small" color="muted" />}

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alert } from 'domain/patients/alert';
 import { Button, Row, Section, useCommand, useToast } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
 import { useReview } from 'src/features/patients/usePatients';
 import { useNow } from 'src/features/records/useNow';
+import { formatFacts } from 'src/locales/format';
 
 import { AlertRow } from './AlertRow';
+import { toPatientList } from './toPatientList';
 
 interface Props {
     alerts: Alert[];
@@ -14,13 +17,15 @@ interface Props {
 
 export function AlertList({ alerts }: Props): ReactNode {
     const { t } = useTranslation('patients', { keyPrefix: 'overview' });
+    const name = useFolder().profile.displayName;
     const now = useNow();
     const toast = useToast();
     const setReviewed = useReview();
 
     const review = useCommand(async (seen: Alert[]) => {
         await setReviewed(seen, true);
-        toast(t('reviewed', { count: seen.length }), { undo: () => setReviewed(seen, false) });
+        const done = formatFacts(t('reviewed', { count: seen.length }), name);
+        toast(done, { undo: () => setReviewed(seen, false) });
     });
 
     return (
@@ -38,12 +43,21 @@ export function AlertList({ alerts }: Props): ReactNode {
             }
         >
             {alerts.length === 0 && (
-                <Row
-                    icon="checkmark-circle-outline"
-                    tone="success"
-                    title={t('calm.title')}
-                    detail={t('calm.message')}
-                />
+                <>
+                    <Row
+                        icon="checkmark-circle-outline"
+                        tone="success"
+                        title={t('calm.title')}
+                        detail={t('calm.message')}
+                    />
+                    <Button
+                        kind="secondary"
+                        compact
+                        icon="chevron-back"
+                        label={t('calm.back')}
+                        onPress={toPatientList}
+                    />
+                </>
             )}
             {alerts.map((alert) => (
                 <AlertRow

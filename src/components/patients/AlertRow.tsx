@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Alert } from 'domain/patients/alert';
-import { Button, makeStyles, Row, useIsWide } from 'src/components/ui';
+import { Button, Icon, makeStyles, Row, useIsWide } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { alertPath } from 'src/features/patients/alertPath';
 import { useAlertWords } from 'src/features/patients/useAlertWords';
@@ -42,6 +42,7 @@ export function AlertRow({ alert, now, onReview }: Props): ReactNode {
                 {...lookOf(alert)}
                 title={title}
                 detail={words.detail(alert, zone, now)}
+                trailing={wide && <Icon name="chevron-forward" size="small" color="body" />}
                 action={wide && review}
                 onPress={() => router.push(alertPath(alert))}
             />

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { type ReactNode, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,9 @@ interface Props {
 export function DeliveryNotice({ children }: Props): ReactNode {
     const { t } = useTranslation('patients');
     const inherited = use(ScreenExtrasContext);
-    const undelivered = useOverview().data?.changeUndelivered;
+    // Above a conversation it would read as being about a message, and take the room of several.
+    const inThread = usePathname().endsWith('/messages');
+    const undelivered = useOverview().data?.changeUndelivered && !inThread;
 
     const extras = useMemo(() => {
         if (!undelivered) return inherited;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, IconButton, Inline, makeStyles, Text } from 'src/components/ui';
+import { Button, Icon, IconButton, Inline, makeStyles, Text, useIsWide } from 'src/components/ui';
+import { useLargeText } from 'src/components/ui/useWindow';
 import { useFolder } from 'src/context/folder';
 
 import { SectionLinks } from './SectionLinks';
@@ -15,31 +16,49 @@ interface Props {
 export function PatientBar({ onClose }: Props): ReactNode {
     const { t } = useTranslation('patients');
     const styles = useStyles();
+    const wide = useIsWide();
+    const cramped = useLargeText() && !wide;
     const { top, left, right } = useSafeAreaInsets();
     const { displayName, birthYear } = useFolder().profile;
+    const close = { label: t('allPatients'), onPress: onClose };
 
     return (
         <View
             role="banner"
             style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
-            <Inline style={styles.identity}>
-                <Icon name="person" color="brand" />
-                <Inline grow wrap align="baseline" style={styles.words}>
-                    <Text variant="strong" numberOfLines={2}>
-                        {displayName || t('unnamed')}
-                    </Text>
-                    <Text variant="caption">{t('born', { year: birthYear })}</Text>
+            <View style={wide && styles.lane}>
+                <Inline style={[styles.identity, wide && styles.roomy]}>
+                    {!cramped && <Icon name="person" color="brand" />}
+                    <Inline grow wrap align="baseline" style={styles.words}>
+                        <Text variant={cramped ? 'label' : 'strong'} color="ink" numberOfLines={2}>
+                            {displayName || t('unnamed')}
+                        </Text>
+                        {!cramped && (
+                            <Text variant="caption">{t('born', { year: birthYear })}</Text>
+                        )}
+                    </Inline>
+                    {wide ? (
+                        <Button kind="link" compact icon="people-outline" {...close} />
+                    ) : (
+                        <IconButton icon="close" {...close} />
+                    )}
                 </Inline>
-                <IconButton icon="close" label={t('allPatients')} onPress={onClose} />
-            </Inline>
-            <SectionLinks />
+                <SectionLinks />
+            </View>
         </View>
     );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, size, space }) => ({
     bar: { backgroundColor: colors.card },
     identity: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.xs },
+    lane: {
+        width: '100%',
+        maxWidth: size.page,
+        alignSelf: 'center',
+        paddingHorizontal: space.gutter,
+    },
+    roomy: { paddingRight: space.gutter },
     words: { rowGap: space.none, paddingVertical: space.xs },
 }));

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,12 +10,11 @@ import { Column, NotFoundScreen } from 'src/components/ui';
 
 import { DeliveryNotice } from './DeliveryNotice';
 import { PatientBar } from './PatientBar';
+import { toPatientList } from './toPatientList';
 
 interface Props {
     children: ReactNode;
 }
-
-const toPatientList = (): void => router.dismissTo('/patients');
 
 /** Opens the folder that the address names, and keeps its owner in sight above each of its pages. */
 export function PatientFrame({ children }: Props): ReactNode {

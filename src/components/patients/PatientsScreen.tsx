@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { withName } from 'domain/patients/patientList';
 import { AddPatientSheet } from 'src/components/care-links/AddPatientSheet';
-import { EmptyState, IconButton, Input, Loaded, Screen, useIsWide } from 'src/components/ui';
+import {
+    Column,
+    EmptyState,
+    IconButton,
+    Inline,
+    Input,
+    Loaded,
+    Screen,
+    useIsWide,
+} from 'src/components/ui';
+import { useLargeText } from 'src/components/ui/useWindow';
 import { usePatients } from 'src/features/patients/usePatients';
 import { useNow } from 'src/features/records/useNow';
 
@@ -13,6 +23,7 @@ import { PeopleList } from './PeopleList';
 export function PatientsScreen(): ReactNode {
     const { t } = useTranslation('patients');
     const wide = useIsWide();
+    const cramped = useLargeText() && !wide;
     const now = useNow();
     const query = usePatients();
     const [search, setSearch] = useState('');
@@ -22,12 +33,13 @@ export function PatientsScreen(): ReactNode {
     const count = query.data?.filter(({ alerts }) => alerts.length > 0).length;
     const tally = count ? t('attention', { count, total }) : t('calm', { count: total });
     const add = { icon: 'add', label: t('add'), onPress: () => setAdding(true) } as const;
-    const searchBox = total > 0 && (
+    const addButton = <IconButton kind="primary" {...add} />;
+    const searchBox = (
         <Input
             icon="search"
             label={t('search')}
             hideLabel
-            placeholder={t('search')}
+            placeholder={t(cramped ? 'searchBriefly' : 'search')}
             inputMode="search"
             autoComplete="off"
             autoCorrect={false}
@@ -48,15 +60,21 @@ export function PatientsScreen(): ReactNode {
             wide
             scroll={false}
             actions={
-                total > 0 && (
+                total > 0 &&
+                !cramped && (
                     <>
                         {wide && searchBox}
-                        <IconButton kind="primary" {...add} />
+                        {addButton}
                     </>
                 )
             }
         >
-            {!wide && searchBox}
+            {!wide && total > 0 && (
+                <Inline>
+                    <Column grow>{searchBox}</Column>
+                    {cramped && addButton}
+                </Inline>
+            )}
             <Loaded query={query}>
                 {(patients) => (
                     <PeopleList

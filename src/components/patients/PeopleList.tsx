@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { makeStyles, useCommand } from 'src/components/ui';
+import { Column, makeStyles, useCommand } from 'src/components/ui';
 
 interface Props<Person> {
     people: Person[];
@@ -22,20 +22,24 @@ export function PeopleList<Person>({
     const styles = useStyles();
     const refresh = useCommand(onRefresh);
     return (
-        <FlatList
-            data={people}
-            keyExtractor={idOf}
-            renderItem={({ item }) => row(item)}
-            ListEmptyComponent={empty}
-            refreshing={refresh.busy}
-            onRefresh={refresh.run}
-            keyboardShouldPersistTaps="handled"
-            windowSize={7}
-            contentContainerStyle={styles.rows}
-        />
+        <Column grow style={styles.list}>
+            <FlatList
+                data={people}
+                keyExtractor={idOf}
+                renderItem={({ item }) => row(item)}
+                ListEmptyComponent={empty}
+                refreshing={refresh.busy}
+                onRefresh={refresh.run}
+                keyboardShouldPersistTaps="handled"
+                windowSize={7}
+                contentContainerStyle={styles.rows}
+            />
+        </Column>
     );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-    rows: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.lg },
+    // The list clips what is outside it, so a row's focus ring needs room inside.
+    list: { marginHorizontal: -space.sm },
+    rows: { gap: space.sm, padding: space.sm, paddingBottom: space.lg },
 }));

@@ -8,7 +8,8 @@ import { put } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
 import { DateField, RadioField, SaveButton, Sheet, useSaveForm, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useToday } from 'src/features/questionnaires/useAssignments';
+import { usePendingAssignments, useToday } from 'src/features/questionnaires/useAssignments';
+import { formatFacts } from 'src/locales/format';
 
 interface Props {
     onClose: () => void;
@@ -16,16 +17,17 @@ interface Props {
 
 export function AssignSheet({ onClose }: Props): ReactNode {
     const { t } = useTranslation('questionnaires');
-    const { records } = useFolder();
+    const { records, profile } = useFolder();
     const toast = useToast();
     const today = useToday();
+    const pending = usePendingAssignments().data?.map((one) => one.questionnaireId) ?? [];
     const form = useSaveForm({
         schema: newAssignment(today),
         defaultValues: { questionnaireId: '', dueDate: addDays(today, 7) },
         guardLeaving: false,
         onSave: async (fields) => {
             await records.save(put('assignments', randomUUID(), fields));
-            toast(t('assign.done'));
+            toast(formatFacts(t('assign.done'), profile.displayName));
             onClose();
         },
     });
@@ -43,7 +45,10 @@ export function AssignSheet({ onClose }: Props): ReactNode {
                 options={QUESTIONNAIRES.map(({ id, title, questions }) => ({
                     value: id,
                     label: title,
-                    detail: t('questions', { count: questions.length }),
+                    detail: formatFacts(
+                        t('questions', { count: questions.length }),
+                        pending.includes(id) && t('assign.pending'),
+                    ),
                 }))}
             />
             <DateField
