@@ -20,6 +20,12 @@ export interface Submission {
     restored?: boolean;
 }
 
+type Translation = (
+    folder: LockedFolder,
+    sent: Submission['record'],
+    writer: Actor,
+) => Promise<Submission[]>;
+
 /** Where the server treats one record type differently from the rest. */
 export interface TypeRules {
     /** In place of `readPage`, for a list that holds more than what is stored. */
@@ -33,9 +39,9 @@ export interface TypeRules {
     /** Records of another type that `get` shows as part of this one. */
     part?: { type: TypeName; wholeId(part: Stored<object>): string };
     /** Turns the body of a `PUT` into changes, which are checked and stored all or none. */
-    put?(folder: LockedFolder, sent: Submission['record'], writer: Actor): Promise<Submission[]>;
+    put?: Translation;
     /** The same for a `DELETE`, given the tombstone that it would leave. */
-    remove?(folder: LockedFolder, sent: Submission['record']): Promise<Submission[]>;
+    remove?: Translation;
     /** Further changes that a valid and permitted one asks for, whether it was put or synced. */
     implies?(folder: LockedFolder, sent: Submission['record']): Promise<Submission[]>;
     /** Sets what only the server knows on a valid and permitted write, or throws a `Refusal`. */

@@ -1,10 +1,12 @@
 import { dequal } from 'dequal';
 
 import { instant } from 'domain/input/fields';
-import { deleteMedicine } from 'domain/medicines/deletion';
+import { deleteMedicine, deletionNotice } from 'domain/medicines/deletion';
 import { currentRegimen, type MedicinePlan, planOf, unsavedPlan } from 'domain/medicines/plan';
-import type { Medicine, RegimenChange } from 'domain/medicines/records';
+import { type Medicine, medicineFields, type RegimenChange } from 'domain/medicines/records';
 import { revise } from 'domain/medicines/revise';
+import type { Actor } from 'domain/records/recordType';
+import type { Write } from 'domain/records/writes';
 import type { ServerArea, Submission } from 'server/area';
 import { invalid } from 'server/http/refusal';
 import type { Folder, LockedFolder } from 'server/records/folder';
@@ -14,7 +16,11 @@ import { readHeld } from 'server/records/rows';
 import { flatFields, flatten, withFlatFields } from './flatFields';
 import { keepLatestPlans, readLatestPlans } from './latestPlans';
 
-const sentFields = flatFields.extend({ updatedAt: instant });
+const sentFields = flatFields.extend({ name: medicineFields.shape.name, updatedAt: instant });
+
+function asSubmission({ type, id, fields }: Write, updatedAt: unknown): Submission {
+    return { type, record: { ...(fields ?? { deleted: true }), id, updatedAt } };
+}
 
 function lastWritten({ medicine, periods }: MedicinePlan): string {
     const changedAt = periods.at(-1)?.change.updatedAt ?? '';
@@ -36,7 +42,7 @@ async function regimenFrom(
     if (!Object.keys(flatFields.shape).some((field) => field in sent)) return [];
     const { data, error } = sentFields.safeParse(sent);
     if (!data) throw invalid(String(error.issues[0]?.path[0]), error.issues[0]?.message ?? '');
-    const { updatedAt, ...fields } = data;
+    const { name, updatedAt, ...fields } = data;
     const at = new Date(Math.min(Date.parse(updatedAt), folder.now.getTime()));
 
     const [held] = (await readHeld(folder, [{ type: 'medicines', record: sent }])).values();
@@ -52,14 +58,37 @@ async function regimenFrom(
     if (wanted.endDate && wanted.endDate < wanted.startDate) {
         throw invalid('endDate', 'The end cannot be before the start');
     }
-    if (dequal(wanted, current)) return [];
+    const before = latest.medicine.name;
+    const renamed = held && name !== before ? { before, after: name } : null;
+    if (!renamed && dequal(wanted, current)) return [];
 
     const plan = planOf(latest.medicine, await readRecords(folder, 'regimens', { topic: sent.id }));
     const afterChange = current.stops.length ? 'now' : 'tomorrow';
     const { write } = revise(plan, wanted, at, {
+        renamed,
         adds: plan.periods.length ? afterChange : 'today',
     });
-    return [{ type: write.type, record: { ...(write.fields as object), id: write.id, updatedAt } }];
+    return [asSubmission(write, updatedAt)];
+}
+
+async function deletionOf(
+    folder: LockedFolder,
+    { id, updatedAt }: Submission['record'],
+    writer: Actor,
+): Promise<Submission[]> {
+    const [[medicine], regimens] = await Promise.all([
+        readRecords(folder, 'medicines', { ids: [id] }),
+        readRecords(folder, 'regimens', { topic: id }),
+    ]);
+    // A repeat must not take away the notice that the first left.
+    const writes = deleteMedicine(
+        id,
+        regimens.filter(({ deletedName }) => !deletedName),
+    );
+    if (medicine && writer.role === 'professional') {
+        writes.push(deletionNotice(planOf(medicine, regimens), folder.now));
+    }
+    return writes.map((write) => asSubmission(write, updatedAt));
 }
 
 export const medicinesArea: ServerArea = {
@@ -69,13 +98,7 @@ export const medicinesArea: ServerArea = {
             get: withCurrentRegimens,
             part: { type: 'regimens', wholeId: ({ medicineId }: RegimenChange) => medicineId },
             implies: regimenFrom,
-            remove: async (folder, sent) => {
-                const regimens = await readRecords(folder, 'regimens', { topic: sent.id });
-                return deleteMedicine(sent.id, regimens).map(({ type, id }) => ({
-                    type,
-                    record: { ...sent, id },
-                }));
-            },
+            remove: deletionOf,
         },
     },
 };

@@ -93,7 +93,7 @@ export function recordRoutes(api: Api, context: DataContext): void {
             await withFolder(context, patientId, async (folder) => {
                 const updatedAt = body?.updatedAt ?? folder.now.toISOString();
                 const record = { id: recordId, updatedAt, deleted: true };
-                const changes = await rulesFor(areas, type).remove?.(folder, record);
+                const changes = await rulesFor(areas, type).remove?.(folder, record, caller);
                 await submitWhole(folder, caller, changes ?? [{ type, record }]);
             });
             return reply.code(204).send();

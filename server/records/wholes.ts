@@ -18,7 +18,7 @@ function wholesOf(areas: ServerArea[]): Whole[] {
     });
 }
 
-/** As `submit`, but a whole is taken apart as its `PUT` would be. */
+/** As `submit`, but a whole is taken apart as its `PUT` or `DELETE` would be. */
 export async function submitWithWholes(
     folder: LockedFolder,
     writer: Writer,
@@ -29,14 +29,15 @@ export async function submitWithWholes(
     const others: Submission[] = [];
     for (const sent of changes) {
         const whole = wholes.find(({ type }) => type === sent.type);
-        if (!whole?.put || !id.safeParse(sent.record.id).success || sent.restored) {
+        const takeApart = whole?.[sent.record.deleted === true ? 'remove' : 'put'];
+        if (!takeApart || !id.safeParse(sent.record.id).success || sent.restored) {
             others.push(sent);
             continue;
         }
         try {
-            const parts = await whole.put(folder, sent.record, writer);
+            const parts = await takeApart(folder, sent.record, writer);
             for (const outcome of await submit(folder, writer, parts)) {
-                outcomes.push({ ...outcome, sent, asSent: false });
+                outcomes.push({ ...outcome, asSent: false, ...(outcome.refusal && { sent }) });
             }
         } catch (refusal) {
             if (!(refusal instanceof Refusal)) throw refusal;

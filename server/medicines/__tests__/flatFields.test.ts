@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { plannedDoses } from 'domain/medicines/doses';
 import { planOf } from 'domain/medicines/plan';
-import { bodyOf, newPatient } from 'test/support/accounts';
+import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { MEDICINE_ID, MedicineDevice, step } from 'test/support/medicineDevice';
 import { seed } from 'test/support/seed';
 import { startTestServer, type TestServer } from 'test/support/server';
@@ -154,4 +154,25 @@ test('a deleted medicine takes its regimens with it, and a later write does not 
     await remove();
     expect((await put(TICAGRELOR)).data.deleted).toBe(true);
     expect([await list('medicines'), await list('regimens')]).toEqual([[], []]);
+});
+
+test('a professional’s rename or deletion leaves the patient a notice, as it does in the app', async () => {
+    const { patient, put, list } = await newFolder();
+    const nurse = await newProfessional(server);
+    await link(patient, nurse);
+    const { id } = (await put(TICAGRELOR)).data;
+    const root = `patients/${patient.user.id}`;
+
+    const renamed = { ...TICAGRELOR, name: 'Brilique', updatedAt: server.clock.now() };
+    await nurse.api.put(`${root}/medicines/${id}`, renamed);
+    expect((await list('regimens')).at(-1).renamed).toEqual({
+        before: 'Ticagrelor',
+        after: 'Brilique',
+    });
+
+    const record = { id, deleted: true, updatedAt: server.clock.now() };
+    await nurse.api.post(`${root}/sync`, { since: 0, changes: [{ type: 'medicines', record }] });
+    expect(await list('medicines')).toEqual([]);
+    await nurse.api.delete(`${root}/medicines/${id}`);
+    expect(await list('regimens')).toMatchObject([{ deletedName: 'Brilique' }]);
 });
