@@ -1,4 +1,5 @@
 import { CONFIRM_WITHIN, EARLY_BEFORE, SHORTEST_GAP_SHARE } from 'domain/clinical/agenda';
+import type { Dosing } from 'domain/medicines/regimen';
 
 import type { Occurrence } from './occurrence';
 import { isPlannedDrug, statusAt } from './status';
@@ -42,4 +43,9 @@ export function followingDose(
     const current = later.filter((other) => new Date(other.doneAt ?? other.dueAt) <= now).at(-1);
     const stillCounts = current && ['due', 'done', 'late'].includes(statusAt(current, now));
     return stillCounts ? current : later.find((other) => statusAt(other, now) === 'scheduled');
+}
+
+/** False for a missed dose of a strength or an amount that has since been changed. */
+export function isPartOf({ dose }: Occurrence, { strength, slots }: Dosing): boolean {
+    return dose?.strength === strength && slots.some(({ amount }) => amount === dose.amount);
 }

@@ -11,19 +11,24 @@ export const OVERDUE_FROM = MISSED_AFTER + MINUTE;
 
 /** A dose has two hours. Any other task also has the rest of its day, and is never late. */
 export function statusAt(occurrence: Occurrence, now: Date): Status {
-    const { type, status, doneAt, date, timeZone, withdrawnAt } = occurrence;
+    const { type, status, doneAt, date, timeZone } = occurrence;
     const dueAt = Date.parse(occurrence.dueAt);
     if (status === 'skipped') return 'skipped';
-    if (status === 'removed') return 'withdrawn';
+    if (isWithdrawn(occurrence)) return 'withdrawn';
     if (doneAt !== null) {
         return type === 'dose' && Date.parse(doneAt) - dueAt >= OVERDUE_FROM ? 'late' : 'done';
     }
-    if (withdrawnAt && Date.parse(withdrawnAt) - dueAt < OVERDUE_FROM) return 'withdrawn';
 
     const waited = now.getTime() - dueAt;
     if (waited < 0) return 'scheduled';
     if (waited < OVERDUE_FROM) return 'due';
     return type === 'dose' || localDate(now, timeZone) > date ? 'missed' : 'due';
+}
+
+/** Taken out of the plan before it was answered or missed. */
+export function isWithdrawn({ status, dueAt, withdrawnAt }: Occurrence): boolean {
+    if (status !== 'scheduled' || !withdrawnAt) return status === 'removed';
+    return Date.parse(withdrawnAt) - Date.parse(dueAt) < OVERDUE_FROM;
 }
 
 /** Still asked of the patient, however long ago it was due. */

@@ -16,7 +16,12 @@ const planFields = z.object({
     startAt: instant,
     /** The zone in which `startAt` was entered. Without one it is the patient's. */
     timeZone: timeZone.nullable().default(null),
-    repeatRule: repeatRule.nullable().default(null),
+    repeatRule: text(40)
+        .toLowerCase()
+        .transform((rule) => (rule === '' || rule === 'none' ? null : rule))
+        .pipe(repeatRule.nullable())
+        .nullable()
+        .default(null),
     endDate: calendarDate.nullable().default(null),
 });
 

@@ -109,6 +109,7 @@ test('a professional sees the patient’s times, confirms nothing, and can hold 
     await button(portal, 'Remove just this one').click();
     await button(portal, 'Remove it').click();
     await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toContainText('Not needed');
+    await expect(button(page, /^Ticagrelor 90 mg 20:00/)).not.toContainText('1 tablet');
 });
 
 test('an as-needed use inside its gap warns and is still recorded', async ({ server, open }) => {

@@ -154,6 +154,8 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     await page.getByLabel('How many do you have now?').fill('4');
     await press(page, 'Save');
     await shows(page, /Runs out in \d days/);
+    await page.goto('/agenda');
+    await press(page, /^Refill Night/);
     await press(page, 'I got more');
     await page.getByLabel('How many did you get?').fill('28');
     await press(page, 'Save');

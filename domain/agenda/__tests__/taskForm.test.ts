@@ -29,3 +29,7 @@ it.each([
 ])('puts the error on %s for %j', (field, typed) => {
     expect(read(typed).error.issues.map(({ path }) => path)).toEqual([[field]]);
 });
+
+it.each(['none', 'None', '', null])('reads the rule %p as no repeat', (repeatRule) => {
+    expect(taskFields.parse({ ...read({}).data, repeatRule }).repeatRule).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { isPartOf } from 'domain/agenda/doseChecks';
 import { at, MedicineDevice, step } from 'test/support/medicineDevice';
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-01-11', '2027-01-12', '2027-01-13'];
@@ -21,6 +22,10 @@ describe('an edit', () => {
         expect(phone.doses(MONDAY)).toEqual(['08:00 1 × 5 mg']);
         await phone.on(`${MONDAY} 10:01`).enter({ strength: '10 mg' });
         expect(phone.doses(MONDAY)).toEqual(['08:00 1 × 5 mg']);
+        const isCurrent = phone
+            .occurrences(MONDAY, TUESDAY)
+            .map((dose) => isPartOf(dose, phone.regimen.dosing));
+        expect(isCurrent).toEqual([false, true]);
     });
 
     test('leaves a dose that was just confirmed at the amount taken', async () => {

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { localDate } from 'domain/time/zone';
 import { ChangesToCheck } from 'src/components/medicines/ChangesToCheck';
+import { RefillsDue } from 'src/components/medicines/RefillsDue';
 import { PendingQuestionnaires } from 'src/components/questionnaires/PendingQuestionnaires';
 import { BrowserReminderNote, ReminderBanner } from 'src/components/reminders/ReminderBanner';
 import {
@@ -83,6 +84,7 @@ export function AgendaScreen(): ReactNode {
                     <Column gap="sm">
                         {date !== today && stepper}
                         <DayList date={date} now={now} onDateChange={show} />
+                        {date === today && <RefillsDue now={now} />}
                         {isPatient && date === today && <PendingQuestionnaires />}
                         {date === today && stepper}
                     </Column>

@@ -34,6 +34,10 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
     const dialog = useDialog();
     const saveActs = useUndoableActs();
     const { medicine } = plan;
+    const worded = {
+        context: medicine.kind === 'drug' ? ('drug' as const) : undefined,
+        name: medicine.name,
+    };
     const uses = useRecentUses(medicine.id).data;
 
     // It is saved before the warning, so that nobody in pain has a question to answer first.
@@ -43,7 +47,7 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
         const { atMaximum, waitUntil, isSameTap } = usageOf(before, limits, at);
         if (isSameTap) return;
         const use = recordUse(randomUUID(), medicine, currentRegimen(plan, at).dosing, at, zone);
-        await saveActs([use], t('asNeeded.saved', { name: medicine.name }));
+        await saveActs([use], t('asNeeded.saved', worded));
         if (!atMaximum && !waitUntil) return;
         const wantsHelp = await dialog.confirm({
             title: t(atMaximum ? 'asNeeded.overMaximum' : 'asNeeded.tooSoon'),
@@ -55,22 +59,24 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
     });
 
     const { lastAt, inLastDay, atMaximum, waitUntil } = usageOf(uses ?? [], limits, now);
-    const last = lastAt && t('asNeeded.last', { when: formatWhen(lastAt, zone, now) });
+    const last = lastAt && t('asNeeded.last', { ...worded, when: formatWhen(lastAt, zone, now) });
     const count = inLastDay > 1 && t('asNeeded.inLastDay', { count: inLastDay });
     const wait = waitUntil && t('asNeeded.wait', { when: formatWhen(waitUntil, zone, now) });
     const limit = atMaximum ? t('asNeeded.atMaximum') : wait;
     return (
         <Column gap="sm">
             {uses && (
-                <Text variant="caption">{formatFacts(last ?? t('asNeeded.never'), count)}</Text>
+                <Text variant="caption">
+                    {formatFacts(last ?? t('asNeeded.never', worded), count)}
+                </Text>
             )}
             {limit && <Banner tone="warning" message={limit} />}
             {viewer.role === 'patient' && (
                 <Button
                     kind="secondary"
                     icon="add"
-                    label={t('asNeeded.log')}
-                    aria-label={t('asNeeded.logNamed', { name: medicine.name })}
+                    label={t('asNeeded.log', worded)}
+                    aria-label={t('asNeeded.logNamed', worded)}
                     onPress={log.run}
                 />
             )}

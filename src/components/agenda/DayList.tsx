@@ -8,8 +8,10 @@ import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
 import { localDate } from 'domain/time/zone';
 import { Column, Loaded, Row } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { dosesPath } from 'src/features/agenda/paths';
 import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
 import { useAwayZone } from 'src/features/agenda/useTravel';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatTime } from 'src/locales/format';
 
 import { DayRow } from './DayRow';
@@ -26,6 +28,7 @@ interface Props {
 export function DayList({ date, now, onDateChange }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const { viewer, zone } = useFolder();
+    const router = useFolderRouter();
     const occurrences = useOccurrencesAround(date);
     const awayZone = useAwayZone(now);
     const today = localDate(now, zone);
@@ -57,14 +60,17 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
         const left = nearby
             .filter((dose) => dose.date < today && isDrug(dose) && canConfirm(dose, now))
             .filter((dose) => statusAt(dose, now) === 'missed');
-        const [first] = left;
+        const [first, ...rest] = left;
         if (!first) return null;
+        const together = rest.every(({ dueAt }) => dueAt === first.dueAt);
         return (
             <Row
                 icon="alert-circle-outline"
                 tone="warning"
                 title={t('unconfirmedYesterday', { count: left.length })}
-                onPress={() => onDateChange(first.date)}
+                onPress={() =>
+                    together ? router.push(dosesPath([first, ...rest])) : onDateChange(first.date)
+                }
             />
         );
     }

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { asGroup, type Group } from 'domain/agenda/day';
-import { canConfirm, followingDose } from 'domain/agenda/doseChecks';
-import type { Occurrence } from 'domain/agenda/occurrence';
+import { canConfirm } from 'domain/agenda/doseChecks';
 import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
-import { addMonths } from 'domain/time/calendar';
 import { Banner } from 'src/components/ui';
-import { useOccurrences } from 'src/features/agenda/useOccurrences';
-import { formatWhen, wordedFor } from 'src/features/agenda/words';
+import { wordedFor } from 'src/features/agenda/words';
+
+import { LateAdvice } from './LateAdvice';
 
 interface Props {
     doses: Group;
@@ -34,22 +33,4 @@ export function DoseAdvice({ doses, now }: Props): ReactNode {
             {late && <LateAdvice doses={late} now={now} />}
         </>
     );
-}
-
-function LateAdvice({ doses, now }: Props): ReactNode {
-    const { t } = useTranslation('agenda');
-    const [{ date }] = doses;
-    const coming = useOccurrences(date, addMonths(date, 1)).data ?? [];
-
-    function whatFollows(dose: Occurrence): string[] {
-        const next = followingDose(dose, coming, now);
-        if (!next) return [];
-        const when = formatWhen(next.doneAt ?? next.dueAt, next.timeZone, now);
-        return [
-            t(next.doneAt ? 'dose.late.nextTaken' : 'dose.late.next', { name: dose.title, when }),
-        ];
-    }
-
-    const lines = [...doses.flatMap(whatFollows), t('dose.late.advice')];
-    return <Banner tone="warning" title={t('dose.late.title')} message={lines.join('\n')} />;
 }

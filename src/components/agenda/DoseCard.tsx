@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { type Group, groupStatus } from 'domain/agenda/day';
 import type { Occurrence } from 'domain/agenda/occurrence';
-import { isDrug, type Status, statusAt } from 'domain/agenda/status';
+import { isDrug, isWithdrawn, type Status, statusAt } from 'domain/agenda/status';
 import { Card, Column } from 'src/components/ui';
 import { occurrencePath } from 'src/features/agenda/paths';
 import { doseDetail, statusLabel } from 'src/features/agenda/words';
@@ -34,12 +34,18 @@ export function DoseRows({ doses, now }: Props): ReactNode {
     const shared = groupStatus(doses, now);
     return (
         <Column gap="sm">
-            {doses.map((dose) => {
-                const own = statusAt(dose, now);
-                return (
-                    <DoseRow key={dose.id} dose={dose} status={own === shared ? undefined : own} />
-                );
-            })}
+            {[...doses.filter((dose) => !isWithdrawn(dose)), ...doses.filter(isWithdrawn)].map(
+                (dose) => {
+                    const own = statusAt(dose, now);
+                    return (
+                        <DoseRow
+                            key={dose.id}
+                            dose={dose}
+                            status={own === shared ? undefined : own}
+                        />
+                    );
+                },
+            )}
         </Column>
     );
 }

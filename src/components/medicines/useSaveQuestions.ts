@@ -5,7 +5,8 @@ import type { SaveQuestions } from 'domain/medicines/editor/saveDraft';
 import type { Medicine } from 'domain/medicines/records';
 import { useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { gapWords, momentWords } from 'src/features/medicines/changeWords';
+import { formatWhen } from 'src/features/agenda/words';
+import { gapWords } from 'src/features/medicines/changeWords';
 import { amountWords, unitWords } from 'src/features/medicines/doseWords';
 import { stepsWords } from 'src/features/medicines/scheduleWords';
 import { useToday } from 'src/features/medicines/useToday';
@@ -81,8 +82,9 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
         addedToday: (doses) =>
             choose(t('ask.added.title', timesOf(doses)), t('ask.added.message'), whenToStart),
         shorterGap: (gap, crowded) => {
-            const moments = formatList(crowded.map(({ dueAt }) => momentWords(dueAt, zone, today)));
-            return choose(t(`ask.gap.title.${kind}`), gapWords(gap, zone, today), [
+            const now = new Date();
+            const moments = formatList(crowded.map(({ dueAt }) => formatWhen(dueAt, zone, now)));
+            return choose(t(`ask.gap.title.${kind}`), gapWords(gap, zone, now), [
                 ['leaveOut', moments && t('ask.gap.leaveOut', { moments })],
                 ['keep', t('ask.gap.keep')],
             ]);

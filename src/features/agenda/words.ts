@@ -1,10 +1,11 @@
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { readRule } from 'domain/agenda/repeatRule';
-import { isDrug, isOpen, type Status } from 'domain/agenda/status';
+import { isDrug, isOpen, isWithdrawn, type Status } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
 import { daysBetween, weekdayOf } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { amountWords, medicineTitle } from 'src/features/medicines/doseWords';
+import { dayWords } from 'src/features/medicines/scheduleWords';
 import {
     formatDate,
     formatFacts,
@@ -31,6 +32,8 @@ export function occurrenceTitle({ title, dose, type }: Occurrence): string {
 export function doseDetail(occurrence: Occurrence): string {
     const { dose, doneAt, timeZone, instructions } = occurrence;
     if (!dose) return '';
+    // An amount beside it would read as an instruction.
+    if (isWithdrawn(occurrence)) return isDrug(occurrence) ? t('dose.doNotTake') : '';
     const time = doneAt && !dose.asNeeded && formatTime(doneAt, timeZone);
     const at = time && t('when.at', { ...wordedFor([occurrence]), time });
     return formatFacts(amountWords(dose), isOpen(occurrence) ? instructions : at);
@@ -43,10 +46,8 @@ export function statusLabel(status: Status, ofDrug: boolean): string {
 
 /** For the middle of a sentence: today at 20:00 */
 export function formatWhen(instant: Date | string, zone: string, now: Date): string {
-    const date = localDate(instant, zone);
-    const days = daysBetween(localDate(now, zone), date);
-    const day = (['yesterday', 'today', 'tomorrow'] as const)[days + 1] ?? 'other';
-    return t(`when.${day}`, { date: formatDate(date, 'medium'), time: formatTime(instant, zone) });
+    const day = dayWords(localDate(instant, zone), localDate(now, zone));
+    return t('when.moment', { day, time: formatTime(instant, zone) });
 }
 
 export function dayHeading(date: string, today: string): { eyebrow: string; title: string } {

@@ -3,12 +3,12 @@ import type { Gap } from 'domain/medicines/gaps';
 import type { RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 import { MINUTE } from 'domain/time/units';
-import { localDate } from 'domain/time/zone';
-import { formatDate, formatDuration, formatTime } from 'src/locales/format';
+import { formatWhen } from 'src/features/agenda/words';
+import { formatDate, formatDuration } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import { formWords } from './doseWords';
-import { capitalised, dayWords, stepsWords, strengthAndDosingWords } from './scheduleWords';
+import { capitalised, stepsWords, strengthAndDosingWords } from './scheduleWords';
 import { pauseWords, zoneWords } from './stateWords';
 
 const t = i18n.getFixedT(null, 'medicines');
@@ -19,16 +19,10 @@ export function changeWords(change: RegimenChange, author?: string): string {
     return author ? t('changes.by', { what, author }) : what;
 }
 
-/** tomorrow at 00:30 */
-export function momentWords(instant: string, zone: string, today: string): string {
-    const day = dayWords(localDate(instant, zone), today);
-    return t('schedule.moment', { day, time: formatTime(instant, zone) });
-}
-
-export function gapWords(gap: Gap, zone: string, today: string): string {
+export function gapWords(gap: Gap, zone: string, now: Date): string {
     return t('ask.gap.message', {
-        earlier: capitalised(momentWords(gap.earlier.dueAt, zone, today)),
-        later: momentWords(gap.later.dueAt, zone, today),
+        earlier: capitalised(formatWhen(gap.earlier.dueAt, zone, now)),
+        later: formatWhen(gap.later.dueAt, zone, now),
         gap: formatDuration(gap.minutes * MINUTE),
         usual: formatDuration(gap.usualMinutes * MINUTE),
     });

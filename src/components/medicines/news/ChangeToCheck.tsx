@@ -77,7 +77,7 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
                 <Banner
                     tone="warning"
                     title={t(`ask.gap.title.${kind}`)}
-                    message={gapWords(gap, zone, today)}
+                    message={gapWords(gap, zone, now)}
                 />
             )}
         </Column>
