@@ -142,7 +142,8 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     await row(page, 'Night <b>tablet</b>').click();
     await press(page, 'Edit');
     await field(page, 'Time 1').fill('00:30');
-    await press(page, 'Save medicine');
+    // An unsteady second tap must not close the question that the first one raised.
+    await page.getByRole('button', { name: 'Save medicine' }).dblclick({ delay: 80 });
     await shows(
         page,
         'Today at 23:30 and tomorrow at 00:30 are 1 hour apart, instead of 24 hours.',
@@ -184,6 +185,7 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     const address = page.url();
     await press(page, 'Delete: added by mistake');
     await press(page, 'Delete');
+    await page.getByRole('link', { name: 'Treatment' }).click();
     await shows(page, 'No medicines yet');
     await page.goto(address);
     await shows(page, 'We can’t find that');
