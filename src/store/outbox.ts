@@ -53,7 +53,7 @@ export interface Outbox {
     ofType: (type: Change['type']) => Promise<Unsent[]>;
     refuse: (unsent: Unsent, reason: string) => Promise<void>;
     retry: (unsent: Unsent) => Promise<void>;
-    /** Gives a refused write up. The server's version, if it has one, came with the refusal. */
+    /** Gives a refused write up for the server's version, if it has one. */
     discard: (unsent: Unsent) => Promise<void>;
 }
 
@@ -86,8 +86,12 @@ export function outbox({ database, changed }: StoreParts): Outbox {
                     [unsent.position],
                 );
                 await run('DELETE FROM outbox WHERE position = ?', [unsent.position]);
+                // The server may have taken it before a reply was lost, and refused only the repeat.
+                await run('UPDATE cursors SET since = 0 WHERE patient = ?', [
+                    unsent.record.patientId,
+                ]);
             });
-            announce(unsent, 'replaced');
+            announce(unsent, 'queued');
         },
     };
 }

@@ -9,7 +9,7 @@ import type { ServerClock } from './serverClock';
 export interface StoreEvent {
     patientId: string;
     types: readonly TypeName[];
-    /** `queued`: there is something new to send. `sent`: only the outbox has changed. */
+    /** `queued`: a sync is needed. `sent`: only the outbox has changed. */
     cause: 'queued' | 'sent' | 'replaced';
 }
 

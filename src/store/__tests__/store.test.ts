@@ -155,3 +155,13 @@ it('offers a restored server all that it holds, with the authors it had', async 
         },
     ]);
 });
+
+it('reads the folder afresh after a refused write is discarded, also during a sync', async () => {
+    const store = await openTestStore(patient);
+    await store.folder(patient.id).save(profile('mine'));
+    await sync(store, { rejected: [{ type: 'profiles', id: patient.id, message: 'No' }] });
+    await sync(store, async () => store.outbox.discard((await store.outbox.refused())[0]));
+
+    await sync(store, ({ since }) => ({ changes: since ? [] : [pulledProfile('mine', NOON)] }));
+    expect(await nameIn(store)).toBe('mine');
+});

@@ -85,7 +85,8 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
         await clearSent(run, sent, reply);
         await storePulled(run, patientId, reply);
         const reached = { since: reply.until, epoch: reply.epoch, loaded: loaded || !reply.more };
-        await writeCursor(run, patientId, reached);
+        const rewound = (await readCursor(run, patientId)).since !== since;
+        if (!rewound) await writeCursor(run, patientId, reached);
     });
     changed.emit({ patientId, types: typesOf(sent), cause: 'sent' });
     const types = loaded ? typesOf(reply.changes) : TYPE_NAMES;
