@@ -1,7 +1,7 @@
 import { link, newPatient, newProfessional } from '../support/accounts';
 import { at, prescribe, tablets } from '../support/agenda';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { cutOff, setTime } from '../support/portal';
+import { cutOff, fillStorage, setTime } from '../support/portal';
 import { seed } from '../support/seed';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -149,4 +149,23 @@ test('a patient in New York keeps home time, then moves to local time', async ({
     await button(page, 'Move to New York time').click();
     await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toContainText('20:00 · Scheduled');
     await expect(button(page, 'Change time zone')).toBeHidden();
+});
+
+test('a confirmation that cannot be saved says so, and its doses stay due', async ({
+    server,
+    open,
+}) => {
+    const page = await open((await patientAt(server, '08:05')).patient);
+    await button(page, 'Take both').waitFor();
+    const makeRoom = await fillStorage(page);
+    await button(page, 'Take both').click();
+    await expect(page.getByRole('dialog')).toContainText('storage');
+    await button(page, 'OK').click();
+    await expect(page.getByText('08:00 · Due now')).toBeVisible();
+
+    await makeRoom();
+    await button(page, 'Take both').click();
+    await button(page, 'Undo').waitFor();
+    await page.reload();
+    await expect(page.getByText('08:00 · Taken')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { put } from 'domain/records/writes';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
+import { fillStorage } from 'test/support/portal';
 import { saveReading } from 'test/support/readings';
 import { seed } from 'test/support/seed';
 
@@ -144,20 +145,11 @@ test('an urgent reading that cannot be stored still shows its banner, and is kep
     const patient = await newPatient(server);
     const page = await open(patient, { path: '/measurements/hr/new' });
     await page.getByRole('textbox', { name: 'Resting heart rate' }).fill('121');
-    const mend = await page.evaluateHandle(() => {
-        const { postMessage } = Worker.prototype;
-        Worker.prototype.postMessage = function (message) {
-            if (JSON.stringify(message).includes('INTO outbox'))
-                throw new Error('database or disk is full');
-            postMessage.call(this, message);
-        };
-        return () => void (Worker.prototype.postMessage = postMessage);
-    });
-
+    const makeRoom = await fillStorage(page);
     await saveReading(page, {});
     await expect(page.getByRole('alert')).toContainText([/emergency services/, /storage/]);
 
-    await mend.evaluate((restore) => restore());
+    await makeRoom();
     await saveReading(page, {});
     await expect.poll(valuesOnServer(patient)).toEqual([{ bpm: 121 }]);
 });

@@ -5,6 +5,8 @@ import { COOKIE_HEADER } from 'domain/account/user';
 import type { TestAccount } from './accounts';
 import type { TestServer } from './server';
 
+export type Browsers = Pick<Browser, 'newContext'>;
+
 export interface PortalOptions {
     path?: string;
     width?: number;
@@ -29,7 +31,7 @@ async function tapSockets(page: Page) {
 
 /** The portal in a browser of its own, signed in unless `account` is null. */
 export async function openPortal(
-    browser: Browser,
+    browser: Browsers,
     server: TestServer,
     account: TestAccount | null,
     { path = '/', width = 390, zone = 'Europe/Madrid', ...options }: PortalOptions = {},
@@ -85,4 +87,19 @@ export async function cutOff(page: Page) {
         await page.unroute('**/api/**');
         await page.evaluate(() => window.dispatchEvent(new Event('online')));
     };
+}
+
+/** Makes every write of a record fail on its way to SQLite's worker. Returns the way back. */
+export async function fillStorage(page: Page) {
+    await page.evaluate(`{
+        const { postMessage } = Worker.prototype;
+        window.storageIsFull = true;
+        Worker.prototype.postMessage = function (message) {
+            const isRecord = JSON.stringify(message).includes('updatedBy');
+            if (storageIsFull && isRecord) throw new Error('database or disk is full');
+            postMessage.call(this, message);
+        };
+        undefined;
+    }`);
+    return () => page.evaluate('storageIsFull = false');
 }
