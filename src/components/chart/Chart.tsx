@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
@@ -40,8 +40,12 @@ const Drawing = memo(function Drawing(props: { data: ChartData; width: number; h
 /** Fills its parent's width. */
 export function Chart({ data, description, height = 180 }: Props): ReactNode {
     const [width, setWidth] = useState(0);
+    const frame = useRef<View & { offsetWidth: number }>(null);
+    // `onLayout` comes only after a first frame without the chart.
+    useLayoutEffect(() => setWidth(frame.current?.offsetWidth ?? 0), []);
     return (
         <View
+            ref={frame}
             accessible
             role="img"
             aria-label={description}

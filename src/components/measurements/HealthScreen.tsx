@@ -69,7 +69,7 @@ export function HealthScreen(): ReactNode {
 }
 
 /** As many as a phone has in view. They are drawn first, and the others a moment later. */
-const FIRST_CARDS = 3;
+const FIRST_CARDS = 2;
 
 function Cards({ kinds, ...range }: DateRange & { kinds: KindOverview[] }): ReactNode {
     const shown = useDeferredValue(kinds.length, FIRST_CARDS);

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { type Space, space } from 'designs/space';
+
+import { styleEach } from './theme';
 
 export interface FlowProps extends ViewProps {
     gap?: Space;
@@ -19,6 +21,8 @@ export function Column({
     style,
     ...props
 }: FlowProps): ReactNode {
-    const flow = { gap: space[gap], alignItems: align, justifyContent: justify };
-    return <View {...props} style={[flow, grow && { flex: 1 }, style]} />;
+    const placed = (align ?? justify) && { alignItems: align, justifyContent: justify };
+    return <View {...props} style={[gaps[gap], placed, grow && { flex: 1 }, style]} />;
 }
+
+const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));

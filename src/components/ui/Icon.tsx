@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from 'designs/colors';
 import { iconSize } from 'designs/space';
 
-import { useTheme } from './theme';
+import { styleEach, useTheme } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,12 +16,18 @@ interface Props {
 }
 
 /** Screen readers skip it, so a word beside it has to carry the meaning. */
-export function Icon({ name, size = 'medium', color = 'ink' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 'medium', color = 'ink' }: Props): ReactNode {
     const { colors } = useTheme();
-    const side = iconSize[size];
     return (
-        <View aria-hidden style={{ width: side, height: side, justifyContent: 'center' }}>
-            <Ionicons name={name} size={side} color={colors[color]} />
+        <View aria-hidden style={boxes[size]}>
+            <Ionicons name={name} size={iconSize[size]} color={colors[color]} />
         </View>
     );
-}
+});
+
+const boxes = StyleSheet.create(
+    styleEach(
+        iconSize,
+        (side) => ({ width: side, height: side, justifyContent: 'center' }) as const,
+    ),
+);

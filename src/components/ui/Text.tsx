@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from 'designs/colors';
 import { type TextVariant, typeScale } from 'designs/type';
 
-import { fontOf, useTheme } from './theme';
+import { fontOf, makeStyles, styleEach } from './theme';
 
 interface Props extends TextProps {
     variant?: TextVariant;
@@ -23,16 +23,17 @@ const TRAITS: Partial<Record<TextVariant, TextProps & { 'aria-level'?: number }>
 };
 
 export function Text({ variant = 'body', color, align, style, ...props }: Props): ReactNode {
-    const { colors } = useTheme();
-    const paint = { color: colors[color ?? typeScale[variant].color], textAlign: align };
+    const ink = useInks()[color ?? typeScale[variant].color];
     return (
         <NativeText
             {...TRAITS[variant]}
             {...props}
-            style={[styles.text, styles[variant], paint, style]}
+            style={[styles.text, styles[variant], ink, align && { textAlign: align }, style]}
         />
     );
 }
+
+const useInks = makeStyles(({ colors }) => styleEach(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
     text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

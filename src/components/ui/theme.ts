@@ -34,6 +34,15 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     };
 }
 
+/** A style for each token of a scale. A browser applies these faster than inline styles. */
+export function styleEach<Name extends string, Token, Style>(
+    scale: Record<Name, Token>,
+    style: (token: Token) => Style,
+): Record<Name, Style> {
+    const entries = Object.entries<Token>(scale).map(([name, token]) => [name, style(token)]);
+    return Object.fromEntries(entries) as Record<Name, Style>;
+}
+
 export const POINTS_PER_REM = 16;
 
 /** A phone scales points by the reader's text size. A browser scales only `rem`. */
