@@ -47,7 +47,7 @@ function isListed({ status, title }: Occurrence): boolean {
     return status === 'scheduled' ? title === '' : status !== 'removed';
 }
 
-/** Over plain HTTP, acts and generated occurrences are one list with the specification's fields. */
+/** Over plain HTTP, acts and generated occurrences are one list. */
 export const occurrenceRules: TypeRules = {
     async page(folder, reader, query) {
         const [acts, open] = await Promise.all([

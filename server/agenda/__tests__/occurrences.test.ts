@@ -118,7 +118,7 @@ it('lets a professional neither confirm, skip nor undo', async () => {
     expect(await statusOfDose()).toBe('done');
 });
 
-it('confirms by the specification’s fields, and undoes only for a write that saw that', async () => {
+it('confirms with the rest taken from the plan, and undoes only for a write that saw that', async () => {
     const { taskId, dueAt } = dose;
     const doneAt = at('08:05').toISOString();
     const done = bodyOf(

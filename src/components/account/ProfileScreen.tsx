@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { put } from 'domain/records/writes';
-import { localDate } from 'domain/time/zone';
 import {
     goBack,
     SaveButton,
@@ -14,15 +13,15 @@ import {
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { profileForm, typedProfile } from 'src/features/account/profileForm';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 import { ProfileFields } from './ProfileFields';
 
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation('account');
     const toast = useToast();
-    const { patientId, profile, records, zone } = useFolder();
-    const today = localDate(useNow(), zone);
+    const { patientId, profile, records } = useFolder();
+    const today = useToday();
     const form = useSaveForm({
         schema: profileForm(profile, today),
         defaultValues: typedProfile(profile),

@@ -3,18 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calendarDate } from 'domain/input/fields';
-import { localDate } from 'domain/time/zone';
 import { Loaded, NotFoundScreen, Screen } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
 import { useTasks } from 'src/features/agenda/useOccurrences';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 import { TaskEditor } from './TaskEditor';
 
 export function TaskEditorScreen(): ReactNode {
     const { t } = useTranslation('agenda');
     const params = useLocalSearchParams();
-    const today = localDate(useNow(), useFolder().zone);
+    const today = useToday();
     const tasks = useTasks();
 
     const date = calendarDate.safeParse(params.date ?? today).data;

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import type { TimelineFilter } from 'src/features/folder/useTimeline';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 import { Button, Column, Inline, Row, Screen, useIsWide } from '../ui';
 import { TimelineFilters } from './TimelineFilters';
@@ -15,10 +14,10 @@ const EVERYTHING: TimelineFilter = { subject: 'all', first: '', last: '' };
 
 export function FolderScreen(): ReactNode {
     const { t } = useTranslation('folder');
-    const { viewer, zone } = useFolder();
+    const { viewer } = useFolder();
     const router = useFolderRouter();
     const wide = useIsWide();
-    const today = localDate(useNow(), zone);
+    const today = useToday();
     /** On a phone the filters are folded away until they are wanted. */
     const [filter, setFilter] = useState<TimelineFilter>();
     const isPatient = viewer.role === 'patient';

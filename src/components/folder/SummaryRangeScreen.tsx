@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { daysUpTo } from 'domain/folder/dateRange';
 import { summaryRange } from 'domain/folder/summary';
-import { localDate } from 'domain/time/zone';
-import { useFolder } from 'src/context/folder';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 import { Bullets, Card, DateField, Grid, SaveButton, Screen, Text, useSaveForm } from '../ui';
 
@@ -16,7 +14,7 @@ const TWELVE_WEEKS = 84;
 export function SummaryRangeScreen(): ReactNode {
     const { t } = useTranslation('folder');
     const router = useFolderRouter();
-    const today = localDate(useNow(), useFolder().zone);
+    const today = useToday();
     const form = useSaveForm({
         schema: summaryRange(today),
         defaultValues: daysUpTo(today, TWELVE_WEEKS),

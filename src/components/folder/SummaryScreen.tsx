@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from 'domain/folder/dateRange';
 import { summaryRange } from 'domain/folder/summary';
-import { localDate } from 'domain/time/zone';
 import { useDevice } from 'src/context/device';
 import { useFolder } from 'src/context/folder';
 import { readSummary } from 'src/features/folder/readSummary';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 import { useSessionWords } from 'src/features/training/useSessionWords';
 
 import { Button, Loaded, NotFoundScreen, Screen, useCommand } from '../ui';
@@ -19,7 +18,7 @@ import { DocumentPreview } from './DocumentPreview';
 import { summaryPage } from './summary/summaryPage';
 
 export function SummaryScreen(): ReactNode {
-    const today = localDate(useNow(), useFolder().zone);
+    const today = useToday();
     const range = summaryRange(today).safeParse(useLocalSearchParams()).data;
     return range ? <SummaryOf range={range} /> : <NotFoundScreen />;
 }

@@ -5,7 +5,7 @@ import { type DateRange, daysUpTo } from 'domain/folder/dateRange';
 import { isFresh } from 'domain/measurements/urgency';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
-import { type KindOverview, useOverview } from 'src/features/measurements/useReadings';
+import { type KindOverview, useKindOverviews } from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 
@@ -26,7 +26,7 @@ export function HealthScreen(): ReactNode {
     const router = useFolderRouter();
     const now = useNow();
     const range = daysUpTo(localDate(now, zone), CARD_DAYS);
-    const overview = useOverview(range);
+    const overview = useKindOverviews(range);
 
     const cards = <Loaded query={overview}>{(kinds) => <Cards kinds={kinds} {...range} />}</Loaded>;
     if (viewer.role === 'professional') {

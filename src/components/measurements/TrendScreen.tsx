@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { daysUpTo } from 'domain/folder/dateRange';
 import { isMeasurementKind, type MeasurementKind } from 'domain/measurements/readings';
 import { comparableSets, comparisonKey } from 'domain/measurements/series';
-import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import { type Trend, useTrend } from 'src/features/measurements/useReadings';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 import { formatFacts } from 'src/locales/format';
 
 import {
@@ -45,10 +44,10 @@ export function TrendScreen(): ReactNode {
 
 function KindTrend({ kind }: { kind: MeasurementKind }): ReactNode {
     const { t } = useTranslation('measurements');
-    const { viewer, zone } = useFolder();
+    const { viewer } = useFolder();
     const router = useFolderRouter();
     const [span, setSpan] = useState<Span>(kind === 'lab' ? 'year' : 'month');
-    const trend = useTrend(kind, daysUpTo(localDate(useNow(), zone), SPAN_DAYS[span]));
+    const trend = useTrend(kind, daysUpTo(useToday(), SPAN_DAYS[span]));
     const spans = kind === 'lab' ? LAB_SPANS : USUAL_SPANS;
 
     const add = (): void => router.push(`/measurements/${kind}/new`);

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { blankValues } from 'domain/medicines/editor/medicineForm';
 import { unsavedPlan } from 'domain/medicines/plan';
-import { useToday } from 'src/features/medicines/useToday';
+import { useToday } from 'src/features/records/useToday';
 
 import { MedicineEditor } from './editor/MedicineEditor';
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { editValues, restartValues } from 'domain/medicines/editor/medicineForm';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
-import { useToday } from 'src/features/medicines/useToday';
+import { useToday } from 'src/features/records/useToday';
 
 import { MedicineEditor } from './editor/MedicineEditor';
 import { RoutedMedicine } from './RoutedMedicine';

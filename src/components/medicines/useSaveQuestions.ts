@@ -9,7 +9,7 @@ import { formatWhen } from 'src/features/agenda/words';
 import { gapWords } from 'src/features/medicines/changeWords';
 import { amountWords, unitWords } from 'src/features/medicines/doseWords';
 import { stepsWords } from 'src/features/medicines/scheduleWords';
-import { useToday } from 'src/features/medicines/useToday';
+import { useToday } from 'src/features/records/useToday';
 import { formatList, formatTime } from 'src/locales/format';
 
 /** Puts the questions that saving raises, each as a dialog. */

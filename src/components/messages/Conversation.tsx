@@ -8,7 +8,7 @@ import { useFolder } from 'src/context/folder';
 import type { Bubble } from 'src/features/messages/bubbles';
 import { useReadMarks } from 'src/features/messages/useReadMarks';
 import { useThread } from 'src/features/messages/useThread';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 import { formatRelativeDay } from 'src/locales/format';
 
 import { MessageBubble } from './MessageBubble';
@@ -24,7 +24,7 @@ export function Conversation({ professionalId, name }: Props): ReactNode {
     const { t } = useTranslation('messages');
     const { viewer, zone } = useFolder();
     const number = useSession().clinic.emergencyNumber;
-    const today = localDate(useNow(), zone);
+    const today = useToday();
     const { page, showEarlier } = useThread(professionalId);
     useReadMarks(page.data?.bubbles);
 

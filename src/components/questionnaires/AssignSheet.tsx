@@ -8,7 +8,8 @@ import { put } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
 import { DateField, RadioField, SaveButton, Sheet, useSaveForm, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { usePendingAssignments, useToday } from 'src/features/questionnaires/useAssignments';
+import { usePendingAssignments } from 'src/features/questionnaires/useAssignments';
+import { useToday } from 'src/features/records/useToday';
 import { formatFacts } from 'src/locales/format';
 
 interface Props {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { questionnaireOf } from 'domain/questionnaires/catalogue';
 import type { Assignment } from 'domain/questionnaires/records';
 import { Row } from 'src/components/ui';
-import { useToday } from 'src/features/questionnaires/useAssignments';
+import { useToday } from 'src/features/records/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatDate, formatFacts } from 'src/locales/format';
 

@@ -18,7 +18,7 @@ export interface KindOverview {
     recent?: Comparable;
 }
 
-export function useOverview(range: DateRange): UseQueryResult<KindOverview[]> {
+export function useKindOverviews(range: DateRange): UseQueryResult<KindOverview[]> {
     const slice = instantsOf(range, useFolder().zone);
     return useFolderQuery(['readings', 'overview', slice], TYPES, async (records) => {
         const readings = await records.list('measurements', slice);

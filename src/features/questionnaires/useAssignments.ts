@@ -1,12 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Answers, Assignment } from 'domain/questionnaires/records';
-import { localDate } from 'domain/time/zone';
-import { useFolder } from 'src/context/folder';
 import type { FolderReader, Slice } from 'src/store/folderReader';
 
 import { useFolderQuery } from '../records/useFolderQuery';
-import { useNow } from '../records/useNow';
+import { useToday } from '../records/useToday';
 
 const TYPES = ['assignments', 'answers'] as const;
 
@@ -25,10 +23,6 @@ async function unanswered(records: FolderReader, assignments: Assignment[]): Pro
 /** Assignments are listed by their due date, so a date slices them as an instant would. */
 async function readPending(records: FolderReader, today: string): Promise<Assignment[]> {
     return unanswered(records, await records.list('assignments', { from: today }));
-}
-
-export function useToday(): string {
-    return localDate(useNow(), useFolder().zone);
 }
 
 /** Soonest due first. */

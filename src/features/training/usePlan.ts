@@ -1,13 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { DEFAULT_PHASE_MINUTES } from 'domain/clinical/training';
-import { localDate } from 'domain/time/zone';
 import type { PhaseLengths } from 'domain/training/phases';
 import type { TrainingPlan } from 'domain/training/records';
 import { type TargetZone, targetZone } from 'domain/training/zone';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 /** The care team's plan, or `null` while there is none. */
 export function usePlan(): UseQueryResult<TrainingPlan | null> {
@@ -25,9 +24,9 @@ export function useTargets(plan: TrainingPlan | null): {
     zone: TargetZone;
     phaseMinutes: PhaseLengths;
 } {
-    const { profile, zone } = useFolder();
+    const { profile } = useFolder();
     return {
-        zone: targetZone(plan, profile, localDate(useNow(), zone)),
+        zone: targetZone(plan, profile, useToday()),
         phaseMinutes: plan?.phaseMinutes ?? DEFAULT_PHASE_MINUTES,
     };
 }

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { instantAt, localDate } from 'domain/time/zone';
+import { instantAt } from 'domain/time/zone';
 import { recentMondays, type TrainingWeek, weeklyMinutes } from 'domain/training/progress';
 import type { TrainingSession } from 'domain/training/records';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
-import { useNow } from 'src/features/records/useNow';
+import { useToday } from 'src/features/records/useToday';
 
 const TYPE = 'training-sessions';
 
@@ -24,7 +24,7 @@ export function useLatestSessions(limit: number): UseQueryResult<TrainingSession
 
 export function useTrainingWeeks(count: number): UseQueryResult<TrainingWeek[]> {
     const { zone } = useFolder();
-    const today = localDate(useNow(), zone);
+    const today = useToday();
     const mondays = recentMondays(today, count);
     return useFolderQuery(['training-weeks', mondays, zone], [TYPE], async (records) => {
         const from = instantAt(mondays[0] ?? today, '00:00', zone).toISOString();

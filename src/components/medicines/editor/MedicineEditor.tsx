@@ -6,7 +6,7 @@ import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medic
 import type { Saving } from 'domain/medicines/editor/saveDraft';
 import { InputField, Row, SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
-import { useToday } from 'src/features/medicines/useToday';
+import { useToday } from 'src/features/records/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useSaveQuestions } from '../useSaveQuestions';

@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from 'src/components/training/SummaryScreen';
+export { SessionSummaryScreen as default } from 'src/components/training/SessionSummaryScreen';

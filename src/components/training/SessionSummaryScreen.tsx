@@ -31,7 +31,7 @@ function ReportedSummary({ session }: { session: TrainingSession }): ReactNode {
     );
 }
 
-export function SummaryScreen(): ReactNode {
+export function SessionSummaryScreen(): ReactNode {
     const { t } = useTranslation('training');
     const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
     const { viewer } = useFolder();

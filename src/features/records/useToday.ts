@@ -1,6 +1,7 @@
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
-import { useNow } from 'src/features/records/useNow';
+
+import { useNow } from './useNow';
 
 /** The date on the patient's clocks. */
 export function useToday(): string {
