@@ -17,6 +17,12 @@ export function addMonths(date: string, months: number): string {
     return dateOf(dayOf(date).add(months, 'month'));
 }
 
+/** The first and last dates of the month that `date` is in. */
+export function monthOf(date: string): { first: string; last: string } {
+    const first = `${date.slice(0, 7)}-01`;
+    return { first, last: addDays(addMonths(first, 1), -1) };
+}
+
 /** Negative when `to` is the earlier date. */
 export function daysBetween(from: string, to: string): number {
     return (Date.parse(to) - Date.parse(from)) / DAY;

@@ -3,18 +3,13 @@ import { date, index, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-co
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { moment } from 'server/db/columns';
-import { folders } from 'server/records/tables';
-
-const patientId = () =>
-    uuid()
-        .notNull()
-        .references(() => folders.patientId, { onDelete: 'cascade' });
+import { folderId } from 'server/records/tables';
 
 /** What is planned and has no act. It is generated, and never sent to a device as a change. */
 export const openOccurrences = pgTable(
     'open_occurrences',
     {
-        patientId: patientId(),
+        patientId: folderId(),
         id: uuid().notNull(),
         taskId: uuid().notNull(),
         date: date().notNull(),
@@ -34,6 +29,6 @@ export const openOccurrences = pgTable(
 /** When each patient's occurrences were last generated ahead. */
 export const agendaRolls = pgTable(
     'agenda_rolls',
-    { patientId: patientId().primaryKey(), rolledAt: moment().notNull() },
+    { patientId: folderId().primaryKey(), rolledAt: moment().notNull() },
     (table) => [index().on(table.rolledAt)],
 );

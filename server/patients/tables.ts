@@ -4,14 +4,9 @@ import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-o
 import { type Finding, SEVERITIES } from 'domain/patients/alert';
 import { users } from 'server/account/tables';
 import { moment } from 'server/db/columns';
-import { folders } from 'server/records/tables';
+import { folderId } from 'server/records/tables';
 
 export const severity = pgEnum('severity', SEVERITIES);
-
-const patientId = () =>
-    uuid()
-        .notNull()
-        .references(() => folders.patientId, { onDelete: 'cascade' });
 
 /** As many as fit in an index entry, which is three times a full care team. */
 export const MOST_WAITING = 150;
@@ -20,7 +15,7 @@ export const MOST_WAITING = 150;
 export const alerts = pgTable(
     'alerts',
     {
-        patientId: patientId(),
+        patientId: folderId(),
         id: uuid().notNull(),
         recordId: uuid().notNull(),
         kind: text().notNull(),
@@ -49,7 +44,7 @@ export const alerts = pgTable(
 export const tallyReviews = pgTable(
     'tally_reviews',
     {
-        patientId: patientId(),
+        patientId: folderId(),
         professionalId: uuid()
             .notNull()
             .references(() => users.id, { onDelete: 'cascade' }),

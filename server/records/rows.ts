@@ -1,5 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 
+import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, indexOf, recordType, type TypeName } from 'domain/records/registry';
 
@@ -18,10 +19,6 @@ interface StampedRow extends Row {
 
 export function rowOf({ type, record }: Change): Row {
     return { type, record, body: JSON.stringify(record), alteredFrom: null };
-}
-
-export function keyOf({ type, record }: { type: string; record: { id: string } }): string {
-    return `${type}/${record.id}`;
 }
 
 export function tableName(type: TypeName): string {

@@ -2,13 +2,14 @@ import { eq, sql } from 'drizzle-orm';
 
 import { careTeamAfter } from 'domain/care-links/careTeam';
 import { mayRead } from 'domain/records/access';
+import { keyOf } from 'domain/records/keyOf';
 import type { Change, TypeName } from 'domain/records/registry';
 import type { StoredChange } from 'server/area';
 import { prepared } from 'server/db/database';
 import { type LiveEvent, notification } from 'server/live/events';
 
 import type { LockedFolder } from './folder';
-import { keyOf, readHeld, type Row, rowOf, writeRows } from './rows';
+import { readHeld, type Row, rowOf, writeRows } from './rows';
 import { folders } from './tables';
 
 const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links'];

@@ -1,5 +1,6 @@
 import { id } from 'domain/input/fields';
 import { mayRead } from 'domain/records/access';
+import { keyOf } from 'domain/records/keyOf';
 import { isTypeName, type TypeName } from 'domain/records/registry';
 import { digest } from 'server/account/secrets';
 import { rulesFor, type Submission } from 'server/area';
@@ -7,7 +8,7 @@ import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 
 import { admit, type Writer } from './admit';
 import { type LockedFolder, mayOpen } from './folder';
-import { keyOf, readHeld, type Row, rowOf } from './rows';
+import { readHeld, type Row, rowOf } from './rows';
 import { storeRows } from './storeRows';
 
 /** What became of one submitted change. */

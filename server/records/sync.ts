@@ -1,3 +1,4 @@
+import { keyOf } from 'domain/records/keyOf';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Rejection, SyncReply } from 'domain/records/sync';
@@ -10,7 +11,6 @@ import { isFault, storeAroundFaults } from './aroundFaults';
 import { withFolder } from './folder';
 import { noteProgress } from './progress';
 import { type Page, pull, type Stamps } from './pull';
-import { keyOf } from './rows';
 import { type Outcome, submit } from './submit';
 import { showWholes, submitWithWholes } from './wholes';
 

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type NotNull, sql } from 'drizzle-orm';
 import {
     bigint,
     boolean,
@@ -39,13 +39,18 @@ export const folders = pgTable(
     (table) => [index().using('gin', table.careTeam)],
 );
 
+/** The column by which a row belongs to a patient's folder, and is deleted with it. */
+export function folderId(): NotNull<ReturnType<typeof uuid<''>>> {
+    return uuid()
+        .notNull()
+        .references(() => folders.patientId, { onDelete: 'cascade' });
+}
+
 function defineTable<Name extends TypeName>(type: Name) {
     return pgTable(
         type.replaceAll('-', '_'),
         {
-            patientId: uuid()
-                .notNull()
-                .references(() => folders.patientId, { onDelete: 'cascade' }),
+            patientId: folderId(),
             id: uuid().notNull(),
             stamp: stamp(),
             createdAt: moment().notNull(),

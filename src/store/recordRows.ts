@@ -1,3 +1,4 @@
+import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, indexOf, isTypeName, type TypeName } from 'domain/records/registry';
 import type { RunSql } from 'src/services/sqlite/sqlite';
@@ -13,20 +14,15 @@ export function changeIn({ type, body }: ChangeRow): Change {
     return { type, record: JSON.parse(body) as Version };
 }
 
-/** Tells one folder's records apart. */
-export function recordKey(type: string, id: string): string {
-    return `${type}/${id}`;
-}
-
 export function byRecordKey(changes: Change[]): Map<string, Version> {
-    return new Map(changes.map(({ type, record }) => [recordKey(type, record.id), record]));
+    return new Map(changes.map((change) => [keyOf(change), change.record]));
 }
 
 export function typesOf(changes: { type: TypeName }[]): TypeName[] {
     return [...new Set(changes.map(({ type }) => type))];
 }
 
-/** The versions held under these ids, tombstones included, by `recordKey`. */
+/** The versions held under these ids, tombstones included, by `keyOf`. */
 export async function heldVersions(
     run: RunSql,
     patientId: string,

@@ -1,11 +1,12 @@
 import { mayWrite } from 'domain/records/access';
+import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, recordType } from 'domain/records/registry';
 import { settle } from 'domain/records/settle';
 import type { Write } from 'domain/records/writes';
 
 import { insertRows } from './database';
-import { heldVersions, putRecords, recordKey, typesOf } from './recordRows';
+import { heldVersions, putRecords, typesOf } from './recordRows';
 import type { StoreParts } from './storeParts';
 
 /** Settled as the server would, so that a tap on an outdated screen undoes nothing. */
@@ -48,7 +49,12 @@ export async function saveWrites(
         const ids = writes.map(({ id }) => id);
         const held = await heldVersions(run, patientId, ids);
         const changes = writes.flatMap((write) =>
-            changeFor(parts, patientId, write, held.get(recordKey(write.type, write.id))),
+            changeFor(
+                parts,
+                patientId,
+                write,
+                held.get(keyOf({ type: write.type, record: write })),
+            ),
         );
         await putRecords(run, changes);
         // A replaced row takes a new position, so the reply to its older version leaves it queued.

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { iconSize } from 'designs/space';
 import { type Form, isForm } from 'domain/medicines/forms';
 import type { Medicine } from 'domain/medicines/records';
-import { IconTile, makeStyles, useTheme } from 'src/components/ui';
+import { IconTile, Tile, useTheme } from 'src/components/ui';
 import { useMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
 
 // Seen from the side, because a circle with a score line reads as "forbidden".
@@ -41,18 +41,24 @@ interface Props {
  * beside a dose, a pill that looks unlike theirs could make them take the wrong one.
  */
 export function MedicinePicture({ medicineId, kind, form }: Props): ReactNode {
-    const styles = useStyles();
     const { colors } = useTheme();
     const photo = useMedicinePhoto(medicineId);
     if (photo)
         return (
-            <Image source={photo} accessibilityLabel="" cachePolicy="memory" style={styles.tile} />
+            <Tile>
+                <Image
+                    source={photo}
+                    accessibilityLabel=""
+                    cachePolicy="memory"
+                    style={StyleSheet.absoluteFill}
+                />
+            </Tile>
         );
 
     const outline = isForm(form) && OUTLINES[form];
     if (!outline) return <IconTile icon={kind === 'drug' ? 'medkit-outline' : 'bandage-outline'} />;
     return (
-        <View aria-hidden style={styles.tile}>
+        <Tile>
             <Svg width={iconSize.large} height={iconSize.large} viewBox="0 0 24 24">
                 <Path
                     d={outline}
@@ -63,17 +69,6 @@ export function MedicinePicture({ medicineId, kind, form }: Props): ReactNode {
                     strokeLinejoin="round"
                 />
             </Svg>
-        </View>
+        </Tile>
     );
 }
-
-const useStyles = makeStyles(({ colors, radius, size }) => ({
-    tile: {
-        width: size.tile,
-        height: size.tile,
-        borderRadius: radius.control,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.brandTint,
-    },
-}));

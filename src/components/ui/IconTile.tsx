@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type Tone, tones } from 'designs/colors';
 
 import { Icon, type IconName } from './Icon';
-import { makeStyles, useTheme } from './theme';
+import { Tile } from './Tile';
 
 interface Props {
     icon: IconName;
@@ -12,21 +11,9 @@ interface Props {
 }
 
 export function IconTile({ icon, tone = 'brand' }: Props): ReactNode {
-    const styles = useStyles();
-    const { colors } = useTheme();
     return (
-        <View style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
+        <Tile tone={tone}>
             <Icon name={icon} size="large" color={tones[tone].ink} />
-        </View>
+        </Tile>
     );
 }
-
-const useStyles = makeStyles(({ radius, size }) => ({
-    tile: {
-        width: size.tile,
-        height: size.tile,
-        borderRadius: radius.control,
-        alignItems: 'center',
-        justifyContent: 'center',
-    },
-}));

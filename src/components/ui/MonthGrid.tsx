@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Tone } from 'designs/colors';
-import { addDays, addMonths, datesFrom, weekdayOf } from 'domain/time/calendar';
+import { addMonths, datesFrom, monthOf, weekdayOf } from 'domain/time/calendar';
 import { formatDate, formatWeekday } from 'src/locales/format';
 
 import { Dots } from './Dots';
@@ -32,7 +32,7 @@ export function MonthGrid(props: Props): ReactNode {
     const { month, today, selected, marksOf, legend, onSelect, onMonthChange } = props;
     const { t } = useTranslation();
     const styles = useStyles();
-    const first = `${month.slice(0, 7)}-01`;
+    const { first, last } = monthOf(month);
 
     function day(date: string): ReactNode {
         const marks = marksOf(date);
@@ -92,7 +92,7 @@ export function MonthGrid(props: Props): ReactNode {
                 {WEEKDAYS.slice(0, weekdayOf(first) - 1).map((weekday) => (
                     <View key={weekday} style={styles.cell} />
                 ))}
-                {datesFrom(first, addDays(addMonths(first, 1), -1)).map(day)}
+                {datesFrom(first, last).map(day)}
             </View>
             <Inline wrap justify="center" style={styles.legend}>
                 {legend.map(({ tone, label }) => (

@@ -25,6 +25,7 @@ export { Spinner } from './Spinner';
 export { Stat } from './Stat';
 export { DOUBLE_TAP_MS, Tappable } from './Tappable';
 export { Text } from './Text';
+export { Tile } from './Tile';
 export { goBack } from './goBack';
 export { useCommand } from './useCommand';
 export { useDialog } from './Dialog';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { actSpan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Task } from 'domain/agenda/task';
-import { addDays, addMonths } from 'domain/time/calendar';
+import { addDays, monthOf } from 'domain/time/calendar';
 import { useFolder } from 'src/context/folder';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
@@ -52,6 +52,6 @@ export function useOccurrencesAround(date: string): OccurrencesRead {
 }
 
 export function useOccurrencesInMonth(date: string, medicineId?: string): OccurrencesRead {
-    const first = `${date.slice(0, 7)}-01`;
-    return useOccurrences(first, addDays(addMonths(first, 1), -1), medicineId);
+    const { first, last } = monthOf(date);
+    return useOccurrences(first, last, medicineId);
 }

@@ -1,8 +1,9 @@
 import type { Message } from 'domain/messages/records';
+import { keyOf } from 'domain/records/keyOf';
 import { settle } from 'domain/records/settle';
 
 import { readOutbox, type Unsent, WAITING_FOR_SOCKET } from '../outbox';
-import { heldVersions, putRecords, recordKey } from '../recordRows';
+import { heldVersions, putRecords } from '../recordRows';
 import type { StoreParts } from '../storeParts';
 
 export type UnsentMessage = Unsent & { record: Message };
@@ -21,7 +22,9 @@ export function mailbox({ database, owner, changed }: StoreParts): Mailbox {
         receive: async (message) => {
             const { id, patientId } = message;
             await database.transaction(async (run) => {
-                const held = (await heldVersions(run, patientId, [id])).get(recordKey(type, id));
+                const held = (await heldVersions(run, patientId, [id])).get(
+                    keyOf({ type, record: message }),
+                );
                 const record = held ? settle({ type, record: held }, message) : message;
                 await putRecords(run, [{ type, record }]);
                 if (message.senderId === owner.id || message.readAt) {

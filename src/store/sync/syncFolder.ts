@@ -1,10 +1,11 @@
+import { keyOf } from 'domain/records/keyOf';
 import { recordType, TYPE_NAMES } from 'domain/records/registry';
 import { settle } from 'domain/records/settle';
 import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
 import { readOutbox, type Unsent, WAITING_FOR_SOCKET, WAITING_FOR_SYNC } from '../outbox';
-import { byRecordKey, putRecords, recordKey, typesOf } from '../recordRows';
+import { byRecordKey, putRecords, typesOf } from '../recordRows';
 import type { StoreParts } from '../storeParts';
 import { readCursor, writeCursor } from './cursor';
 
@@ -36,7 +37,7 @@ async function storePulled(run: RunSql, patientId: string, { changes }: SyncRepl
         await readOutbox(run, 'patient = ? AND refusal IS NULL', [patientId]),
     );
     const settled = changes.map(({ type, record }) => {
-        const edit = edits.get(recordKey(type, record.id));
+        const edit = edits.get(keyOf({ type, record }));
         return { type, record: edit ? settle({ type, record: edit }, record) : record };
     });
     await putRecords(run, settled);

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Tone, tones } from 'designs/colors';
+
+import { makeStyles, useTheme } from './theme';
+
+interface Props {
+    tone?: Tone;
+    children: ReactNode;
+}
+
+/** A tinted square behind a small picture. Screen readers skip it. */
+export function Tile({ tone = 'brand', children }: Props): ReactNode {
+    const styles = useStyles();
+    const { colors } = useTheme();
+    return (
+        <View aria-hidden style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
+            {children}
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({ radius, size }) => ({
+    tile: {
+        width: size.tile,
+        height: size.tile,
+        borderRadius: radius.control,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+    },
+}));
