@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 import { createInvite } from 'server/account/invites';
-import { AREAS } from 'server/areas';
+import { MODULES } from 'server/modules';
 import { buildServer } from 'server/buildServer';
 import { systemClock } from 'server/context';
 import { openDatabase } from 'server/db/database';
@@ -30,7 +30,7 @@ runProgram(async () => {
     const context = {
         database: openDatabase(databaseUrl(DATABASE)),
         clock: systemClock,
-        areas: AREAS,
+        modules: MODULES,
     };
     await migrateDatabase(context.database);
     await loadSampleClinic(context, Intl.DateTimeFormat().resolvedOptions().timeZone);

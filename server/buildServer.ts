@@ -3,7 +3,7 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 
-import { AREAS } from './areas';
+import { MODULES } from './modules';
 import type { ServerParts } from './context';
 import { serveApi } from './http/api';
 import { setBrowserRules } from './http/browserRules';
@@ -17,7 +17,7 @@ import { serveSocket } from './live/serveSocket';
 /** A server on a migrated database, ready to `listen`. Closing it leaves the database open. */
 export function buildServer(parts: ServerParts): FastifyInstance {
     const { settings } = parts;
-    const context = { ...parts, areas: AREAS };
+    const context = { ...parts, modules: MODULES };
     const app = fastify({
         logger: loggerOptions(settings.logLevel),
         logController: new LogController({ disableRequestLogging: true }),

@@ -1,4 +1,4 @@
-import type { ServerArea } from './area';
+import type { ServerModule } from './module';
 import type { Database } from './db/database';
 import type { Mailer } from './mailer';
 import type { Settings } from './settings';
@@ -19,7 +19,7 @@ export interface ServerParts {
 
 /** Enough to read and write the clinic's data, as a command does. */
 export interface DataContext extends Pick<ServerParts, 'database' | 'clock'> {
-    areas: ServerArea[];
+    modules: ServerModule[];
 }
 
 export interface ServerContext extends ServerParts, DataContext {}

@@ -6,7 +6,7 @@ import type { DataContext } from './context';
 
 declare module 'fastify' {
     interface FastifyInstance {
-        /** Runs every area's job once, after any run that is under way. */
+        /** Runs every module's job once, after any run that is under way. */
         runJobs: () => Promise<void>;
     }
 }
@@ -18,8 +18,10 @@ export function scheduleJobs(app: FastifyInstance, context: DataContext): void {
     let timer: NodeJS.Timeout | undefined;
 
     async function runEach(): Promise<void> {
-        for (const area of context.areas) {
-            await area.job?.(context).catch((err: unknown) => app.log.error({ err }, 'job failed'));
+        for (const module of context.modules) {
+            await module
+                .job?.(context)
+                .catch((err: unknown) => app.log.error({ err }, 'job failed'));
         }
     }
 

@@ -4,7 +4,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { recordType, TYPE_NAMES } from 'domain/records/registry';
-import { AREAS } from 'server/areas';
+import { MODULES } from 'server/modules';
 import type { ServerContext } from 'server/context';
 import { serveApi } from 'server/http/api';
 
@@ -66,7 +66,7 @@ export async function describeApi(): Promise<string> {
         },
     });
     // No request is served, so the routes need no database, mailer or clock.
-    await app.register((api) => serveApi(api, { areas: AREAS } as ServerContext), {
+    await app.register((api) => serveApi(api, { modules: MODULES } as ServerContext), {
         prefix: '/api',
     });
     await app.ready();

@@ -1,4 +1,4 @@
-import { confirm, skip } from 'domain/agenda/acts';
+import { confirm, skip } from 'domain/agenda/commands';
 import { recordUse } from 'domain/agenda/asNeeded';
 import { plannedOccurrences } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
@@ -48,7 +48,7 @@ function sampleTasks(patient: SamplePatient): Change[] {
 }
 
 /** Most doses on time, and now and then a whole handful late, skipped or forgotten. */
-export function sampleActs(patient: SamplePatient, planned: Occurrence[]): Change[] {
+export function sampleLogEntries(patient: SamplePatient, planned: Occurrence[]): Change[] {
     const luckAt = new Map(planned.map(({ dueAt }) => [dueAt, patient.random()]));
     return planned.flatMap((occurrence) => {
         const luck = luckAt.get(occurrence.dueAt) ?? 1;
@@ -56,8 +56,8 @@ export function sampleActs(patient: SamplePatient, planned: Occurrence[]): Chang
         const at = new Date(dueAt + (luck < 0.06 ? 3 * HOUR : Math.round(luck * 25) * MINUTE));
         const isStillDue = patient.now.getTime() - dueAt < OVERDUE_FROM;
         if (isStillDue || at > patient.now || luck < 0.015) return [];
-        const act = luck < 0.03 ? skip(occurrence, 'ran-out') : confirm(occurrence, at);
-        return sampleChange(patient, act, at);
+        const logEntry = luck < 0.03 ? skip(occurrence, 'ran-out') : confirm(occurrence, at);
+        return sampleChange(patient, logEntry, at);
     });
 }
 
@@ -79,7 +79,7 @@ export function sampleAgenda(patient: SamplePatient): Change[] {
     const plan = { medicines, tasks: tasks.map(({ record }) => record as Task), zone };
     return [
         ...tasks,
-        ...sampleActs(patient, plannedOccurrences(plan, addDays(today, -days), today)),
+        ...sampleLogEntries(patient, plannedOccurrences(plan, addDays(today, -days), today)),
         ...medicines.flatMap((medicine) => sampleUses(patient, medicine)),
     ];
 }

@@ -14,7 +14,7 @@ import { storeChanges } from 'server/records/storeRows';
 import { folders } from 'server/records/tables';
 
 import { storeHistory } from './history';
-import { addedIbuprofen, type News, question, urgentPressure } from './news';
+import { addedIbuprofen, type Scenario, question, urgentPressure } from './scenarios';
 import { sampleChange } from './samplePatient';
 
 export const SAMPLE_PASSWORD = 'sample-clinic';
@@ -26,16 +26,16 @@ interface Story {
     birthYear: number;
     days: number;
     syncedAgo: number;
-    news?: News;
+    scenario?: Scenario;
     /** Has confirmed nothing since that sync. */
     silent?: boolean;
 }
 
 const STORIES: Story[] = [
-    { letter: 'A', birthYear: 1955, days: 84, syncedAgo: 25 * MINUTE, news: question },
-    { letter: 'B', birthYear: 1948, days: 17, syncedAgo: 4 * MINUTE, news: urgentPressure },
+    { letter: 'A', birthYear: 1955, days: 84, syncedAgo: 25 * MINUTE, scenario: question },
+    { letter: 'B', birthYear: 1948, days: 17, syncedAgo: 4 * MINUTE, scenario: urgentPressure },
     { letter: 'C', birthYear: 1961, days: 4, syncedAgo: 26 * HOUR, silent: true },
-    { letter: 'D', birthYear: 1952, days: 38, syncedAgo: 50 * MINUTE, news: addedIbuprofen },
+    { letter: 'D', birthYear: 1952, days: 38, syncedAgo: 50 * MINUTE, scenario: addedIbuprofen },
     { letter: 'E', birthYear: 1944, days: 59, syncedAgo: 2 * HOUR },
     { letter: 'F', birthYear: 1967, days: 26, syncedAgo: 3 * HOUR },
 ];
@@ -89,8 +89,8 @@ async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): P
         await review(folder, professionalId, { alerts: [missedSoFar], reviewed: true });
         await setWaiting(folder, professionalId, false);
 
-        const news = person.news?.(who, at).map((write) => sampleChange(who, write, at));
-        await storeChanges(folder, news ?? []);
+        const scenario = person.scenario?.(who, at).map((write) => sampleChange(who, write, at));
+        await storeChanges(folder, scenario ?? []);
         await folder.database
             .update(folders)
             .set({ lastSyncAt: new Date(Math.max(+at, lastWritten)), pulledUntil: folder.stamp })

@@ -13,7 +13,7 @@ import { sampleQuestionnaires } from './questionnaires';
 import type { SamplePatient } from './samplePatient';
 import { sampleTraining } from './training';
 
-const AREAS = [
+const MODULES = [
     sampleMedicines,
     sampleAgenda,
     sampleMeasurements,
@@ -34,7 +34,7 @@ export async function storeHistory(
         today: localDate(now, who.zone),
         random: seededRandom(who.days),
     };
-    const changes = AREAS.flatMap((sample) => sample(patient));
+    const changes = MODULES.flatMap((sample) => sample(patient));
     await withFolder(context, who.patientId, (folder) => storeChanges(folder, changes));
     return changes;
 }

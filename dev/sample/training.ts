@@ -1,5 +1,5 @@
 import { workoutBpm } from 'dev/strap/workoutCurve';
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import type { Task } from 'domain/agenda/task';
 import { taskOccurrences } from 'domain/agenda/taskSeries';
 import type { Change } from 'domain/records/registry';
@@ -53,7 +53,7 @@ export function sampleTraining(patient: SamplePatient): Change[] {
         zone,
         now: plannedAt,
         taskTitle: 'Walk, 40 minutes',
-        heldTask: null,
+        existingTask: null,
     };
     const plan = planWrites(PLAN, context).map((write) =>
         sampleChange(patient, write, plannedAt, professionalId),

@@ -29,10 +29,10 @@ function packetOf(bpm: number): Uint8Array {
     return Uint8Array.of(0x16, bpm, interval & 0xff, interval >> 8);
 }
 
-function everySecond<Event>(job: RadioJob<Event>, act: () => void): Promise<void> {
-    const timer = setInterval(act, SECOND);
+function everySecond<Event>(job: RadioJob<Event>, logEntry: () => void): Promise<void> {
+    const timer = setInterval(logEntry, SECOND);
     job.onEnd(() => clearInterval(timer));
-    return Promise.resolve(act());
+    return Promise.resolve(logEntry());
 }
 
 export function createSimulatedStrap(): SimulatedStrap {

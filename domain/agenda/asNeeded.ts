@@ -4,8 +4,8 @@ import type { Write } from 'domain/records/writes';
 import { DAY, MINUTE, SECOND } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
-import { confirm } from './acts';
-import { NOT_ACTED_ON, type Occurrence } from './occurrence';
+import { confirm } from './commands';
+import { UNANSWERED, type Occurrence } from './occurrence';
 
 export function recordUse(
     id: string,
@@ -15,7 +15,7 @@ export function recordUse(
     zone: string,
 ): Write {
     const use: Occurrence = {
-        ...NOT_ACTED_ON,
+        ...UNANSWERED,
         id,
         taskId,
         type: 'dose',

@@ -4,10 +4,10 @@ import type { Medicine } from 'domain/medicines/records';
 import { datesFrom } from 'domain/time/calendar';
 import { DAY, HOUR } from 'domain/time/units';
 
-import { NOT_ACTED_ON, type Occurrence } from './occurrence';
+import { UNANSWERED, type Occurrence } from './occurrence';
 import type { Task } from './task';
 import { taskOccurrences } from './taskSeries';
-import { withActs } from './withActs';
+import { withLogEntries } from './withLogEntries';
 
 /** What a patient is asked to do, or the part of it that is wanted. */
 export interface CarePlan {
@@ -22,7 +22,7 @@ export function doseOccurrence(
 ): Occurrence {
     const { amount, unit, strength, form } = planned;
     return {
-        ...NOT_ACTED_ON,
+        ...UNANSWERED,
         id: planned.id,
         taskId: planned.medicineId,
         type: 'dose',
@@ -47,21 +47,21 @@ export function plannedOccurrences(plan: CarePlan, first: string, last: string):
 
 const FURTHEST_FROM_UTC = 14 * HOUR;
 
-/** The instants between which to read the acts of these dates, whatever zone they were made in. */
-export function actSpan(first: string, last: string): { from: string; to: string } {
+/** The instants between which to read the log entries of these dates, whatever zone they were made in. */
+export function logSpan(first: string, last: string): { from: string; to: string } {
     return {
         from: new Date(Date.parse(first) - FURTHEST_FROM_UTC).toISOString(),
         to: new Date(Date.parse(last) + DAY + FURTHEST_FROM_UTC).toISOString(),
     };
 }
 
-/** The agenda of these dates: the plan, with the acts of their `actSpan`. */
+/** The agenda of these dates: the plan, with the log entries of their `logSpan`. */
 export function occurrencesOf(
     plan: CarePlan,
-    acts: Occurrence[],
+    logEntries: Occurrence[],
     first: string,
     last: string,
 ): Occurrence[] {
-    const all = withActs(plannedOccurrences(plan, first, last), acts);
+    const all = withLogEntries(plannedOccurrences(plan, first, last), logEntries);
     return all.filter(({ date }) => date >= first && date <= last);
 }

@@ -8,7 +8,7 @@ export const SKIP_REASONS = ['side-effects', 'ran-out', 'told-to', 'forgot', 'ot
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-export const actNote = text(2000);
+export const occurrenceNote = text(2000);
 
 export const MAX_TAPS = 50;
 
@@ -38,7 +38,7 @@ export const occurrenceFields = z
         status: z.enum(['scheduled', 'done', 'skipped', 'missed', 'removed']),
         doneAt: instant.nullable().default(null),
         skipReason: z.enum(SKIP_REASONS).nullable().default(null),
-        note: actNote.nullable().default(null),
+        note: occurrenceNote.nullable().default(null),
         /** The reading or training session that completed it. */
         recordId: id.nullable().default(null),
         /** The taps that confirm it, and those since taken back, each named by its time. */
@@ -68,7 +68,7 @@ export interface Occurrence extends OccurrenceFields {
     instructions?: string;
 }
 
-export const NOT_ACTED_ON = {
+export const UNANSWERED = {
     status: 'scheduled',
     doneAt: null,
     skipReason: null,

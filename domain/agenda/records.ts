@@ -7,9 +7,9 @@ import { taskFields } from './task';
 /** Takes an occurrence out of the plan or puts it back, and claims nothing about the patient. */
 function changesPlanOnly(
     incoming: Version<OccurrenceFields>,
-    held: Version<OccurrenceFields> | undefined,
+    existing: Version<OccurrenceFields> | undefined,
 ): boolean {
-    const alreadyUndone = held && !held.deleted ? held.undone : [];
+    const alreadyUndone = existing && !existing.deleted ? existing.undone : [];
     return (
         !incoming.deleted &&
         (incoming.status === 'removed' || incoming.status === 'scheduled') &&
@@ -24,10 +24,10 @@ export const agendaRecords = {
     occurrences: defineRecordType({
         fields: occurrenceFields,
         writers: ['patient', 'professional'],
-        mayWrite: (writer, incoming, held) =>
-            writer.role === 'patient' || changesPlanOnly(incoming, held),
+        mayWrite: (writer, incoming, existing) =>
+            writer.role === 'patient' || changesPlanOnly(incoming, existing),
         at: (occurrence) => occurrence.dueAt,
-        topic: (occurrence) => occurrence.taskId,
+        groupKey: (occurrence) => occurrence.taskId,
         merge: mergeOccurrence,
     }),
 };

@@ -5,7 +5,7 @@ import { addDays } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
 
-import { NOT_ACTED_ON, type Occurrence } from './occurrence';
+import { UNANSWERED, type Occurrence } from './occurrence';
 import { fallsOn } from './repeatRule';
 import { MAX_EARLIER_PLANS, type Task, type TaskPlan } from './task';
 
@@ -19,7 +19,7 @@ function occurrenceOn(date: string, task: Task, plan: TaskPlan, zone: string): O
     const isSingle = plan.repeatRule === null;
     const { time } = startOf(plan, zone);
     return {
-        ...NOT_ACTED_ON,
+        ...UNANSWERED,
         // In another zone a single task may fall on another date, and is still the same one.
         id: derivedId(task.id, isSingle ? localDate(plan.startAt, plan.timeZone ?? zone) : date),
         taskId: task.id,
@@ -49,8 +49,8 @@ export function taskOccurrences(task: Task, dates: string[], zone: string): Occu
     });
 }
 
-function plansBefore(held: Task, today: string): Task['earlier'] {
-    const { title, startAt, timeZone, repeatRule, endDate, earlier } = held;
+function plansBefore(existing: Task, today: string): Task['earlier'] {
+    const { title, startAt, timeZone, repeatRule, endDate, earlier } = existing;
     const until = addDays(today, -1);
     const hasPast = repeatRule !== null && localDate(startAt, timeZone ?? 'UTC') <= until;
     if (!hasPast || earlier.some((plan) => plan.until >= until)) return earlier;
@@ -62,8 +62,8 @@ function plansBefore(held: Task, today: string): Task['earlier'] {
 export function saveTask(
     id: string,
     fields: FieldsOf<'tasks'>,
-    held: Task | null,
+    existing: Task | null,
     today: string,
 ): Write {
-    return put('tasks', id, { ...fields, earlier: held ? plansBefore(held, today) : [] });
+    return put('tasks', id, { ...fields, earlier: existing ? plansBefore(existing, today) : [] });
 }

@@ -17,6 +17,6 @@ export const careLinkRecords = {
     'care-links': defineRecordType({
         fields: careLinkFields,
         writers: [],
-        topic: (link) => link.professionalId,
+        groupKey: (link) => link.professionalId,
     }),
 };

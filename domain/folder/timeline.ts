@@ -42,7 +42,7 @@ export function typesAbout(subject: Subject | 'all'): TimelineType[] {
 }
 
 /** One line of the timeline: a record, or the doses that were due and taken together. */
-export type Happening = {
+export type TimelineItem = {
     [Type in TimelineType]: Entry<Type> & { at: string; alongWith: Entry<Type>['record'][] };
 }[TimelineType];
 
@@ -62,7 +62,7 @@ function lineOf({ type, record }: Entry<TimelineType>): string {
  * `entries` are newest first. When they were `cutShort`, those of the last instant wait for the
  * next page, since a part of the doses taken together would read as all of them.
  */
-export function happeningsIn(entries: Entry<TimelineType>[], cutShort: boolean): Happening[] {
+export function timelineItemsIn(entries: Entry<TimelineType>[], cutShort: boolean): TimelineItem[] {
     const lines = new Map<string, Entry & { at: string; alongWith: Entry['record'][] }>();
     for (const entry of entries.filter(isListed)) {
         const line = lines.get(lineOf(entry));
@@ -71,5 +71,5 @@ export function happeningsIn(entries: Entry<TimelineType>[], cutShort: boolean):
     }
     const last = entries.at(-1);
     const cutAt = cutShort && last ? indexOf(last).at : null;
-    return [...lines.values()].filter(({ at }) => at !== cutAt) as Happening[];
+    return [...lines.values()].filter(({ at }) => at !== cutAt) as TimelineItem[];
 }

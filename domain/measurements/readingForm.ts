@@ -70,10 +70,10 @@ export function formOf(
     { kind, takenAt, values = {} }: { kind: MeasurementKind; takenAt: string; values?: object },
     zone: string,
 ): ReadingForm {
-    const held: Partial<Record<string, string | number | null>> = { ...values };
+    const existing: Partial<Record<string, string | number | null>> = { ...values };
     const names = Object.keys(typedValues[kind].shape);
     return {
-        values: Object.fromEntries(names.map((name) => [name, typeOut(held[name] ?? '')])),
+        values: Object.fromEntries(names.map((name) => [name, typeOut(existing[name] ?? '')])),
         date: localDate(takenAt, zone),
         time: localTime(takenAt, zone),
     };

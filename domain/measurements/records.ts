@@ -37,6 +37,6 @@ export const measurementRecords = {
         fields: measurementFields,
         writers: ['patient'],
         at: (measurement) => measurement.takenAt,
-        topic: (measurement) => measurement.kind,
+        groupKey: (measurement) => measurement.kind,
     }),
 };

@@ -23,13 +23,13 @@ export function changeKind({ regimen, replaces, renamed, deletedName }: RegimenC
 }
 
 /** The stop or the pause that stands, if there is one. */
-export function haltOf(plan: MedicinePlan, now: Date): RegimenChange | undefined {
+export function interruptionOf(plan: MedicinePlan, now: Date): RegimenChange | undefined {
     const { stops, pause } = currentRegimen(plan, now);
-    const isHalt = (change: RegimenChange): boolean =>
+    const isInterruption = (change: RegimenChange): boolean =>
         stops[0]
             ? changeKind(change) === 'stopped' && change.regimen.stops.includes(stops[0])
             : changeKind(change) === 'paused' && pause !== null;
-    return plan.periods.findLast(({ change }) => isHalt(change))?.change;
+    return plan.periods.findLast(({ change }) => isInterruption(change))?.change;
 }
 
 /** Changes to one medicine that someone has yet to look at. */
@@ -59,7 +59,7 @@ export function asChange({
 }
 
 /** Everyone is shown conflicts. The patient is also shown whatever the care team changed. */
-export function newsTo(
+export function unseenBy(
     viewer: Actor,
     checks: RegimenCheck[],
 ): (change: Authored, conflict: boolean) => boolean {
@@ -75,9 +75,9 @@ export function changesToCheck(
     checks: RegimenCheck[],
     viewer: Actor,
 ): UncheckedChanges[] {
-    const isNews = newsTo(viewer, checks);
+    const isUnseen = unseenBy(viewer, checks);
     return plans.flatMap((plan) => {
-        const [first, ...rest] = plan.periods.filter((one) => isNews(one.change, one.conflict));
+        const [first, ...rest] = plan.periods.filter((one) => isUnseen(one.change, one.conflict));
         if (!first) return [];
         const writes = [first, ...rest].map((one) =>
             checkOf(one.change.id, one.conflict, viewer.id),

@@ -1,6 +1,6 @@
 import { remove, type Write } from 'domain/records/writes';
 
-import { stopped } from './halts';
+import { stopped } from './stopOrPause';
 import { currentRegimen, type MedicinePlan } from './plan';
 import type { RegimenChange } from './records';
 import { revise } from './revise';

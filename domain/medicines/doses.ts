@@ -60,7 +60,7 @@ function dosesUnder({ regimen, change }: Period, date: string, idStem: string): 
 }
 
 /**
- * A dose that is still due follows a corrected amount, and comes back if a halt is taken back.
+ * A dose that is still due follows a corrected amount, and comes back if a stop or pause is taken back.
  * With more or fewer doses, though, the new amount belongs to another day than the one begun.
  */
 function followsChange(dose: PlannedDose, { before, regimen, change }: Period): boolean {

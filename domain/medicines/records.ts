@@ -39,7 +39,7 @@ const regimenFields = z.object({
     deletedName: text(200).nullable().default(null),
 });
 
-/** The topic of the changes that no longer have a medicine. */
+/** The group key of the changes that no longer have a medicine. */
 export const DELETIONS = 'deletions';
 
 /** Says that its author has looked at a change, and whether it was then known to be in conflict. */
@@ -89,27 +89,27 @@ export const medicineRecords = {
     medicines: defineRecordType({
         fields: medicineFields,
         writers: EVERYONE,
-        merge: (held, incoming, latest) => deletionAmong(held, incoming) ?? latest,
+        merge: (existing, incoming, latest) => deletionAmong(existing, incoming) ?? latest,
     }),
     /** Append-only, so that a medicine's past cannot be rewritten. */
     regimens: defineRecordType({
         fields: regimenFields,
         writers: EVERYONE,
         at: (change) => change.from,
-        topic: (change) => (change.deletedName ? DELETIONS : change.medicineId),
-        merge: (held, incoming) => deletionAmong(held, incoming) ?? held,
+        groupKey: (change) => (change.deletedName ? DELETIONS : change.medicineId),
+        merge: (existing, incoming) => deletionAmong(existing, incoming) ?? existing,
     }),
     'regimen-checks': defineRecordType({ fields: checkFields, writers: EVERYONE }),
     recommendations: defineRecordType({
         fields: recommendationFields,
         writers: EVERYONE,
         // The patient owns the folder and may delete one, but only its author may word it.
-        mayWrite: (writer, incoming, held) => {
+        mayWrite: (writer, incoming, existing) => {
             if (writer.role === 'patient') return incoming.deleted === true;
-            const isOwn = (held?.createdBy ?? writer.id) === writer.id;
+            const isOwn = (existing?.createdBy ?? writer.id) === writer.id;
             return isOwn && (incoming.deleted ?? incoming.authorId === writer.id);
         },
-        topic: (recommendation) => recommendation.medicineId,
+        groupKey: (recommendation) => recommendation.medicineId,
     }),
     /** Has its medicine's id. */
     supplies: defineRecordType({ fields: supplyFields, writers: EVERYONE }),

@@ -32,30 +32,34 @@ function total(doses: ({ amount: number | null } | null)[]): number {
     return doses.reduce((sum, dose) => sum + (dose?.amount ?? 1), 0);
 }
 
-function takenAfter(instant: string, acts: Occurrence[]): number {
-    return total(acts.filter(({ doneAt }) => doneAt && doneAt > instant).map(({ dose }) => dose));
+function takenAfter(instant: string, logEntries: Occurrence[]): number {
+    return total(
+        logEntries.filter(({ doneAt }) => doneAt && doneAt > instant).map(({ dose }) => dose),
+    );
 }
 
 /** Worked out from the confirmations each time, so a repeat or an undo cannot put it out. */
-function supplyLeft({ count, countedAt }: Supply, acts: Occurrence[]): number {
-    return Math.max(0, rounded(count - takenAfter(countedAt, acts)));
+function supplyLeft({ count, countedAt }: Supply, logEntries: Occurrence[]): number {
+    return Math.max(0, rounded(count - takenAfter(countedAt, logEntries)));
 }
 
-/** `acts` are the medicine's, from two days before the count or earlier. */
+/** `logEntries` are the medicine's, from two days before the count or earlier. */
 export function supplyOutlook(
     plan: MedicinePlan,
     supply: Supply,
-    acts: Occurrence[],
+    logEntries: Occurrence[],
     now: Date,
 ): SupplyOutlook {
     const regimen = currentRegimen(plan, now);
     const today = localDate(now, regimen.zone);
-    const settled = new Set(acts.filter((act) => act.status !== 'scheduled').map(({ id }) => id));
+    const settled = new Set(
+        logEntries.filter((logEntry) => logEntry.status !== 'scheduled').map(({ id }) => id),
+    );
     const openToday = plannedDoses(plan, today, today).filter(
         ({ id, dueAt }) => !settled.has(id) && Date.parse(dueAt) + MISSED_AFTER >= now.getTime(),
     );
 
-    const left = supplyLeft(supply, acts);
+    const left = supplyLeft(supply, logEntries);
     let needed = 0;
     for (let inDays = 0; inDays <= LOOK_AHEAD_DAYS; inDays += 1) {
         const date = addDays(today, inDays);
@@ -103,9 +107,14 @@ export function countSupply(medicineId: string, count: number, now: Date): Write
 const UNSETTLED = 30 * DAY;
 
 /** "I got more". Older doses are folded into the count, so reading it never takes longer. */
-export function addToSupply(supply: Supply, acts: Occurrence[], added: number, now: Date): Write {
+export function addToSupply(
+    supply: Supply,
+    logEntries: Occurrence[],
+    added: number,
+    now: Date,
+): Write {
     const settledUntil = new Date(now.getTime() - UNSETTLED).toISOString();
     const countedAt = supply.countedAt > settledUntil ? supply.countedAt : settledUntil;
-    const count = supplyLeft(supply, acts) + added + takenAfter(countedAt, acts);
+    const count = supplyLeft(supply, logEntries) + added + takenAfter(countedAt, logEntries);
     return put('supplies', supply.id, { count, countedAt });
 }

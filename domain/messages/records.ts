@@ -28,9 +28,9 @@ export const messageRecords = {
     messages: defineRecordType({
         fields: messageFields,
         writers: ['patient', 'professional'],
-        mayWrite: (writer, incoming, held) => {
-            if (incoming.deleted || held?.deleted) return false;
-            if (held?.recipientId === writer.id) return true;
+        mayWrite: (writer, incoming, existing) => {
+            if (incoming.deleted || existing?.deleted) return false;
+            if (existing?.recipientId === writer.id) return true;
             return (
                 incoming.senderId === writer.id &&
                 incoming.recipientId !== writer.id &&
@@ -41,10 +41,10 @@ export const messageRecords = {
         },
         privateTo: professionalIn,
         at: (message) => message.sentAt,
-        topic: professionalIn,
-        merge: (held, incoming) =>
-            held.deleted || incoming.deleted || held.readAt || !incoming.readAt
-                ? held
-                : { ...held, readAt: incoming.readAt },
+        groupKey: professionalIn,
+        merge: (existing, incoming) =>
+            existing.deleted || incoming.deleted || existing.readAt || !incoming.readAt
+                ? existing
+                : { ...existing, readAt: incoming.readAt },
     }),
 };

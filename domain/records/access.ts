@@ -7,13 +7,13 @@ export function mayRead(reader: Actor, { type, record }: Change): boolean {
     return (recordType(type).privateTo?.(record) ?? reader.id) === reader.id;
 }
 
-/** Whether someone who has the folder open may make this change to what is `held`. */
-export function mayWrite(writer: Actor, change: Change, held: Version | undefined): boolean {
+/** Whether someone who has the folder open may make this change to what is `existing`. */
+export function mayWrite(writer: Actor, change: Change, existing: Version | undefined): boolean {
     const declared = recordType(change.type);
     return (
         declared.writers.includes(writer.role) &&
         mayRead(writer, change) &&
-        (!held || mayRead(writer, { type: change.type, record: held })) &&
-        (declared.mayWrite?.(writer, change.record, held) ?? true)
+        (!existing || mayRead(writer, { type: change.type, record: existing })) &&
+        (declared.mayWrite?.(writer, change.record, existing) ?? true)
     );
 }

@@ -33,19 +33,23 @@ export interface RecordType<Fields = object> {
     /** Who may create, change and delete it. With nobody listed, only the server does. */
     writers: readonly Role[];
     /** A further test of one write, such as "only its author". */
-    mayWrite?(writer: Actor, incoming: Version<Fields>, held: Version<Fields> | undefined): boolean;
+    mayWrite?(
+        writer: Actor,
+        incoming: Version<Fields>,
+        existing: Version<Fields> | undefined,
+    ): boolean;
     /** The one professional who may see it. Otherwise every linked professional may. */
     privateTo?(record: Stored<Fields>): string;
     /** The instant that lists and the timeline order it by. Otherwise `createdAt`. */
     at?(record: Stored<Fields>): string;
     /** What lists can narrow it to, such as its kind or its medicine. */
-    topic?(record: Stored<Fields>): string;
+    groupKey?(record: Stored<Fields>): string;
     /**
      * Departs from "the last write wins". `latest` is whichever of the two that rule would keep.
-     * Return `held` itself to change nothing.
+     * Return `existing` itself to change nothing.
      */
     merge?(
-        held: Version<Fields>,
+        existing: Version<Fields>,
         incoming: Version<Fields>,
         latest: Version<Fields>,
     ): Version<Fields>;

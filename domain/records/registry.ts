@@ -54,11 +54,11 @@ export function recordType(name: TypeName): RecordType {
 }
 
 /** The columns that both databases index a version by. A tombstone has none. */
-export function indexOf({ type, record }: Change): { at: string | null; topic: string | null } {
-    if (record.deleted) return { at: null, topic: null };
+export function indexOf({ type, record }: Change): { at: string | null; groupKey: string | null } {
+    if (record.deleted) return { at: null, groupKey: null };
     const declared = recordType(type);
     return {
         at: declared.at?.(record) ?? record.createdAt,
-        topic: declared.topic?.(record) ?? null,
+        groupKey: declared.groupKey?.(record) ?? null,
     };
 }

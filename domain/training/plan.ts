@@ -18,12 +18,12 @@ interface PlanContext {
     zone: string;
     now: Date;
     taskTitle: string;
-    heldTask: Task | null;
+    existingTask: Task | null;
 }
 
 /** A plan and the Agenda task that follows it. Neither changes the past, nor adds a missed day. */
 export function planWrites(plan: PlanFields, context: PlanContext): Write[] {
-    const { patientId, zone, now, taskTitle, heldTask } = context;
+    const { patientId, zone, now, taskTitle, existingTask } = context;
     const planId = derivedId(patientId, 'training-plan');
     const today = localDate(now, zone);
     const writes = [put('training-plans', planId, plan)];
@@ -38,10 +38,10 @@ export function planWrites(plan: PlanFields, context: PlanContext): Write[] {
             repeatRule: weeklyRule(plan.weekdays),
             sourceId: planId,
         } as const;
-        writes.push(saveTask(planTaskId(patientId), task, heldTask, from));
-    } else if (heldTask?.endDate === null) {
-        const ended = { ...heldTask, endDate: addDays(today, -1) };
-        writes.push(saveTask(heldTask.id, ended, heldTask, today));
+        writes.push(saveTask(planTaskId(patientId), task, existingTask, from));
+    } else if (existingTask?.endDate === null) {
+        const ended = { ...existingTask, endDate: addDays(today, -1) };
+        writes.push(saveTask(existingTask.id, ended, existingTask, today));
     }
     return writes;
 }

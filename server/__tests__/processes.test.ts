@@ -73,7 +73,7 @@ test('the log says what failed and where, but holds no health data, token, code 
         kind: 'diet',
         values: { score: 2, note: 'three doughnuts' },
     });
-    await query("ALTER TABLE measurements ADD CONSTRAINT broken CHECK (topic <> 'diet')");
+    await query("ALTER TABLE measurements ADD CONSTRAINT broken CHECK (group_key <> 'diet')");
     const failed = await syncThroughOther(diet);
     await query('ALTER TABLE users ADD CONSTRAINT broken CHECK (length(display_name) < 15)');
     await apiOf(other, nurse.accessToken).patch('me', { displayName: 'Sample Physiotherapist' });

@@ -18,7 +18,7 @@ const BUCKETS = 256;
 
 const seedOf = (email: string) => eq(idSeeds.bucket, hash('sha256', email, 'buffer').readUInt8());
 
-export async function sowIdSeeds(database: Queries): Promise<void> {
+export async function ensureIdSeeds(database: Queries): Promise<void> {
     const buckets = Array.from({ length: BUCKETS }, (_, bucket) => ({ bucket }));
     await database.insert(idSeeds).values(buckets).onConflictDoNothing();
 }

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { AREAS } from 'server/areas';
+import { MODULES } from 'server/modules';
 import { systemClock } from 'server/context';
 import { openDatabase } from 'server/db/database';
 import { migrateDatabase } from 'server/db/migrate';
@@ -9,12 +9,12 @@ import { databaseVariables, readEnvironment } from 'server/settings';
 
 runProgram(async () => {
     const database = openDatabase(readEnvironment(databaseVariables).DATABASE_URL);
-    const context = { database, clock: systemClock, areas: AREAS };
+    const context = { database, clock: systemClock, modules: MODULES };
     const program = new Command('npm run admin --')
         .description('Clinic commands, on the database at DATABASE_URL.')
         .hook('preAction', () => migrateDatabase(database));
 
-    for (const area of AREAS) area.commands?.(program, context);
+    for (const module of MODULES) module.commands?.(program, context);
     await program.parseAsync();
     await database.$client.end();
 });

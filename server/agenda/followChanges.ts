@@ -3,12 +3,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Profile } from 'domain/account/records';
 import type { Entry } from 'domain/records/registry';
 import { DAY } from 'domain/time/units';
-import type { StoredChange } from 'server/area';
+import type { StoredChange } from 'server/module';
 import { prepared } from 'server/db/database';
 import type { LockedFolder } from 'server/records/folder';
 
 import { generate, type Scope } from './generate';
-import { startRolling } from './rollOn';
+import { startRolling } from './extendOccurrences';
 import { openOccurrences } from './tables';
 
 /** A change touches the doses of its own day, whose date may begin this long before it. */
@@ -27,8 +27,8 @@ const closeQuery = prepared((database) =>
 );
 
 /** What a change gives cause to generate again. A confirmation, skip or removal gives none. */
-function scopeOf({ type, record, held }: StoredChange): Scope | undefined {
-    const content = record.deleted ? held : record;
+function scopeOf({ type, record, existing }: StoredChange): Scope | undefined {
+    const content = record.deleted ? existing : record;
     if (!content || content.deleted) return undefined;
     const entry = { type, record: content } as Entry;
     switch (entry.type) {
@@ -41,7 +41,7 @@ function scopeOf({ type, record, held }: StoredChange): Scope | undefined {
                 since: Date.parse(entry.record.from) - DAY_BEFORE,
             };
         case 'profiles':
-            return entry.record.timeZone === (held as Profile | undefined)?.timeZone
+            return entry.record.timeZone === (existing as Profile | undefined)?.timeZone
                 ? undefined
                 : {};
         case 'occurrences':

@@ -1,6 +1,6 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
 
-import { actSpan, type CarePlan, occurrencesOf } from 'domain/agenda/expand';
+import { logSpan, type CarePlan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { OVERDUE_FROM, statusAt } from 'domain/agenda/status';
 import { plansOf } from 'domain/medicines/plan';
@@ -30,7 +30,7 @@ async function readCarePlan(folder: LockedFolder, taskId?: string): Promise<Care
     const ids = taskId === undefined ? undefined : [taskId];
     const [medicines, regimens, tasks, [profile]] = await Promise.all([
         readRecords(folder, 'medicines', { ids }),
-        readRecords(folder, 'regimens', { topic: taskId }),
+        readRecords(folder, 'regimens', { groupKey: taskId }),
         readRecords(folder, 'tasks', { ids }),
         readRecords(folder, 'profiles'),
     ]);
@@ -50,15 +50,15 @@ async function upsert(
 ): Promise<void> {
     const rows = JSON.stringify(open.map((occurrence) => rowFor(occurrence, now)));
     await database.execute(sql`
-        INSERT INTO ${openOccurrences} AS held
+        INSERT INTO ${openOccurrences} AS existing
             (patient_id, id, task_id, date, due_at, missed_at, body)
         SELECT ${patientId}, * FROM json_to_recordset(${rows}) AS planned (
             id uuid, "taskId" uuid, date date, "dueAt" timestamptz, "missedAt" timestamptz, body jsonb
         )
         ON CONFLICT (patient_id, id) DO UPDATE
         SET date = excluded.date, due_at = excluded.due_at, body = excluded.body, missed_at =
-            CASE held.due_at WHEN excluded.due_at THEN held.missed_at ELSE excluded.missed_at END
-        WHERE held.body <> excluded.body`);
+            CASE existing.due_at WHEN excluded.due_at THEN existing.missed_at ELSE excluded.missed_at END
+        WHERE existing.body <> excluded.body`);
 }
 
 /** Makes the open occurrences in `scope` what the folder's records call for. */
@@ -66,11 +66,11 @@ export async function generate(folder: LockedFolder, { taskId, since = 0 }: Scop
     const { database, patientId, now } = folder;
     const first = dateAt(Math.min(Math.max(since, +now - FURTHEST_BACK), +now + AHEAD));
     const last = dateAt(+now + AHEAD);
-    const [plan, acts] = await Promise.all([
+    const [plan, logEntries] = await Promise.all([
         readCarePlan(folder, taskId),
-        readRecords(folder, 'occurrences', { ...actSpan(first, last), topic: taskId }),
+        readRecords(folder, 'occurrences', { ...logSpan(first, last), groupKey: taskId }),
     ]);
-    const open = occurrencesOf(plan, acts, first, last).filter(
+    const open = occurrencesOf(plan, logEntries, first, last).filter(
         (one) => one.status === 'scheduled' && statusAt(one, now) !== 'withdrawn',
     );
 

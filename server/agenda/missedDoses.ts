@@ -2,7 +2,7 @@ import { DAY } from 'domain/time/units';
 import type { Database } from 'server/db/database';
 
 import { AHEAD } from './generate';
-import { rollOn } from './rollOn';
+import { extendOccurrences } from './extendOccurrences';
 
 interface MissedDoses {
     patientId: string;
@@ -31,7 +31,7 @@ export async function missedDoses(
     wanted: { patientId: string; after: Date | string | null }[],
 ): Promise<MissedDoses[]> {
     // This finds work only when the clock has overtaken all that the job has generated.
-    await rollOn({ database, clock: { now: () => now }, areas: [] }, AHEAD - DAY);
+    await extendOccurrences({ database, clock: { now: () => now }, modules: [] }, AHEAD - DAY);
     const { rows } = await database.$client.query<MissedDoses>({
         name: 'missed_doses',
         text: MISSED,

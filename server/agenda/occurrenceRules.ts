@@ -1,9 +1,9 @@
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 
-import { NOT_ACTED_ON, type Occurrence } from 'domain/agenda/occurrence';
+import { UNANSWERED, type Occurrence } from 'domain/agenda/occurrence';
 import { statusAt } from 'domain/agenda/status';
 import type { RecordOf } from 'domain/records/registry';
-import type { TypeRules } from 'server/area';
+import type { TypeRules } from 'server/module';
 import type { Folder } from 'server/records/folder';
 import { readPage, readRecords, type RecordFilter } from 'server/records/readRecords';
 
@@ -11,7 +11,7 @@ import { openOccurrences } from './tables';
 
 async function readOpen(
     { database, patientId }: Folder,
-    { ids, topic, from, to, after }: RecordFilter,
+    { ids, groupKey, from, to, after }: RecordFilter,
     limit: number,
 ): Promise<Occurrence[]> {
     const { id, dueAt, taskId, body } = openOccurrences;
@@ -22,7 +22,7 @@ async function readOpen(
             and(
                 eq(openOccurrences.patientId, patientId),
                 ids && inArray(id, ids),
-                topic ? sql`${taskId}::text = ${topic}` : undefined,
+                groupKey ? sql`${taskId}::text = ${groupKey}` : undefined,
                 from ? gte(dueAt, new Date(from)) : undefined,
                 to ? lt(dueAt, new Date(to)) : undefined,
                 after && sql`(${dueAt}, ${id}) > (${after.at}, ${after.id})`,
@@ -33,13 +33,13 @@ async function readOpen(
     return rows.map((row) => row.body);
 }
 
-/** The occurrence with this id as a device would show it, whether or not it has an act. */
+/** The occurrence with this id as a device would show it, whether or not it has a log entry. */
 async function readCurrent(folder: Folder, id: string): Promise<Occurrence | undefined> {
-    const [[open], [act]] = await Promise.all([
+    const [[open], [logEntry]] = await Promise.all([
         readOpen(folder, { ids: [id] }, 1),
         readRecords(folder, 'occurrences', { ids: [id] }),
     ]);
-    return open ?? act;
+    return open ?? logEntry;
 }
 
 /** One that was opened again is listed from the plan. One without a title was never in a plan. */
@@ -47,21 +47,24 @@ function isListed({ status, title }: Occurrence): boolean {
     return status === 'scheduled' ? title === '' : status !== 'removed';
 }
 
-/** Over plain HTTP, acts and generated occurrences are one list. */
+/** Over plain HTTP, log entries and generated occurrences are one list. */
 export const occurrenceRules: TypeRules = {
     async page(folder, reader, query) {
-        const [acts, open] = await Promise.all([
+        const [logEntries, open] = await Promise.all([
             readPage(folder, reader, 'occurrences', query),
             readOpen(folder, query, query.limit + 1),
         ]);
-        const actsEnd = acts.next && acts.next.at + acts.next.id;
-        const merged = [...(acts.records as RecordOf<'occurrences'>[]).filter(isListed), ...open]
-            .filter(({ dueAt, id }) => !actsEnd || dueAt + id <= actsEnd)
+        const logEnd = logEntries.next && logEntries.next.at + logEntries.next.id;
+        const merged = [
+            ...(logEntries.records as RecordOf<'occurrences'>[]).filter(isListed),
+            ...open,
+        ]
+            .filter(({ dueAt, id }) => !logEnd || dueAt + id <= logEnd)
             .sort((a, b) => (a.dueAt + a.id < b.dueAt + b.id ? -1 : 1));
         const last = merged.length > query.limit && merged[query.limit - 1];
         return {
             records: merged.slice(0, query.limit) as RecordOf<'occurrences'>[],
-            next: last ? { at: last.dueAt, id: last.id } : acts.next,
+            next: last ? { at: last.dueAt, id: last.id } : logEntries.next,
         };
     },
 
@@ -81,12 +84,12 @@ export const occurrenceRules: TypeRules = {
             sent.status === 'done'
                 ? { confirmations: seen.length ? seen : [sent.updatedAt] }
                 : { undone: seen };
-        return [{ type: 'occurrences', record: { ...current, ...NOT_ACTED_ON, ...sent, ...taps } }];
+        return [{ type: 'occurrences', record: { ...current, ...UNANSWERED, ...sent, ...taps } }];
     },
 
     async remove(folder, { id, updatedAt }) {
         const current = await readCurrent(folder, id);
-        const record = { ...current, ...NOT_ACTED_ON, id, updatedAt, status: 'removed' };
+        const record = { ...current, ...UNANSWERED, id, updatedAt, status: 'removed' };
         return current ? [{ type: 'occurrences', record }] : [];
     },
 };

@@ -5,7 +5,7 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import { moment } from 'server/db/columns';
 import { folderId } from 'server/records/tables';
 
-/** What is planned and has no act. It is generated, and never sent to a device as a change. */
+/** What is planned and has no log entry. It is generated, and never sent to a device as a change. */
 export const openOccurrences = pgTable(
     'open_occurrences',
     {

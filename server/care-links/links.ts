@@ -15,7 +15,7 @@ export async function findLink(
     folder: LockedFolder,
     professionalId: string,
 ): Promise<CareLink | undefined> {
-    return (await readRecords(folder, 'care-links', { topic: professionalId }))[0];
+    return (await readRecords(folder, 'care-links', { groupKey: professionalId }))[0];
 }
 
 /** A patient and a professional have one link, whose status changes. */
@@ -27,7 +27,7 @@ export async function saveLink(
 ): Promise<CareLink> {
     const { patientId } = folder;
     const now = folder.now.toISOString();
-    const held = await findLink(folder, professionalId);
+    const existing = await findLink(folder, professionalId);
     const link: CareLink = {
         professionalId,
         professionalName: '',
@@ -37,16 +37,16 @@ export async function saveLink(
         patientId,
         createdAt: now,
         createdBy: by,
-        ...held,
+        ...existing,
         ...revision,
         updatedAt: now,
         updatedBy: by,
     };
-    if (link.status === held?.status && link.professionalName === held.professionalName)
-        return held;
-    if (link.status === 'active' && held?.status !== 'active') link.grantedAt = now;
+    if (link.status === existing?.status && link.professionalName === existing.professionalName)
+        return existing;
+    if (link.status === 'active' && existing?.status !== 'active') link.grantedAt = now;
     await storeChanges(folder, [{ type: 'care-links', record: link }]);
-    if (held?.status === 'active' && link.status !== 'active') {
+    if (existing?.status === 'active' && link.status !== 'active') {
         await announceRevoked(folder, professionalId);
     }
     return link;
@@ -62,7 +62,7 @@ export async function reviseLinksOf(
     const links = await context.database
         .select({ patientId: table.patientId })
         .from(table)
-        .where(eq(table.topic, professionalId));
+        .where(eq(table.groupKey, professionalId));
     for (const { patientId } of links) {
         await withFolder(context, patientId, (folder) =>
             saveLink(folder, professionalId, revision, professionalId),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
-import { sowIdSeeds } from 'server/account/userIds';
+import { ensureIdSeeds } from 'server/account/userIds';
 import { clinic } from 'server/clinic/tables';
 
 import type { Database } from './database';
@@ -16,7 +16,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
         await client.query("SELECT pg_advisory_lock(hashtext('migrate'))");
         await migrate(drizzle(client), { migrationsFolder: join(__dirname, 'migrations') });
         await database.insert(clinic).values({}).onConflictDoNothing();
-        await sowIdSeeds(database);
+        await ensureIdSeeds(database);
     } finally {
         // Closing the connection gives up its lock and its setting.
         client.release(true);

@@ -36,5 +36,5 @@ export async function serveApi(api: Api, context: ServerContext): Promise<void> 
         max: LIMITS.requestsPerMinute,
         keyGenerator: (request) => request.caller?.id ?? request.ip,
     });
-    for (const area of context.areas) await area.routes?.(api, context);
+    for (const module of context.modules) await module.routes?.(api, context);
 }

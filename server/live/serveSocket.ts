@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { DataContext } from 'server/context';
 import { LIMITS } from 'server/limits';
 
-import { attend } from './attend';
+import { handleConnection } from './handleConnection';
 import { createHub } from './hub';
 
 /** A browser cannot put a token in a socket's headers, so it comes in the first frame. */
@@ -21,6 +21,6 @@ export async function serveSocket(app: FastifyInstance, context: DataContext): P
         },
     });
     app.get('/api/socket', { websocket: true }, (socket, { log }) =>
-        attend(socket, context, hub, log),
+        handleConnection(socket, context, hub, log),
     );
 }

@@ -6,7 +6,7 @@ import { calendarDate, text, timeOfDay } from 'domain/input/fields';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import { draftStep } from 'domain/medicines/editor/stepForm';
 import { pluralOf, splitAmount } from 'domain/medicines/forms';
-import { stopped } from 'domain/medicines/halts';
+import { stopped } from 'domain/medicines/stopOrPause';
 import {
     doseAmount,
     dosing,

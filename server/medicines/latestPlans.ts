@@ -2,7 +2,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { type MedicinePlan, plansOf, unsavedPlan } from 'domain/medicines/plan';
 import type { Medicine, RegimenChange } from 'domain/medicines/records';
-import type { StoredChange } from 'server/area';
+import type { StoredChange } from 'server/module';
 import type { Folder, LockedFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
@@ -23,8 +23,8 @@ function ofMedicines(patientId: string, ids: string[]): SQL | undefined {
     return and(eq(latestPeriods.patientId, patientId), inArray(latestPeriods.medicineId, ids));
 }
 
-function medicineOfRegimen({ type, record, held }: StoredChange): string[] {
-    const content = record.deleted ? held : record;
+function medicineOfRegimen({ type, record, existing }: StoredChange): string[] {
+    const content = record.deleted ? existing : record;
     return type === 'regimens' && content && !content.deleted
         ? [(content as RegimenChange).medicineId]
         : [];
@@ -40,7 +40,7 @@ export async function keepLatestPlans(
 
     // A regimen can arrive before its medicine.
     const medicines = ids.map((id) => unsavedPlan(id, now).medicine);
-    const plans = plansOf(medicines, await readRecords(folder, 'regimens', { topics: ids }));
+    const plans = plansOf(medicines, await readRecords(folder, 'regimens', { groupKeys: ids }));
     const rows = plans.flatMap(({ medicine, periods }) =>
         periods.slice(-1).map((period) => ({ patientId, medicineId: medicine.id, period })),
     );

@@ -3,7 +3,7 @@ import type { ClientFrame, ServerFrame } from 'domain/messages/frames';
 import type { Message } from 'domain/messages/records';
 import { derivedId } from 'domain/records/derivedId';
 import type { Caller } from 'server/account/caller';
-import type { Submission } from 'server/area';
+import type { Submission } from 'server/module';
 import type { DataContext } from 'server/context';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 import { type LockedFolder, mayOpen, withFolder } from 'server/records/folder';

@@ -6,7 +6,7 @@ const PREVIEW_CHARACTERS = 200;
 /** What each patient has written that professional `$1` has yet to read. */
 export const UNREAD_BY_PATIENT = `
     SELECT patient_id, count(*)::int, max(at) AS at FROM messages
-    WHERE topic = $1 AND body->>'readAt' IS NULL AND created_by = patient_id GROUP BY patient_id`;
+    WHERE group_key = $1 AND body->>'readAt' IS NULL AND created_by = patient_id GROUP BY patient_id`;
 
 const INBOX = `
     SELECT patient_id AS "patientId", display_name AS "displayName", coalesce(count, 0) AS unread,
@@ -18,7 +18,7 @@ const INBOX = `
     FROM folders JOIN users ON users.id = patient_id
     CROSS JOIN LATERAL (
         SELECT created_by, at, body FROM messages
-        WHERE patient_id = folders.patient_id AND topic = $1 ORDER BY at DESC LIMIT 1
+        WHERE patient_id = folders.patient_id AND group_key = $1 ORDER BY at DESC LIMIT 1
     ) AS latest
     LEFT JOIN (${UNREAD_BY_PATIENT}) AS unread USING (patient_id)
     WHERE care_team @> ARRAY[$1::uuid]

@@ -3,7 +3,7 @@ import type { Medicine, RegimenChange } from 'domain/medicines/records';
 import { isActive } from 'domain/medicines/schedule';
 import { findingsInPeriod, isPrescribed } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
-import type { StoredChange } from 'server/area';
+import type { StoredChange } from 'server/module';
 import { checkOnServer } from 'server/labels/checkOnServer';
 import { readLatestPlans } from 'server/medicines/latestPlans';
 import type { LockedFolder } from 'server/records/folder';
@@ -18,9 +18,9 @@ function medicineIdIn({ type, record }: StoredChange): string[] {
 }
 
 /** An entry made by mistake takes its alerts with it. A prescribed medicine does not go unnoticed. */
-function deletionAlerts({ type, record, held }: StoredChange): RecordAlerts[] {
-    if (type !== 'medicines' || !record.deleted || !held || held.deleted) return [];
-    const medicine = held as Medicine;
+function deletionAlerts({ type, record, existing }: StoredChange): RecordAlerts[] {
+    if (type !== 'medicines' || !record.deleted || !existing || existing.deleted) return [];
+    const medicine = existing as Medicine;
     const finding = {
         kind: 'medicine-deleted',
         medicineId: record.id,
@@ -57,7 +57,7 @@ export async function medicineAlerts(
 
     const [medicines, regimens] = await Promise.all([
         readRecords(folder, 'medicines'),
-        readRecords(folder, 'regimens', { topics: [...touched] }),
+        readRecords(folder, 'regimens', { groupKeys: [...touched] }),
     ]);
     const inUse = (await readLatestPlans(folder, medicines))
         .filter((plan) => plan.medicine.kind === 'drug' && isActive(currentState(plan, folder.now)))

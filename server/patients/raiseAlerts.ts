@@ -4,7 +4,7 @@ import { findingsIn } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
 import type { Version } from 'domain/records/recordType';
 import { type Entry, indexOf, type TypeName } from 'domain/records/registry';
-import type { StoredChange } from 'server/area';
+import type { StoredChange } from 'server/module';
 import type { LockedFolder } from 'server/records/folder';
 
 import { medicineAlerts } from './medicineAlerts';
@@ -17,9 +17,9 @@ function findingsInVersion(type: TypeName, record: Version | undefined): Finding
 
 /** A corrected reading is a new alert. A note added to a session leaves its alerts as reviewed. */
 function recordAlerts(change: StoredChange): RecordAlerts[] {
-    const { type, record, held } = change;
+    const { type, record, existing } = change;
     const findings = findingsInVersion(type, record);
-    if (!findings.length && !findingsInVersion(type, held).length) return [];
+    if (!findings.length && !findingsInVersion(type, existing).length) return [];
 
     const at = indexOf(change).at ?? record.updatedAt;
     const idOf = (finding: Finding): string => derivedId(record.id, JSON.stringify(finding));
@@ -33,8 +33,8 @@ function recordAlerts(change: StoredChange): RecordAlerts[] {
 
 /** What happened before a professional was linked is still news to them. */
 async function briefNewcomers(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
-    for (const { type, record, held } of changes) {
-        if (type !== 'care-links' || held || record.deleted) continue;
+    for (const { type, record, existing } of changes) {
+        if (type !== 'care-links' || existing || record.deleted) continue;
         await setWaiting(folder, (record as CareLink).professionalId, true);
     }
 }

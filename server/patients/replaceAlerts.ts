@@ -21,7 +21,7 @@ const REPLACE = `
     INSERT INTO alerts (patient_id, id, record_id, kind, severity, at, finding, waiting_for)
     SELECT $1, id, "recordId", finding->>'kind', severity, at, finding,
         ARRAY(
-            SELECT topic::uuid FROM care_links WHERE patient_id = $1 AND NOT deleted
+            SELECT group_key::uuid FROM care_links WHERE patient_id = $1 AND NOT deleted
             ORDER BY body->>'status' <> 'active' LIMIT ${MOST_WAITING}
         )
     FROM raised

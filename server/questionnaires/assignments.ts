@@ -4,7 +4,7 @@ import { instant } from 'domain/input/fields';
 import type { Assignment } from 'domain/questionnaires/records';
 import { hasExpired, statusOf } from 'domain/questionnaires/status';
 import type { Actor } from 'domain/records/recordType';
-import type { Submission } from 'server/area';
+import type { Submission } from 'server/module';
 import { invalid, notAllowed } from 'server/http/refusal';
 import type { Folder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
@@ -59,8 +59,8 @@ export async function splitAssignment(
 ): Promise<Submission[]> {
     if (sent.answers) {
         if (writer.role === 'patient') return answerInTime(folder, sent);
-        const [held] = await readRecords(folder, 'answers', { ids: [sent.id] });
-        if (!dequal(sent.answers, held?.answers)) throw notAllowed();
+        const [existing] = await readRecords(folder, 'answers', { ids: [sent.id] });
+        if (!dequal(sent.answers, existing?.answers)) throw notAllowed();
     }
     return [{ type: 'assignments', record: sent }];
 }

@@ -22,9 +22,13 @@ const ADDITIONS: { [Name in TypeName]?: (keyof RecordOf<Name>)[] } = {
 };
 
 /** An edit that leaves them out must not move a patient to UTC, or erase a reported symptom. */
-export function withHeldAdditions(type: TypeName, sent: object, held: Version | undefined): object {
+export function withExistingAdditions(
+    type: TypeName,
+    sent: object,
+    existing: Version | undefined,
+): object {
     const additions: string[] | undefined = ADDITIONS[type];
-    if (!held || !additions) return sent;
-    const kept = Object.entries(held).filter(([field]) => additions.includes(field));
+    if (!existing || !additions) return sent;
+    const kept = Object.entries(existing).filter(([field]) => additions.includes(field));
     return { ...Object.fromEntries(kept), ...sent };
 }

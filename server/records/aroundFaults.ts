@@ -1,4 +1,4 @@
-import type { Submission } from 'server/area';
+import type { Submission } from 'server/module';
 import { isOutage } from 'server/http/errors';
 import { Refusal } from 'server/http/refusal';
 

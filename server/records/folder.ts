@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Actor } from 'domain/records/recordType';
-import type { ServerArea } from 'server/area';
+import type { ServerModule } from 'server/module';
 import type { DataContext } from 'server/context';
 import { inTransaction, prepared, type Queries } from 'server/db/database';
 import { noAccess } from 'server/http/refusal';
@@ -17,7 +17,7 @@ export interface Folder {
 
 /** A folder inside a transaction that holds its lock, to write. */
 export interface LockedFolder extends Folder {
-    areas: ServerArea[];
+    modules: ServerModule[];
     afterCommit: string[];
     /** These two follow the transaction's own writes. */
     careTeam: string[];
@@ -45,13 +45,13 @@ const lockQuery = prepared((database) =>
  * has seen one has missed none before it. `work` must query through `folder.database` alone.
  */
 export function withFolder<Result>(
-    { database: pool, clock, areas }: DataContext,
+    { database: pool, clock, modules }: DataContext,
     patientId: string,
     work: (folder: LockedFolder) => Promise<Result>,
 ): Promise<Result> {
     return inTransaction(pool, async (database, afterCommit) => {
         const [locked] = await lockQuery(database).execute({ patientId });
         if (!locked) throw noAccess();
-        return work({ ...locked, database, patientId, areas, afterCommit, now: clock.now() });
+        return work({ ...locked, database, patientId, modules, afterCommit, now: clock.now() });
     });
 }

@@ -9,8 +9,8 @@ import { type RecordTable, tableOf } from './tables';
 
 export interface RecordFilter {
     ids?: string[];
-    topic?: string;
-    topics?: string[];
+    groupKey?: string;
+    groupKeys?: string[];
     /** Instants. `from` is included and `to` is not. */
     from?: string;
     to?: string;
@@ -29,13 +29,13 @@ export interface RecordPage {
 }
 
 function matching(table: RecordTable, patientId: string, filter: RecordFilter): SQL | undefined {
-    const { ids, topic, topics, from, to, after } = filter;
+    const { ids, groupKey, groupKeys, from, to, after } = filter;
     return and(
         eq(table.patientId, patientId),
         eq(table.deleted, false),
         ids && inArray(table.id, ids),
-        topic ? eq(table.topic, topic) : undefined,
-        topics && inArray(table.topic, topics),
+        groupKey ? eq(table.groupKey, groupKey) : undefined,
+        groupKeys && inArray(table.groupKey, groupKeys),
         from ? gte(table.at, new Date(from)) : undefined,
         to ? lt(table.at, new Date(to)) : undefined,
         after && sql`(${table.at}, ${table.id}) > (${after.at}, ${after.id})`,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { id, instant, text } from 'domain/input/fields';
 import { TYPE_NAMES } from 'domain/records/registry';
-import { rulesFor } from 'server/area';
+import { rulesFor } from 'server/module';
 import type { DataContext } from 'server/context';
 import type { Api } from 'server/http/api';
 import { LIMITS } from 'server/limits';
@@ -35,7 +35,7 @@ const listQuery = z.object({
 const anyRecord: z.ZodType = z.looseObject({ id }).describe('A record of that type');
 
 export function recordRoutes(api: Api, context: DataContext): void {
-    const { database, clock, areas } = context;
+    const { database, clock, modules } = context;
 
     api.get('/patients/:patientId/:type', {
         schema: {
@@ -46,9 +46,10 @@ export function recordRoutes(api: Api, context: DataContext): void {
                 200: z.object({ records: z.array(anyRecord), next: z.string().nullable() }),
             },
         },
-        handler: async ({ caller, params: { patientId, type }, query }) => {
+        handler: async ({ caller, params: { patientId, type }, query: { topic, ...page } }) => {
+            const query = { ...page, groupKey: topic };
             const folder = { database, patientId, now: clock.now() };
-            const rules = rulesFor(areas, type);
+            const rules = rulesFor(modules, type);
             const { records, next } = await (rules.page?.(folder, caller, query) ??
                 readPage(folder, caller, type, query));
             return {
@@ -67,7 +68,7 @@ export function recordRoutes(api: Api, context: DataContext): void {
             response: { 200: anyRecord },
         },
         handler: ({ caller, params: { patientId, type, recordId }, body }) => {
-            const rules = rulesFor(areas, type);
+            const rules = rulesFor(modules, type);
             const record = { ...body, id: recordId };
             return withFolder(context, patientId, async (folder) => {
                 const changes = (await rules.put?.(folder, record, caller)) ?? [{ type, record }];
@@ -93,7 +94,7 @@ export function recordRoutes(api: Api, context: DataContext): void {
             await withFolder(context, patientId, async (folder) => {
                 const updatedAt = body?.updatedAt ?? folder.now.toISOString();
                 const record = { id: recordId, updatedAt, deleted: true };
-                const changes = await rulesFor(areas, type).remove?.(folder, record, caller);
+                const changes = await rulesFor(modules, type).remove?.(folder, record, caller);
                 await submitWhole(folder, caller, changes ?? [{ type, record }]);
             });
             return reply.code(204).send();

@@ -36,27 +36,27 @@ function forEachType<Item extends { type: TypeName }, Result>(
 }
 
 /** What the folder holds under these ids, tombstones included, by `keyOf`. */
-export async function readHeld(
+export async function readExisting(
     { database, patientId }: LockedFolder,
     wanted: { type: TypeName; record: { id: string } }[],
 ): Promise<Map<string, StampedRow>> {
-    const held = new Map<string, StampedRow>();
+    const existing = new Map<string, StampedRow>();
     await forEachType(wanted, async (type, ofType) => {
         // The LIMIT holds the plan to one look-up for each id, however small the table once was.
         const { rows } = await database.$client.query<Omit<StampedRow, keyof Change>>({
             name: `held_${type}`,
-            text: `SELECT held.* FROM unnest($2::uuid[]) AS wanted, LATERAL (
+            text: `SELECT existing.* FROM unnest($2::uuid[]) AS wanted, LATERAL (
                        SELECT body::text, stamp::float8, altered_from AS "alteredFrom"
                        FROM ${tableName(type)} WHERE patient_id = $1 AND id = wanted LIMIT 1
-                   ) AS held`,
+                   ) AS existing`,
             values: [patientId, ofType.map(({ record }) => record.id)],
         });
         for (const found of rows) {
             const row = { ...found, type, record: JSON.parse(found.body) as Version };
-            held.set(keyOf(row), row);
+            existing.set(keyOf(row), row);
         }
     });
-    return held;
+    return existing;
 }
 
 /** The columns that a write sets, but for the key. */
@@ -68,7 +68,7 @@ const COLUMNS = Object.entries({
     updated_by: 'uuid',
     deleted: 'boolean',
     at: 'timestamptz',
-    topic: 'text',
+    group_key: 'text',
     private_to: 'uuid',
     altered_from: 'text',
     bytes: 'integer',
@@ -83,7 +83,7 @@ const UPSERT = `(patient_id, id, ${COLUMNS.map(([name]) => name).join()})
 
 function asJson(row: StampedRow): string {
     const { type, record, body } = row;
-    const { at, topic } = indexOf(row);
+    const { at, groupKey } = indexOf(row);
     const columns = JSON.stringify({
         id: record.id,
         stamp: row.stamp,
@@ -93,7 +93,7 @@ function asJson(row: StampedRow): string {
         updated_by: record.updatedBy,
         deleted: record.deleted ?? false,
         at,
-        topic,
+        group_key: groupKey,
         private_to: record.deleted ? undefined : recordType(type).privateTo?.(record),
         altered_from: row.alteredFrom,
         bytes: Buffer.byteLength(body),

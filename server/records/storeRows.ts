@@ -4,12 +4,12 @@ import { careTeamAfter } from 'domain/care-links/careTeam';
 import { mayRead } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
 import type { Change, TypeName } from 'domain/records/registry';
-import type { StoredChange } from 'server/area';
+import type { StoredChange } from 'server/module';
 import { prepared } from 'server/db/database';
 import { type LiveEvent, notification } from 'server/live/events';
 
 import type { LockedFolder } from './folder';
-import { readHeld, type Row, rowOf, writeRows } from './rows';
+import { readExisting, type Row, rowOf, writeRows } from './rows';
 import { folders } from './tables';
 
 const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links'];
@@ -39,20 +39,20 @@ function folderChanged({ patientId, careTeam }: LockedFolder, changes: Change[])
 }
 
 async function runHooks(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
-    for (const area of folder.areas) await area.afterWrite?.(folder, changes);
+    for (const module of folder.modules) await module.afterWrite?.(folder, changes);
 }
 
-/** Where every write ends: stamps the rows, stores them, runs the areas' hooks and tells devices. */
+/** Where every write ends: stamps the rows, stores them, runs the modules' hooks and tells devices. */
 export async function storeRows(
     folder: LockedFolder,
     rows: Row[],
-    held: Map<string, Row>,
+    existing: Map<string, Row>,
 ): Promise<void> {
     if (!rows.length) return;
     const first = Math.max(folder.now.getTime() * 1000, folder.stamp + 1);
     const stored = rows.map((row, place) => ({
         stamp: first + place,
-        held: held.get(keyOf(row))?.record,
+        existing: existing.get(keyOf(row))?.record,
         ...row,
     }));
     folder.stamp = first + rows.length - 1;
@@ -75,5 +75,5 @@ export async function storeRows(
 /** Stores the server's own changes just as they are, authors and times included. */
 export async function storeChanges(folder: LockedFolder, changes: Change[]): Promise<void> {
     const lastOfEach = new Map(changes.map((change) => [keyOf(change), rowOf(change)]));
-    await storeRows(folder, [...lastOfEach.values()], await readHeld(folder, changes));
+    await storeRows(folder, [...lastOfEach.values()], await readExisting(folder, changes));
 }

@@ -3,12 +3,12 @@ import { mayRead } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
 import { isTypeName, type TypeName } from 'domain/records/registry';
 import { digest } from 'server/account/secrets';
-import { rulesFor, type Submission } from 'server/area';
+import { rulesFor, type Submission } from 'server/module';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 
-import { admit, type Writer } from './admit';
+import { validateChange, type Writer } from './validateChange';
 import { type LockedFolder, mayOpen } from './folder';
-import { readHeld, type Row, rowOf } from './rows';
+import { readExisting, type Row, rowOf } from './rows';
 import { storeRows } from './storeRows';
 
 /** What became of one submitted change. */
@@ -38,24 +38,28 @@ function decide(
     folder: LockedFolder,
     writer: Writer,
     sent: Addressed,
-    held: Row | undefined,
+    existing: Row | undefined,
 ): Outcome {
     const sentBody = JSON.stringify(sent.record);
     const fingerprint = (): string => digest(writer.id + sentBody);
 
     // A repeat, as after a lost reply. Judged again, it could be refused or undo a later edit.
-    if (held?.body === sentBody && (sent.restored || held.record.updatedBy === writer.id)) {
-        return { sent, kept: held, asSent: true };
+    if (existing?.body === sentBody && (sent.restored || existing.record.updatedBy === writer.id)) {
+        return { sent, kept: existing, asSent: true };
     }
-    if (held?.alteredFrom && held.alteredFrom === fingerprint()) return { sent, kept: held };
+    if (existing?.alteredFrom && existing.alteredFrom === fingerprint())
+        return { sent, kept: existing };
 
-    const row = rowOf({ type: sent.type, record: admit(folder, writer, sent, held?.record) });
-    if (row.body === held?.body) return { sent, kept: held };
+    const row = rowOf({
+        type: sent.type,
+        record: validateChange(folder, writer, sent, existing?.record),
+    });
+    if (row.body === existing?.body) return { sent, kept: existing };
     if (row.body.includes('\\u') && UNSTORABLE.test(row.body)) {
         throw invalid('record', 'This has a character in it that cannot be stored');
     }
     const asSent = row.body === sentBody;
-    row.alteredFrom = asSent ? (held?.alteredFrom ?? null) : fingerprint();
+    row.alteredFrom = asSent ? (existing?.alteredFrom ?? null) : fingerprint();
     return { sent, kept: row, asSent };
 }
 
@@ -69,7 +73,7 @@ export async function submit(
     if (!mayOpen(writer, folder)) throw noAccess();
 
     const addressed = submissions.map(addressOf);
-    const held = await readHeld(
+    const existing = await readExisting(
         folder,
         addressed.filter((each): each is Addressed => !(each instanceof Refusal)),
     );
@@ -78,11 +82,11 @@ export async function submit(
 
     async function judge(sent: Addressed): Promise<Outcome> {
         const key = keyOf(sent);
-        const current = written.get(key) ?? held.get(key);
+        const current = written.get(key) ?? existing.get(key);
         if (current && !mayRead(writer, current)) return { sent, refusal: notAllowed() };
         try {
             const outcome = decide(folder, writer, sent, current);
-            const rules = rulesFor(folder.areas, sent.type);
+            const rules = rulesFor(folder.modules, sent.type);
             if (rules.implies && !sent.record.deleted) {
                 implied.push(...(await rules.implies(folder, sent.record)));
             }
@@ -102,7 +106,7 @@ export async function submit(
                 : await judge(sent),
         );
     }
-    await storeRows(folder, [...written.values()], held);
+    await storeRows(folder, [...written.values()], existing);
     return implied.length ? [...outcomes, ...(await submit(folder, writer, implied))] : outcomes;
 }
 

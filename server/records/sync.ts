@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Rejection, SyncReply } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
-import type { Submission } from 'server/area';
+import type { Submission } from 'server/module';
 import type { DataContext } from 'server/context';
 import { noAccess } from 'server/http/refusal';
 
@@ -91,7 +91,7 @@ export async function sync(
     // First, so that a care team that hears of these changes finds the time of the sync with them.
     if (caller.role === 'patient') await noteProgress(context, folder, since);
 
-    const { database, clock, areas } = context;
+    const { database, clock, modules } = context;
     const { patientId, stamp } = folder;
     const { outcomes, own } = request.changes.length
         ? await push(context, caller, patientId, request)
@@ -105,6 +105,6 @@ export async function sync(
     const changes = corrections(outcomes, { after: since, until }).concat(page.changes ?? []);
     const shown = request.asStored
         ? changes
-        : await showWholes({ database, patientId, now: clock.now() }, areas, changes);
+        : await showWholes({ database, patientId, now: clock.now() }, modules, changes);
     return reply(shown, { rejected: rejections(outcomes), until, more: page.more });
 }

@@ -59,7 +59,7 @@ function defineTable<Name extends TypeName>(type: Name) {
             updatedBy: uuid().notNull(),
             deleted: boolean().notNull(),
             at: moment(),
-            topic: text(),
+            groupKey: text(),
             privateTo: uuid(),
             /** A digest of the last write that was stored otherwise than sent, to know its repeat. */
             alteredFrom: text(),
@@ -75,7 +75,7 @@ function defineTable<Name extends TypeName>(type: Name) {
             ...(type === 'messages'
                 ? [
                       index('unread_messages')
-                          .on(table.topic, table.patientId)
+                          .on(table.groupKey, table.patientId)
                           .where(sql`${table.body}->>'readAt' IS NULL`),
                   ]
                 : []),

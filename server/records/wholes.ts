@@ -1,9 +1,9 @@
 import { id } from 'domain/input/fields';
 import { type Change, TYPE_NAMES, type TypeName } from 'domain/records/registry';
-import { rulesFor, type ServerArea, type Submission, type TypeRules } from 'server/area';
+import { rulesFor, type ServerModule, type Submission, type TypeRules } from 'server/module';
 import { Refusal } from 'server/http/refusal';
 
-import type { Writer } from './admit';
+import type { Writer } from './validateChange';
 import type { Folder, LockedFolder } from './folder';
 import { readRecords } from './readRecords';
 import { type Outcome, submit } from './submit';
@@ -11,9 +11,9 @@ import { type Outcome, submit } from './submit';
 /** A type that is stored in parts, and that a plain client syncs as the one record of its `GET`. */
 type Whole = TypeRules & Required<Pick<TypeRules, 'part'>> & { type: TypeName };
 
-function wholesOf(areas: ServerArea[]): Whole[] {
+function wholesOf(modules: ServerModule[]): Whole[] {
     return TYPE_NAMES.flatMap((type) => {
-        const { part, ...rules } = rulesFor(areas, type);
+        const { part, ...rules } = rulesFor(modules, type);
         return part ? { ...rules, part, type } : [];
     });
 }
@@ -24,7 +24,7 @@ export async function submitWithWholes(
     writer: Writer,
     changes: Submission[],
 ): Promise<Outcome[]> {
-    const wholes = wholesOf(folder.areas);
+    const wholes = wholesOf(folder.modules);
     const outcomes: Outcome[] = [];
     const others: Submission[] = [];
     for (const sent of changes) {
@@ -56,7 +56,7 @@ const BETWEEN_CHANGES = /,(?=\{"type":"[a-z-]+","record":)/;
  */
 export async function showWholes(
     folder: Folder,
-    areas: ServerArea[],
+    modules: ServerModule[],
     texts: string[],
 ): Promise<string[]> {
     let changes = texts.flatMap((text) => text.split(BETWEEN_CHANGES));
@@ -64,7 +64,7 @@ export async function showWholes(
         changes.filter((text) => text.startsWith(`{"type":"${type}"`));
     const recordIn = (text: string): Change['record'] => (JSON.parse(text) as Change).record;
 
-    for (const whole of wholesOf(areas)) {
+    for (const whole of wholesOf(modules)) {
         const { type, part } = whole;
         const bare = new Set(ofType(type).filter((text) => !recordIn(text).deleted));
         const parts = ofType(part.type).map(recordIn);

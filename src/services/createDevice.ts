@@ -9,7 +9,7 @@ import { bluetoothMonitors } from './monitor/bluetoothMonitors';
 import { createNotifier } from './notifier/createNotifier';
 import { devicePhotos } from './photos/devicePhotos';
 import { pictureFiles } from './pictures/pictureFiles';
-import { platformPocket } from './pocket/platformPocket';
+import { platformWorkoutRuntime } from './workout/platformWorkoutRuntime';
 import { sqliteFiles } from './sqlite/sqliteFiles';
 import { createTabLock } from './tab-lock/tabLock';
 import { onWake } from './wake';
@@ -23,7 +23,7 @@ export function createDevice(serverUrl: string): Device {
         onWake,
         notifier: createNotifier(),
         monitors: [bluetoothMonitors],
-        pocket: platformPocket,
+        workoutRuntime: platformWorkoutRuntime,
         photos: devicePhotos,
         pictures: pictureFiles,
         documents: platformDocuments,

@@ -8,7 +8,7 @@ import type { MonitorSource } from './monitor/monitorSource';
 import type { Notifier } from './notifier/notifier';
 import type { Photos } from './photos/photos';
 import type { PictureFiles } from './pictures/pictures';
-import type { Pocket } from './pocket/pocket';
+import type { WorkoutRuntime } from './workout/workoutRuntime';
 import type { SqliteFiles } from './sqlite/sqlite';
 import type { TabLock } from './tab-lock/tabLock';
 
@@ -21,7 +21,7 @@ export interface Device {
     notifier: Notifier;
     /** The device's own Bluetooth comes first. */
     monitors: MonitorSource[];
-    pocket: Pocket;
+    workoutRuntime: WorkoutRuntime;
     photos: Photos;
     pictures: PictureFiles;
     documents: Documents;

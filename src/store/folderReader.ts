@@ -3,13 +3,13 @@ import type { RunSql, SqlValue } from 'src/services/sqlite/sqlite';
 
 import { changeIn, type ChangeRow } from './recordRows';
 
-/** Narrows a list by each type's `at` and `topic`. Instants are ISO strings in UTC. */
+/** Narrows a list by each type's `at` and `groupKey`. Instants are ISO strings in UTC. */
 export interface Slice {
     /** Included. */
     from?: string;
     /** Not included. */
     to?: string;
-    topic?: string;
+    groupKey?: string;
     newestFirst?: boolean;
     limit?: number;
 }
@@ -30,18 +30,18 @@ function sliceQuery(
     patientId: string,
     types: readonly TypeName[],
     // Every instant sorts between these two, and a tombstone has none.
-    { from = '0', to = ':', topic, newestFirst, limit = -1 }: Slice,
+    { from = '0', to = ':', groupKey, newestFirst, limit = -1 }: Slice,
 ): [string, SqlValue[]] {
     const direction = newestFirst ? 'DESC' : 'ASC';
     const order = `ORDER BY at ${direction}, id ${direction} LIMIT ?`;
-    const topics = topic === undefined ? [] : [topic];
+    const groupKeys = groupKey === undefined ? [] : [groupKey];
     // Each type is cut to the limit along its own index, so a long history costs nothing extra.
     const ofOneType = `SELECT * FROM (
         SELECT type, id, at, body FROM records WHERE patient = ? AND type = ? AND at >= ? AND at < ?
-        ${topics.length ? 'AND topic = ?' : ''} ${order})`;
+        ${groupKeys.length ? 'AND group_key = ?' : ''} ${order})`;
     return [
         `SELECT type, body FROM (${types.map(() => ofOneType).join(' UNION ALL ')}) ${order}`,
-        [...types.flatMap((type) => [patientId, type, from, to, ...topics, limit]), limit],
+        [...types.flatMap((type) => [patientId, type, from, to, ...groupKeys, limit]), limit],
     ];
 }
 

@@ -21,6 +21,10 @@ const MIGRATIONS = [
         UNIQUE (id, type, patient)
     );
     CREATE TABLE device_values (name TEXT PRIMARY KEY, body TEXT NOT NULL);`,
+    `ALTER TABLE records RENAME COLUMN topic TO group_key;
+    DROP INDEX records_by_topic;
+    CREATE INDEX records_by_group ON records (patient, type, group_key, at)
+        WHERE group_key IS NOT NULL;`,
 ];
 
 async function migrate(sqlite: Sqlite): Promise<void> {

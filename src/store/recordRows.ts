@@ -22,8 +22,8 @@ export function typesOf(changes: { type: TypeName }[]): TypeName[] {
     return [...new Set(changes.map(({ type }) => type))];
 }
 
-/** The versions held under these ids, tombstones included, by `keyOf`. */
-export async function heldVersions(
+/** The existing versions with these ids, tombstones included, by `keyOf`. */
+export async function existingVersions(
     run: RunSql,
     patientId: string,
     ids: string[],
@@ -41,8 +41,8 @@ export async function putRecords(run: RunSql, changes: Change[]): Promise<void> 
     const rows = changes.map((change) => {
         const { type, record } = change;
         // A newer server may send a type that only a later release of the app will read.
-        const { at, topic } = isTypeName(type) ? indexOf(change) : { at: null, topic: null };
-        return [record.patientId, type, record.id, at, topic, JSON.stringify(record)];
+        const { at, groupKey } = isTypeName(type) ? indexOf(change) : { at: null, groupKey: null };
+        return [record.patientId, type, record.id, at, groupKey, JSON.stringify(record)];
     });
-    await insertRows(run, 'REPLACE INTO records (patient, type, id, at, topic, body)', rows);
+    await insertRows(run, 'REPLACE INTO records (patient, type, id, at, group_key, body)', rows);
 }

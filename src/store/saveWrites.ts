@@ -2,11 +2,11 @@ import { mayWrite } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, recordType } from 'domain/records/registry';
-import { settle } from 'domain/records/settle';
+import { resolveConflict } from 'domain/records/resolveConflict';
 import type { Write } from 'domain/records/writes';
 
 import { insertRows } from './database';
-import { heldVersions, putRecords, typesOf } from './recordRows';
+import { existingVersions, putRecords, typesOf } from './recordRows';
 import type { StoreParts } from './storeParts';
 
 /** Settled as the server would, so that a tap on an outdated screen undoes nothing. */
@@ -14,16 +14,16 @@ function changeFor(
     { owner, serverClock }: StoreParts,
     patientId: string,
     { type, id, fields }: Write,
-    held: Version | undefined,
+    existing: Version | undefined,
 ): Change[] {
     // Whatever the clock says, an edit is later than the version it edits.
-    const time = Math.max(serverClock.now(), held ? Date.parse(held.updatedAt) + 1 : 0);
+    const time = Math.max(serverClock.now(), existing ? Date.parse(existing.updatedAt) + 1 : 0);
     const updatedAt = new Date(time).toISOString();
     const envelope = {
         id,
         patientId,
-        createdAt: held?.createdAt ?? updatedAt,
-        createdBy: held?.createdBy ?? owner.id,
+        createdAt: existing?.createdAt ?? updatedAt,
+        createdBy: existing?.createdBy ?? owner.id,
         updatedAt,
         updatedBy: owner.id,
     };
@@ -31,11 +31,11 @@ function changeFor(
         fields === null
             ? { ...envelope, deleted: true }
             : { ...recordType(type).fields.parse(fields), ...envelope };
-    if (!mayWrite(owner, { type, record }, held)) {
+    if (!mayWrite(owner, { type, record }, existing)) {
         throw new Error(`A ${owner.role} may not make this change to ${type}`);
     }
-    const kept = settle({ type, record }, held);
-    return kept === held ? [] : [{ type, record: kept }];
+    const kept = resolveConflict({ type, record }, existing);
+    return kept === existing ? [] : [{ type, record: kept }];
 }
 
 /** Stores writes and their places in the outbox in one transaction: all of them, or none. */
@@ -47,13 +47,13 @@ export async function saveWrites(
     if (!writes.length) return;
     await parts.database.transaction(async (run) => {
         const ids = writes.map(({ id }) => id);
-        const held = await heldVersions(run, patientId, ids);
+        const existing = await existingVersions(run, patientId, ids);
         const changes = writes.flatMap((write) =>
             changeFor(
                 parts,
                 patientId,
                 write,
-                held.get(keyOf({ type: write.type, record: write })),
+                existing.get(keyOf({ type: write.type, record: write })),
             ),
         );
         await putRecords(run, changes);

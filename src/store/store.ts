@@ -6,7 +6,7 @@ import { createSignal, type Subscribe } from 'src/utils/signal';
 import { shareConnection } from './database';
 import { type DeviceValues, deviceValues } from './deviceValues';
 import { type FolderReader, folderReader } from './folderReader';
-import { type Mailbox, mailbox } from './messages/mailbox';
+import { type MessageQueue, messageQueue } from './messages/messageQueue';
 import { prepareTables } from './migrations';
 import { type Outbox, outbox, readOutbox } from './outbox';
 import { putRecords } from './recordRows';
@@ -28,7 +28,7 @@ export interface Store {
     values: DeviceValues;
     outbox: Outbox;
     replica: Replica;
-    mailbox: Mailbox;
+    messageQueue: MessageQueue;
     onChange: Subscribe<StoreEvent>;
     close: () => Promise<void>;
 }
@@ -56,7 +56,7 @@ export async function openStore(
         values,
         outbox: outbox(parts),
         replica: replica(parts),
-        mailbox: mailbox(parts),
+        messageQueue: messageQueue(parts),
         onChange: parts.changed.subscribe,
         close: database.close,
     };

@@ -29,7 +29,7 @@ export function createFakeDevice(serverUrl) {
         wake: woken.emit,
         notifier: createFakeNotifier(),
         monitors: [createSimulatedStrap().source],
-        pocket: {
+        workoutRuntime: {
             keepScreenOn: () => nothing,
             keepRunning: () => nothing,
             cue: nothing,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { confirm, leaveOut, undo } from 'domain/agenda/acts';
+import { confirm, leaveOut, undo } from 'domain/agenda/commands';
 import { occurrenceFields } from 'domain/agenda/occurrence';
 import { derivedId } from 'domain/records/derivedId';
 import { put, remove } from 'domain/records/writes';
@@ -18,12 +18,12 @@ const FIELDS = {
 
 /** Adds, edits or deletes a record. */
 async function write(world, device, type) {
-    const held = world.pick([undefined, ...(await device.records().list(type))]);
-    const id = held?.id ?? randomUUID();
-    const mark = held && world.random() < 0.2 ? 'deleted' : `write ${world.writes.length}`;
+    const existing = world.pick([undefined, ...(await device.records().list(type))]);
+    const id = existing?.id ?? randomUUID();
+    const mark = existing && world.random() < 0.2 ? 'deleted' : `write ${world.writes.length}`;
     const fields = FIELDS[type](mark, device.now().toISOString());
     await device.records().save(mark === 'deleted' ? remove(type, id) : put(type, id, fields));
-    world.writes.push({ type, id, mark, device, over: held && markOf(held) });
+    world.writes.push({ type, id, mark, device, over: existing && markOf(existing) });
 }
 
 async function someOccurrence(world, device) {
@@ -47,10 +47,10 @@ export const STEPS = {
         const dose = await someOccurrence(world, device);
         if (device === world.portal) return device.records().save(leaveOut(dose));
 
-        const act = dose.status === 'done' ? undo(dose) : confirm(dose, device.now());
-        await device.records().save(act);
+        const logEntry = dose.status === 'done' ? undo(dose) : confirm(dose, device.now());
+        await device.records().save(logEntry);
         dose.confirmations.forEach((tap) => world.confirmed.delete(`${dose.id} ${tap}`));
-        act.fields.confirmations.forEach((tap) =>
+        logEntry.fields.confirmations.forEach((tap) =>
             world.confirmed.set(`${dose.id} ${tap}`, dose.id),
         );
     },

@@ -7,7 +7,7 @@ import { createApi } from 'src/api/client';
 import { renewSignIn } from 'src/api/signIns';
 import { openSocket } from 'src/api/socket';
 import { postSync } from 'src/api/sync';
-import { startCourier } from 'src/store/messages/courier';
+import { startMessageSender } from 'src/store/messages/messageSender';
 import { openStore } from 'src/store/store';
 import { startSync } from 'src/store/sync/scheduler';
 import { openSqlite } from 'test/support/store';
@@ -85,21 +85,21 @@ export async function unreliableDevice(server, account, patientId) {
             let dead = false;
             const { store } = device;
             const socket = fragileSocket(() => (dead = true));
-            const stopCourier = startCourier(store, socket);
+            const stopMessageSender = startMessageSender(store, socket);
             const sync = startSync(store, socket, (id, body) =>
                 unreliably(() => postSync(api, id, body)),
             );
             sync.watch(patientId, () => undefined);
 
             await sync.now();
-            while (!dead && (await store.mailbox.waiting()).length) {
+            while (!dead && (await store.messageQueue.waiting()).length) {
                 socket.wake();
                 await sleep(10);
             }
             await sync.now();
 
             fails = () => true;
-            [sync.stop, stopCourier, socket.close].forEach((stop) => stop());
+            [sync.stop, stopMessageSender, socket.close].forEach((stop) => stop());
             await Promise.allSettled(underWay);
             await sleep(0);
         },

@@ -19,7 +19,7 @@ export function everyAddress(who: keyof typeof OUT_OF_REACH, history: Change[] =
     const last = (type, suits = (_) => true) =>
         history.findLast((change) => change.type === type && suits(change.record))?.record;
     const dose = last('occurrences', ({ type }) => type === 'dose');
-    const act = last('occurrences', ({ type }) => type === 'check');
+    const logEntry = last('occurrences', ({ type }) => type === 'check');
     const values = {
         assignmentId: last('answers')?.id,
         date: dose?.date,
@@ -29,11 +29,11 @@ export function everyAddress(who: keyof typeof OUT_OF_REACH, history: Change[] =
         professionalId: last('assignments')?.createdBy,
         readingId: last('measurements', ({ kind }) => kind === 'bp')?.id,
         sessionId: last('training-sessions')?.id,
-        taskId: act?.taskId,
+        taskId: logEntry?.taskId,
     };
     const queries = {
         'doses/[date].tsx': `?ids=${dose?.id}`,
-        'tasks/[taskId]/index.tsx': `?date=${act?.date}`,
+        'tasks/[taskId]/index.tsx': `?date=${logEntry?.date}`,
         'summary/preview.tsx': `?first=${dose && addDays(dose.date, -30)}&last=${dose?.date}`,
     };
     return ROUTES.filter((file) => !OUT_OF_REACH[who].test(file)).map((file) => {

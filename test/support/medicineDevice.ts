@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import { occurrencesOf } from 'domain/agenda/expand';
 import { statusAt } from 'domain/agenda/status';
 import {
@@ -12,13 +12,13 @@ import {
 } from 'domain/medicines/editor/medicineForm';
 import { saveDraft, type SaveQuestions } from 'domain/medicines/editor/saveDraft';
 import { draftStep, stepForm } from 'domain/medicines/editor/stepForm';
-import { setPause, stopMedicine } from 'domain/medicines/halts';
+import { setPause, stopMedicine } from 'domain/medicines/stopOrPause';
 import { currentRegimen, currentState, plansOf, unsavedPlan } from 'domain/medicines/plan';
 import type { Pause } from 'domain/medicines/regimen';
 import { isActive } from 'domain/medicines/schedule';
 import type { Actor, Role } from 'domain/records/recordType';
 import { type Change, type RecordOf, recordType, type TypeName } from 'domain/records/registry';
-import { settle } from 'domain/records/settle';
+import { resolveConflict } from 'domain/records/resolveConflict';
 import type { Write } from 'domain/records/writes';
 import { planReminders } from 'domain/reminders/plan';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
@@ -41,7 +41,7 @@ export function step(from: string, typed: Partial<MedicineValues>) {
 /** One person's device with one medicine on it: the real rules, with no database or screens. */
 export class MedicineDevice {
     readonly actor: Actor;
-    readonly held = new Map<string, Change>();
+    readonly existing = new Map<string, Change>();
     zone = 'Europe/Madrid';
     now = instantAt('2027-01-11', '06:00', this.zone);
     /** The questions that the last save put, with what each was about. */
@@ -58,7 +58,7 @@ export class MedicineDevice {
     }
 
     list<Name extends TypeName>(name: Name) {
-        const live = [...this.held.values()].filter(
+        const live = [...this.existing.values()].filter(
             ({ type, record }) => type === name && !record.deleted,
         );
         return live.map(({ record }) => record as RecordOf<Name>);
@@ -84,20 +84,23 @@ export class MedicineDevice {
         for (const { type, id, fields } of writes) {
             const [updatedAt, updatedBy] = [this.now.toISOString(), this.actor.id];
             const { createdAt = updatedAt, createdBy = updatedBy } =
-                this.held.get(type + id)?.record ?? {};
+                this.existing.get(type + id)?.record ?? {};
             const body = fields
                 ? recordType(type).fields.parse(fields)
                 : { deleted: true as const };
             const envelope = { id, patientId: '', createdAt, createdBy, updatedAt, updatedBy };
-            this.held.set(type + id, { type, record: { ...body, ...envelope } });
+            this.existing.set(type + id, { type, record: { ...body, ...envelope } });
         }
     }
 
     syncWith(other: MedicineDevice) {
-        for (const [key, change] of other.held) {
-            this.held.set(key, { ...change, record: settle(change, this.held.get(key)?.record) });
+        for (const [key, change] of other.existing) {
+            this.existing.set(key, {
+                ...change,
+                record: resolveConflict(change, this.existing.get(key)?.record),
+            });
         }
-        for (const [key, change] of this.held) other.held.set(key, change);
+        for (const [key, change] of this.existing) other.existing.set(key, change);
     }
 
     /** A question that has no answer here fails the test. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 
-import { AREAS } from 'server/areas';
+import { MODULES } from 'server/modules';
 import { buildServer } from 'server/buildServer';
 import { openDatabase } from 'server/db/database';
 import { migrateDatabase } from 'server/db/migrate';
@@ -56,7 +56,7 @@ export async function startTestServer({ portal = false } = {}) {
 
     return {
         ...parts,
-        areas: AREAS,
+        modules: MODULES,
         url,
         databaseUrl: throwaway.url,
         inbox,

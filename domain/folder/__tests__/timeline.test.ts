@@ -1,4 +1,4 @@
-import { happeningsIn } from '../timeline';
+import { timelineItemsIn } from '../timeline';
 
 const at = (time) => `2027-01-07T${time}:00.000Z`;
 
@@ -9,7 +9,7 @@ function dose(id, due, status = 'done', done = due) {
 }
 
 const lines = (entries, cutShort = false) =>
-    happeningsIn(entries, cutShort).map(({ record, alongWith }) =>
+    timelineItemsIn(entries, cutShort).map(({ record, alongWith }) =>
         [record, ...alongWith].map(({ id }) => id).join(' + '),
     );
 

@@ -84,10 +84,14 @@ test('opening a reading and saving it untouched changes nothing', () => {
     const instant = fc.constantFrom('2026-10-25T01:30:07.000Z', takenAt);
     fc.assert(
         fc.property(result, instant, (value, at) => {
-            const held = { kind: 'lab', values: { test: 'TSH', value, unit: 'mU/L' }, takenAt: at };
-            expect(readingFormSchema({ ...held, zone, now }).parse(formOf(held, zone))).toEqual(
-                held,
-            );
+            const existing = {
+                kind: 'lab',
+                values: { test: 'TSH', value, unit: 'mU/L' },
+                takenAt: at,
+            };
+            expect(
+                readingFormSchema({ ...existing, zone, now }).parse(formOf(existing, zone)),
+            ).toEqual(existing);
         }),
         { seed: 6 },
     );

@@ -1,7 +1,7 @@
 import { at, MedicineDevice, step } from 'test/support/medicineDevice';
 
 import { blankValues, medicineForm } from '../editor/medicineForm';
-import { haltForm } from '../haltForm';
+import { stopOrPauseForm } from '../stopOrPauseForm';
 
 const TODAY = '2027-01-11';
 const FILLED = { ...blankValues(TODAY), name: 'Aspirin', amount: '1', ...at('08:00') };
@@ -83,7 +83,7 @@ test('what was typed in a field that is now hidden does not hold up the save', (
 test('a pause needs a reason, and an end after its start', () => {
     const pause = { from: TODAY, resumeOn: '', note: '' };
     const refused = (typed: object) =>
-        Object.keys(messages(haltForm(TODAY).safeParse({ ...pause, ...typed })));
+        Object.keys(messages(stopOrPauseForm(TODAY).safeParse({ ...pause, ...typed })));
     expect(refused({})).toEqual(['why']);
     expect(refused({ why: 'other', resumeOn: TODAY })).toEqual(['resumeOn', 'note']);
     expect(refused({ why: 'advised' })).toEqual([]);

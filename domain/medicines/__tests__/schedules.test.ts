@@ -90,7 +90,7 @@ describe('a medicine added at 15:00', () => {
 
     test('is not saved when the person goes back from the question', async () => {
         await phone.on('2027-01-11 15:00').enter({}, { pastDoses: undefined });
-        expect(phone.held.size).toBe(0);
+        expect(phone.existing.size).toBe(0);
     });
 });
 

@@ -1,4 +1,4 @@
-import { undo } from 'domain/agenda/acts';
+import { undo } from 'domain/agenda/commands';
 import { datesFrom } from 'domain/time/calendar';
 import { at, MEDICINE_ID, MedicineDevice, step } from 'test/support/medicineDevice';
 

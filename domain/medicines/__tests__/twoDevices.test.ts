@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import { isOpen, OVERDUE_FROM } from 'domain/agenda/status';
 import type { Role } from 'domain/records/recordType';
 import { planReminders } from 'domain/reminders/plan';
@@ -227,10 +227,11 @@ async function play(secondRole: Role, turns: Turn[]) {
         }
         const party = parties[one.device];
         const before = party.planned();
-        const endsAHalt = !isActive(party.state) || one.does === 'pause' || one.does === 'resume';
+        const endsAnInterruption =
+            !isActive(party.state) || one.does === 'pause' || one.does === 'resume';
         const wasTold = await party.perform(one);
 
-        if (someGapShrank(party, before, endsAHalt)) expect(wasTold).toBe(true);
+        if (someGapShrank(party, before, endsAnInterruption)) expect(wasTold).toBe(true);
         expectSamePast(party, before, now);
         expectSound(party);
     }

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import { doseOccurrence } from 'domain/agenda/expand';
 import { put, type Write } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';

@@ -10,11 +10,11 @@ import { planFields } from '../records';
 const zone = 'Europe/Madrid';
 
 /** The task after a plan is saved on a day of January 2027, whose 4th is a Monday. */
-function taskAfter(plan, [day, time], heldTask = null) {
+function taskAfter(plan, [day, time], existingTask = null) {
     const now = instantAt(`2027-01-${day}`, time, zone);
-    const context = { patientId: 'patient', zone, now, taskTitle: 'Walk', heldTask };
+    const context = { patientId: 'patient', zone, now, taskTitle: 'Walk', existingTask };
     const write = planWrites(planFields.parse(plan), context).find(({ type }) => type === 'tasks');
-    return write ? { ...taskFields.parse(write.fields), id: write.id } : heldTask;
+    return write ? { ...taskFields.parse(write.fields), id: write.id } : existingTask;
 }
 
 const dueTimes = (task) =>

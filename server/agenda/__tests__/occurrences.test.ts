@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { confirm, leaveOut, undo } from 'domain/agenda/acts';
+import { confirm, leaveOut, undo } from 'domain/agenda/commands';
 import { occurrenceFields } from 'domain/agenda/occurrence';
-import { stopMedicine } from 'domain/medicines/halts';
+import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
 import { put, remove } from 'domain/records/writes';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
@@ -93,16 +93,16 @@ it('counts a dose as newly missed when its confirmation is undone after a review
 });
 
 it.each([
-    ['after', (acts) => acts],
-    ['before', (acts) => acts.reverse()],
+    ['after', (logEntries) => logEntries],
+    ['before', (logEntries) => logEntries.reverse()],
 ])('keeps a confirmation that arrives %s a professional’s removal', async (_, inOrder) => {
     server.clock.set(at('09:00'));
     const confirmed = { ...confirm(dose, at('08:05')).fields, updatedAt: at('08:05') };
-    for (const act of inOrder([
+    for (const logEntry of inOrder([
         () => seed(nurse, patientId, leaveOut(dose), remove('medicines', medicine.id)),
         () => patient.api.put(`${path}/${dose.id}`, confirmed),
     ])) {
-        await act();
+        await logEntry();
     }
     expect(await list()).toMatchObject([
         { status: 'done', title: 'Aspirin', updatedBy: patientId },
@@ -162,7 +162,7 @@ it('moves a series of tasks with the patient’s zone', async () => {
     expect((await list({ topic: walk.id }))[1].dueAt).toBe(at('12:00', 1).toISOString());
 });
 
-it('pages acts and generated occurrences as one list', async () => {
+it('pages log entries and generated occurrences as one list', async () => {
     const confirmed = [0, 1, 2, 3, 4, 9, 20].flatMap((count) => medicine.dosesOn(day(count)));
     await seed(patient, patientId, ...confirmed.map((one) => confirm(one, new Date(one.dueAt))));
     const paged = [];

@@ -50,9 +50,12 @@ test('a medicine is pulled as it was pushed, unless it is asked for as stored', 
 test('a medicine is pulled again when the app changes its regimen, or deletes it', async () => {
     const id = randomUUID();
     const first = await sync(patient, 0, change('medicines', id, ASPIRIN));
-    const [held] = pulled(first, 'regimens');
-    const regimen = { ...held.regimen, dosing: { ...held.regimen.dosing, strength: '75 mg' } };
-    const edit = { ...held, regimen, replaces: held.regimen, from: server.clock.now() };
+    const [existing] = pulled(first, 'regimens');
+    const regimen = {
+        ...existing.regimen,
+        dosing: { ...existing.regimen.dosing, strength: '75 mg' },
+    };
+    const edit = { ...existing, regimen, replaces: existing.regimen, from: server.clock.now() };
     await syncAs(patient, patient, { changes: [change('regimens', randomUUID(), edit)] });
 
     const next = () => sync(patient, first.until);

@@ -82,11 +82,11 @@ test('when the server’s clock goes back, edits still win and readers still get
 
 test('each refused change is named with its reason, and the rest are stored', async () => {
     const [phone, tablet] = [await device(), await device()];
-    const [held, good] = [weight(82), weight(81)];
-    await phone(held);
+    const [existing, good] = [weight(82), weight(81)];
+    await phone(existing);
 
     const reply = await phone(
-        edit(held, 900, '2026-02-02T08:00:00.000Z'),
+        edit(existing, 900, '2026-02-02T08:00:00.000Z'),
         { ...weight(80), type: 'horoscopes' },
         weight(80, { id: 'not-a-uuid' }),
         weight(80, { takenAt: '9999-01-01T00:00:00.000Z' }),
@@ -98,8 +98,8 @@ test('each refused change is named with its reason, and the rest are stored', as
         'id',
         'takenAt',
     ]);
-    expect(reply.changes).toEqual([held]);
-    expect((await tablet()).changes).toEqual([held, good]);
+    expect(reply.changes).toEqual([existing]);
+    expect((await tablet()).changes).toEqual([existing, good]);
 });
 
 test('two versions of one record in a request leave the later', async () => {

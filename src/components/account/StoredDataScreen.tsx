@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Bullets, Card, goBack, Screen } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 
-const TOPICS = ['what', 'who', 'where', 'howLong'] as const;
+const SECTIONS = ['what', 'who', 'where', 'howLong'] as const;
 
 export function StoredDataScreen(): ReactNode {
     const { t } = useTranslation('account', { keyPrefix: 'privacy' });
     const { role } = useSession().user;
     return (
         <Screen title={t('title')} onBack={() => goBack('/account')}>
-            {TOPICS.map((topic) => (
-                <Card key={topic} title={t(`${topic}.title`)}>
-                    <Bullets items={t(`${topic}.${role}`, { returnObjects: true })} />
+            {SECTIONS.map((section) => (
+                <Card key={section} title={t(`${section}.title`)}>
+                    <Bullets items={t(`${section}.${role}`, { returnObjects: true })} />
                 </Card>
             ))}
         </Screen>

@@ -13,7 +13,7 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatFacts } from 'src/locales/format';
 
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     plan: MedicinePlan;
@@ -32,7 +32,7 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
     const { records, viewer, zone } = useFolder();
     const router = useFolderRouter();
     const dialog = useDialog();
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
     const { medicine } = plan;
     const worded = {
         context: medicine.kind === 'drug' ? ('drug' as const) : undefined,
@@ -47,7 +47,7 @@ function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): R
         const { atMaximum, waitUntil, isSameTap } = usageOf(before, limits, at);
         if (isSameTap) return;
         const use = recordUse(randomUUID(), medicine, currentRegimen(plan, at).dosing, at, zone);
-        await saveActs([use], t('asNeeded.saved', worded));
+        await saveWithUndo([use], t('asNeeded.saved', worded));
         if (!atMaximum && !waitUntil) return;
         const wantsHelp = await dialog.confirm({
             title: t(atMaximum ? 'asNeeded.overMaximum' : 'asNeeded.tooSoon'),

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { leaveOut } from 'domain/agenda/acts';
+import { leaveOut } from 'domain/agenda/commands';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Task } from 'domain/agenda/task';
 import { put, remove } from 'domain/records/writes';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     task: Task;
@@ -22,7 +22,7 @@ export function DeleteTaskButton({ task, occurrence, onDeleted }: Props): ReactN
     const { records } = useFolder();
     const dialog = useDialog();
     const toast = useToast();
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
     const words = t('task.delete', { returnObjects: true, title: task.title });
 
     const isSeries = task.repeatRule !== null;
@@ -45,7 +45,7 @@ export function DeleteTaskButton({ task, occurrence, onDeleted }: Props): ReactN
             await records.save(remove('tasks', task.id));
             toast(words.done, { undo: () => records.save(put('tasks', task.id, task)) });
         } else {
-            await saveActs([leaveOut(chosen)], words.done);
+            await saveWithUndo([leaveOut(chosen)], words.done);
         }
         onDeleted();
     });

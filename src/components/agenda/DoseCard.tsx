@@ -50,7 +50,7 @@ export function DoseRows({ doses, now }: Props): ReactNode {
     );
 }
 
-// Any act expands the day afresh, so only a comparison by value spares the rows that it left alone.
+// Any log entry expands the day afresh, so only a comparison by value spares the rows that it left alone.
 const DoseRow = memo(function DoseRow({ dose, status }: { dose: Occurrence; status?: Status }) {
     return (
         <OccurrenceRow

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { undo } from 'domain/agenda/acts';
+import { undo } from 'domain/agenda/commands';
 import { canConfirm } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';

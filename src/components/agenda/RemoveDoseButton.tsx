@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { leaveOut, undo } from 'domain/agenda/acts';
+import { leaveOut, undo } from 'domain/agenda/commands';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isAhead } from 'domain/agenda/status';
 import { Button, useCommand, useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     dose: Occurrence;
@@ -20,11 +20,11 @@ export function RemoveDoseButton({ dose, now, onRemoved }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const { records } = useFolder();
     const dialog = useDialog();
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
     const { action, restore, done, ...question } = t('dose.remove', { returnObjects: true });
     const remove = useCommand(async () => {
         if (!(await dialog.confirm({ ...question, danger: true }))) return;
-        await saveActs([leaveOut(dose)], done);
+        await saveWithUndo([leaveOut(dose)], done);
         onRemoved();
     });
     const putBack = useCommand(() => records.save(undo(dose)));

@@ -8,7 +8,7 @@ import { amountWords } from 'src/features/medicines/doseWords';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
-import { ActRecord } from './ActRecord';
+import { OutcomeDetails } from './OutcomeDetails';
 import { OccurrencePicture } from './OccurrencePicture';
 
 interface Props {
@@ -33,7 +33,7 @@ export function SingleDose({ dose, now }: Props): ReactNode {
             </Inline>
             {dose.instructions ? <Text>{dose.instructions}</Text> : null}
             <Column gap="sm">
-                <ActRecord occurrence={dose} now={now} />
+                <OutcomeDetails occurrence={dose} now={now} />
                 {isListed && (
                     <Row
                         icon="information-circle-outline"

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { skip } from 'domain/agenda/acts';
-import { skipForm } from 'domain/agenda/actForms';
+import { skip } from 'domain/agenda/commands';
+import { skipForm } from 'domain/agenda/outcomeForms';
 import { type Occurrence, SKIP_REASONS } from 'domain/agenda/occurrence';
 import { Banner, InputField, RadioField, SaveButton, Sheet, useSaveForm } from 'src/components/ui';
 import { wordedFor } from 'src/features/agenda/words';
 
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     occurrences: Occurrence[];
@@ -17,13 +17,13 @@ interface Props {
 
 export function SkipSheet({ occurrences, onClose, onSaved }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
     const form = useSaveForm({
         schema: skipForm,
         defaultValues: { reason: '', note: '' },
         onSave: async ({ reason, note }) => {
-            const acts = occurrences.map((one) => skip(one, reason, note || null));
-            await saveActs(acts, t('skip.saved'));
+            const logEntries = occurrences.map((one) => skip(one, reason, note || null));
+            await saveWithUndo(logEntries, t('skip.saved'));
             onSaved();
         },
     });

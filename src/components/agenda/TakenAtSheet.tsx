@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from 'domain/agenda/day';
-import { takenAtForm } from 'domain/agenda/actForms';
+import { takenAtForm } from 'domain/agenda/outcomeForms';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { addDays } from 'domain/time/calendar';
 import { localDate, localTime } from 'domain/time/zone';

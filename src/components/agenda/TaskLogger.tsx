@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirm, undo } from 'domain/agenda/acts';
-import { outcomeForm } from 'domain/agenda/actForms';
+import { confirm, undo } from 'domain/agenda/commands';
+import { outcomeForm } from 'domain/agenda/outcomeForms';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen, needsLogger, statusAt } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
@@ -14,7 +14,7 @@ import { loggerPath } from 'src/features/agenda/paths';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { SkipSheet } from './SkipSheet';
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     /** Absent when a task was deleted after this occurrence was done. */
@@ -28,7 +28,7 @@ export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode 
     const { t } = useTranslation('agenda');
     const { records, zone } = useFolder();
     const router = useFolderRouter();
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
     const [skipping, setSkipping] = useState(false);
     const reopen = useCommand(() => records.save(undo(occurrence)).then(onDone));
     const form = useSaveForm({
@@ -36,7 +36,7 @@ export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode 
         defaultValues: { note: '' },
         onSave: async ({ note }) => {
             const done = confirm(occurrence, new Date(), { note: note || null });
-            await saveActs([done], t('take.saved', { name: occurrence.title }));
+            await saveWithUndo([done], t('take.saved', { name: occurrence.title }));
             onDone();
         },
     });

@@ -12,7 +12,7 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatDateTime } from 'src/locales/format';
 
-import { ActRecord } from './ActRecord';
+import { OutcomeDetails } from './OutcomeDetails';
 import { LoggedRecordRow } from './LoggedRecordRow';
 import { OccurrenceRow } from './OccurrenceRow';
 import { TaskLogger } from './TaskLogger';
@@ -55,7 +55,7 @@ function TaskOn({ date, taskId }: { date: string; taskId: string }): ReactNode {
                                 detail={task && repeatWords(task)}
                                 status={statusAt(shown, now)}
                             />
-                            <ActRecord occurrence={shown} now={now} />
+                            <OutcomeDetails occurrence={shown} now={now} />
                             <LoggedRecordRow occurrence={shown} />
                         </Column>
                         {task && <TaskPlanCard task={task} occurrence={shown} onDeleted={close} />}

@@ -1,7 +1,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import { confirmTakenAt } from 'domain/agenda/acts';
+import { confirmTakenAt } from 'domain/agenda/commands';
 import { canConfirm, isEarly, takenTooClose } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { useDialog } from 'src/components/ui';
@@ -9,7 +9,7 @@ import { useFolder } from 'src/context/folder';
 import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
 import { formatDuration, formatList } from 'src/locales/format';
 
-import { useUndoableActs } from './useUndoableActs';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 /** Without `takenAt` it is now. Resolves to whether anything was saved. */
 type Confirm = (doses: Occurrence[], nearby: Occurrence[], takenAt?: Date) => Promise<boolean>;
@@ -19,7 +19,7 @@ export function useConfirm(): Confirm {
     const { t } = useTranslation(['agenda', 'common']);
     const { records } = useFolder();
     const dialog = useDialog();
-    const saveActs = useUndoableActs();
+    const saveWithUndo = useSaveWithUndo();
 
     function questionAbout(dose: Occurrence, nearby: Occurrence[], takenAt: Date, now: Date) {
         const close = takenTooClose(dose, takenAt, nearby);
@@ -46,11 +46,11 @@ export function useConfirm(): Confirm {
             if (!(await dialog.confirm(question))) return false;
         }
 
-        const acts = doses.map((dose) => confirmTakenAt(dose, takenAt, now));
+        const logEntries = doses.map((dose) => confirmTakenAt(dose, takenAt, now));
         const name = formatList(doses.map(occurrenceTitle));
         // Undoing a corrected time would take back the whole confirmation.
-        if (doses.some(({ status }) => status === 'done')) await records.save(...acts);
-        else await saveActs(acts, t('take.saved', { ...wordedFor(doses), name }));
+        if (doses.some(({ status }) => status === 'done')) await records.save(...logEntries);
+        else await saveWithUndo(logEntries, t('take.saved', { ...wordedFor(doses), name }));
         // The dose is saved, whether or not the device can vibrate.
         notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
         return true;

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Happening } from 'domain/folder/timeline';
+import type { TimelineItem } from 'domain/folder/timeline';
 import { urgencyOf } from 'domain/measurements/urgency';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
@@ -11,7 +11,7 @@ import { formatFacts, formatRelativeDay, formatTime } from 'src/locales/format';
 
 import { UrgencyChip } from '../measurements/UrgencyChip';
 import { Row, Section, Text } from '../ui';
-import { useHappeningWords } from './useHappeningWords';
+import { useTimelineItemWords } from './useTimelineItemWords';
 
 interface Props {
     timeline: Timeline;
@@ -22,9 +22,9 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
     const { t } = useTranslation('folder');
     const { zone } = useFolder();
     const router = useFolderRouter();
-    const wordsOf = useHappeningWords(timeline.medicines);
+    const wordsOf = useTimelineItemWords(timeline.medicines);
 
-    function timeOf({ type, record, at }: Happening): string {
+    function timeOf({ type, record, at }: TimelineItem): string {
         const time = formatTime(at, zone);
         if (type === 'occurrences' && !record.dose?.asNeeded) return t('line.planned', { time });
         // A questionnaire is due on a day, not at a time.
@@ -32,16 +32,16 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
     }
 
     const days = new Map<string, ReactNode[]>();
-    for (const happening of timeline.happenings) {
-        const { type, record, at } = happening;
-        const { fact, text, path, ...row } = wordsOf(happening);
+    for (const item of timeline.items) {
+        const { type, record, at } = item;
+        const { fact, text, path, ...row } = wordsOf(item);
         const date = localDate(at, zone);
         days.set(date, [
             ...(days.get(date) ?? []),
             <Row
                 key={type + record.id}
                 {...row}
-                detail={formatFacts(timeOf(happening), fact)}
+                detail={formatFacts(timeOf(item), fact)}
                 trailing={
                     type === 'measurements' && urgencyOf(record) && <UrgencyChip reading={record} />
                 }

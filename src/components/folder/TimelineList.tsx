@@ -37,7 +37,7 @@ export function TimelineList({ filter, today }: Props): ReactNode {
                             onPress={() => setLimit(limit + PAGE.further)}
                         />
                     )}
-                    {!timeline.more && !timeline.happenings.length && (
+                    {!timeline.more && !timeline.items.length && (
                         <EmptyState
                             icon="folder-open-outline"
                             {...t('timeline.empty', { returnObjects: true })}

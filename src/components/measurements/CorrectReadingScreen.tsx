@@ -13,15 +13,19 @@ import { ReadingEditor } from './ReadingEditor';
 export function CorrectReadingScreen(): ReactNode {
     const { records } = useFolder();
 
-    async function save(held: Measurement, corrected: TimedReading): Promise<void> {
-        await records.save(put('measurements', held.id, { ...held, ...corrected }));
-        goBack(readingPath(held));
+    async function save(existing: Measurement, corrected: TimedReading): Promise<void> {
+        await records.save(put('measurements', existing.id, { ...existing, ...corrected }));
+        goBack(readingPath(existing));
     }
 
     return (
         <AddressedReading>
-            {(held) => (
-                <ReadingEditor kind={held.kind} held={held} onSave={(next) => save(held, next)} />
+            {(existing) => (
+                <ReadingEditor
+                    kind={existing.kind}
+                    existing={existing}
+                    onSave={(next) => save(existing, next)}
+                />
             )}
         </AddressedReading>
     );

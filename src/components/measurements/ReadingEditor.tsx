@@ -15,16 +15,16 @@ import { ValueFields } from './ValueFields';
 interface Props {
     kind: MeasurementKind;
     /** The reading to correct. */
-    held?: Measurement;
+    existing?: Measurement;
     onSave: (reading: TimedReading) => Promise<void>;
 }
 
-export function ReadingEditor({ kind, held, onSave }: Props): ReactNode {
+export function ReadingEditor({ kind, existing, onSave }: Props): ReactNode {
     const { t } = useTranslation('measurements');
     const { zone } = useFolder();
     const now = useNow();
     const [start] = useState(() => {
-        const reading = held ?? { kind, takenAt: now.toISOString() };
+        const reading = existing ?? { kind, takenAt: now.toISOString() };
         const schema = readingFormSchema({ ...reading, zone, now: () => new Date() });
         return { schema, defaultValues: formOf(reading, zone) };
     });
@@ -42,7 +42,7 @@ export function ReadingEditor({ kind, held, onSave }: Props): ReactNode {
     return (
         <Screen
             title={t(`kinds.${kind}`)}
-            eyebrow={t(held ? 'entry.correcting' : 'entry.adding')}
+            eyebrow={t(existing ? 'entry.correcting' : 'entry.adding')}
             onBack={() => goBack('/health')}
             footer={<SaveButton form={form} label={t('entry.save')} />}
         >

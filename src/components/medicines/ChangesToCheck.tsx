@@ -5,9 +5,9 @@ import { Button, Card, Column, useCommand } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
-import { AdviceToCheck } from './news/AdviceToCheck';
-import { ChangeToCheck } from './news/ChangeToCheck';
-import { DeletionToCheck } from './news/DeletionToCheck';
+import { AdviceToCheck } from './updates/AdviceToCheck';
+import { ChangeToCheck } from './updates/ChangeToCheck';
+import { DeletionToCheck } from './updates/DeletionToCheck';
 
 /** What the care team changed, and any changes that crossed, until the reader says they saw it. */
 export function ChangesToCheck(): ReactNode {

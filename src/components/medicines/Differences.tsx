@@ -12,9 +12,9 @@ interface Props {
 export function Differences({ differences }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const styles = useStyles();
-    return differences.map(({ topic, before, after }) => (
-        <Column key={topic} gap="xs">
-            <Text variant="label">{topic}</Text>
+    return differences.map(({ aspect, before, after }) => (
+        <Column key={aspect} gap="xs">
+            <Text variant="label">{aspect}</Text>
             <Grid minWidth={130} gap="sm">
                 <Column gap="none" style={[styles.side, styles.before]}>
                     <Text variant="caption">{t('changes.before')}</Text>

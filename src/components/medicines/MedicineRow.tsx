@@ -41,7 +41,7 @@ export function MedicineRow({ plan, check, counted, now }: Props): ReactNode {
     if (!isActive(state)) return <Row {...shared} detail={stateWords(plan, now)} />;
 
     const ahead = outlookWords(regimen, zone, localDate(now, zone));
-    const supply = counted && supplyOutlook(plan, counted.supply, counted.acts, now);
+    const supply = counted && supplyOutlook(plan, counted.supply, counted.logEntries, now);
     const chips = (
         <>
             {(state === 'paused' || state === 'upcoming') && (

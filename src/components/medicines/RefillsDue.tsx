@@ -19,7 +19,7 @@ export function RefillsDue({ now }: { now: Date }): ReactNode {
     return plans?.map((plan) => {
         const { id, name } = plan.medicine;
         const counted = supplies?.get(id);
-        const outlook = counted && supplyOutlook(plan, counted.supply, counted.acts, now);
+        const outlook = counted && supplyOutlook(plan, counted.supply, counted.logEntries, now);
         if (!outlook?.refillDue || !isActive(currentState(plan, now))) return null;
         return (
             <Row

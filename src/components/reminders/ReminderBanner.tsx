@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Text, useCommand } from 'src/components/ui';
 import { useDevice } from 'src/context/device';
 import { useObservable } from 'src/context/useObservable';
-import { useReminderKeeper } from 'src/features/reminders/reminderKeeper';
+import { useReminderScheduler } from 'src/features/reminders/reminderScheduler';
 
 /** Says why reminders will not come, and leads to where that is put right. */
 export function ReminderBanner(): ReactNode {
     const { t } = useTranslation('reminders');
     const { notifier } = useDevice();
-    const keeper = useReminderKeeper();
-    const obstacle = useObservable(keeper.obstacle);
+    const scheduler = useReminderScheduler();
+    const obstacle = useObservable(scheduler.obstacle);
     const fix = useCommand(async () => {
         if (obstacle === 'undecided') await notifier.requestPermission();
         if (obstacle === 'denied') await notifier.openSettings?.();
         if (obstacle === 'inexact') await notifier.exactAlarms?.openSettings();
-        await keeper.renew();
+        await scheduler.renew();
     });
 
     const icon = 'notifications-off-outline';
@@ -36,7 +36,7 @@ export function ReminderBanner(): ReactNode {
 export function BrowserReminderNote(): ReactNode {
     const { t } = useTranslation('reminders');
     const { notifier } = useDevice();
-    const obstacle = useObservable(useReminderKeeper().obstacle);
+    const obstacle = useObservable(useReminderScheduler().obstacle);
     if (obstacle || notifier.openSettings) return null;
     return (
         <Text variant="caption" align="center">

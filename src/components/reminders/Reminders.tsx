@@ -2,7 +2,10 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { useSession } from 'src/context/account/AccountProvider';
 import { useDevice } from 'src/context/device';
-import { createReminderKeeper, ReminderKeeperContext } from 'src/features/reminders/reminderKeeper';
+import {
+    createReminderScheduler,
+    ReminderSchedulerContext,
+} from 'src/features/reminders/reminderScheduler';
 
 import { ReminderTaps } from './ReminderTaps';
 
@@ -13,14 +16,14 @@ interface Props {
 export function Reminders({ children }: Props): ReactNode {
     const device = useDevice();
     const session = useSession();
-    const keeper = useMemo(() => createReminderKeeper(device, session), [device, session]);
-    useEffect(() => keeper.start(), [keeper]);
+    const scheduler = useMemo(() => createReminderScheduler(device, session), [device, session]);
+    useEffect(() => scheduler.start(), [scheduler]);
 
     return (
-        <ReminderKeeperContext value={keeper}>
+        <ReminderSchedulerContext value={scheduler}>
             {children}
             {/* After the navigator, so that the tap which started the app has somewhere to go. */}
             <ReminderTaps />
-        </ReminderKeeperContext>
+        </ReminderSchedulerContext>
     );
 }

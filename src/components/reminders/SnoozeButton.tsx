@@ -5,7 +5,7 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import { SNOOZE_FOR } from 'domain/clinical/agenda';
 import { Button, useCommand } from 'src/components/ui';
 import { useObservable } from 'src/context/useObservable';
-import { canRemind, useReminderKeeper } from 'src/features/reminders/reminderKeeper';
+import { canRemind, useReminderScheduler } from 'src/features/reminders/reminderScheduler';
 import { formatDuration } from 'src/locales/format';
 
 import { useSnooze } from './useSnooze';
@@ -18,7 +18,7 @@ interface Props {
 /** Absent when the reminder that it promises could not be shown. */
 export function SnoozeButton({ occurrences, onSnoozed }: Props): ReactNode {
     const { t } = useTranslation('reminders');
-    const obstacle = useObservable(useReminderKeeper().obstacle);
+    const obstacle = useObservable(useReminderScheduler().obstacle);
     const snooze = useSnooze();
     const command = useCommand(() => snooze(occurrences).then(onSnoozed));
 

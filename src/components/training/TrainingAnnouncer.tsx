@@ -12,7 +12,7 @@ import { useTraining } from 'src/features/training/useTrainer';
 import { formatFacts } from 'src/locales/format';
 
 /** A heart that hovers at the zone's edge should not keep a screen reader talking. */
-const SETTLE = 3 * SECOND;
+const DEBOUNCE = 3 * SECOND;
 
 /** Tells a screen reader of each change of phase or zone, and not of every beat. */
 export function TrainingAnnouncer(): ReactNode {
@@ -30,7 +30,7 @@ export function TrainingAnnouncer(): ReactNode {
         : '';
 
     useEffect(() => {
-        const timer = setTimeout(() => setSpoken(words), words ? SETTLE : 0);
+        const timer = setTimeout(() => setSpoken(words), words ? DEBOUNCE : 0);
         return () => clearTimeout(timer);
     }, [words]);
     useAnnouncement(spoken);

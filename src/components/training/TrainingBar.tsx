@@ -11,7 +11,7 @@ import { formatFacts, formatStopwatch } from 'src/locales/format';
 
 import { ZONE_LOOKS } from './zoneLooks';
 
-const HELD = { fill: 'warningTint', ink: 'warning', icon: 'pause-circle' } as const;
+const EXISTING = { fill: 'warningTint', ink: 'warning', icon: 'pause-circle' } as const;
 
 /** The way back to a session from any other screen. */
 export function TrainingBar(): ReactNode {
@@ -26,7 +26,7 @@ export function TrainingBar(): ReactNode {
     const { status, activeMs, zone } = training.session;
     const bpm = currentBpm(training.link);
     const standing = bpm === null ? 'none' : standingOf(bpm, zone);
-    const { fill, ink, icon } = status === 'running' ? ZONE_LOOKS[standing] : HELD;
+    const { fill, ink, icon } = status === 'running' ? ZONE_LOOKS[standing] : EXISTING;
     const invitation = t(status === 'interrupted' ? 'live.decide' : 'live.return');
     return (
         <Tappable

@@ -16,8 +16,8 @@ export function usePageArrival(tabTitle: string, inFront: boolean): RefObject<Vi
     useEffect(() => {
         if (!arrived || !(header.current instanceof HTMLElement)) return;
         // A field that focused itself keeps the focus, and so does a link that is still in view.
-        const { activeElement: held, body } = document;
-        if (held !== body && held?.getClientRects().length) return;
+        const { activeElement: existing, body } = document;
+        if (existing !== body && existing?.getClientRects().length) return;
         const title = header.current.querySelector('h1');
         title?.setAttribute('tabindex', '-1');
         title?.focus({ preventScroll: true });

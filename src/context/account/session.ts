@@ -7,7 +7,7 @@ import { openSocket, type Socket } from 'src/api/socket';
 import { postSync } from 'src/api/sync';
 import type { SavedSignIn } from 'src/services/credentials/credentials';
 import type { Device } from 'src/services/device';
-import { startCourier } from 'src/store/messages/courier';
+import { startMessageSender } from 'src/store/messages/messageSender';
 import { openStore, type Store } from 'src/store/store';
 import { startSync, type Sync } from 'src/store/sync/scheduler';
 
@@ -42,7 +42,7 @@ export async function openSession(
     const sync = startSync(store, socket, (patientId, request) =>
         postSync(api, patientId, request),
     );
-    const stopCourier = startCourier(store, socket);
+    const stopMessageSender = startMessageSender(store, socket);
     const stopWaking = device.onWake(() => {
         socket.wake();
         void sync.now();
@@ -50,7 +50,7 @@ export async function openSession(
 
     async function close(): Promise<void> {
         stopWaking();
-        stopCourier();
+        stopMessageSender();
         sync.stop();
         socket.close();
         queries.clear();

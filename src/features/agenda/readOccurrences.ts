@@ -1,4 +1,4 @@
-import { actSpan, type CarePlan, occurrencesOf } from 'domain/agenda/expand';
+import { logSpan, type CarePlan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { readMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import type { FolderReader } from 'src/store/folderReader';
@@ -18,6 +18,6 @@ export async function readOccurrences(
     first: string,
     last: string,
 ): Promise<Occurrence[]> {
-    const acts = await records.list('occurrences', actSpan(first, last));
-    return occurrencesOf(plan, acts, first, last);
+    const logEntries = await records.list('occurrences', logSpan(first, last));
+    return occurrencesOf(plan, logEntries, first, last);
 }

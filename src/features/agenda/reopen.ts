@@ -1,8 +1,8 @@
-import { undo } from 'domain/agenda/acts';
+import { undo } from 'domain/agenda/commands';
 import type { FolderRecords } from 'src/store/store';
 
-/** Takes back acts that were just saved. They are read again for the taps that saving gave them. */
-export async function reopen(records: FolderRecords, acts: { id: string }[]): Promise<void> {
-    const saved = await Promise.all(acts.map(({ id }) => records.get('occurrences', id)));
-    await records.save(...saved.filter((act) => act !== null).map(undo));
+/** Takes back log entries that were just saved. They are read again for the taps that saving gave them. */
+export async function reopen(records: FolderRecords, logEntries: { id: string }[]): Promise<void> {
+    const saved = await Promise.all(logEntries.map(({ id }) => records.get('occurrences', id)));
+    await records.save(...saved.filter((logEntry) => logEntry !== null).map(undo));
 }

@@ -1,7 +1,7 @@
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import type { Task } from 'domain/agenda/task';
 import { taskOccurrences } from 'domain/agenda/taskSeries';
-import { withActs } from 'domain/agenda/withActs';
+import { withLogEntries } from 'domain/agenda/withLogEntries';
 import { calendarDate } from 'domain/input/fields';
 import type { Write } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
@@ -37,12 +37,12 @@ export async function taskCompletion(
     const date = calendarDate.safeParse(logged.date).data ?? localDate(at, zone);
     const tasks = (await records.list('tasks')).filter((task) => asksFor(task, logged));
     const planned = tasks.flatMap((task) => taskOccurrences(task, [date], zone));
-    const held = await Promise.all(planned.map(({ id }) => records.get('occurrences', id)));
-    const acts = held.filter((act) => act !== null);
-    if (acts.some((act) => act.recordId === recordId)) return [];
+    const existing = await Promise.all(planned.map(({ id }) => records.get('occurrences', id)));
+    const logEntries = existing.filter((logEntry) => logEntry !== null);
+    if (logEntries.some((logEntry) => logEntry.recordId === recordId)) return [];
 
     const distance = (dueAt: string): number => Math.abs(Date.parse(dueAt) - Date.parse(at));
-    return withActs(planned, acts)
+    return withLogEntries(planned, logEntries)
         .filter(({ status }) => status !== 'done')
         .sort((a, b) => distance(a.dueAt) - distance(b.dueAt))
         .slice(0, 1)

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { actSpan, occurrencesOf } from 'domain/agenda/expand';
+import { logSpan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Task } from 'domain/agenda/task';
 import { addDays, monthOf } from 'domain/time/calendar';
@@ -19,25 +19,25 @@ export function useTasks(): UseQueryResult<Task[]> {
     return useFolderQuery(['tasks'], ['tasks'], (records) => records.list('tasks'));
 }
 
-/** The plan and the acts are read apart, so that a confirmation rereads only a few days of acts. */
+/** The plan and the log entries are read apart, so that a confirmation rereads only a few days of log entries. */
 export function useOccurrences(first: string, last: string, medicineId?: string): OccurrencesRead {
     const { zone } = useFolder();
-    const slice = { ...actSpan(first, last), topic: medicineId };
+    const slice = { ...logSpan(first, last), groupKey: medicineId };
     const reads = [
         useMedicinePlans(),
         useTasks(),
-        useFolderQuery(['acts', slice], ['occurrences'], (records) =>
+        useFolderQuery(['logEntries', slice], ['occurrences'], (records) =>
             records.list('occurrences', slice),
         ),
     ] as const;
-    const [{ data: medicines }, { data: tasks }, { data: acts }] = reads;
+    const [{ data: medicines }, { data: tasks }, { data: logEntries }] = reads;
 
     const data = useMemo(() => {
-        if (!medicines || !tasks || !acts) return undefined;
+        if (!medicines || !tasks || !logEntries) return undefined;
         const wanted = medicines.filter(({ medicine }) => medicine.id === medicineId);
         const plan = medicineId ? { medicines: wanted, tasks: [] } : { medicines, tasks };
-        return occurrencesOf({ ...plan, zone }, acts, first, last);
-    }, [acts, first, last, medicineId, medicines, tasks, zone]);
+        return occurrencesOf({ ...plan, zone }, logEntries, first, last);
+    }, [logEntries, first, last, medicineId, medicines, tasks, zone]);
 
     return {
         data,

@@ -8,7 +8,7 @@ import type { FolderReader } from 'src/store/folderReader';
 const LATEST = 100;
 
 export function readRecentUses(records: FolderReader, medicineId: string): Promise<Occurrence[]> {
-    return records.list('occurrences', { topic: medicineId, newestFirst: true, limit: LATEST });
+    return records.list('occurrences', { groupKey: medicineId, newestFirst: true, limit: LATEST });
 }
 
 export function useRecentUses(medicineId: string): UseQueryResult<Occurrence[]> {

@@ -1,7 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type DateRange, instantsOf } from 'domain/folder/dateRange';
-import { type Happening, happeningsIn, type Subject, typesAbout } from 'domain/folder/timeline';
+import {
+    type TimelineItem,
+    timelineItemsIn,
+    type Subject,
+    typesAbout,
+} from 'domain/folder/timeline';
 import type { Medicine } from 'domain/medicines/records';
 import { useFolder } from 'src/context/folder';
 import type { FolderReader } from 'src/store/folderReader';
@@ -13,14 +18,17 @@ export interface TimelineFilter extends DateRange {
 }
 
 export interface Timeline {
-    happenings: Happening[];
+    items: TimelineItem[];
     /** For the names of the medicines that the happenings speak of. */
     medicines: Medicine[];
     more: boolean;
 }
 
 /** A questionnaire that has been answered shows as its answers, and no longer as due. */
-async function withoutAnswered(records: FolderReader, all: Happening[]): Promise<Happening[]> {
+async function withoutAnswered(
+    records: FolderReader,
+    all: TimelineItem[],
+): Promise<TimelineItem[]> {
     const answered = await Promise.all(
         all.map(
             async ({ type, record }) => type === 'assignments' && records.get('answers', record.id),
@@ -42,8 +50,8 @@ export function useTimeline(filter: TimelineFilter, limit: number): UseQueryResu
                 records.list('medicines'),
             ]);
             const more = entries.length === limit;
-            const happenings = await withoutAnswered(records, happeningsIn(entries, more));
-            return { happenings, medicines, more };
+            const items = await withoutAnswered(records, timelineItemsIn(entries, more));
+            return { items, medicines, more };
         },
         { keepPrevious: true },
     );

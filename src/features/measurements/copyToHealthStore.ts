@@ -42,17 +42,18 @@ export async function copyToHealthStore(
     for (const id of new Set([...watched, ...Object.keys(ledger)])) {
         const reading = recent.get(id) ?? (await records.get('measurements', id));
         const samples = new Map((reading ? samplesOf(reading) : []).map((one) => [one.type, one]));
-        const held = { ...ledger[id] };
-        const isBehind = (type: SampleType): boolean => held[type] !== samples.get(type)?.version;
+        const existing = { ...ledger[id] };
+        const isBehind = (type: SampleType): boolean =>
+            existing[type] !== samples.get(type)?.version;
         // Once a reading has left the ledger, the store may hold any type of sample for it.
         const forgotten = !ledger[id] && !recent.has(id);
 
         for (const type of forgotten ? allowed : allowed.filter(isBehind)) {
             const sample = samples.get(type);
             const attempt = sample ? healthStore.write(sample) : healthStore.remove(type, id);
-            if (await succeeds(attempt)) held[type] = sample?.version;
+            if (await succeeds(attempt)) existing[type] = sample?.version;
         }
-        if (watched.has(id) || allowed.some(isBehind)) nextLedger[id] = held;
+        if (watched.has(id) || allowed.some(isBehind)) nextLedger[id] = existing;
     }
     await store.values.set(LEDGER, nextLedger);
 }

@@ -1,4 +1,4 @@
-import { undo } from 'domain/agenda/acts';
+import { undo } from 'domain/agenda/commands';
 import type { Measurement } from 'domain/measurements/records';
 import { remove } from 'domain/records/writes';
 import { DAY } from 'domain/time/units';

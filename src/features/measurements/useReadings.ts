@@ -23,8 +23,8 @@ export function useKindOverviews(range: DateRange): UseQueryResult<KindOverview[
     return useFolderQuery(['readings', 'overview', slice], TYPES, async (records) => {
         const readings = await records.list('measurements', slice);
         const sets = comparableSets(readings);
-        const earlier = async (topic: string): Promise<Measurement | undefined> =>
-            (await records.list('measurements', { topic, newestFirst: true, limit: 1 }))[0];
+        const earlier = async (groupKey: string): Promise<Measurement | undefined> =>
+            (await records.list('measurements', { groupKey, newestFirst: true, limit: 1 }))[0];
 
         return Promise.all(
             MEASUREMENT_KINDS.map(async (kind) => {
@@ -43,7 +43,7 @@ export interface Trend {
 }
 
 export function useTrend(kind: MeasurementKind, range: DateRange): UseQueryResult<Trend> {
-    const slice = { ...instantsOf(range, useFolder().zone), topic: kind };
+    const slice = { ...instantsOf(range, useFolder().zone), groupKey: kind };
     return useFolderQuery(
         ['readings', 'trend', slice],
         TYPES,

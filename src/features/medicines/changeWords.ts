@@ -29,14 +29,14 @@ export function gapWords(gap: Gap, zone: string, now: Date): string {
 }
 
 export interface Difference {
-    topic: string;
+    aspect: string;
     before: string;
     after: string;
 }
 
 type Words = (regimen: Regimen, today: string) => string | false | null;
 
-const TOPICS = {
+const ASPECTS = {
     dosing: ({ dosing }) => capitalised(strengthAndDosingWords(dosing)),
     form: ({ dosing }) => formWords(dosing.form),
     firstDay: ({ dosing: { repeat } }) => 'firstDay' in repeat && formatDate(repeat.firstDay),
@@ -53,15 +53,15 @@ export function nameDifferences(changes: RegimenChange[]): Difference[] {
     const [first, ...rest] = changes.flatMap(({ renamed }) => renamed ?? []);
     if (!first) return [];
     const { after } = rest.at(-1) ?? first;
-    return [{ topic: t('changes.topic.name'), before: first.before, after }];
+    return [{ aspect: t('changes.aspect.name'), before: first.before, after }];
 }
 
 export function differencesBetween(before: Regimen, after: Regimen, today: string): Difference[] {
-    return (Object.keys(TOPICS) as (keyof typeof TOPICS)[])
-        .map((topic) => ({
-            topic: t(`changes.topic.${topic}`),
-            before: TOPICS[topic](before, today) || t('changes.none'),
-            after: TOPICS[topic](after, today) || t('changes.none'),
+    return (Object.keys(ASPECTS) as (keyof typeof ASPECTS)[])
+        .map((aspect) => ({
+            aspect: t(`changes.aspect.${aspect}`),
+            before: ASPECTS[aspect](before, today) || t('changes.none'),
+            after: ASPECTS[aspect](after, today) || t('changes.none'),
         }))
         .filter((difference) => difference.before !== difference.after);
 }

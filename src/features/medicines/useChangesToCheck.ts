@@ -4,7 +4,7 @@ import {
     asChange,
     changesToCheck,
     checkOf,
-    newsTo,
+    unseenBy,
     type UncheckedChanges,
 } from 'domain/medicines/changes';
 import type { MedicinePlan } from 'domain/medicines/plan';
@@ -31,19 +31,21 @@ export function useChangesToCheck(): ToCheck {
     const read = useFolderQuery(['changes-to-check'], TYPES, (records) =>
         Promise.all([
             records.list('regimen-checks'),
-            records.list('regimens', { topic: DELETIONS }),
+            records.list('regimens', { groupKey: DELETIONS }),
             records.list('recommendations'),
         ]),
     ).data;
     return useMemo(() => {
         if (!plans || !read) return { changed: [], deleted: [], advised: [], writes: [] };
         const [checks, deletions, recommendations] = read;
-        const isNews = newsTo(viewer, checks);
+        const isUnseen = unseenBy(viewer, checks);
         const changed = changesToCheck(plans, checks, viewer);
-        const deleted = deletions.filter((change) => isNews(change, false));
+        const deleted = deletions.filter((change) => isUnseen(change, false));
         const advised = recommendations.flatMap((recommendation) => {
             const plan = plans.find(({ medicine }) => medicine.id === recommendation.medicineId);
-            return plan && isNews(asChange(recommendation), false) ? { plan, recommendation } : [];
+            return plan && isUnseen(asChange(recommendation), false)
+                ? { plan, recommendation }
+                : [];
         });
         const single = [...deleted, ...advised.map((one) => asChange(one.recommendation))];
         const writes = [

@@ -5,6 +5,6 @@ import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
 export function useRecommendations(medicineId: string): UseQueryResult<Recommendation[]> {
     return useFolderQuery(['recommendations', medicineId], ['recommendations'], (records) =>
-        records.list('recommendations', { topic: medicineId, newestFirst: true }),
+        records.list('recommendations', { groupKey: medicineId, newestFirst: true }),
     );
 }

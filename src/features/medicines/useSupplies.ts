@@ -6,18 +6,18 @@ import { DAY } from 'domain/time/units';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import type { FolderReader } from 'src/store/folderReader';
 
-/** A count, with the acts that may have drawn on it since. */
+/** A count, with the log entries that may have drawn on it since. */
 export interface CountedSupply {
     supply: Supply;
-    acts: Occurrence[];
+    logEntries: Occurrence[];
 }
 
 /** By medicine id, for those whose supply is counted. */
 export async function readSupplies(records: FolderReader): Promise<Map<string, CountedSupply>> {
     const counted = (await records.list('supplies')).map(async (supply) => {
         const from = new Date(Date.parse(supply.countedAt) - 2 * DAY).toISOString();
-        const acts = await records.list('occurrences', { topic: supply.id, from });
-        return [supply.id, { supply, acts }] as const;
+        const logEntries = await records.list('occurrences', { groupKey: supply.id, from });
+        return [supply.id, { supply, logEntries }] as const;
     });
     return new Map(await Promise.all(counted));
 }

@@ -1,5 +1,5 @@
 import type { Message } from 'domain/messages/records';
-import type { UnsentMessage } from 'src/store/messages/mailbox';
+import type { UnsentMessage } from 'src/store/messages/messageQueue';
 
 export type Bubble =
     | { state: 'received' | 'pending' | 'sent' | 'read'; message: Message }

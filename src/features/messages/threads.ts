@@ -21,7 +21,7 @@ export async function readThread(
     readerId: string,
     limit = THREAD_PAGE,
 ): Promise<{ messages: Message[]; hasEarlier: boolean }> {
-    const slice = { topic: professionalId, newestFirst: true, limit: limit + 1 };
+    const slice = { groupKey: professionalId, newestFirst: true, limit: limit + 1 };
     const messages = await records.list('messages', slice);
     const earlier = messages[limit];
     return earlier && isUnreadBy(readerId, earlier)

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { put } from 'domain/records/writes';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
-import type { UnsentMessage } from 'src/store/messages/mailbox';
+import type { UnsentMessage } from 'src/store/messages/messageQueue';
 
 import { useStoreQuery } from '../records/useStoreQuery';
 import { type Bubble, bubblesOf } from './bubbles';

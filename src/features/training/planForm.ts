@@ -16,8 +16,8 @@ export const planForm = z
     .transform((typed): z.input<typeof planFields> => typed)
     .pipe(planFields);
 
-export function planFormValues(held: PlanFields | null): z.input<typeof planForm> {
-    const { zoneLow, zoneHigh, phaseMinutes, ...days } = planFields.parse(held ?? {});
+export function planFormValues(existing: PlanFields | null): z.input<typeof planForm> {
+    const { zoneLow, zoneHigh, phaseMinutes, ...days } = planFields.parse(existing ?? {});
     return {
         ...days,
         zoneLow: String(zoneLow ?? ''),

@@ -7,7 +7,7 @@ import { createObservable, type Observable, type Unsubscribe } from 'src/utils/s
 
 import { openCheckpoints } from './checkpoints';
 import { followLink } from './followLink';
-import { mindPocket } from './mindPocket';
+import { driveWorkoutRuntime } from './driveWorkoutRuntime';
 import { createPairing, type Pairing } from './pairing';
 import { createMachine, keepTicking, type Machine } from './runMachine';
 
@@ -24,7 +24,7 @@ export interface Trainer extends Machine {
 }
 
 export function createTrainer(
-    { monitors, pocket }: Pick<Device, 'monitors' | 'pocket'>,
+    { monitors, workoutRuntime }: Pick<Device, 'monitors' | 'workoutRuntime'>,
     store: Store,
 ): Trainer {
     const records = store.folder(store.owner.id);
@@ -64,7 +64,7 @@ export function createTrainer(
                 keepTicking(machine),
                 followLink(machine, monitors),
                 state.subscribe(checkpoint),
-                ...mindPocket(state, pocket),
+                ...driveWorkoutRuntime(state, workoutRuntime),
             ];
             void Promise.allSettled([pairing.recall(), recover()]).then(() => ready.set(true));
             return () => running.forEach((stop) => stop());

@@ -11,9 +11,9 @@ export function useSavePlan(): (plan: PlanFields) => Promise<void> {
     return async (plan) => {
         const activity = t(`activity.${plan.activity}`);
         const taskTitle = t('words.title', { activity, count: totalOf(plan.phaseMinutes) });
-        const heldTask = await records.get('tasks', planTaskId(patientId));
+        const existingTask = await records.get('tasks', planTaskId(patientId));
         await records.save(
-            ...planWrites(plan, { patientId, zone, now: new Date(), taskTitle, heldTask }),
+            ...planWrites(plan, { patientId, zone, now: new Date(), taskTitle, existingTask }),
         );
     };
 }

@@ -52,8 +52,10 @@ function androidPermission(): NeedsPermission {
             : [PERMISSIONS.ACCESS_FINE_LOCATION];
     return {
         permission: async () => {
-            const held = await Promise.all(needed.map((name) => PermissionsAndroid.check(name)));
-            return held.every(Boolean) ? 'granted' : 'undecided';
+            const existing = await Promise.all(
+                needed.map((name) => PermissionsAndroid.check(name)),
+            );
+            return existing.every(Boolean) ? 'granted' : 'undecided';
         },
         requestPermission: async () => {
             const answers = await PermissionsAndroid.requestMultiple(needed);

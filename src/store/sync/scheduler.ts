@@ -57,7 +57,7 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
         }
     }
 
-    async function attend(patientId: string, hasWrites: boolean): Promise<void> {
+    async function handleConnection(patientId: string, hasWrites: boolean): Promise<void> {
         try {
             if (hasWrites || watched().includes(patientId)) await replica.sync(patientId, send);
         } catch (error) {
@@ -80,7 +80,8 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
         const folders = new Set([...due, ...withWrites]);
         due.clear();
         for (const patientId of folders) {
-            if (!stopped) await attend(patientId, withWrites.includes(patientId)).catch(note);
+            if (!stopped)
+                await handleConnection(patientId, withWrites.includes(patientId)).catch(note);
         }
         if (stopped) return;
 

@@ -1,6 +1,6 @@
 import { keyOf } from 'domain/records/keyOf';
 import { recordType, TYPE_NAMES } from 'domain/records/registry';
-import { settle } from 'domain/records/settle';
+import { resolveConflict } from 'domain/records/resolveConflict';
 import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
@@ -38,7 +38,7 @@ async function storePulled(run: RunSql, patientId: string, { changes }: SyncRepl
     );
     const settled = changes.map(({ type, record }) => {
         const edit = edits.get(keyOf({ type, record }));
-        return { type, record: edit ? settle({ type, record: edit }, record) : record };
+        return { type, record: edit ? resolveConflict({ type, record: edit }, record) : record };
     });
     await putRecords(run, settled);
 }

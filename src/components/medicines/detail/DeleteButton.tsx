@@ -29,7 +29,7 @@ export function DeleteButton({ plan }: Props): ReactNode {
         });
         if (!agreed) return;
         const regimens = plan.periods.map(({ change }) => change);
-        const advice = (await records.list('recommendations', { topic: id }))
+        const advice = (await records.list('recommendations', { groupKey: id }))
             .filter(({ authorId }) => viewer.role === 'patient' || authorId === viewer.id)
             .map((recommendation) => remove('recommendations', recommendation.id));
         const notice = viewer.role === 'patient' ? [] : [deletionNotice(plan, new Date())];

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { haltOf } from 'domain/medicines/changes';
-import { setPause } from 'domain/medicines/halts';
+import { interruptionOf } from 'domain/medicines/changes';
+import { setPause } from 'domain/medicines/stopOrPause';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
 import { Button, Column, Grid, useCommand, useDialog, useToast } from 'src/components/ui';
@@ -12,7 +12,7 @@ import { changeWords } from 'src/features/medicines/changeWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useSaveQuestions } from '../useSaveQuestions';
-import { HaltSheet } from './HaltSheet';
+import { StopOrPauseSheet } from './StopOrPauseSheet';
 
 interface Props {
     plan: MedicinePlan;
@@ -27,15 +27,16 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
     const toast = useToast();
     const authorName = useAuthorName();
     const questionsFor = useSaveQuestions();
-    const [halting, setHalting] = useState<'pause' | 'stop'>();
+    const [interrupting, setInterrupting] = useState<'pause' | 'stop'>();
     const { id, name, kind } = plan.medicine;
 
     /** A patient may undo the care team's pause or stop, but not by a slip of the thumb. */
     async function mayGoOn(): Promise<boolean> {
-        const halt = haltOf(plan, now);
-        if (viewer.role !== 'patient' || !halt || halt.createdBy === viewer.id) return true;
+        const interruption = interruptionOf(plan, now);
+        if (viewer.role !== 'patient' || !interruption || interruption.createdBy === viewer.id)
+            return true;
         return dialog.confirm({
-            title: changeWords(halt, authorName(halt.createdBy)),
+            title: changeWords(interruption, authorName(interruption.createdBy)),
             message: t('actions.teamHalted'),
             confirm: t('common:continue'),
             danger: true,
@@ -77,17 +78,21 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
                     kind="secondary"
                     icon="pause"
                     label={t(pause ? 'actions.changePause' : 'actions.pause')}
-                    onPress={() => setHalting('pause')}
+                    onPress={() => setInterrupting('pause')}
                 />
                 <Button
                     kind="secondary"
                     icon="stop"
                     label={t('actions.stop')}
-                    onPress={() => setHalting('stop')}
+                    onPress={() => setInterrupting('stop')}
                 />
             </Grid>
-            {halting && (
-                <HaltSheet halt={halting} plan={plan} onClose={() => setHalting(undefined)} />
+            {interrupting && (
+                <StopOrPauseSheet
+                    interruption={interrupting}
+                    plan={plan}
+                    onClose={() => setInterrupting(undefined)}
+                />
             )}
         </Column>
     );

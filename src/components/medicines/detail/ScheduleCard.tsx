@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAhead } from 'domain/agenda/status';
-import { haltOf } from 'domain/medicines/changes';
+import { interruptionOf } from 'domain/medicines/changes';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import { daysInRound, isActive } from 'domain/medicines/schedule';
 import { addDays } from 'domain/time/calendar';
@@ -48,7 +48,7 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
     const state = currentState(plan, now);
     const { dosing, steps, pause, startDate, endDate } = regimen;
     const schedule = capitalised(dosingWords(dosing));
-    const halt = haltOf(plan, now);
+    const interruption = interruptionOf(plan, now);
     const round = useOccurrences(
         addDays(today, -1),
         addDays(today, daysInRound(dosing.repeat)),
@@ -73,18 +73,21 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 </Column>
             </Inline>
             <AsNeededLog plan={plan} />
-            {halt && (
-                <Fact label={changeWords(halt, authorName(halt.createdBy))} value={halt.reason} />
+            {interruption && (
+                <Fact
+                    label={changeWords(interruption, authorName(interruption.createdBy))}
+                    value={interruption.reason}
+                />
             )}
             <Fact label={t('editor.instructions')} value={regimen.instructions} />
             <Fact label={t('detail.next')} value={next && formatDateTime(next.dueAt, zone, now)} />
-            <Fact label={t('changes.topic.steps')} value={stepsWords(steps, today)} />
+            <Fact label={t('changes.aspect.steps')} value={stepsWords(steps, today)} />
             <Fact
                 label={t('detail.plannedPause')}
                 value={pause && pause.from > today && pauseWords(pause, today)}
             />
             <Fact
-                label={t('changes.topic.zone')}
+                label={t('changes.aspect.zone')}
                 value={regimen.zone !== zone && zoneWords(regimen.zone)}
             />
             <Fact label={t('editor.reasonHint')} value={reason} />

@@ -35,7 +35,7 @@ export function SupplySheet({ task, medicineId, unit, counted, onClose }: Props)
         onSave: async ({ count }) => {
             await records.save(
                 task === 'add' && counted
-                    ? addToSupply(counted.supply, counted.acts, count, new Date())
+                    ? addToSupply(counted.supply, counted.logEntries, count, new Date())
                     : countSupply(medicineId, count, new Date()),
             );
             onClose();

@@ -7,7 +7,7 @@ import { DeviceContext } from 'src/context/device';
 import { FolderContext } from 'src/context/folder';
 import { dosesPath } from 'src/features/agenda/paths';
 import { remindingPhone, settled } from 'src/features/reminders/__tests__/remindingPhone';
-import { ReminderKeeperContext } from 'src/features/reminders/reminderKeeper';
+import { ReminderSchedulerContext } from 'src/features/reminders/reminderScheduler';
 import { at, MADRID, prescribe, tablets } from 'test/support/agenda';
 
 import { ReminderTaps } from '../ReminderTaps';
@@ -25,14 +25,14 @@ async function pressAt(time, button) {
     render(
         <DeviceContext value={phone}>
             <FolderContext value={{ records: phone.records, zone: MADRID }}>
-                <ReminderKeeperContext value={phone.keeper}>
+                <ReminderSchedulerContext value={phone.scheduler}>
                     <DialogProvider>
                         <ToastProvider>
                             <ReminderTaps />
                             <ToastOutlet />
                         </ToastProvider>
                     </DialogProvider>
-                </ReminderKeeperContext>
+                </ReminderSchedulerContext>
             </FolderContext>
         </DeviceContext>,
     );

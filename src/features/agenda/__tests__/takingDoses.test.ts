@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { takenAtForm } from 'domain/agenda/actForms';
-import { confirm, confirmTakenAt, skip, undo } from 'domain/agenda/acts';
+import { takenAtForm } from 'domain/agenda/outcomeForms';
+import { confirm, confirmTakenAt, skip, undo } from 'domain/agenda/commands';
 import { adherence } from 'domain/agenda/adherence';
 import { recordUse } from 'domain/agenda/asNeeded';
 import { dayGroups } from 'domain/agenda/day';
-import { stopMedicine } from 'domain/medicines/halts';
+import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
 import { countSupply, supplyOutlook } from 'domain/medicines/supply';
 import { moveToZone } from 'domain/medicines/zoneMove';
@@ -23,8 +23,8 @@ async function taking(...times) {
     const medicine = prescribe('Ticagrelor', tablets('90 mg', times));
     const phone = await openPhone(...medicine.writes, countSupply(medicine.id, 10, now()));
     async function tabletsLeft() {
-        const { supply, acts } = (await readSupplies(phone.records)).get(medicine.id);
-        return supplyOutlook(medicine.plan, supply, acts, now()).left;
+        const { supply, logEntries } = (await readSupplies(phone.records)).get(medicine.id);
+        return supplyOutlook(medicine.plan, supply, logEntries, now()).left;
     }
     return { ...phone, medicine, tabletsLeft };
 }
@@ -72,9 +72,9 @@ it('opens one of three doses again, and returns its tablet, when it is undone', 
         '09:00',
     );
     jest.setSystemTime(at('09:00'));
-    const acts = (await agenda()).map((dose) => confirm(dose, now()));
-    await save(...acts);
-    await reopen(records, [acts[1]]);
+    const logEntries = (await agenda()).map((dose) => confirm(dose, now()));
+    await save(...logEntries);
+    await reopen(records, [logEntries[1]]);
     expect(await statuses()).toEqual(['07:00 done', '08:00 due', '09:00 done']);
     expect(await tabletsLeft()).toBe(8);
 });

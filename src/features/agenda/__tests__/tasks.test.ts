@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { confirm, leaveOut } from 'domain/agenda/acts';
+import { confirm, leaveOut } from 'domain/agenda/commands';
 import { saveTask, taskOccurrences } from 'domain/agenda/taskSeries';
 import { remove } from 'domain/records/writes';
 import { datesFrom, daysBetween } from 'domain/time/calendar';
@@ -60,8 +60,10 @@ it('changes a series from today, without repeating what is already done', async 
     jest.setSystemTime(at('12:00', 1));
     await save(confirm((await agenda(1))[0], new Date()));
     for (const time of ['16:00', '17:00']) {
-        const held = await records.get('tasks', walk.id);
-        await save(saveTask(walk.id, { ...held, startAt: at(time).toISOString() }, held, day(1)));
+        const existing = await records.get('tasks', walk.id);
+        await save(
+            saveTask(walk.id, { ...existing, startAt: at(time).toISOString() }, existing, day(1)),
+        );
     }
     expect(await Promise.all([0, 1, 2].map(statuses))).toEqual([
         ['11:00 missed'],

@@ -1,4 +1,4 @@
-import { confirm } from 'domain/agenda/acts';
+import { confirm } from 'domain/agenda/commands';
 import { summaryRange } from 'domain/folder/summary';
 import { revise } from 'domain/medicines/revise';
 import { put } from 'domain/records/writes';

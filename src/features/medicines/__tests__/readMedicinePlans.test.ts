@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteMedicine } from 'domain/medicines/deletion';
-import { stopMedicine } from 'domain/medicines/halts';
+import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { currentState, unsavedPlan } from 'domain/medicines/plan';
 import { revise } from 'domain/medicines/revise';
 import { put } from 'domain/records/writes';

@@ -53,10 +53,10 @@ test('a change lists only what differs, old beside new', async () => {
     expect(changeWords(change, 'you')).toBe('Changed by you');
     expect(differencesBetween(before!, regimen, TODAY)).toEqual([
         {
-            topic: 'Schedule',
+            aspect: 'Schedule',
             before: '1 tablet of 5\u00a0mg at 08:00, every day',
             after: '1 tablet of 5\u00a0mg at 09:00, every day',
         },
-        { topic: 'End date', before: 'None', after: '1 February 2027' },
+        { aspect: 'End date', before: 'None', after: '1 February 2027' },
     ]);
 });

@@ -20,7 +20,7 @@ async function receive(count, readAt) {
         const { id, fields } = messageWrite(patientId, nurseId, patientId, `Note ${sent}`);
         // A server whose clock is far ahead of this device's.
         const sentAt = new Date(Date.UTC(2090, 0, 1, 0, sent)).toISOString();
-        await store.mailbox.receive({ ...fields, id, patientId, sentAt, readAt });
+        await store.messageQueue.receive({ ...fields, id, patientId, sentAt, readAt });
     }
 }
 

@@ -1,5 +1,5 @@
-import { confirm, leaveOut } from 'domain/agenda/acts';
-import { stopMedicine } from 'domain/medicines/halts';
+import { confirm, leaveOut } from 'domain/agenda/commands';
+import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
 import { countSupply } from 'domain/medicines/supply';
 import { put, remove } from 'domain/records/writes';
@@ -69,7 +69,7 @@ it('opens the 08:30 dose, confirms nothing and keeps 12:30 when its reminder is 
     const phone = await remindingPhone(medicineAt('08:30', '12:30').writes);
     jest.setSystemTime(at('11:19'));
     const [{ subject }] = phone.notifier.deliver(new Date());
-    await phone.keeper.renew();
+    await phone.scheduler.renew();
     const doses = await phone.agenda();
     const subjects = doses.filter(({ id }) => subject.ids.includes(id));
 
@@ -122,7 +122,7 @@ it('keeps to 60, and the last asks to open the app at the time of the next dose'
 it('reminds again after a snooze, also after a restart, until the dose is taken', async () => {
     const phone = await remindingPhone(medicineAt('08:00').writes);
     jest.setSystemTime(at('08:05'));
-    await phone.keeper.snooze(await phone.agenda());
+    await phone.scheduler.snooze(await phone.agenda());
     phone.quit();
     await phone.notifier.cancelAll();
     await phone.launch();
@@ -148,7 +148,7 @@ it('names no medicine or task in any notification until the patient asks for tha
     const supply = countSupply(id, 10, new Date());
     const phone = await remindingPhone([...writes, supply, planTask('Cardiology', at('11:00'))]);
     jest.setSystemTime(at('08:05'));
-    await phone.keeper.snooze(await phone.agenda());
+    await phone.scheduler.snooze(await phone.agenda());
     expect(JSON.stringify(phone.notifier.scheduled)).not.toMatch(/Ticagrelor|90 mg|Cardiology/);
 
     await phone.save(put('profiles', phone.id, { ...PROFILE, remindersNameMedicines: true }));

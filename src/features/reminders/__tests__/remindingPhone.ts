@@ -5,9 +5,9 @@ import { createSignal } from 'src/utils/signal';
 import { createFakeNotifier } from 'test/fakes/notifier';
 import { at, MADRID } from 'test/support/agenda';
 
-import { createReminderKeeper } from '../reminderKeeper';
+import { createReminderScheduler } from '../reminderScheduler';
 
-/** Lets the keeper finish what a change has set off. */
+/** Lets the scheduler finish what a change has set off. */
 export const settled = () => jest.advanceTimersByTimeAsync(500);
 
 export async function remindingPhone(writes, notifier = createFakeNotifier()) {
@@ -16,10 +16,10 @@ export async function remindingPhone(writes, notifier = createFakeNotifier()) {
     const sync = { now: jest.fn() };
     async function launch() {
         const session = { store: phone.store, socket: { onFrame: frames.subscribe }, sync };
-        const keeper = createReminderKeeper({ notifier, onWake: wakes.subscribe }, session);
-        const quit = keeper.start();
+        const scheduler = createReminderScheduler({ notifier, onWake: wakes.subscribe }, session);
+        const quit = scheduler.start();
         await settled();
-        return { keeper, quit };
+        return { scheduler, quit };
     }
 
     /** One day's waiting reminders, each as its time and text. */

@@ -35,7 +35,10 @@ test('a strap that is back after 15 s resumes the same session, without the paus
         pausedMs: 15_000,
     });
     expect(gym.samples()).toHaveLength(120);
-    expect(gym.pocket.cues).toEqual(['Monitor lost — reconnecting', 'Your monitor is back']);
+    expect(gym.workoutRuntime.cues).toEqual([
+        'Monitor lost — reconnecting',
+        'Your monitor is back',
+    ]);
 });
 
 async function strand() {

@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers';
 import { conditionOf, currentBpm } from 'domain/training/link';
 import { samplesSince } from 'domain/training/sampleLog';
 import { bluetoothMonitors } from 'src/services/monitor/bluetoothMonitors.web';
-import { createFakePocket } from 'test/fakes/pocket';
+import { createFakeWorkoutRuntime } from 'test/fakes/workoutRuntime';
 import { createStrap } from 'test/fakes/strap';
 import { fakeWebBluetooth } from 'test/fakes/webBluetooth';
 import { openTestStore } from 'test/support/store';
@@ -27,11 +27,11 @@ export async function enterGym() {
     Object.defineProperty(globalThis, 'navigator', { value: { bluetooth }, configurable: true });
     const store = await openTestStore({ id: randomUUID(), role: 'patient' });
     const records = store.folder(store.owner.id);
-    const pocket = createFakePocket();
+    const workoutRuntime = createFakeWorkoutRuntime();
     let trainer, kill;
 
     const gym = {
-        ...{ strap, others, store, records, pocket },
+        ...{ strap, others, store, records, workoutRuntime },
         trainer: () => trainer,
         link: () => trainer.state.current().link,
         session: () => trainer.state.current().session,
@@ -41,7 +41,7 @@ export async function enterGym() {
         async launch(secondsLater = 0) {
             kill?.();
             await wait(secondsLater);
-            trainer = createTrainer({ monitors: [bluetoothMonitors], pocket }, store);
+            trainer = createTrainer({ monitors: [bluetoothMonitors], workoutRuntime }, store);
             kill = trainer.run();
             await wait(0);
         },

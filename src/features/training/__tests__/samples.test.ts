@@ -98,7 +98,7 @@ test.each(['packets', 'timer'])(
         if (first === 'timer') await gym.send({ type: 'tick' });
         for (let packet = 0; packet < 120; packet += 1) gym.strap.beat(105);
         expect(gym.samples().map(({ t }) => t)).toEqual([0, 1, 122]);
-        expect(gym.pocket.cues).toEqual([]);
+        expect(gym.workoutRuntime.cues).toEqual([]);
     },
 );
 
@@ -110,7 +110,7 @@ test('time, phase and samples are right when timers stop for ten minutes', async
     }
     expect([gym.session().activeMs, currentPhase(gym.session())]).toEqual([600_000, 'main']);
     expect(gym.samples()).toHaveLength(600);
-    expect(gym.pocket.cues).toEqual(['Warm-up done']);
+    expect(gym.workoutRuntime.cues).toEqual(['Warm-up done']);
 });
 
 test('a clock that is set back takes nothing from the session', async () => {
@@ -141,7 +141,7 @@ test('a strap is not recorded until the patient says that it is theirs', async (
     await gym.beat(170, 20);
     expect(gym.link().reading.bpm).toBe(170);
     gym.trainer().pairing.reject();
-    expect([gym.link(), gym.strap.connection, gym.samples(), gym.pocket.cues]).toEqual([
+    expect([gym.link(), gym.strap.connection, gym.samples(), gym.workoutRuntime.cues]).toEqual([
         null,
         null,
         [],

@@ -2,12 +2,12 @@ import { type Airwaves, createStrap } from 'test/fakes/strap';
 
 import type { MonitorSource } from '../monitorSource';
 
-export const settle = (ms = 10) => jest.advanceTimersByTimeAsync(ms);
+export const flush = (ms = 10) => jest.advanceTimersByTimeAsync(ms);
 
 export async function searchOnce(source: MonitorSource) {
     const events = [];
     const stop = source.search((event) => events.push(event));
-    await settle();
+    await flush();
     stop();
     return events;
 }
@@ -34,7 +34,7 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
 
     afterEach(async () => {
         closers.forEach((close) => close());
-        await settle(10_000);
+        await flush(10_000);
         jest.useRealTimers();
     });
 
@@ -56,9 +56,9 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
     test('a connection brings the battery level and each packet as it was sent', async () => {
         const { events } = connect();
         expect(events).toEqual([]);
-        await settle();
+        await flush();
         strap.send(0x16, 0x4e, 0x1b, 0x03, 0xff, 0x03);
-        await settle();
+        await flush();
         expect(events).toEqual([
             { type: 'connected' },
             { type: 'battery', percent: 80 },
@@ -70,22 +70,22 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
     test('a strap with only the Heart Rate service works', async () => {
         strap.battery = null;
         const { events } = connect();
-        await settle();
+        await flush();
         strap.beat(70);
-        await settle();
+        await flush();
         expect(events.map(({ type }) => type)).toEqual(['connected', 'packet']);
     });
 
     test('a drop is told once, and a new connection then brings packets again', async () => {
         const first = connect();
-        await settle();
+        await flush();
         strap.switchOff();
-        await settle();
+        await flush();
         strap.switchOn();
         const second = connect();
-        await settle();
+        await flush();
         strap.beat(70);
-        await settle();
+        await flush();
         expect(first.events.slice(2)).toEqual([{ type: 'failed', fault: 'unreachable' }]);
         expect(second.events.map(({ type }) => type)).toEqual(['connected', 'battery', 'packet']);
     });
@@ -93,17 +93,17 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
     test('an attempt on a strap that is off fails once, and is not repeated', async () => {
         strap.switchOff();
         const { events } = connect();
-        await settle(30_000);
+        await flush(30_000);
         expect(events).toEqual([{ type: 'failed', fault: 'unreachable' }]);
         expect(strap.attempts).toBe(1);
     });
 
     test('our own stop is not taken for a drop, by that connection or the next', async () => {
         const first = connect();
-        await settle();
+        await flush();
         first.close();
         const second = connect();
-        await settle(2000);
+        await flush(2000);
         expect([...first.events, ...second.events]).not.toContainEqual(
             expect.objectContaining({ type: 'failed' }),
         );
@@ -116,7 +116,7 @@ export function keepsTheContract(source: MonitorSource, tuneTo: (air: Airwaves) 
             for (let turn = 0; turn < turns; turn += 1) await Promise.resolve();
             close();
             const told = events.length;
-            await settle(2000);
+            await flush(2000);
             expect({ turns, connection: strap.connection, told: events.length }).toEqual({
                 turns,
                 connection: null,

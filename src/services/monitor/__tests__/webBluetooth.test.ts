@@ -1,7 +1,7 @@
 import { fakeWebBluetooth } from 'test/fakes/webBluetooth';
 
 import { bluetoothMonitors } from '../bluetoothMonitors.web';
-import { keepsTheContract, searchOnce, settle } from './sourceContract';
+import { keepsTheContract, searchOnce, flush } from './sourceContract';
 
 const browserWith = (bluetooth) =>
     Object.defineProperty(globalThis, 'navigator', { value: { bluetooth }, configurable: true });
@@ -22,6 +22,6 @@ test('a page that may not use Bluetooth says so', async () => {
 test('a monitor from an earlier visit has to be picked again', async () => {
     const listener = jest.fn();
     bluetoothMonitors.connect('from-last-week', listener);
-    await settle();
+    await flush();
     expect(listener.mock.calls).toEqual([[{ type: 'failed', fault: 'notChosen' }]]);
 });

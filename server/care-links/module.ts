@@ -1,0 +1,5 @@
+import type { ServerModule } from 'server/module';
+
+import { careLinkRoutes } from './routes';
+
+export const careLinksModule: ServerModule = { routes: careLinkRoutes };

@@ -1,0 +1,99 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { WebSocket } from 'ws';
+
+import { type ClientFrame, CLOSE_UNAUTHORISED } from 'domain/messages/frames';
+import { MINUTE } from 'domain/time/units';
+import { type Caller, findCaller } from 'server/account/caller';
+import type { DataContext } from 'server/context';
+import { LIMITS } from 'server/limits';
+import { answerFrame } from 'server/messages/answerFrame';
+
+import type { Hub, Peer } from './hub';
+import { readFrame } from './readFrame';
+
+const CLOSE_TRY_AGAIN = 1013;
+
+/** Looks after one socket until it closes. Its frames are handled one at a time, in order. */
+export function handleConnection(
+    socket: WebSocket,
+    context: DataContext,
+    hub: Hub,
+    log: FastifyBaseLogger,
+): void {
+    let token: string | undefined;
+    let turn = Promise.resolve();
+    let framesThisBeat = 0;
+    let answeredPing = true;
+
+    const isOpen = (): boolean => socket.readyState === socket.OPEN;
+    const turnAway = (): void => socket.close(CLOSE_UNAUTHORISED);
+
+    async function checkToken(): Promise<Caller | undefined> {
+        const caller = token ? await findCaller(context, token) : undefined;
+        if (!caller) turnAway();
+        return caller;
+    }
+
+    const peer: Peer = {
+        checkToken,
+        restart: () => socket.close(CLOSE_TRY_AGAIN),
+        send: (frame) => {
+            if (socket.bufferedAmount > LIMITS.unreadSocketBytes) socket.terminate();
+            else socket.send(JSON.stringify(frame));
+        },
+    };
+
+    async function greet(frame: ClientFrame | undefined): Promise<void> {
+        clearTimeout(deadline);
+        token = frame?.type === 'auth' ? frame.token : undefined;
+        const caller = await checkToken();
+        if (!caller || !isOpen()) return;
+        socket.once('close', () => hub.leave(caller.id, peer));
+        await hub.join(caller.id, peer);
+        peer.send({ type: 'ready' });
+    }
+
+    /** A frame that makes no sense is passed over: it may come from a newer app. */
+    async function handle(frame: ClientFrame | undefined): Promise<void> {
+        if (!token) return greet(frame);
+        if (!frame || frame.type === 'auth') return;
+        if (frame.type === 'ping') return peer.send({ type: 'pong' });
+        const caller = await checkToken();
+        const answer = caller && (await answerFrame(context, caller, frame));
+        if (answer) peer.send(answer);
+    }
+
+    /** After a fault, the device reconnects and sends again what was not answered. */
+    function inTurn(step: () => Promise<unknown>): void {
+        // Reading stops meanwhile, so that frames cannot pile up in memory.
+        socket.pause();
+        const thisTurn: Promise<void> = turn
+            .then(async () => void (isOpen() && (await step())))
+            .catch((err: unknown) => {
+                log.error({ err }, 'socket failed');
+                peer.restart();
+            })
+            .finally(() => turn === thisTurn && socket.resume());
+        turn = thisTurn;
+    }
+
+    const deadline = setTimeout(turnAway, LIMITS.timeToAuthenticate);
+    const heartbeat = setInterval(() => {
+        if (!answeredPing) return socket.terminate();
+        answeredPing = false;
+        framesThisBeat = 0;
+        socket.ping();
+        inTurn(checkToken);
+    }, MINUTE);
+
+    socket.on('pong', () => (answeredPing = true));
+    socket.on('message', (data: Buffer) => {
+        framesThisBeat += 1;
+        if (framesThisBeat > LIMITS.framesPerMinute) peer.restart();
+        else inTurn(() => handle(readFrame(data.toString())));
+    });
+    socket.once('close', () => {
+        clearTimeout(deadline);
+        clearInterval(heartbeat);
+    });
+}

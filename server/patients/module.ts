@@ -1,0 +1,6 @@
+import type { ServerModule } from 'server/module';
+
+import { raiseAlerts } from './raiseAlerts';
+import { patientRoutes } from './routes';
+
+export const patientsModule: ServerModule = { routes: patientRoutes, afterWrite: raiseAlerts };

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+
+import { id, instant } from 'domain/input/fields';
+import { mayWrite } from 'domain/records/access';
+import type { Actor, Envelope, Version } from 'domain/records/recordType';
+import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
+import { resolveConflict } from 'domain/records/resolveConflict';
+import { rulesFor, type Submission } from 'server/module';
+import { invalid, notAllowed } from 'server/http/refusal';
+import { LIFETIMES } from 'server/limits';
+
+import { withExistingAdditions } from './additions';
+import type { LockedFolder } from './folder';
+
+export interface Writer extends Actor {
+    /** When the database was last restored from a backup. */
+    restoredAt: Date | null;
+}
+
+/** What a writer may say beside a record's own fields. The server has the last word on each. */
+const claimedEnvelope = z.compile(
+    z.object({
+        id,
+        patientId: id.optional(),
+        createdAt: instant.optional(),
+        updatedAt: instant,
+        deleted: z.boolean().optional(),
+    }),
+);
+
+const claimedAuthors = z.object({ createdBy: id, updatedBy: id });
+
+const fieldsOf = new Map(TYPE_NAMES.map((type) => [type, z.compile(recordType(type).fields)]));
+
+function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+    const result = schema.safeParse(input);
+    if (result.success) return result.data;
+    const { path, message } = result.error.issues[0]!;
+    throw invalid(path.join('.'), message);
+}
+
+const earlier = (one: string, other: string): string => (one < other ? one : other);
+
+/** A wrong clock must not win every later conflict, yet an edit has to outrank what it edits. */
+function capped(claimed: string, now: Date, existing: Version | undefined): string {
+    const latest = Math.max(now.getTime(), existing ? Date.parse(existing.updatedAt) + 1 : 0);
+    return Date.parse(claimed) > latest ? new Date(latest).toISOString() : claimed;
+}
+
+/**
+ * After a restore, the patient's device is the only witness to what the care team wrote since the
+ * backup. Its word on authors is taken for that, and for nothing written afterwards.
+ */
+function isGivenBack(writer: Writer, type: TypeName, updatedAt: string, now: Date): boolean {
+    const restoredAt = writer.restoredAt?.getTime() ?? -Infinity;
+    return (
+        writer.role === 'patient' &&
+        recordType(type).writers.length > 0 &&
+        Date.parse(updatedAt) <= restoredAt &&
+        now.getTime() < restoredAt + LIFETIMES.givingBack
+    );
+}
+
+/** The version to keep once a submitted change has met the `existing` one. Throws a `Refusal`. */
+export function validateChange(
+    folder: LockedFolder,
+    writer: Writer,
+    { type, record: sent, restored }: Submission & { type: TypeName },
+    existing: Version | undefined,
+): Version {
+    const { patientId, now, modules } = folder;
+    const claimed = parse(claimedEnvelope, sent);
+    if ((claimed.patientId ?? patientId) !== patientId) {
+        throw invalid('patientId', 'This record belongs to another patient’s folder');
+    }
+
+    const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt, now);
+    if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
+
+    const authors = givenBack ? parse(claimedAuthors, sent) : undefined;
+    const updatedAt = capped(claimed.updatedAt, now, existing);
+    const envelope: Envelope = {
+        id: claimed.id,
+        patientId,
+        createdAt: existing?.createdAt ?? earlier(claimed.createdAt ?? updatedAt, updatedAt),
+        createdBy: existing?.createdBy ?? authors?.createdBy ?? writer.id,
+        updatedAt,
+        updatedBy: authors?.updatedBy ?? writer.id,
+    };
+    const record: Version = claimed.deleted
+        ? { ...envelope, deleted: true }
+        : {
+              ...parse(fieldsOf.get(type)!, withExistingAdditions(type, sent, existing)),
+              ...envelope,
+          };
+    if (givenBack) return resolveConflict({ type, record }, existing);
+
+    if (!mayWrite(writer, { type, record }, existing)) throw notAllowed();
+    const accepted = record.deleted
+        ? record
+        : rulesFor(modules, type).accept?.(folder, record, existing);
+    return resolveConflict({ type, record: accepted ?? record }, existing);
+}

@@ -1,0 +1,150 @@
+import { useTranslation } from 'react-i18next';
+
+import { isDrug, statusAt } from 'domain/agenda/status';
+import type { TimelineItem } from 'domain/folder/timeline';
+import type { Medicine } from 'domain/medicines/records';
+import { questionnaireOf } from 'domain/questionnaires/catalogue';
+import { outcomeOf } from 'domain/questionnaires/outcome';
+import { indexOf } from 'domain/records/registry';
+import { sessionConcerns } from 'domain/training/concerns';
+import { dosesPath, occurrencePath } from 'src/features/agenda/paths';
+import { occurrenceTitle, repeatWords, statusLabel } from 'src/features/agenda/words';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { readingPath } from 'src/features/measurements/readingPath';
+import { useReadingWords } from 'src/features/measurements/useReadingWords';
+import { changeWords } from 'src/features/medicines/changeWords';
+import { useSessionWords } from 'src/features/training/useSessionWords';
+import { formatFacts, formatList } from 'src/locales/format';
+
+import { STATUS_LOOKS } from '../agenda/looks';
+import { KIND_ICONS } from '../measurements/kindIcons';
+import type { IconName, Tone } from '../ui';
+
+interface TimelineItemWords {
+    icon: IconName;
+    tone?: Tone;
+    title: string;
+    /** Follows the time. */
+    fact?: string | null;
+    /** On a line of its own, such as somebody's own words. */
+    text?: string | null;
+    path?: string;
+}
+
+function outcomeWords({
+    record,
+    alongWith,
+}: TimelineItem & { type: 'occurrences' }): TimelineItemWords {
+    const status = statusAt(record, new Date(record.dueAt));
+    return {
+        ...STATUS_LOOKS[status],
+        title: formatList([record, ...alongWith].map(occurrenceTitle).sort()),
+        fact: statusLabel(status, isDrug(record)),
+        text: record.note,
+        path: alongWith.length ? dosesPath([record, ...alongWith]) : occurrencePath(record),
+    };
+}
+
+export function useTimelineItemWords(
+    medicines: Medicine[],
+): (one: TimelineItem) => TimelineItemWords {
+    const { t } = useTranslation(['folder', 'questionnaires']);
+    const nameOf = useAuthorName();
+    const readings = useReadingWords();
+    const sessions = useSessionWords();
+
+    const ofMedicine = (medicineId: string, fact: string, text?: string): TimelineItemWords => ({
+        icon: 'medkit-outline',
+        title: medicines.find(({ id }) => id === medicineId)?.name ?? t('line.medicine'),
+        fact,
+        text,
+        path: `/medicines/${medicineId}`,
+    });
+
+    return (item) => {
+        const { type, record } = item;
+        const by = (what: string, author = record.createdBy): string =>
+            t('line.by', { what, name: nameOf(author) });
+
+        switch (type) {
+            case 'occurrences':
+                return outcomeWords(item);
+            case 'measurements':
+                return {
+                    icon: KIND_ICONS[record.kind],
+                    title: readings.name(record),
+                    fact: readings.value(record),
+                    text: record.kind === 'diet' ? record.values.note : null,
+                    path: readingPath(record),
+                };
+            case 'tasks':
+                return {
+                    icon: 'calendar-outline',
+                    title: record.title,
+                    fact: by(t('line.task')),
+                    text: repeatWords(record),
+                    path: record.sourceId ? '/training' : `/tasks/${record.id}/edit`,
+                };
+            case 'regimens': {
+                const change = changeWords(record, nameOf(record.createdBy));
+                const words = ofMedicine(record.medicineId, change, record.reason);
+                return record.deletedName
+                    ? { ...words, title: record.deletedName, path: undefined }
+                    : words;
+            }
+            case 'recommendations':
+                return ofMedicine(record.medicineId, by(t('line.recommendation')), record.text);
+            case 'supplies':
+                return ofMedicine(record.id, by(t('line.supply')));
+            case 'medicine-photos':
+                return ofMedicine(record.id, by(t('line.photo')));
+            case 'training-sessions':
+                return {
+                    icon: 'walk-outline',
+                    title: sessions.title(record),
+                    fact: sessions.detail(record),
+                    text: formatFacts(...sessionConcerns(record).map(sessions.concern)),
+                    path: `/training/sessions/${record.id}`,
+                };
+            case 'training-plans':
+                return {
+                    icon: 'walk-outline',
+                    title: t('line.trainingPlan'),
+                    fact: by(t('line.planSet'), record.updatedBy),
+                    path: '/training',
+                };
+            case 'assignments':
+                return {
+                    icon: 'clipboard-outline',
+                    title: questionnaireOf(record).title,
+                    fact: by(t('line.assignment')),
+                    path: `/questionnaires/${record.id}`,
+                };
+            case 'answers': {
+                const { title, score } = outcomeOf(record);
+                const fact = score ? t('questionnaires:score', { ...score }) : t('line.answered');
+                return {
+                    icon: 'clipboard-outline',
+                    title,
+                    fact,
+                    path: `/questionnaires/${record.id}`,
+                };
+            }
+            case 'messages':
+                return {
+                    icon: 'chatbubble-outline',
+                    title: t('line.message', { name: nameOf(record.senderId) }),
+                    text: record.body,
+                    path: `/threads/${indexOf(item).groupKey}`,
+                };
+            case 'care-links':
+                return {
+                    icon: 'people-outline',
+                    title: record.professionalName,
+                    fact: t(`line.link.${record.status}`),
+                };
+            case 'profiles':
+                return { icon: 'folder-open-outline', title: t('line.profile') };
+        }
+    };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
+import { Row, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { medicineTitle } from 'src/features/medicines/doseWords';
+import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useNow } from 'src/features/records/useNow';
+import { formatDateTime } from 'src/locales/format';
+
+import { MedicinePicture } from '../MedicinePicture';
+
+interface Props {
+    plan: MedicinePlan;
+    /** What was done, and by whom. */
+    deed: string;
+    at: string;
+}
+
+/** Names the medicine that a piece of news is about, and opens it. */
+export function UpdateRow({ plan, deed, at }: Props): ReactNode {
+    const { zone } = useFolder();
+    const router = useFolderRouter();
+    const now = useNow();
+    const { id, name, kind } = plan.medicine;
+    const { strength, form } = currentRegimen(plan, now).dosing;
+    return (
+        <Row
+            title={medicineTitle(name, strength)}
+            detail={deed}
+            leading={<MedicinePicture medicineId={id} kind={kind} form={form} />}
+            onPress={() => router.push(`/medicines/${id}`)}
+        >
+            <Text variant="caption">{formatDateTime(at, zone, now)}</Text>
+        </Row>
+    );
+}

@@ -1,4 +1,0 @@
-import type { Pocket } from './pocket';
-
-/** Nothing to hold: iOS wakes the app for each packet, and a browser delivers them to a hidden page. */
-export const keepRunning: Pocket['keepRunning'] = () => () => undefined;
