@@ -33,7 +33,7 @@ export interface LabelSource {
 }
 
 /** The label that was chosen for it, and those of any further ingredients that its name gives. */
-function labelsOf(medicine: NamedMedicine, source: LabelSource): CheckableLabel[] {
+export function labelsOf(medicine: NamedMedicine, source: LabelSource): CheckableLabel[] {
     const chosen = medicine.labelSetId ? source.find(medicine.labelSetId) : undefined;
     const named = source.recognise(medicine.name);
     if (!chosen) return named;
@@ -71,7 +71,7 @@ function addsTo({ title, names }: LabelFacts, typed: string): boolean {
 }
 
 /** False for free text such as "amlodipine/benazepril", of which only one part is known. */
-function isWhollyKnown({ name, labelSetId }: NamedMedicine, source: LabelSource): boolean {
+export function isWhollyKnown({ name, labelSetId }: NamedMedicine, source: LabelSource): boolean {
     if (labelSetId && source.find(labelSetId)) return true;
     const named = source.recognise(name);
     if (!named.length || named.some((label) => addsTo(label, name))) return false;

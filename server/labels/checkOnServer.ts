@@ -1,22 +1,37 @@
 import {
     checkMedicines,
+    type LabelSource,
     type MedicineCheck,
     type NamedMedicine,
 } from 'domain/labels/checkMedicines';
+import { type DescribedMedicine, identifierFor, type Identify } from 'domain/labels/identify';
 import type { Queries } from 'server/db/database';
 
 import { bundled } from './bundled/bundled';
 import { readImported } from './imported/readImported';
+
+/** Asks the database only when one of the medicines has an imported label. */
+async function sourceFor(database: Queries, medicines: DescribedMedicine[]): Promise<LabelSource> {
+    const labelSetIds = medicines.flatMap(({ labelSetId }) => labelSetId ?? []);
+    const imported = await readImported(database, labelSetIds);
+    return {
+        ...bundled,
+        find: (id) => bundled.find(id) ?? imported.find(({ labelSetId }) => labelSetId === id),
+    };
+}
 
 /** The same check that the app makes, for the care team's alerts. */
 export async function checkOnServer(
     database: Queries,
     medicines: NamedMedicine[],
 ): Promise<Map<string, MedicineCheck>> {
-    const labelSetIds = medicines.flatMap(({ labelSetId }) => labelSetId ?? []);
-    const imported = await readImported(database, labelSetIds);
-    return checkMedicines(medicines, {
-        find: (id) => bundled.find(id) ?? imported.find(({ labelSetId }) => labelSetId === id),
-        recognise: bundled.recognise,
-    });
+    return checkMedicines(medicines, await sourceFor(database, medicines));
+}
+
+/** Tells what is in any of `medicines`, as the app does. */
+export async function identifyOnServer(
+    database: Queries,
+    medicines: DescribedMedicine[],
+): Promise<Identify> {
+    return identifierFor(await sourceFor(database, medicines));
 }

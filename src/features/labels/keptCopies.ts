@@ -46,8 +46,10 @@ function keptCopy<Value>(
     };
 }
 
+export const CATALOGUE_KEY = 'label-catalogue';
+
 export function catalogueCopy(session: Session): UseQueryOptions<Kept<{ labels: LabelFacts[] }>> {
-    return keptCopy(session, 'label-catalogue', () => getCatalogue(session.api));
+    return keptCopy(session, CATALOGUE_KEY, () => getCatalogue(session.api));
 }
 
 export function labelCopy(session: Session, labelSetId: string): UseQueryOptions<MedicineInfo> {

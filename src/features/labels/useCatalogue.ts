@@ -3,8 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { type Catalogue, openCatalogue } from 'domain/labels/catalogue';
 import type { LabelFacts } from 'domain/labels/label';
 import { useSession } from 'src/context/account/AccountProvider';
+import type { Session } from 'src/context/account/session';
 
-import { catalogueCopy } from './keptCopies';
+import { CATALOGUE_KEY, catalogueCopy } from './keptCopies';
 
 const NO_LABELS: LabelFacts[] = [];
 const opened = new WeakMap<LabelFacts[], Catalogue>();
@@ -20,4 +21,10 @@ function shared(labels: LabelFacts[]): Catalogue {
 export function useCatalogue(): Catalogue | undefined {
     const { data, isFetched } = useQuery(catalogueCopy(useSession()));
     return isFetched ? shared(data?.labels ?? NO_LABELS) : undefined;
+}
+
+/** The device's copy, for work that is done with no screen open. */
+export async function readCatalogue(store: Session['store']): Promise<Catalogue> {
+    const kept = await store.values.get<{ labels: LabelFacts[] }>(CATALOGUE_KEY);
+    return shared(kept?.labels ?? NO_LABELS);
 }
