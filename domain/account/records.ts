@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { calendarDate, text, timeZone } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
-const RATE_RANGE = 'Enter a heart rate from 30 to 220';
+import { accountError } from './errors';
+
+const RATE_RANGE = accountError('heartRateRange', { min: 30, max: 220 });
 const rate = z.int(RATE_RANGE).min(30, RATE_RANGE).max(220, RATE_RANGE).nullable().default(null);
 
-const BIRTH_YEAR = 'Enter the year you were born, such as 1955';
+const BIRTH_YEAR = accountError('notAYear');
 
 const RATE_RANGES = [
     ['restingLow', 'restingHigh'],
@@ -39,9 +42,9 @@ export const profileFields = z
         for (const [lowField, highField] of RATE_RANGES) {
             const [low, high] = [profile[lowField], profile[highField]];
             if ((low === null) !== (high === null)) {
-                refuse(low === null ? lowField : highField, 'Enter both numbers, or neither');
+                refuse(low === null ? lowField : highField, inputError('bothOrNeither'));
             } else if (low !== null && high !== null && high <= low) {
-                refuse(highField, 'The highest must be above the lowest');
+                refuse(highField, inputError('highNotAboveLow'));
             }
         }
     });

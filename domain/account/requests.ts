@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { requiredText, text } from 'domain/input/fields';
 
-const EMAIL = 'Enter an e-mail address, such as name@example.com';
+import { accountError } from './errors';
+
+const EMAIL = accountError('email');
 
 export const emailAddress = z
     .string(EMAIL)
@@ -13,11 +16,13 @@ export const emailAddress = z
 
 export const SHORTEST_PASSWORD = 10;
 
-const anyPassword = z.string('Enter your password').max(200, 'Use 200 characters or fewer');
-const password = anyPassword.min(1, 'Enter your password');
+const anyPassword = z
+    .string(accountError('password'))
+    .max(200, inputError('tooLong', { max: 200 }));
+const password = anyPassword.min(1, accountError('password'));
 const newPassword = anyPassword.min(
     SHORTEST_PASSWORD,
-    `Use at least ${SHORTEST_PASSWORD} characters`,
+    accountError('shortPassword', { min: SHORTEST_PASSWORD }),
 );
 
 /** A code as people copy it: in either case, with or without its spaces and dashes. */
@@ -28,16 +33,16 @@ export function typedCode(whenWrong: string): z.ZodString {
         .max(40, whenWrong);
 }
 
-const SIX_DIGITS = 'Enter the six digits from the e-mail';
+const SIX_DIGITS = accountError('code');
 const mailedCode = typedCode(SIX_DIGITS).regex(/^\d{6}$/, SIX_DIGITS);
 
-const INVITE_CODE = 'Enter the invite code from your clinic';
+const INVITE_CODE = accountError('inviteCode');
 
 export const registerRequest = z
     .object({
         email: emailAddress,
         password: newPassword,
-        role: z.enum(['patient', 'professional'], 'Choose patient or professional'),
+        role: z.enum(['patient', 'professional'], accountError('role')),
         displayName: text(100).nullish(),
         inviteCode: typedCode(INVITE_CODE).nullish(),
     })
@@ -62,6 +67,6 @@ export const resetPasswordRequest = z.object({
 
 export const changePasswordRequest = z.object({ currentPassword: password, newPassword });
 
-export const renameRequest = z.object({ displayName: requiredText(100, 'Enter your name') });
+export const renameRequest = z.object({ displayName: requiredText(100, accountError('name')) });
 
 export const deleteAccountRequest = z.object({ password });

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { CONFIRM_WITHIN } from 'domain/clinical/agenda';
+import { inputError } from 'domain/input/errors';
 import { calendarDate, timeOfDay } from 'domain/input/fields';
+import { HOUR } from 'domain/time/units';
 import { instantAt } from 'domain/time/zone';
 
+import { agendaError } from './errors';
 import { occurrenceNote, SKIP_REASONS } from './occurrence';
 
 /** The time that a patient gives for a dose. `clock` is read at the tap that saves it. */
@@ -17,8 +20,9 @@ export function takenAtForm(
         const refuse = (message: string): void =>
             context.addIssue({ code: 'custom', path: ['time'], message });
 
-        if (ago < 0) refuse('That time has not come yet. Check the day and the time');
-        if (ago > CONFIRM_WITHIN) refuse('Enter a time within the last 24 hours');
+        if (ago < 0) refuse(agendaError('takenInFuture'));
+        if (ago > CONFIRM_WITHIN)
+            refuse(agendaError('takenTooLongAgo', { hours: CONFIRM_WITHIN / HOUR }));
         return takenAt;
     });
 }
@@ -26,5 +30,5 @@ export function takenAtForm(
 export const outcomeForm = z.object({ note: occurrenceNote });
 
 export const skipForm = outcomeForm.extend({
-    reason: z.string().pipe(z.enum(SKIP_REASONS, 'Choose a reason')),
+    reason: z.string().pipe(z.enum(SKIP_REASONS, inputError('reason'))),
 });

@@ -1,15 +1,15 @@
 import { text } from 'domain/input/fields';
 import { daysBetween, weekdayOf } from 'domain/time/calendar';
 
+import { agendaError } from './errors';
+
 const DAY_NAMES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const DAY_NAME = `(${DAY_NAMES.join('|')})`;
 const RULE = new RegExp(`^(daily|weekdays|every [1-9]\\d{0,2} days|${DAY_NAME}(, ?${DAY_NAME})*)$`);
 
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
-export const repeatRule = text(40)
-    .toLowerCase()
-    .regex(RULE, 'Use daily, weekdays, every 3 days, or days such as mon,wed,fri');
+export const repeatRule = text(40).toLowerCase().regex(RULE, agendaError('repeatRule'));
 
 export function intervalRule(days: number): string {
     return days === 1 ? 'daily' : `every ${days} days`;

@@ -4,6 +4,7 @@ import { calendarDate, id, instant, requiredText, text, timeZone } from 'domain/
 import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
 import type { Stored } from 'domain/records/recordType';
 
+import { agendaError } from './errors';
 import { repeatRule } from './repeatRule';
 
 /** Dose tasks are derived from medicines, so no task record has that type. */
@@ -12,7 +13,7 @@ export const TASK_TYPES = ['measurement', 'training', 'check', 'appointment', 'o
 export const MAX_EARLIER_PLANS = 100;
 
 const planFields = z.object({
-    title: requiredText(120, 'Enter a title'),
+    title: requiredText(120, agendaError('title')),
     startAt: instant,
     /** The zone in which `startAt` was entered. Without one it is the patient's. */
     timeZone: timeZone.nullable().default(null),
@@ -26,7 +27,7 @@ const planFields = z.object({
 });
 
 export const taskFields = planFields.extend({
-    type: z.enum(TASK_TYPES, 'Choose a type of task. Doses are planned in their medicine'),
+    type: z.enum(TASK_TYPES, agendaError('doseAsTask')),
     /** The record that this task comes from and is edited through, such as a training plan. */
     sourceId: id.nullable().default(null),
     measurementKind: z.enum(MEASUREMENT_KINDS).nullable().default(null),

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { parseAmount } from 'domain/input/amount';
+import { inputError } from 'domain/input/errors';
 import { calendarDate, timeOfDay } from 'domain/input/fields';
 import type { FieldsOf } from 'domain/records/registry';
 import { instantAt } from 'domain/time/zone';
 
+import { agendaError } from './errors';
 import { intervalRule, MONDAY_TO_FRIDAY, readRule, weeklyRule } from './repeatRule';
 import { type Task, TASK_TYPES, taskFields } from './task';
 import { startOf } from './taskSeries';
@@ -13,7 +15,7 @@ export const REPEATS = ['none', 'daily', 'weekdays', 'interval'] as const;
 
 const typedTask = z
     .object({
-        type: z.string().pipe(z.enum(TASK_TYPES, 'Choose a type of task')),
+        type: z.string().pipe(z.enum(TASK_TYPES, agendaError('taskType'))),
         measurementKind: taskFields.shape.measurementKind,
         title: taskFields.shape.title,
         date: calendarDate,
@@ -29,17 +31,17 @@ const typedTask = z
             context.addIssue({ code: 'custom', path: [field], message });
 
         if (repeat === 'weekdays' && !weekdays.length) {
-            refuse('weekdays', 'Choose at least one day');
+            refuse('weekdays', inputError('weekdays'));
         }
         const interval = z.int().min(1).max(365).safeParse(parseAmount(everyDays));
         if (repeat === 'interval' && !interval.success) {
-            refuse('everyDays', 'Enter a whole number of days from 1 to 365');
+            refuse('everyDays', inputError('dayCount', { max: 365 }));
         }
         if (repeat === 'none' || !endDate) return;
         if (!calendarDate.safeParse(endDate).success) {
-            refuse('endDate', 'Enter a date, or leave this empty');
+            refuse('endDate', inputError('dateOrEmpty'));
         } else if (endDate < date) {
-            refuse('endDate', 'The end date cannot be before the start');
+            refuse('endDate', agendaError('endBeforeStart'));
         }
     });
 

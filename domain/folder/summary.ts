@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Adherence, adherence } from 'domain/agenda/adherence';
 import type { Occurrence } from 'domain/agenda/occurrence';
+import { inputError } from 'domain/input/errors';
 import { calendarDate } from 'domain/input/fields';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import type { Medicine, RegimenChange } from 'domain/medicines/records';
@@ -10,6 +11,7 @@ import { isActive, type MedicineState } from 'domain/medicines/schedule';
 import { daysBetween } from 'domain/time/calendar';
 
 import type { DateRange } from './dateRange';
+import { folderError } from './errors';
 
 const LONGEST_DAYS = 731;
 
@@ -19,9 +21,9 @@ export function summaryRange(today: string): z.ZodType<DateRange, DateRange> {
             context.addIssue({ code: 'custom', path: [field], message });
 
         const days = daysBetween(range.first, range.last);
-        if (range.last > today) refuse('last', 'This is in the future');
-        if (days < 0) refuse('last', 'The last day cannot be before the first');
-        if (days > LONGEST_DAYS) refuse('first', 'A summary covers two years at most');
+        if (range.last > today) refuse('last', inputError('inFuture'));
+        if (days < 0) refuse('last', folderError('lastBeforeFirst'));
+        if (days > LONGEST_DAYS) refuse('first', folderError('tooLong'));
     });
 }
 

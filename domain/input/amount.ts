@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { inputError } from './errors';
+
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION = /^(?:(\d+) +)?(\d+) *\/ *([1-9]\d*)$/;
 
@@ -28,14 +30,17 @@ export function parseAmount(typed: string): number | null {
 }
 
 function whyUnreadable(typed: string): string {
-    if (!THOUSANDS_OR_DECIMALS.test(typed)) return 'Enter a number, such as 2 or 1.5';
+    if (!THOUSANDS_OR_DECIMALS.test(typed)) return inputError('notANumber');
     const decimal = String(Number(typed.replace(',', '.')));
     const unmistakable = THOUSANDS_OR_DECIMALS.test(decimal) ? `${decimal}0` : decimal;
-    return `Do you mean ${typed.replace(/[.,]/, '')} or ${unmistakable}? Type it that way`;
+    return inputError('ambiguousNumber', {
+        thousands: typed.replace(/[.,]/, ''),
+        decimal: unmistakable,
+    });
 }
 
 /** A form's text as a number. An empty field is an error, never zero. */
-export function typedNumber(whenEmpty = 'Enter a number'): z.ZodType<number, string> {
+export function typedNumber(whenEmpty = inputError('number')): z.ZodType<number, string> {
     return z.string().transform((typed, context) => {
         const amount = parseAmount(typed);
         if (amount !== null) return amount;

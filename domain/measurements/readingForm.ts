@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
+import { inputError } from 'domain/input/errors';
 import { calendarDate, timeOfDay } from 'domain/input/fields';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
 
+import { measurementError } from './errors';
 import { usualUnits } from './labs';
 import { type MeasurementKind, type Reading, readingValues } from './readings';
 
@@ -29,33 +31,35 @@ const { weight, bp, hr, diet, exercise, smoking, lab } = readingValues;
 
 // Each field runs its own rule, so that one save shows every mistake.
 const typedValues = {
-    weight: z.object({ kg: KG.pipe(typedNumber('Enter your weight')).pipe(weight.shape.kg) }),
+    weight: z.object({
+        kg: KG.pipe(typedNumber(measurementError('weight'))).pipe(weight.shape.kg),
+    }),
     bp: z.object({
-        systolic: MMHG.pipe(typedNumber('Enter the top number')).pipe(bp.shape.systolic),
-        diastolic: MMHG.pipe(typedNumber('Enter the bottom number')).pipe(bp.shape.diastolic),
+        systolic: MMHG.pipe(typedNumber(measurementError('systolic'))).pipe(bp.shape.systolic),
+        diastolic: MMHG.pipe(typedNumber(measurementError('diastolic'))).pipe(bp.shape.diastolic),
         pulse: BPM.pipe(optionalTypedNumber).pipe(bp.shape.pulse.unwrap()),
     }),
-    hr: z.object({ bpm: BPM.pipe(typedNumber('Enter your heart rate')).pipe(hr.shape.bpm) }),
+    hr: z.object({ bpm: BPM.pipe(typedNumber(measurementError('heartRate'))).pipe(hr.shape.bpm) }),
     diet: z.object({
-        score: typedNumber('Choose the closest answer').pipe(diet.shape.score),
+        score: typedNumber(measurementError('diet')).pipe(diet.shape.score),
         note: diet.shape.note.unwrap(),
     }),
     exercise: z.object({
         type: exercise.shape.type,
-        minutes: MINUTES.pipe(typedNumber('Enter the minutes')).pipe(exercise.shape.minutes),
+        minutes: MINUTES.pipe(typedNumber(inputError('minutes'))).pipe(exercise.shape.minutes),
     }),
     smoking: z.object({
-        cigarettes: typedNumber('Enter how many, or 0 for none').pipe(smoking.shape.cigarettes),
+        cigarettes: typedNumber(measurementError('cigarettes')).pipe(smoking.shape.cigarettes),
     }),
     lab: z
         .object({
             test: lab.shape.test,
-            value: typedNumber('Enter the result').pipe(lab.shape.value),
+            value: typedNumber(measurementError('labValue')).pipe(lab.shape.value),
             unit: lab.shape.unit.unwrap(),
         })
         .refine(({ test, unit }) => unit || !usualUnits(test).length, {
             path: ['unit'],
-            error: 'Choose the unit that your report shows',
+            error: measurementError('labUnit'),
         }),
 };
 
@@ -106,7 +110,7 @@ export function readingFormSchema(context: FormContext): z.ZodType<TimedReading,
         const at = untouched ? new Date(context.takenAt) : instantAt(form.date, form.time, zone);
         if (!untouched && at > now()) {
             const field = form.date > localDate(now(), zone) ? 'date' : 'time';
-            issues.addIssue({ code: 'custom', path: [field], message: 'This is in the future' });
+            issues.addIssue({ code: 'custom', path: [field], message: inputError('inFuture') });
         }
         return { kind, values: form.values, takenAt: at.toISOString() } as TimedReading;
     });

@@ -1,20 +1,32 @@
 import { z } from 'zod';
 
 import { READING_RANGES } from 'domain/clinical/measurements';
+import { inputError } from 'domain/input/errors';
 import { requiredText, text } from 'domain/input/fields';
+
+import { measurementError } from './errors';
 
 type RangeName = keyof typeof READING_RANGES;
 
-const IF_REAL = '. If this reading is real, get help now';
+type Subject =
+    | 'weight'
+    | 'systolic'
+    | 'diastolic'
+    | 'pulse'
+    | 'heartRate'
+    | 'diet'
+    | 'minutes'
+    | 'cigarettes'
+    | 'labValue';
 
-function decimal(subject: string, range: RangeName, ending = ''): z.ZodNumber {
+function decimal(subject: Subject, range: RangeName): z.ZodNumber {
     const { min, max } = READING_RANGES[range];
-    const outside = { error: `${subject} must be from ${min} to ${max}${ending}`, abort: true };
-    return z.number('Enter a number').min(min, outside).max(max, outside);
+    const outside = { error: measurementError(`${subject}Range`, { min, max }), abort: true };
+    return z.number(inputError('number')).min(min, outside).max(max, outside);
 }
 
-function whole(subject: string, range: RangeName, ending?: string): z.ZodNumber {
-    return decimal(subject, range, ending).int('Enter a whole number');
+function whole(subject: Subject, range: RangeName): z.ZodNumber {
+    return decimal(subject, range).int(inputError('wholeNumber'));
 }
 
 function optionalText(max: number) {
@@ -26,29 +38,29 @@ function optionalText(max: number) {
 
 /** The rules of each kind's values, for the form, the store and the server alike. */
 export const readingValues = {
-    weight: z.object({ kg: decimal('Weight', 'kg', ' kg') }),
+    weight: z.object({ kg: decimal('weight', 'kg') }),
     bp: z
         .object({
-            systolic: whole('Systolic', 'systolic', IF_REAL),
-            diastolic: whole('Diastolic', 'diastolic', IF_REAL),
-            pulse: whole('Pulse', 'bpm', IF_REAL).nullish(),
+            systolic: whole('systolic', 'systolic'),
+            diastolic: whole('diastolic', 'diastolic'),
+            pulse: whole('pulse', 'bpm').nullish(),
         })
         .refine(({ systolic, diastolic }) => systolic > diastolic, {
             path: ['systolic'],
-            error: 'Systolic must be higher than diastolic',
+            error: measurementError('systolicNotHigher'),
         }),
-    hr: z.object({ bpm: whole('Heart rate', 'bpm', IF_REAL) }),
-    diet: z.object({ score: whole('The score', 'dietScore'), note: optionalText(1000) }),
+    hr: z.object({ bpm: whole('heartRate', 'bpm') }),
+    diet: z.object({ score: whole('diet', 'dietScore'), note: optionalText(1000) }),
     exercise: z.object({
-        minutes: whole('Minutes', 'minutes'),
+        minutes: whole('minutes', 'minutes'),
         /** One of `EXERCISE_TYPES`, or the patient's own word. */
-        type: requiredText(60, 'Say what you did'),
+        type: requiredText(60, measurementError('exerciseType')),
     }),
-    smoking: z.object({ cigarettes: whole('Cigarettes', 'cigarettes') }),
+    smoking: z.object({ cigarettes: whole('cigarettes', 'cigarettes') }),
     lab: z.object({
         /** One of `LAB_TESTS`, or any other name. */
-        test: requiredText(80, 'Say which test it was'),
-        value: decimal('The result', 'labValue'),
+        test: requiredText(80, measurementError('labTest')),
+        value: decimal('labValue', 'labValue'),
         /** Empty for a ratio, such as INR. */
         unit: optionalText(24),
     }),

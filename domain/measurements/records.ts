@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, instant } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
+import { measurementError } from './errors';
 import { type MeasurementKind, readingValues } from './readings';
 
 const ofKind = <Kind extends MeasurementKind>(kind: Kind) =>
@@ -27,7 +28,7 @@ const measurementFields = z.discriminatedUnion(
         ofKind('smoking'),
         ofKind('lab'),
     ],
-    'Choose what was measured',
+    measurementError('kind'),
 );
 
 export type Measurement = Stored<z.output<typeof measurementFields>>;

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { id, instant, requiredText, text } from 'domain/input/fields';
 import { defineRecordType, type Stored, type Version } from 'domain/records/recordType';
 
+import { medicineError } from './errors';
 import { regimen } from './regimen';
 
 export const medicineFields = z.object({
-    name: requiredText(200, 'Enter a name'),
+    name: requiredText(200, medicineError('name')),
     kind: z.enum(['drug', 'otherTreatment']).default('drug'),
     labelSetId: text(100).nullable().default(null),
     /** What it is for. */
@@ -48,7 +49,7 @@ const checkFields = z.object({ regimenId: id, conflict: z.boolean() });
 export const recommendationFields = z.object({
     medicineId: id,
     authorId: id,
-    text: requiredText(2000, 'Type the recommendation'),
+    text: requiredText(2000, medicineError('recommendation')),
 });
 
 export const MOST_SUPPLY = 1_000_000;
@@ -68,8 +69,8 @@ export const MOST_PHOTO_CHARACTERS = 600_000;
 const photoFields = z.object({
     jpegBase64: z
         .string()
-        .max(MOST_PHOTO_CHARACTERS, { error: 'This photo is too large', abort: true })
-        .regex(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, 'This is not a JPEG photo'),
+        .max(MOST_PHOTO_CHARACTERS, { error: medicineError('photoTooLarge'), abort: true })
+        .regex(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, medicineError('notJpeg')),
 });
 
 export type Medicine = Stored<z.output<typeof medicineFields>>;

@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { calendarDate, instant, text, timeOfDay, timeZone } from 'domain/input/fields';
+
+import { medicineError } from './errors';
 
 export const MOST_TIMES = 12;
 export const MOST_STEPS = 24;
 
-const AMOUNT_RANGE = 'Enter an amount above 0 and up to 100000';
+const AMOUNT_RANGE = medicineError('amountRange', { max: 100_000 });
 export const doseAmount = z.number(AMOUNT_RANGE).positive(AMOUNT_RANGE).max(100_000, AMOUNT_RANGE);
 
-const DAY_RANGE = 'Enter a whole number of days from 1 to 366';
+const DAY_RANGE = inputError('dayCount', { max: 366 });
 export const dayCount = z.int(DAY_RANGE).min(1, DAY_RANGE).max(366, DAY_RANGE);
 
 function isRising(values: (string | number)[]): boolean {
@@ -27,17 +30,14 @@ const repeat = z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('daily') }),
     z.object({
         kind: z.literal('weekdays'),
-        days: z
-            .array(z.int().min(1).max(7))
-            .min(1)
-            .refine(isRising, 'List the days in order, each once'),
+        days: z.array(z.int().min(1).max(7)).min(1).refine(isRising, medicineError('daysInOrder')),
     }),
     z.object({ kind: z.literal('interval'), every: dayCount, firstDay: calendarDate }),
     z.object({ kind: z.literal('cycle'), on: dayCount, off: dayCount, firstDay: calendarDate }),
 ]);
 
-const USES_RANGE = 'Enter a whole number from 1 to 100';
-const GAP_RANGE = 'Enter a gap from 1 minute to 7 days';
+const USES_RANGE = medicineError('usesRange', { max: 100 });
+const GAP_RANGE = medicineError('gapRange');
 
 export const asNeeded = z.object({
     amount: doseAmount.nullable(),
@@ -57,18 +57,12 @@ export const dosing = z
         repeat,
         asNeeded: asNeeded.nullable(),
     })
-    .refine(
-        ({ slots }) => isRising(slots.map(({ time }) => time)),
-        'List the times in order, each once',
-    )
+    .refine(({ slots }) => isRising(slots.map(({ time }) => time)), medicineError('timesInOrder'))
     .refine(
         ({ slots }) => new Set(slots.map(({ id }) => id)).size === slots.length,
-        'Each time needs an id of its own',
+        medicineError('slotIds'),
     )
-    .refine(
-        (value) => !value.asNeeded || !value.slots.length,
-        'A medicine taken when needed has no set times',
-    );
+    .refine((value) => !value.asNeeded || !value.slots.length, medicineError('asNeededWithTimes'));
 
 /** Everything that is planned for one medicine, from now on. */
 export const regimen = z.object({
@@ -77,10 +71,7 @@ export const regimen = z.object({
     steps: z
         .array(z.object({ from: calendarDate, dosing }))
         .max(MOST_STEPS)
-        .refine(
-            (steps) => isRising(steps.map(({ from }) => from)),
-            'Each step must start after the one before it',
-        ),
+        .refine((steps) => isRising(steps.map(({ from }) => from)), medicineError('stepsInOrder')),
     instructions: text(2000),
     startDate: calendarDate,
     /** The last day with doses. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { calendarDate, text } from 'domain/input/fields';
 
 import { optionalDate } from './editor/dosingForm';
+import { medicineError } from './errors';
 
 export const INTERRUPTION_REASONS = {
     pause: ['advised', 'sideEffects', 'procedure', 'ranOut', 'other'],
@@ -12,7 +14,10 @@ export const INTERRUPTION_REASONS = {
 const answers = z.object({
     from: calendarDate,
     resumeOn: optionalDate,
-    why: z.enum([...INTERRUPTION_REASONS.pause, ...INTERRUPTION_REASONS.stop], 'Choose a reason'),
+    why: z.enum(
+        [...INTERRUPTION_REASONS.pause, ...INTERRUPTION_REASONS.stop],
+        inputError('reason'),
+    ),
     note: text(400),
 });
 
@@ -21,14 +26,14 @@ export function stopOrPauseForm(today: string): typeof answers {
     return answers
         .refine(({ from }) => from >= today, {
             path: ['from'],
-            error: 'Choose today or a later day',
+            error: inputError('todayOrLater'),
         })
         .refine(({ from, resumeOn }) => !resumeOn || resumeOn > from, {
             path: ['resumeOn'],
-            error: 'Choose a day after the pause begins',
+            error: medicineError('resumeDay'),
         })
         .refine(({ why, note }) => why !== 'other' || note, {
             path: ['note'],
-            error: 'Type the reason',
+            error: medicineError('ownReason'),
         });
 }

@@ -10,6 +10,7 @@ import { DAY } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
 import { plannedDoses } from './doses';
+import { medicineError } from './errors';
 import { withoutUnit } from './forms';
 import { currentRegimen, type MedicinePlan } from './plan';
 import { MOST_SUPPLY, type Supply } from './records';
@@ -95,7 +96,7 @@ export function supplyForm(unit: string): z.ZodType<{ count: number }, { count: 
         .string()
         .transform((typed) => withoutUnit(typed, unit))
         .pipe(typedNumber())
-        .pipe(z.number().max(MOST_SUPPLY, `Enter ${MOST_SUPPLY} or less`));
+        .pipe(z.number().max(MOST_SUPPLY, medicineError('supplyRange', { max: MOST_SUPPLY })));
     return z.object({ count });
 }
 

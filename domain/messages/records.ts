@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { id, instant, requiredText, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
-export const messageBody = requiredText(4000, 'Type a message');
+import { messageError } from './errors';
+
+export const messageBody = requiredText(4000, messageError('empty'));
 
 const messageFields = z.object({
     threadPatientId: id,

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { calendarDate, instant, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
 import { findQuestionnaire, questionnaireOf } from './catalogue';
+import { questionnaireError } from './errors';
 import type { AnswerValues, Question, Questionnaire } from './questionnaire';
 
-const CHOOSE_ONE = 'Choose an answer';
-const UNKNOWN = 'Choose a questionnaire';
+const CHOOSE_ONE = questionnaireError('answer');
+const UNKNOWN = questionnaireError('questionnaire');
 
 const questionnaireId = z.string(UNKNOWN).toLowerCase().refine(findQuestionnaire, UNKNOWN);
 
@@ -23,7 +25,7 @@ export function answerTo(question: Question): z.ZodType<number | string | undefi
 const assignmentFields = z.object({ questionnaireId, dueDate: calendarDate });
 
 export function newAssignment(today: string): typeof assignmentFields {
-    const dueDate = calendarDate.refine((date) => date >= today, 'Choose today or a later day');
+    const dueDate = calendarDate.refine((date) => date >= today, inputError('todayOrLater'));
     return assignmentFields.extend({ dueDate });
 }
 
@@ -43,7 +45,7 @@ const answersFields = z
         answers: z.record(
             z.string().max(40),
             z.union([z.number(), typedAnswer], CHOOSE_ONE),
-            'Give each answer under its question’s id',
+            questionnaireError('answersById'),
         ),
         completedAt: instant,
     })
@@ -60,13 +62,14 @@ const answersFields = z
             (question) => !answerTo(question).safeParse(sheet.answers[question.id]).success,
         );
         if (open) {
-            const kind =
-                open.type === 'text' ? 'text' : `an option from 0 to ${open.options.length - 1}`;
-            const how = open.id in sheet.answers ? ` with ${kind}` : '';
-            refuse(`Answer question ${questions.indexOf(open) + 1}${how}`);
+            const number = questions.indexOf(open) + 1;
+            if (!(open.id in sheet.answers)) refuse(questionnaireError('unanswered', { number }));
+            else if (open.type === 'text') refuse(questionnaireError('notText', { number }));
+            else
+                refuse(questionnaireError('notAnOption', { number, max: open.options.length - 1 }));
         }
         if (Object.keys(sheet.answers).some((key) => !questions.some(({ id }) => id === key))) {
-            refuse('One of the answers belongs to no question');
+            refuse(questionnaireError('strayAnswer'));
         }
     });
 

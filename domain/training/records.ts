@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { BELIEVABLE_BPM, DEFAULT_PHASE_MINUTES, SYMPTOMS } from 'domain/clinical/training';
+import { inputError } from 'domain/input/errors';
 import { instant, text, timeOfDay } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
+
+import { trainingError } from './errors';
 
 export const ACTIVITIES = ['walk', 'cycle', 'class', 'other'] as const;
 export type Activity = (typeof ACTIVITIES)[number];
@@ -13,20 +16,22 @@ export const LONGEST_SESSION_SECONDS = 6 * 60 * 60;
 export const SECONDS_PER_STORED_SAMPLE = 5;
 const MOST_SAMPLES = LONGEST_SESSION_SECONDS / SECONDS_PER_STORED_SAMPLE + 1;
 
-function whole(least: number, most: number, what: string): z.ZodInt {
-    const message = `Enter ${what} from ${least} to ${most}`;
-    return z.int(message).min(least, message).max(most, message);
+type Quantity = 'heartRate' | 'seconds' | 'percentage' | 'effort' | 'minutes' | 'weekday';
+
+function whole(min: number, max: number, quantity: Quantity): z.ZodInt {
+    const message = trainingError(`${quantity}Range`, { min, max });
+    return z.int(message).min(min, message).max(max, message);
 }
 
-const bpm = whole(BELIEVABLE_BPM.low, BELIEVABLE_BPM.high, 'a heart rate');
+const bpm = whole(BELIEVABLE_BPM.low, BELIEVABLE_BPM.high, 'heartRate');
 /** Some clients write 0 for a session without a monitor. */
 const bpmIfAny = z.preprocess((rate: number | null) => (rate === 0 ? null : rate), bpm.nullable());
-const seconds = whole(0, LONGEST_SESSION_SECONDS, 'whole seconds');
-const percent = whole(0, 100, 'a percentage');
+const seconds = whole(0, LONGEST_SESSION_SECONDS, 'seconds');
+const percent = whole(0, 100, 'percentage');
 
 /** What the patient adds once a session is saved. */
 export const feedbackFields = z.object({
-    effort: whole(0, 10, 'an effort').nullable().default(null),
+    effort: whole(0, 10, 'effort').nullable().default(null),
     symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length).default([]),
     note: text(2000).default(''),
 });
@@ -47,7 +52,7 @@ const sessionFields = z
         /** For the chart alone: the figures below come from every second. `t` leaves pauses out. */
         samples: z
             .array(z.object({ t: seconds, bpm }))
-            .max(MOST_SAMPLES, `Send at most ${MOST_SAMPLES} samples, one for every five seconds`)
+            .max(MOST_SAMPLES, trainingError('tooManySamples', { max: MOST_SAMPLES }))
             .default([]),
         avgBpm: bpmIfAny.default(null),
         maxBpm: bpmIfAny.default(null),
@@ -60,7 +65,7 @@ const sessionFields = z
     })
     .refine(({ startedAt, endedAt }) => endedAt === null || endedAt >= startedAt, {
         path: ['endedAt'],
-        error: 'A session cannot end before it starts',
+        error: trainingError('endBeforeStart'),
     });
 
 export type SessionFields = z.output<typeof sessionFields>;
@@ -73,15 +78,15 @@ export const planFields = z
         zoneHigh: bpm.nullable().default(null),
         phaseMinutes: z
             .object({
-                warmUp: whole(1, 30, 'whole minutes'),
-                main: whole(1, 180, 'whole minutes'),
-                coolDown: whole(1, 30, 'whole minutes'),
+                warmUp: whole(1, 30, 'minutes'),
+                main: whole(1, 180, 'minutes'),
+                coolDown: whole(1, 30, 'minutes'),
             })
             .default(DEFAULT_PHASE_MINUTES),
         activity: z.enum(ACTIVITIES).default('walk'),
         /** Monday is 1 and Sunday is 7. */
         weekdays: z
-            .array(whole(1, 7, 'a weekday'))
+            .array(whole(1, 7, 'weekday'))
             .max(7)
             .overwrite((days) => [...new Set(days)].sort())
             .default([]),
@@ -92,9 +97,9 @@ export const planFields = z
             context.addIssue({ code: 'custom', path: [field], message });
 
         if (zoneLow !== null && zoneHigh !== null) {
-            if (zoneHigh <= zoneLow) refuse('zoneHigh', 'The highest must be above the lowest');
+            if (zoneHigh <= zoneLow) refuse('zoneHigh', inputError('highNotAboveLow'));
         } else if (zoneLow !== zoneHigh) {
-            refuse(zoneLow === null ? 'zoneLow' : 'zoneHigh', 'Enter both numbers, or neither');
+            refuse(zoneLow === null ? 'zoneLow' : 'zoneHigh', inputError('bothOrNeither'));
         }
     });
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { accountError } from 'domain/account/errors';
 import {
     changePasswordRequest,
     deleteAccountRequest,
@@ -32,7 +33,7 @@ export function meRoutes(api: Api, context: ServerContext): void {
         const user = await userOf(database, caller);
         return limitGuesses(context, { at: 'password', account: user.id, ip }, async () => {
             if (await isPassword(password, user.passwordHash)) return user;
-            throw invalid(field, 'This password is not right');
+            throw invalid(field, accountError('wrongPassword'));
         });
     }
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
+import { accountError } from 'domain/account/errors';
 import type { registerRequest, verifyRequest } from 'domain/account/requests';
 import { type DataContext, fromNow, type ServerContext } from 'server/context';
 import { inTransaction } from 'server/db/database';
@@ -16,8 +17,8 @@ import { createUser, findUser } from './users';
 
 type Registration = typeof registrations.$inferSelect;
 
-export const WRONG_CODE = 'This code is wrong or has expired. Check it, or ask for a new one';
-const INVITE_GONE = 'This invite code is wrong, used or expired. Ask your clinic for a new one';
+export const WRONG_CODE = accountError('wrongCode');
+const INVITE_GONE = accountError('inviteGone');
 
 /** Each costs a password check, so only so many of an address's attempts are tried. */
 const LATEST_ATTEMPTS = 5;
@@ -111,8 +112,7 @@ export async function verifyEmail(
     );
     if (!withCode.length) throw invalid('code', WRONG_CODE);
     const attempt = await madeWith(password, withCode);
-    if (!attempt)
-        throw invalid('password', 'Enter the password that you chose when you registered');
+    if (!attempt) throw invalid('password', accountError('registeredPassword'));
 
     return inTransaction(context.database, async (database) => {
         if (attempt.inviteId && !(await closeInvite(database, attempt.inviteId, now))) {

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { accountError } from 'domain/account/errors';
 import type { User } from 'domain/account/user';
 import { CARE_CODE_LENGTH } from 'domain/care-links/requests';
 import type { Actor } from 'domain/records/recordType';
@@ -25,7 +26,7 @@ export async function createUser(
         .values({ id, role, email, displayName, passwordHash, careCode, createdAt })
         .onConflictDoNothing()
         .returning();
-    if (!user) throw invalid('email', 'This address already has an account. Sign in instead');
+    if (!user) throw invalid('email', accountError('emailTaken'));
     if (role === 'patient') await database.insert(folders).values({ patientId: id });
     return user;
 }

@@ -1,5 +1,6 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
+import { careLinkError } from 'domain/care-links/errors';
 import type { CareLink } from 'domain/care-links/records';
 import { type UserRow, users } from 'server/account/tables';
 import type { Queries } from 'server/db/database';
@@ -21,14 +22,14 @@ async function findWorking(database: Queries, which: SQL): Promise<UserRow | und
 export async function holderOfCareCode(database: Queries, careCode: string): Promise<UserRow> {
     const professional = await findWorking(database, eq(users.careCode, careCode));
     if (professional) return professional;
-    throw invalid('careCode', 'Nobody has this code. Check it with your care team');
+    throw invalid('careCode', careLinkError('unknownCode'));
 }
 
 export async function grantAccess(folder: LockedFolder, professionalId: string): Promise<CareLink> {
     const professional = await findWorking(folder.database, eq(users.id, professionalId));
     if (!professional) throw notFound(NO_LONGER_OPEN);
     if (folder.careTeam.filter((id) => id !== professionalId).length >= LIMITS.careTeam) {
-        throw invalid('careCode', 'Your care team is full. Remove someone from it first');
+        throw invalid('careCode', careLinkError('teamFull'));
     }
     const granted = { status: 'active', professionalName: professional.displayName } as const;
     return saveLink(folder, professionalId, granted, folder.patientId);

@@ -1,3 +1,5 @@
+import { decodeError, type FieldError } from 'domain/input/fieldError';
+
 interface Details {
     /** The input that a 422 is about. */
     field?: string;
@@ -9,12 +11,14 @@ interface Details {
 /** A request that the server will not carry out. Its message is fit to show. */
 export class Refusal extends Error {
     readonly status: number;
-    readonly body: { message: string; field?: string; code?: string };
+    readonly body: FieldError & { field?: string };
 
+    /** `message` is a plain sentence, or an error made by an area's `errors.ts`. */
     constructor(status: number, message: string, { cause, ...details }: Details = {}) {
-        super(message, { cause });
+        const error = decodeError(message);
+        super(error.message, { cause });
         this.status = status;
-        this.body = { ...details, message };
+        this.body = { ...details, ...error };
     }
 }
 

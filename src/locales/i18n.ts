@@ -1,6 +1,8 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { decodeError } from 'domain/input/fieldError';
+
 import { english } from './english';
 
 declare module 'i18next' {
@@ -25,12 +27,13 @@ void i18next.use(initReactI18next).init({
 export { i18next as i18n };
 
 /**
- * A schema's or the server's message in the reader's language. The English sentence is its own
- * key, in a `sentences` namespace that English has no need of.
+ * A schema's or the server's error in the reader's language. Translations go in the `errors`
+ * namespace, by code. English needs none: its wording is in each area's `domain/AREA/errors.ts`.
  */
-export function sentence(message: string): string {
-    const translated: unknown = i18next.getResource(i18next.language, 'sentences', message, {
-        keySeparator: false,
-    });
-    return typeof translated === 'string' ? translated : message;
+export function sentence(encoded: string): string {
+    const { code, params = {}, message } = decodeError(encoded);
+    const { language, services } = i18next;
+    const template: unknown = code && i18next.getResource(language, 'errors', code);
+    if (typeof template !== 'string') return message;
+    return services.interpolator.interpolate(template, params, language, {});
 }

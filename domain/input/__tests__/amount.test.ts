@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { optionalTypedNumber, parseAmount, typedNumber } from '../amount';
+import { decodeError } from '../fieldError';
 
 it.each([
     ['.5', 0.5],
@@ -25,7 +26,7 @@ it.each(['', ' ', '1,000', '1.250', '11/2', '1/0', '-1', '1e3', '1 5', '1.2.3', 
 );
 
 it('asks which number is meant when a separator could be either kind', () => {
-    expect(typedNumber().safeParse('1,000').error.issues[0].message).toBe(
+    expect(decodeError(typedNumber().safeParse('1,000').error.issues[0].message).message).toBe(
         'Do you mean 1000 or 1? Type it that way',
     );
     expect(typedNumber().safeParse('3.125').error.issues[0].message).toContain('3125 or 3.1250');

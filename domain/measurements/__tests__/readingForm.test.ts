@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { decodeError } from 'domain/input/fieldError';
+
 import { formOf, readingFormSchema } from '../readingForm';
 import { MEASUREMENT_KINDS } from '../readings';
 import { measurementRecords } from '../records';
@@ -13,7 +15,10 @@ function enter(kind, values, when = {}) {
     const form = { ...empty, ...when, values: { ...empty.values, ...values } };
     const { data, error } = readingFormSchema({ kind, zone, takenAt, now }).safeParse(form);
     return (
-        data ?? Object.fromEntries(error.issues.map(({ path, message }) => [path.at(-1), message]))
+        data ??
+        Object.fromEntries(
+            error.issues.map(({ path, message }) => [path.at(-1), decodeError(message).message]),
+        )
     );
 }
 

@@ -1,3 +1,5 @@
+import { decodeError } from 'domain/input/fieldError';
+
 import { recordWorkout } from '../exercise';
 import { measurementRecords } from '../records';
 import { isFresh, urgencyOf } from '../urgency';
@@ -8,7 +10,9 @@ const takenAt = '2027-01-07T08:00:00.000Z';
 const refusals = (kind, values) =>
     fields
         .safeParse({ kind, values, takenAt })
-        .error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? [];
+        .error?.issues.map(
+            ({ path, message }) => `${path.join('.')}: ${decodeError(message).message}`,
+        ) ?? [];
 
 describe('ranges', () => {
     const HELP = '. If this reading is real, get help now';

@@ -1,3 +1,4 @@
+import { decodeError } from 'domain/input/fieldError';
 import { at, MedicineDevice, step } from 'test/support/medicineDevice';
 
 import { blankValues, medicineForm } from '../editor/medicineForm';
@@ -8,7 +9,10 @@ const FILLED = { ...blankValues(TODAY), name: 'Aspirin', amount: '1', ...at('08:
 
 const read = (typed: object) => medicineForm(TODAY, false).safeParse({ ...FILLED, ...typed });
 const messages = ({ error }: { error?: { issues: { path: PropertyKey[]; message: string }[] } }) =>
-    Object.fromEntries(error?.issues.map(({ path, message }) => [path.join('.'), message]) ?? []);
+    Object.fromEntries(
+        error?.issues.map(({ path, message }) => [path.join('.'), decodeError(message).message]) ??
+            [],
+    );
 
 describe('amounts', () => {
     test.each([

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
+import { inputError } from 'domain/input/errors';
 import { calendarDate, timeOfDay } from 'domain/input/fields';
 
+import { medicineError } from '../errors';
 import { withoutUnit } from '../forms';
 import { asNeeded, dayCount, doseAmount, dosing, type Dosing, type Repeat } from '../regimen';
 import { identifySlots } from '../slots';
@@ -13,17 +15,17 @@ export const optionalDate = z
     .transform((typed) => typed || null)
     .pipe(calendarDate.nullable());
 
-const amount = typedNumber('Enter how much is taken each time')
+const amount = typedNumber(medicineError('amount'))
     .transform((value) => Number(value.toFixed(4)))
     .pipe(doseAmount)
     .nullable();
 
-const days = typedNumber('Enter the number of days').pipe(dayCount).nullable();
+const days = typedNumber(medicineError('days')).pipe(dayCount).nullable();
 
 const times = z.array(z.object({ time: timeOfDay, amount })).superRefine((rows, context) => {
     for (const [index, { time }] of rows.entries()) {
         if (rows.findIndex((row) => row.time === time) === index) continue;
-        const message = 'This time is already listed';
+        const message = medicineError('repeatedTime');
         context.addIssue({ code: 'custom', path: [index, 'time'], message });
     }
 });
@@ -64,11 +66,11 @@ export const dosingAnswers = z
         whenNeeded: z
             .boolean()
             .nullable()
-            .refine((chosen) => chosen !== null, 'Choose how often'),
+            .refine((chosen) => chosen !== null, medicineError('frequency')),
         dailyMax: optionalTypedNumber.pipe(asNeeded.shape.dailyMax),
         minGap: optionalTypedNumber,
         minGapUnit: z.enum(['minutes', 'hours']),
-        weekdays: z.array(z.number()).min(1, 'Choose at least one day').nullable(),
+        weekdays: z.array(z.number()).min(1, inputError('weekdays')).nullable(),
         every: days,
         daysOn: days,
         daysOff: days,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { calendarDate } from 'domain/input/fields';
 
+import { medicineError } from '../errors';
 import { type Medicine, medicineFields } from '../records';
 import { type Dosing, regimen, type Regimen } from '../regimen';
 import { namesStrength, splitStrength } from '../strength';
@@ -78,12 +80,12 @@ function checkDates(answers: Answers, today: string, context: z.RefinementCtx): 
         context.addIssue({ code: 'custom', path: [field], message });
     const isOutside = (date: string): boolean => date <= startDate || date > (endDate ?? date);
 
-    if (endDate && endDate < startDate) refuse('endDate', 'The end cannot be before the start');
+    if (endDate && endDate < startDate) refuse('endDate', inputError('endBeforeStart'));
     if (changeFrom && (changeFrom <= today || isOutside(changeFrom))) {
-        refuse('changeFrom', 'Choose a day after today, between the start and end dates');
+        refuse('changeFrom', medicineError('changeDay'));
     }
     if (steps.some(({ from }) => isOutside(from))) {
-        refuse('steps', 'Each step must begin after the start date, and by the end date');
+        refuse('steps', medicineError('stepsWithinCourse'));
     }
 }
 
@@ -91,7 +93,7 @@ function withStrengthApart(answers: Answers, context: z.RefinementCtx): Answers 
     const split = splitStrength(answers.name);
     if (answers.kind !== 'drug' || !split.strength) return answers;
     if (answers.strength && !namesStrength(answers.strength, split.strength)) {
-        const message = 'This gives another strength than the one below. Check the pack';
+        const message = medicineError('otherStrength');
         context.addIssue({ code: 'custom', path: ['name'], message });
     }
     return { ...answers, ...split };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDate } from 'domain/input/fields';
 
+import { medicineError } from '../errors';
 import type { Step } from '../regimen';
 import { dosingAnswers, dosingOf, withoutHiddenFields } from './dosingForm';
 import type { DosingValues } from './dosingValues';
@@ -26,8 +27,11 @@ export function draftStep(step: Step, firstTimes: { time: string }[]): DraftStep
 
 export function stepForm(today: string, others: Step[]): z.ZodType<Step, StepValues> {
     const from = calendarDate
-        .refine((date) => date > today, 'Choose a day after today')
-        .refine((date) => others.every((step) => step.from !== date), 'Another step has this date');
+        .refine((date) => date > today, medicineError('stepDay'))
+        .refine(
+            (date) => others.every((step) => step.from !== date),
+            medicineError('repeatedStep'),
+        );
     return z
         .custom<StepValues>()
         .transform(withoutHiddenFields)

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { decodeError } from 'domain/input/fieldError';
+
 import { CHECK_IN } from '../bundled/checkIn';
 import { GAD_7, PHQ_9 } from '../bundled/screeners';
 import { outcomeOf } from '../outcome';
@@ -19,7 +21,9 @@ const worth = (questionnaire, points) =>
     );
 
 const refusal = (fields) =>
-    questionnaireRecords.answers.fields.safeParse(fields).error?.issues[0].message;
+    questionnaireRecords.answers.fields
+        .safeParse(fields)
+        .error?.issues.map((issue) => decodeError(issue.message))[0].message;
 
 describe('scores', () => {
     it.each([

@@ -84,6 +84,8 @@ test('an assignment is completed by syncing it back with answers, by position or
             type: 'assignments',
             id,
             field: 'answers',
+            code: 'questionnaires.notAnOption',
+            params: { number: 1, max: 3 },
             message: 'Answer question 1 with an option from 0 to 3',
         },
     ]);

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { accountError } from 'domain/account/errors';
 import { registerRequest } from 'domain/account/requests';
 import { askForMail, type Proofs } from 'src/api/auth';
 import {
@@ -24,7 +25,7 @@ const schema = registerRequest.refine(
     ({ role, displayName }) => role === 'patient' || displayName,
     {
         path: ['displayName'],
-        error: 'Enter your name',
+        error: accountError('name'),
     },
 );
 

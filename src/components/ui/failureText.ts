@@ -1,5 +1,6 @@
 import { ZodError } from 'zod';
 
+import { encodeError } from 'domain/input/fieldError';
 import { RequestFailure } from 'src/api/requestFailure';
 import { i18n, sentence } from 'src/locales/i18n';
 import { StorageFailure } from 'src/store/database';
@@ -9,7 +10,7 @@ export function failureText(error: unknown): string {
     if (error instanceof RequestFailure) {
         if (error.offline) return i18n.t('failure.offline');
         const refused = error.status !== undefined && error.status < 500;
-        return refused ? sentence(error.message) : i18n.t('failure.server');
+        return refused ? sentence(encodeError(error)) : i18n.t('failure.server');
     }
     if (error instanceof ZodError && error.issues[0]) return sentence(error.issues[0].message);
     return i18n.t(error instanceof StorageFailure ? 'failure.storage' : 'failure.unknown');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { accountError } from 'domain/account/errors';
 import { type Profile, profileFields } from 'domain/account/records';
 import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
 import { calendarDate, requiredText } from 'domain/input/fields';
@@ -35,11 +36,11 @@ export function profileForm(
 ): z.ZodType<CheckedProfile, TypedProfile> {
     return z
         .object({
-            displayName: requiredText(100, 'Enter your name'),
-            birthYear: typedNumber('Enter the year you were born')
+            displayName: requiredText(100, accountError('name')),
+            birthYear: typedNumber(accountError('birthYear'))
                 .pipe(profileFields.shape.birthYear)
-                .refine((year) => year <= yearOf(today) - YOUNGEST, 'Check the year you were born'),
-            eventDate: calendarDate.refine((date) => date <= today, 'This date is in the future'),
+                .refine((year) => year <= yearOf(today) - YOUNGEST, accountError('tooYoung')),
+            eventDate: calendarDate.refine((date) => date <= today, accountError('eventInFuture')),
             restingLow: optionalTypedNumber,
             restingHigh: optionalTypedNumber,
             hrZoneLow: optionalTypedNumber,
@@ -47,7 +48,7 @@ export function profileForm(
         })
         .refine(({ birthYear, eventDate }) => yearOf(eventDate) >= birthYear, {
             path: ['eventDate'],
-            error: 'This date is before you were born',
+            error: accountError('eventBeforeBirth'),
         })
         .transform((typed): FieldsOf<'profiles'> => ({ ...kept, ...typed }))
         .pipe(profileFields);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { optionalTypedNumber, typedNumber } from 'domain/input/amount';
+import { inputError } from 'domain/input/errors';
 import { mapPhases } from 'domain/training/phases';
 import { ACTIVITIES, type PlanFields, planFields } from 'domain/training/records';
 
@@ -8,7 +9,7 @@ export const planForm = z
     .object({
         zoneLow: optionalTypedNumber,
         zoneHigh: optionalTypedNumber,
-        phaseMinutes: z.object(mapPhases(() => typedNumber('Enter the minutes'))),
+        phaseMinutes: z.object(mapPhases(() => typedNumber(inputError('minutes')))),
         activity: z.enum(ACTIVITIES),
         weekdays: z.array(z.number()),
         time: z.string(),

@@ -1,3 +1,4 @@
+import { text } from 'domain/input/fields';
 import { DAY, HOUR, MINUTE, SECOND } from 'domain/time/units';
 
 import {
@@ -59,11 +60,13 @@ test('a list leaves its items as they were typed', () => {
     expect(formatList(['<b>', 'A & B', '$t(save)'])).toBe('<b>, A & B and $t(save)');
 });
 
-test('a sentence is its own key, dots and colons included', () => {
-    const english = 'Enter a time such as 08:00. Or not';
-    expect(sentence(english)).toBe(english);
-    i18n.addResourceBundle('en', 'sentences', { [english]: 'Translated' });
-    expect(sentence(english)).toBe('Translated');
+test('a field error keeps its translation when its limit changes', () => {
+    const tooLong = (max) => sentence(text(max).safeParse('abcdef').error.issues[0].message);
+    expect(tooLong(3)).toBe('Use 3 characters or fewer');
+
+    i18n.addResourceBundle('en', 'errors', { input: { tooLong: 'Al massimo {{max}} caratteri' } });
+    expect([tooLong(3), tooLong(5)]).toEqual(['Al massimo 3 caratteri', 'Al massimo 5 caratteri']);
+    expect(sentence('A plain sentence: shown as it is.')).toBe('A plain sentence: shown as it is.');
 });
 
 test('English plurals work without Intl.PluralRules, which Hermes lacks', () => {

@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { inputError } from 'domain/input/errors';
 import { RequestFailure } from 'src/api/requestFailure';
 
 import { failureText } from '../failureText';
@@ -41,7 +42,7 @@ export function useSaveForm<Values extends FieldValues, Output>({
     guardLeaving = true,
 }: Options<Values, Output>): SaveForm<Values, Output> {
     // Stands in for zod's own words wherever a schema has none.
-    const resolver = zodResolver(schema, { error: () => 'Check this answer' });
+    const resolver = zodResolver(schema, { error: () => inputError('invalid') });
     const form = useForm<Values, unknown, Output>({ resolver, defaultValues });
     const { isDirty, isSubmitting } = form.formState;
     const leave = useLeaveGuard(guardLeaving && isDirty && !isSubmitting);

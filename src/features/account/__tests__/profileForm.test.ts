@@ -1,3 +1,5 @@
+import { decodeError } from 'domain/input/fieldError';
+
 import { profileForm, type TypedProfile, typedProfile } from '../profileForm';
 
 const kept = {
@@ -31,5 +33,6 @@ test.each([
     [{ hrZoneHigh: '120' }, 'hrZoneLow', 'Enter both numbers, or neither'],
     [{ hrZoneLow: '90', hrZoneHigh: '1200' }, 'hrZoneHigh', 'Enter a heart rate from 30 to 220'],
 ])('%j is refused on %s', (typed, field, message) => {
-    expect(read(typed).error?.issues[0]).toMatchObject({ path: [field], message });
+    const [issue] = read(typed).error.issues;
+    expect({ ...issue, ...decodeError(issue.message) }).toMatchObject({ path: [field], message });
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { agendaError } from 'domain/agenda/errors';
 import { takenAtForm } from 'domain/agenda/outcomeForms';
 import { confirm, confirmTakenAt, skip, undo } from 'domain/agenda/commands';
 import { adherence } from 'domain/agenda/adherence';
@@ -91,7 +92,7 @@ it('stores 08:05 when told so at 11:00, and refuses a time too old or still to c
 
     expect(typed('11:00', -1).success).toBe(true);
     expect(typed('10:00', -1).error.issues).toMatchObject([
-        { path: ['time'], message: 'Enter a time within the last 24 hours' },
+        { path: ['time'], message: agendaError('takenTooLongAgo', { hours: 24 }) },
     ]);
     expect(typed('11:01').error.issues[0].message).toMatch(/not come yet/);
 });

@@ -1,5 +1,6 @@
 import { confirm } from 'domain/agenda/commands';
 import { summaryRange } from 'domain/folder/summary';
+import { decodeError } from 'domain/input/fieldError';
 import { revise } from 'domain/medicines/revise';
 import { put } from 'domain/records/writes';
 import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
@@ -89,7 +90,6 @@ test.each([
     ['2025-02-27', '2027-03-01', 'A summary covers two years at most'],
     ['', '2027-03-01', 'Enter a date'],
 ])('asking for "%s" to %s gives the message %s', (first, last, message) => {
-    expect(summaryRange('2027-03-01').safeParse({ first, last }).error?.issues[0].message).toBe(
-        message,
-    );
+    const [issue] = summaryRange('2027-03-01').safeParse({ first, last }).error?.issues ?? [];
+    expect(issue && decodeError(issue.message).message).toBe(message);
 });

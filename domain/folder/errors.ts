@@ -1,0 +1,6 @@
+import { defineErrors } from 'domain/input/fieldError';
+
+export const folderError = defineErrors('folder', {
+    lastBeforeFirst: 'The last day cannot be before the first',
+    tooLong: 'A summary covers two years at most',
+});

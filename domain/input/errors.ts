@@ -1,0 +1,26 @@
+import { defineErrors } from './fieldError';
+
+export const inputError = defineErrors('input', {
+    number: 'Enter a number',
+    notANumber: 'Enter a number, such as 2 or 1.5',
+    wholeNumber: 'Enter a whole number',
+    date: 'Enter a date',
+    dateOrEmpty: 'Enter a date, or leave this empty',
+    dateTime: 'Enter a date and time',
+    time: 'Enter a time such as 08:00',
+    timeZone: 'This time zone is not known',
+    text: 'Enter some text',
+    inFuture: 'This is in the future',
+    todayOrLater: 'Choose today or a later day',
+    endBeforeStart: 'The end cannot be before the start',
+    weekdays: 'Choose at least one day',
+    reason: 'Choose a reason',
+    minutes: 'Enter the minutes',
+    bothOrNeither: 'Enter both numbers, or neither',
+    highNotAboveLow: 'The highest must be above the lowest',
+    invalid: 'Check this answer',
+    yearRange: 'Enter a date between {{min}} and {{max}}',
+    tooLong: 'Use {{max}} characters or fewer',
+    ambiguousNumber: 'Do you mean {{thousands}} or {{decimal}}? Type it that way',
+    dayCount: 'Enter a whole number of days from 1 to {{max}}',
+});

@@ -1,0 +1,28 @@
+import { defineErrors } from 'domain/input/fieldError';
+
+export const medicineError = defineErrors('medicines', {
+    name: 'Enter a name',
+    otherStrength: 'This gives another strength than the one below. Check the pack',
+    amount: 'Enter how much is taken each time',
+    frequency: 'Choose how often',
+    days: 'Enter the number of days',
+    repeatedTime: 'This time is already listed',
+    gapRange: 'Enter a gap from 1 minute to 7 days',
+    daysInOrder: 'List the days in order, each once',
+    timesInOrder: 'List the times in order, each once',
+    slotIds: 'Each time needs an id of its own',
+    asNeededWithTimes: 'A medicine taken when needed has no set times',
+    changeDay: 'Choose a day after today, between the start and end dates',
+    stepDay: 'Choose a day after today',
+    repeatedStep: 'Another step has this date',
+    stepsInOrder: 'Each step must start after the one before it',
+    stepsWithinCourse: 'Each step must begin after the start date, and by the end date',
+    resumeDay: 'Choose a day after the pause begins',
+    ownReason: 'Type the reason',
+    recommendation: 'Type the recommendation',
+    photoTooLarge: 'This photo is too large',
+    notJpeg: 'This is not a JPEG photo',
+    amountRange: 'Enter an amount above 0 and up to {{max}}',
+    usesRange: 'Enter a whole number from 1 to {{max}}',
+    supplyRange: 'Enter {{max}} or less',
+});
