@@ -15,13 +15,28 @@ export const MAX_TAPS = 50;
 const taps = z.array(instant).max(MAX_TAPS).default([]);
 
 const doseFields = z.object({
+    /** Once it is confirmed, the amount that was taken. */
     amount: z.number().positive().nullable(),
+    /** What the plan asked for, when the patient took another amount. */
+    plannedAmount: z.number().positive().optional(),
     unit: text(200),
     strength: text(200),
     form: text(200),
     kind: z.enum(['drug', 'otherTreatment']),
+    /** It had no time in the plan: a use of an as-needed medicine, or an extra dose. */
     asNeeded: z.boolean().default(false),
+    /** Taken on top of a medicine's set times. */
+    extra: z.boolean().optional(),
 });
+
+/** What the patient said after using a short-acting nitrate. An answer is absent until given. */
+const chestPainFields = z.object({
+    atRest: z.boolean().optional(),
+    /** Whether it had gone five minutes on. */
+    gone: z.boolean().optional(),
+});
+
+export type ChestPainAnswers = z.output<typeof chestPainFields>;
 
 /** It describes itself in full, so that it outlives any change to its task or medicine. */
 export const occurrenceFields = z
@@ -44,6 +59,7 @@ export const occurrenceFields = z
         /** The taps that confirm it, and those since taken back, each named by its time. */
         confirmations: taps,
         undone: taps,
+        chestPain: chestPainFields.optional(),
     })
     .transform(({ date, status, doneAt, confirmations, ...rest }) => {
         const done = status === 'done' ? (doneAt ?? rest.dueAt) : null;
