@@ -15,7 +15,7 @@ export const SUBJECTS = [
 export type Subject = (typeof SUBJECTS)[number];
 
 /** A medicine shows through its regimens, and having looked at a change is not an event. */
-type Unlisted = 'medicines' | 'regimen-checks';
+type Unlisted = 'medicines' | 'regimen-checks' | 'allergies' | 'medicine-reviews';
 
 export type TimelineType = Exclude<TypeName, Unlisted>;
 

@@ -2,8 +2,10 @@ import type { z } from 'zod';
 
 import { accountRecords } from 'domain/account/records';
 import { agendaRecords } from 'domain/agenda/records';
+import { allergyRecords } from 'domain/allergies/records';
 import { careLinkRecords } from 'domain/care-links/records';
 import { measurementRecords } from 'domain/measurements/records';
+import { medicineReviewRecords } from 'domain/medicine-review/records';
 import { medicineRecords } from 'domain/medicines/records';
 import { messageRecords } from 'domain/messages/records';
 import { questionnaireRecords } from 'domain/questionnaires/records';
@@ -15,6 +17,8 @@ const recordTypes = {
     ...accountRecords,
     ...careLinkRecords,
     ...medicineRecords,
+    ...medicineReviewRecords,
+    ...allergyRecords,
     ...agendaRecords,
     ...measurementRecords,
     ...trainingRecords,

@@ -60,6 +60,8 @@ export const RECORD_TYPES = {
     recommendations: { write: CARE_TEAM, remove: FOLDER },
     supplies: { write: FOLDER },
     'medicine-photos': { write: FOLDER },
+    'medicine-reviews': { write: CARE_TEAM },
+    allergies: { write: FOLDER },
     tasks: { write: FOLDER },
     /** Tried with a confirmed dose. */
     occurrences: { write: OWNER },

@@ -9,10 +9,19 @@ import { link } from 'test/support/accounts';
 import { messageWrite } from 'test/support/messages';
 
 /** Every write carries a mark of its own, by which the checks find it again. */
-export const markOf = (record) => record?.title ?? record?.values.note ?? 'deleted';
+export const markOf = (record) =>
+    record?.title ??
+    record?.substance ??
+    record?.medicines?.map(({ changes }) => `write ${changes}`).join() ??
+    record?.values.note ??
+    'deleted';
 
 const FIELDS = {
     tasks: (title, startAt) => ({ type: 'other', title, startAt }),
+    allergies: (substance) => ({ substance }),
+    'medicine-reviews': (mark) => ({
+        medicines: [{ id: randomUUID(), changes: Number(mark.split(' ')[1]) }],
+    }),
     measurements: (note, takenAt) => ({ kind: 'diet', values: { score: 3, note }, takenAt }),
 };
 
@@ -42,6 +51,10 @@ export const STEPS = {
     writeTask: (world, device) => write(world, device, 'tasks'),
 
     writeReading: (world) => write(world, world.pick(world.phones), 'measurements'),
+
+    writeAllergy: (world, device) => write(world, device, 'allergies'),
+
+    reviewMedicines: (world) => write(world, world.portal, 'medicine-reviews'),
 
     async actOnDose(world, device) {
         const dose = await someOccurrence(world, device);

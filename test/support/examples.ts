@@ -27,6 +27,8 @@ export async function seedExamples(
             messages: { senderId: writerId, recipientId, readAt: null },
             recommendations: { authorId: writerId },
             'regimen-checks': { regimenId: randomUUID(), conflict: false },
+            allergies: { substance: 'Penicillin', reaction: 'Rash' },
+            'medicine-reviews': { medicines: [] },
             'medicine-photos': { jpegBase64: '/9j/AAAA' },
         };
         return {

@@ -26,6 +26,8 @@ export function useWriteContent(): (write: Change) => string | undefined {
                 return regimenSentence(record.regimen, record.from.slice(0, 10));
             case 'recommendations':
                 return record.text;
+            case 'allergies':
+                return formatFacts(record.substance, record.reaction);
             case 'tasks':
                 return formatFacts(record.title, record.notes);
             case 'occurrences':
