@@ -1,0 +1,126 @@
+import { CORRECT_AS_NEEDED_WITHIN } from 'domain/clinical/safety';
+import { parseAmount } from 'domain/input/amount';
+import type { Identify } from 'domain/labels/identify';
+import { plannedDoses } from 'domain/medicines/doses';
+import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
+import type { Dosing, Regimen } from 'domain/medicines/regimen';
+import { dosingOn, isActive, slotsOn, stateOn } from 'domain/medicines/schedule';
+import { addDays, datesFrom } from 'domain/time/calendar';
+import { localDate } from 'domain/time/zone';
+
+/** The ways of coming to take less of a medicine. `replaced` is renaming it as another. */
+export type CutBack = 'deleted' | 'stopped' | 'replaced' | 'paused' | 'ended' | 'lessened';
+
+const MILLIGRAMS: Record<string, number> = { g: 1000, mg: 1, mcg: 0.001, µg: 0.001, μg: 0.001 };
+
+/** Each figure in a strength, since "49/51 mg" has two. */
+function figuresIn(strength: string): number[] {
+    return [...strength.toLowerCase().matchAll(/([.,]?\d[\d.,]*)\s*([a-zµμ]*)/g)].map(
+        ([, figure = '', unit = '']) => (parseAmount(figure) ?? NaN) * (MILLIGRAMS[unit] ?? 1),
+    );
+}
+
+/** Whole weeks, and long enough for a medicine that is taken twice a year. */
+const DAYS_COMPARED = 364;
+
+/** How much a dosing would give in a year from `date`, for each figure of its strength. */
+function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
+    const { repeat, unit, strength } = dosing;
+    const fromDate = 'firstDay' in repeat ? { ...repeat, firstDay: date } : repeat;
+    const unbroken = { startDate: date, endDate: null, pause: null, stops: [], steps: [] };
+    const alone = { ...regimen, ...unbroken, dosing: { ...dosing, repeat: fromDate } };
+    const total = datesFrom(date, addDays(date, DAYS_COMPARED - 1))
+        .flatMap((day) => slotsOn(alone, day))
+        .reduce((sum, { amount }) => sum + (amount ?? figuresIn(unit)[0] ?? 1), 0);
+    const byWeight = MILLIGRAMS[unit.toLowerCase()];
+    const each = byWeight ? [byWeight] : figuresIn(strength);
+    return [total, ...each.map((figure) => figure * total)];
+}
+
+/** Two tablets of 2.5 mg are no less than one of 5 mg. Without both strengths, the amounts decide. */
+function givesLess(before: Regimen, after: Regimen, date: string): boolean {
+    const [was, is] = [dosingOn(before, date), dosingOn(after, date)];
+    const [amountBefore = 0, ...contentBefore] = yearsWorth(before, was, date);
+    const [amountAfter = 0, ...contentAfter] = yearsWorth(after, is, date);
+    // Sums of decimal amounts differ in their last digits.
+    const isLess = (one: number, other: number): boolean => one < other * (1 - 1e-9);
+    return contentBefore.length && contentBefore.length === contentAfter.length
+        ? contentAfter.some((content, place) => isLess(content, contentBefore[place] ?? 0))
+        : isLess(amountAfter, amountBefore);
+}
+
+/** Today, and each later date on which either regimen turns to something else. */
+function turningPoints(regimens: Regimen[], today: string): string[] {
+    const dates = regimens.flatMap(({ startDate, steps, pause }) => [
+        startDate,
+        pause?.from ?? today,
+        pause?.resumeOn ?? today,
+        ...steps.map(({ from }) => from),
+    ]);
+    return [...new Set([today, ...dates.filter((date) => date > today)])];
+}
+
+/** How `after` gives less than `before` would have, on any day from `today`. */
+export function cutBackBetween(before: Regimen, after: Regimen, today: string): CutBack | null {
+    if (!isActive(stateOn(before, today))) return null;
+    if (after.stops.length) return 'stopped';
+    if (after.endDate && (!before.endDate || after.endDate < before.endDate)) return 'ended';
+
+    const isTaken = (regimen: Regimen, date: string): boolean =>
+        ['taking', 'asNeeded'].includes(stateOn(regimen, date));
+    const dates = turningPoints([before, after], today).filter((date) => isTaken(before, date));
+    if (dates.some((date) => !isTaken(after, date))) return 'paused';
+    return dates.some((date) => givesLess(before, after, date)) ? 'lessened' : null;
+}
+
+/** The patient entered it, nobody else has changed it, and its first dose has yet to fall due. */
+export function isOwnNewEntry(plan: MedicinePlan, now: Date): boolean {
+    const { medicine, periods } = plan;
+    const authors = [medicine, ...periods.map(({ change }) => change)];
+    if (authors.some(({ createdBy }) => createdBy !== medicine.patientId)) return false;
+
+    const enteredAt = periods[0]?.change.from ?? medicine.createdAt;
+    const { zone, dosing } = currentRegimen(plan, now);
+    if (dosing.asNeeded && +now - Date.parse(enteredAt) > CORRECT_AS_NEEDED_WITHIN) return false;
+    const today = localDate(now, zone);
+    return !datesFrom(localDate(enteredAt, zone), today).some((date) =>
+        plannedDoses(plan, date, date).some(({ dueAt }) => Date.parse(dueAt) <= +now),
+    );
+}
+
+/** What the patient is about to save, or has saved. A `regimen` of `null` deletes the medicine. */
+export interface Intended {
+    regimen: Regimen | null;
+    name?: string;
+    labelSetId?: string | null;
+}
+
+export interface HeartCutBack {
+    how: CutBack;
+    isClot: boolean;
+}
+
+/**
+ * Whether the patient's change to `plan` cuts back a heart medicine, whoever entered it. If so they
+ * are warned and asked why before it is saved, and the care team is told afterwards.
+ */
+export function heartCutBack(
+    plan: MedicinePlan,
+    { regimen, ...naming }: Intended,
+    identify: Identify,
+    now: Date,
+): HeartCutBack | null {
+    const before = currentRegimen(plan, now);
+    const today = localDate(now, before.zone);
+    const medicine = { ...plan.medicine, form: before.dosing.form };
+    const { groups, ingredients } = identify(medicine);
+    if (!groups.includes('heart') || !isActive(stateOn(before, today))) return null;
+
+    const kept = identify({ ...medicine, ...naming }).ingredients;
+    const replaced = ingredients.every((one) => kept.includes(one)) ? null : 'replaced';
+    const how = regimen ? (replaced ?? cutBackBetween(before, regimen, today)) : 'deleted';
+    // Nobody corrects a slip with Stop or Pause.
+    const isMeant = regimen && (regimen.stops.length > 0 || regimen.pause !== null);
+    if (!how || (!isMeant && isOwnNewEntry(plan, now))) return null;
+    return { how, isClot: groups.includes('clot') };
+}
