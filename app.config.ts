@@ -43,6 +43,7 @@ const config: ExpoConfig = {
             'android.permission.WRITE_EXTERNAL_STORAGE',
         ],
     },
+    experiments: { typedRoutes: true },
     web: { output: 'single', favicon: './assets/favicon.png', lang: 'en' },
     plugins: [
         ['expo-router', { sitemap: false }],

@@ -5,6 +5,8 @@ import config from '../app.config';
 
 export default {
     ...config,
+    // The routes' types are generated at the root, by `npm run types`.
+    experiments: { typedRoutes: false },
     icon: '../assets/icon.png',
     web: { ...config.web, favicon: '../assets/favicon.png' },
 };

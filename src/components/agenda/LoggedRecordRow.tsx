@@ -17,7 +17,8 @@ export function LoggedRecordRow({ occurrence }: Props): ReactNode {
     const router = useFolderRouter();
     const reading = useLoggedReading(occurrence);
     const { type, recordId } = occurrence;
-    const sessionPath = type === 'training' && recordId && `/training/sessions/${recordId}`;
+    const sessionPath =
+        type === 'training' && recordId && (`/training/sessions/${recordId}` as const);
     const path = reading ? readingPath(reading) : sessionPath;
     if (!path) return null;
     return (

@@ -4,6 +4,7 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Status } from 'domain/agenda/status';
 import { Row } from 'src/components/ui';
 import { occurrenceTitle } from 'src/features/agenda/words';
+import type { Path } from 'src/features/navigation/path';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { OccurrencePicture } from './OccurrencePicture';
@@ -14,7 +15,7 @@ interface Props {
     detail?: string;
     /** Shown as a chip. */
     status?: Status;
-    path?: string;
+    path?: Path;
     action?: ReactNode;
 }
 

@@ -13,6 +13,7 @@ import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { readingPath } from 'src/features/measurements/readingPath';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { changeWords } from 'src/features/medicines/changeWords';
+import type { Path } from 'src/features/navigation/path';
 import { useSessionWords } from 'src/features/training/useSessionWords';
 import { formatFacts, formatList } from 'src/locales/format';
 
@@ -28,7 +29,7 @@ interface TimelineItemWords {
     fact?: string | null;
     /** On a line of its own, such as somebody's own words. */
     text?: string | null;
-    path?: string;
+    path?: Path;
 }
 
 function outcomeWords({

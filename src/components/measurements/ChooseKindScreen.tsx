@@ -20,7 +20,10 @@ export function ChooseKindScreen(): ReactNode {
                         icon={KIND_ICONS[kind]}
                         title={t(`kinds.${kind}`)}
                         onPress={() =>
-                            router.replace({ pathname: `/measurements/${kind}/new`, params })
+                            router.replace({
+                                pathname: '/measurements/[kind]/new',
+                                params: { ...params, kind },
+                            })
                         }
                     />
                 ))}

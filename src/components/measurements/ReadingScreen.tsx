@@ -27,7 +27,7 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
     const dialog = useDialog();
     const toast = useToast();
     const now = useNow();
-    const trend = `/measurements/${reading.kind}`;
+    const trend = `/measurements/${reading.kind}` as const;
     const value = words.value(reading);
 
     const deletion = useCommand(async () => {

@@ -1,10 +1,11 @@
 import type { Role } from 'domain/records/recordType';
+import type { Path } from 'src/features/navigation/path';
 
 export interface Destination {
     name: 'agenda' | 'treatment' | 'health' | 'messages' | 'folder' | 'patients' | 'account';
     icon: 'calendar' | 'medkit' | 'pulse' | 'chatbubbles' | 'folder' | 'people' | 'person';
     /** The first parts of the addresses that belong to it. The first is its own. */
-    roots: readonly [string, ...string[]];
+    roots: readonly [Destination['name'] | 'inbox' | 'my-account', ...string[]];
     /** A page, not a tab: on a phone another tab leads to it. */
     sideBarOnly?: boolean;
 }
@@ -29,6 +30,6 @@ export const DESTINATIONS: Record<Role, readonly [Destination, ...Destination[]]
     ],
 };
 
-export function addressOf({ roots }: Destination): string {
+export function addressOf({ roots }: Destination): Path {
     return `/${roots[0]}`;
 }

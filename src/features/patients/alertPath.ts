@@ -1,7 +1,8 @@
 import type { Alert } from 'domain/patients/alert';
+import type { Path } from 'src/features/navigation/path';
 
 /** Where in the patient's folder an alert's record is. */
-export function alertPath(alert: Alert): string {
+export function alertPath(alert: Alert): Path {
     switch (alert.kind) {
         case 'urgent-reading':
         case 'low-reading':

@@ -6,6 +6,7 @@ import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medic
 import type { Saving } from 'domain/medicines/editor/saveDraft';
 import { InputField, Row, SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
+import type { Path } from 'src/features/navigation/path';
 import { useToday } from 'src/features/records/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
@@ -22,7 +23,7 @@ import { useNameQuestions } from './useNameQuestions';
 interface Props extends Pick<Saving, 'mode' | 'plan' | 'opened'> {
     values: MedicineValues;
     /** Where Back leads when the page was opened by its address. */
-    parent: string;
+    parent: Path;
 }
 
 export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode {
