@@ -35,7 +35,12 @@ runProgram(async () => {
     await migrateDatabase(context.database);
     await loadSampleClinic(context, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
-    const settings = { publicUrl, emergencyNumber: '112', logLevel: 'warn' };
+    const settings = {
+        publicUrl,
+        emergencyNumber: '112',
+        clinicPhone: '020 7946 0123',
+        logLevel: 'warn',
+    };
     const server = buildServer({ ...context, mailer: printingMailer, settings });
     await server.listen({ host: HOST, port: Number(PORT) });
 

@@ -24,6 +24,7 @@ runProgram(async () => {
         settings: {
             publicUrl: environment.PUBLIC_URL,
             emergencyNumber: environment.EMERGENCY_NUMBER,
+            clinicPhone: environment.CLINIC_PHONE,
             portalDirectory: existsSync(PORTAL) ? PORTAL : undefined,
             trustProxy: environment.TRUST_PROXY,
             logLevel: environment.LOG_LEVEL,

@@ -6,6 +6,8 @@ export interface Settings {
     /** Where people open the portal. Mailed links lead there, and only it may call from a browser. */
     publicUrl: string;
     emergencyNumber: string;
+    /** The number on which patients reach their care team. */
+    clinicPhone?: string;
     /** The built portal. Without it only the API is served. */
     portalDirectory?: string;
     /** The addresses of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
@@ -19,6 +21,8 @@ const address = (scheme: RegExp, example: string) =>
         .string()
         .refine((url) => scheme.test(url) && URL.canParse(url), `should look like ${example}`);
 
+const PHONE_NUMBER = /^\+?[\d ().\-/]{2,24}$/;
+
 const PORT = 'should be a number from 0 to 65535';
 
 export const databaseVariables = z.object({
@@ -29,7 +33,11 @@ export const serverVariables = databaseVariables.extend({
     SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@mail.example.org'),
     MAIL_FROM: z.string().includes('@', 'should be an e-mail address'),
     PUBLIC_URL: address(/^https?:\/\/[^/]+\/?$/, 'https://mendbeat.example.org'),
-    EMERGENCY_NUMBER: z.string().regex(/^\+?[\d ()-]{2,20}$/, 'should be a number such as 112'),
+    EMERGENCY_NUMBER: z.string().regex(PHONE_NUMBER, 'should be a number such as 112'),
+    CLINIC_PHONE: z
+        .string()
+        .regex(PHONE_NUMBER, 'should be a number such as +44 20 7946 0123')
+        .optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
     TRUST_PROXY: z.string().optional(),

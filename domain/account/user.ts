@@ -13,6 +13,8 @@ export interface User {
 /** What a device has to know about the clinic even while offline. */
 export interface Clinic {
     emergencyNumber: string;
+    /** The care team's own number, if the clinic gives one out. */
+    phone?: string;
 }
 
 /** The reply to verifying, signing in and refreshing. */

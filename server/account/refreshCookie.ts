@@ -19,7 +19,8 @@ export function presentedToken(request: FastifyRequest, inBody?: string): string
 
 /** A browser gets the refresh token where no script can read it; a phone gets it in the reply. */
 export function handOver(reply: FastifyReply, issued: Issued, settings: Settings): SignIn {
-    const signIn = { ...issued, clinic: { emergencyNumber: settings.emergencyNumber } };
+    const clinic = { emergencyNumber: settings.emergencyNumber, phone: settings.clinicPhone };
+    const signIn = { ...issued, clinic };
     if (!usesCookie(reply.request)) return signIn;
 
     void reply.setCookie(NAME, issued.refreshToken, {

@@ -15,7 +15,7 @@ export const signInReply = z.object({
     accessToken: z.string(),
     refreshToken: z.string().optional(),
     user: userReply,
-    clinic: z.object({ emergencyNumber: z.string() }),
+    clinic: z.object({ emergencyNumber: z.string(), phone: z.string().optional() }),
 }) satisfies z.ZodType<SignIn>;
 
 /** The same for every address. */

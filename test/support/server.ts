@@ -47,6 +47,7 @@ export async function startTestServer({ portal = false } = {}) {
         settings: {
             publicUrl: url,
             emergencyNumber: '112',
+            clinicPhone: '020 7946 0123',
             portalDirectory: portal ? join(__dirname, '../../dist') : undefined,
             logLevel: 'error',
         },

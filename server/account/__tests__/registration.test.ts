@@ -39,7 +39,7 @@ test('a patient registers, verifies and signs in, however the address and code a
 
     expect(data).toMatchObject({
         user: { email, role: 'patient' },
-        clinic: { emergencyNumber: '112' },
+        clinic: { emergencyNumber: '112', phone: '020 7946 0123' },
     });
     expect((await apiOf(server, data.accessToken).get('me')).data).toEqual(data.user);
     expect((await guest.post('auth/sign-in', { email, password })).status).toBe(200);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Bullets, Card, goBack, Screen } from 'src/components/ui';
 
+import { CallClinicButton } from './CallButton';
 import { HelpAdvice } from './HelpAdvice';
 
 export function HelpScreen(): ReactNode {
@@ -10,8 +11,12 @@ export function HelpScreen(): ReactNode {
     return (
         <Screen title={t('title')} onBack={() => goBack('/')} plain>
             <HelpAdvice />
+            <Card title={t('lowSugar.title')}>
+                <Bullets items={t('lowSugar.steps', { returnObjects: true })} />
+            </Card>
             <Card tab={{ label: t('today.title'), icon: 'time-outline', tone: 'warning' }}>
                 <Bullets items={t('today.signs', { returnObjects: true })} />
+                <CallClinicButton kind="secondary" />
             </Card>
         </Screen>
     );
