@@ -2,8 +2,19 @@ import { put, type Write } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
 
 import { MAX_TAPS, UNANSWERED, type Occurrence, type SkipReason } from './occurrence';
+import { removalsAt, unansweredStatus } from './removals';
 
-type Details = Partial<Pick<Occurrence, 'doneAt' | 'note' | 'recordId'>>;
+type Details = Partial<Pick<Occurrence, 'doneAt' | 'note' | 'recordId' | 'chestPain'>>;
+
+/** Every change of status goes through here, so that none forgets a removal. */
+function withStatus(
+    occurrence: Occurrence,
+    status: Occurrence['status'],
+    changes: Partial<Occurrence>,
+): Write {
+    const removals = removalsAt(status, removalsAt(occurrence.status, occurrence.removals));
+    return put('occurrences', occurrence.id, { ...occurrence, ...changes, status, removals });
+}
 
 /** A clock that was set back must not give a tap the name of one that was undone. */
 function newTap(occurrence: Occurrence, now: Date): string {
@@ -13,10 +24,10 @@ function newTap(occurrence: Occurrence, now: Date): string {
 
 /** Marks it done. When it already is, only `details` change. */
 export function confirm(occurrence: Occurrence, now: Date, details: Details = {}): Write {
-    const { id, status, undone } = occurrence;
+    const { status, undone } = occurrence;
     const fresh = { doneAt: now.toISOString(), confirmations: [newTap(occurrence, now)], undone };
     const logEntry = status === 'done' ? {} : { ...UNANSWERED, ...fresh };
-    return put('occurrences', id, { ...occurrence, ...logEntry, ...details, status: 'done' });
+    return withStatus(occurrence, 'done', { ...logEntry, ...details });
 }
 
 /** An as-needed use has no time in the plan, so its place on the agenda follows `takenAt`. */
@@ -27,9 +38,8 @@ export function confirmTakenAt(dose: Occurrence, takenAt: Date, now: Date): Writ
 }
 
 /** Takes back the confirmations in `occurrence`, and none that this device has yet to hear of. */
-function withdrawn(occurrence: Occurrence): Occurrence {
-    const undone = [...occurrence.undone, ...occurrence.confirmations].sort().slice(-MAX_TAPS);
-    return { ...occurrence, ...UNANSWERED, undone };
+function withoutAnswer({ undone, confirmations }: Occurrence): Partial<Occurrence> {
+    return { ...UNANSWERED, undone: [...undone, ...confirmations].sort().slice(-MAX_TAPS) };
 }
 
 export function skip(
@@ -37,16 +47,20 @@ export function skip(
     skipReason: SkipReason | null,
     note: string | null = null,
 ): Write {
-    const fields = { ...withdrawn(occurrence), skipReason, note };
-    return put('occurrences', occurrence.id, { ...fields, status: 'skipped' });
+    return withStatus(occurrence, 'skipped', { ...withoutAnswer(occurrence), skipReason, note });
 }
 
-/** Opens a done, skipped or removed occurrence again. An as-needed use, which was never planned, goes. */
+/**
+ * Takes back a confirmation, a skip or a removal. A dose that had been removed before it was
+ * answered is removed again, and an as-needed use, which was never planned, goes.
+ */
 export function undo(occurrence: Occurrence): Write {
-    return put('occurrences', occurrence.id, withdrawn(occurrence));
+    const { status, removals } = occurrence;
+    const before = status === 'removed' ? 'scheduled' : unansweredStatus(removals);
+    return withStatus(occurrence, before, withoutAnswer(occurrence));
 }
 
 /** Takes an open occurrence out of the plan. A confirmation made elsewhere still stands. */
 export function leaveOut(occurrence: Occurrence): Write {
-    return put('occurrences', occurrence.id, { ...occurrence, ...UNANSWERED, status: 'removed' });
+    return withStatus(occurrence, 'removed', UNANSWERED);
 }

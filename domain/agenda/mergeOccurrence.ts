@@ -1,8 +1,9 @@
 import { dequal } from 'dequal';
 
-import type { Version } from 'domain/records/recordType';
+import type { Stored, Version } from 'domain/records/recordType';
 
 import { MAX_TAPS, UNANSWERED, type OccurrenceFields } from './occurrence';
+import { unansweredStatus } from './removals';
 
 type LogEntry = Version<OccurrenceFields>;
 
@@ -11,7 +12,8 @@ const union = (some: string[], others: string[]): string[] =>
 
 /**
  * A confirmation stands until a write names it as undone, which only someone who saw it can do.
- * The last write decides the rest. A tombstone would forget both lists, so it never wins.
+ * So does a removal from the plan. The last write decides the rest. A tombstone would forget all
+ * of this, so it never wins.
  */
 export function mergeOccurrence(
     existing: LogEntry,
@@ -29,7 +31,19 @@ export function mergeOccurrence(
     const kept = [later, earlier].find((logEntry) =>
         confirmations.length ? logEntry.confirmations.some(stands) : logEntry.status !== 'done',
     );
-    if (!kept) return { ...later, ...UNANSWERED, undone };
-    const merged = { ...kept, confirmations, undone };
-    return dequal(merged, kept) ? kept : merged;
+    const merged: Stored<OccurrenceFields> = kept
+        ? { ...kept, confirmations, undone }
+        : { ...later, ...UNANSWERED, undone };
+
+    const removals = Math.max(existing.removals ?? 0, incoming.removals ?? 0);
+    if (removals > 0) {
+        const isAnswered = merged.status === 'done' || merged.status === 'skipped';
+        merged.removals = removals;
+        if (!isAnswered) merged.status = unansweredStatus(removals);
+    }
+    // Each question about chest pain may have been answered on another device.
+    if (merged.status === 'done' && earlier.chestPain) {
+        merged.chestPain = { ...earlier.chestPain, ...later.chestPain };
+    }
+    return kept && dequal(merged, kept) ? kept : merged;
 }

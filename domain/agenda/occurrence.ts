@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDate, id, instant, text, timeZone } from 'domain/input/fields';
 
+import { removalsAt } from './removals';
 import { TASK_TYPES } from './task';
 
 export const SKIP_REASONS = ['side-effects', 'ran-out', 'told-to', 'forgot', 'other'] as const;
@@ -59,9 +60,12 @@ export const occurrenceFields = z
         /** The taps that confirm it, and those since taken back, each named by its time. */
         confirmations: taps,
         undone: taps,
+        /** How often it was taken out of the plan or put back. */
+        removals: z.int().min(0).max(1_000_000).optional(),
         chestPain: chestPainFields.optional(),
     })
-    .transform(({ date, status, doneAt, confirmations, ...rest }) => {
+    .transform(({ date, status, doneAt, confirmations, removals: counted, chestPain, ...rest }) => {
+        const removals = removalsAt(status, counted);
         const done = status === 'done' ? (doneAt ?? rest.dueAt) : null;
         return {
             ...rest,
@@ -70,6 +74,8 @@ export const occurrenceFields = z
             status: status === 'missed' ? 'scheduled' : status,
             doneAt: done,
             confirmations: done === null ? [] : confirmations.length ? confirmations : [done],
+            ...(removals > 0 && { removals }),
+            ...(done !== null && chestPain && { chestPain }),
         };
     });
 

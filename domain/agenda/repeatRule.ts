@@ -1,5 +1,5 @@
 import { text } from 'domain/input/fields';
-import { daysBetween, weekdayOf } from 'domain/time/calendar';
+import { addDays, datesFrom, daysBetween, weekdayOf } from 'domain/time/calendar';
 
 import { agendaError } from './errors';
 
@@ -37,4 +37,11 @@ export function fallsOn(rule: string | null, firstDate: string, date: string): b
     return 'weekdays' in repeat
         ? repeat.weekdays.includes(weekdayOf(date))
         : daysBetween(firstDate, date) % repeat.everyDays === 0;
+}
+
+/** Whether a series ends before its first day, which always comes within a week of `firstDate`. */
+export function hasNoDay(rule: string | null, firstDate: string, endDate: string | null): boolean {
+    if (endDate === null) return false;
+    const firstWeek = datesFrom(firstDate, addDays(firstDate, 6));
+    return !firstWeek.some((date) => date <= endDate && fallsOn(rule, firstDate, date));
 }

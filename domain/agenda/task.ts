@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { calendarDate, id, instant, requiredText, text, timeZone } from 'domain/input/fields';
+import {
+    calendarDate,
+    id,
+    instant,
+    requiredText,
+    text,
+    timeOfDay,
+    timeZone,
+} from 'domain/input/fields';
 import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
 import type { Stored } from 'domain/records/recordType';
 
@@ -11,6 +19,8 @@ import { repeatRule } from './repeatRule';
 export const TASK_TYPES = ['measurement', 'training', 'check', 'appointment', 'other'] as const;
 
 export const MAX_EARLIER_PLANS = 100;
+
+export const MAX_EXCEPTIONS = 200;
 
 const planFields = z.object({
     title: requiredText(120, agendaError('title')),
@@ -26,6 +36,16 @@ const planFields = z.object({
     endDate: calendarDate.nullable().default(null),
 });
 
+/** What one day of a series can be changed to. */
+export const taskDayFields = z.object({
+    title: planFields.shape.title,
+    date: calendarDate,
+    time: timeOfDay,
+});
+
+/** Without a title of its own it has that of its series. */
+const exceptionFields = taskDayFields.partial({ title: true }).extend({ replaces: calendarDate });
+
 export const taskFields = planFields.extend({
     type: z.enum(TASK_TYPES, agendaError('doseAsTask')),
     /** The record that this task comes from and is edited through, such as a training plan. */
@@ -37,8 +57,14 @@ export const taskFields = planFields.extend({
         .array(planFields.extend({ until: calendarDate }))
         .max(MAX_EARLIER_PLANS)
         .default([]),
+    /** The days of a series that were changed one by one. */
+    exceptions: z.array(exceptionFields).max(MAX_EXCEPTIONS).optional(),
 });
 
 export type TaskPlan = z.output<typeof planFields>;
+
+export type TaskDay = z.output<typeof taskDayFields>;
+
+export type TaskException = z.output<typeof exceptionFields>;
 
 export type Task = Stored<z.output<typeof taskFields>>;

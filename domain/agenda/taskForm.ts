@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { parseAmount } from 'domain/input/amount';
 import { inputError } from 'domain/input/errors';
-import { calendarDate, timeOfDay } from 'domain/input/fields';
+import { calendarDate, timeOfDay, timeZone } from 'domain/input/fields';
 import type { FieldsOf } from 'domain/records/registry';
 import { instantAt } from 'domain/time/zone';
 
 import { agendaError } from './errors';
-import { intervalRule, MONDAY_TO_FRIDAY, readRule, weeklyRule } from './repeatRule';
+import { hasNoDay, intervalRule, MONDAY_TO_FRIDAY, readRule, weeklyRule } from './repeatRule';
 import { type Task, TASK_TYPES, taskFields } from './task';
 import { startOf } from './taskSeries';
 
@@ -20,6 +20,8 @@ const typedTask = z
         title: taskFields.shape.title,
         date: calendarDate,
         time: timeOfDay,
+        /** Whose clock a single task's time is on. A series follows the plan's. */
+        zone: timeZone,
         repeat: z.enum(REPEATS),
         weekdays: z.array(z.number()),
         everyDays: z.string(),
@@ -37,11 +39,17 @@ const typedTask = z
         if (repeat === 'interval' && !interval.success) {
             refuse('everyDays', inputError('dayCount', { max: 365 }));
         }
-        if (repeat === 'none' || !endDate) return;
+        if (repeat === 'none' || !endDate || !calendarDate.safeParse(date).success) return;
         if (!calendarDate.safeParse(endDate).success) {
             refuse('endDate', inputError('dateOrEmpty'));
         } else if (endDate < date) {
             refuse('endDate', agendaError('endBeforeStart'));
+        } else if (
+            repeat === 'weekdays' &&
+            weekdays.length &&
+            hasNoDay(weeklyRule(weekdays), date, endDate)
+        ) {
+            refuse('endDate', agendaError('onNoDay'));
         }
     });
 
@@ -53,26 +61,30 @@ function ruleOf({ repeat, weekdays, everyDays }: TypedTask): string | null {
     return intervalRule(repeat === 'daily' ? 1 : Number(parseAmount(everyDays)));
 }
 
-export function taskForm(zone: string): z.ZodType<FieldsOf<'tasks'>, TypedTask> {
-    return typedTask.transform((typed) => ({
-        type: typed.type,
-        measurementKind: typed.type === 'measurement' ? typed.measurementKind : null,
-        title: typed.title,
-        startAt: instantAt(typed.date, typed.time, zone).toISOString(),
-        timeZone: zone,
-        repeatRule: ruleOf(typed),
-        endDate: (typed.repeat !== 'none' && typed.endDate) || null,
-        notes: typed.notes,
-    }));
+export function taskForm(planZone: string): z.ZodType<FieldsOf<'tasks'>, TypedTask> {
+    return typedTask.transform((typed) => {
+        const zone = typed.repeat === 'none' ? typed.zone : planZone;
+        return {
+            type: typed.type,
+            measurementKind: typed.type === 'measurement' ? typed.measurementKind : null,
+            title: typed.title,
+            startAt: instantAt(typed.date, typed.time, zone).toISOString(),
+            timeZone: zone,
+            repeatRule: ruleOf(typed),
+            endDate: (typed.repeat !== 'none' && typed.endDate) || null,
+            notes: typed.notes,
+        };
+    });
 }
 
-export function blankTask(date: string): TypedTask {
+export function blankTask(date: string, zone: string): TypedTask {
     return {
         type: '',
         measurementKind: null,
         title: '',
         date,
         time: '',
+        zone,
         repeat: 'none',
         weekdays: MONDAY_TO_FRIDAY,
         everyDays: '',
@@ -88,11 +100,13 @@ function typedRepeat(rule: string): Partial<TypedTask> {
     return { repeat: 'interval', everyDays: String(repeat.everyDays) };
 }
 
-export function asTyped(task: Task, zone: string): TypedTask {
+/** A single task reads as it was typed, on the clock that it was typed for. */
+export function asTyped(task: Task, planZone: string): TypedTask {
     const { type, measurementKind, title, notes, repeatRule, endDate } = task;
+    const zone = repeatRule === null ? (task.timeZone ?? planZone) : planZone;
     const { date, time } = startOf(task, zone);
     return {
-        ...blankTask(date),
+        ...blankTask(date, zone),
         ...(repeatRule && typedRepeat(repeatRule)),
         type,
         measurementKind,

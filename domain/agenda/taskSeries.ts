@@ -7,7 +7,14 @@ import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 import { UNANSWERED, type Occurrence } from './occurrence';
 import { fallsOn } from './repeatRule';
-import { MAX_EARLIER_PLANS, type Task, type TaskPlan } from './task';
+import {
+    MAX_EARLIER_PLANS,
+    MAX_EXCEPTIONS,
+    type Task,
+    type TaskDay,
+    type TaskException,
+    type TaskPlan,
+} from './task';
 
 /** When the plan moves to another zone, a series keeps its time of day and a single task its instant. */
 export function startOf(plan: TaskPlan, zone: string): { date: string; time: string } {
@@ -32,8 +39,7 @@ function occurrenceOn(date: string, task: Task, plan: TaskPlan, zone: string): O
     };
 }
 
-/** What a task plans on these dates, which are in order. */
-export function taskOccurrences(task: Task, dates: string[], zone: string): Occurrence[] {
+function regularOccurrences(task: Task, dates: string[], zone: string): Occurrence[] {
     const planOn = (date: string): TaskPlan =>
         task.earlier.find(({ until }) => date <= until) ?? task;
     // Years of past appointments are passed over without asking what day it was in the zone.
@@ -47,6 +53,42 @@ export function taskOccurrences(task: Task, dates: string[], zone: string): Occu
             .filter((date) => fallsOn(plan.repeatRule, startOf(plan, zone).date, date))
             .map((date) => occurrenceOn(date, task, plan, zone));
     });
+}
+
+/** A day that keeps its date keeps its answer. Moved to another date, it is asked for afresh. */
+function exceptionId(task: Task, { replaces, date }: TaskException): string {
+    return date === replaces ? derivedId(task.id, date) : derivedId(task.id, replaces, date);
+}
+
+/** What a task plans on these dates, which are in order. */
+export function taskOccurrences(task: Task, dates: string[], zone: string): Occurrence[] {
+    const { exceptions = [] } = task;
+    const unchanged = dates.filter((date) => !exceptions.some(({ replaces }) => replaces === date));
+    const changed = exceptions
+        .filter(({ date }) => dates.includes(date))
+        .flatMap((exception) =>
+            regularOccurrences(task, [exception.replaces], zone).map((regular) => ({
+                ...regular,
+                id: exceptionId(task, exception),
+                title: exception.title ?? regular.title,
+                date: exception.date,
+                dueAt: instantAt(exception.date, exception.time, zone).toISOString(),
+            })),
+        );
+    return [...regularOccurrences(task, unchanged, zone), ...changed];
+}
+
+/** The series with one of its days changed, and every other as it was. */
+export function withDayChanged(task: Task, occurrence: Occurrence, day: TaskDay): Task {
+    const { exceptions = [] } = task;
+    const former = exceptions.find((one) => exceptionId(task, one) === occurrence.id);
+    const exception = {
+        ...day,
+        replaces: former?.replaces ?? occurrence.date,
+        title: day.title === occurrence.title ? former?.title : day.title,
+    };
+    const others = exceptions.filter((one) => one !== former);
+    return { ...task, exceptions: [...others, exception].slice(-MAX_EXCEPTIONS) };
 }
 
 function plansBefore(existing: Task, today: string): Task['earlier'] {
@@ -65,5 +107,9 @@ export function saveTask(
     existing: Task | null,
     today: string,
 ): Write {
-    return put('tasks', id, { ...fields, earlier: existing ? plansBefore(existing, today) : [] });
+    const earlier = existing ? plansBefore(existing, today) : [];
+    const exceptions = existing?.exceptions?.filter(
+        ({ replaces }) => fields.repeatRule || replaces < today,
+    );
+    return put('tasks', id, { ...fields, earlier, ...(exceptions && { exceptions }) });
 }

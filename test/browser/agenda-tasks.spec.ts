@@ -43,6 +43,7 @@ test('tasks are added, logged, edited and deleted once or as a series', async ({
     await button('Next day').click();
     await button(/^Weight 07:30/).click();
     await button('Edit task').click();
+    await button('Change all from today').click();
     await page.getByLabel('Time').fill('08:15');
     await button('Save task').click();
     await button(/^Weight 08:15/).click();

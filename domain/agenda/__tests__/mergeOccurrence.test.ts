@@ -63,3 +63,43 @@ it('keeps what an occurrence says of itself when it is parsed again', () => {
         expect(JSON.stringify(occurrenceFields.parse(once))).toBe(JSON.stringify(once));
     }
 });
+
+describe('a dose that a nurse removed', () => {
+    const stored = (write, time) => ({
+        ...occurrenceFields.parse(write.fields),
+        id: dose.id,
+        updatedAt: at(time).toISOString(),
+    });
+    const removed = stored(leaveOut(dose), '07:00');
+    const removedByVersion1 = { ...removed, removals: undefined };
+
+    it.each([removed, removedByVersion1])(
+        'is not needed again once its confirmation is undone',
+        (start) => {
+            const taken = merged(start, stored(confirm(start, at('08:05')), '08:05'));
+            expect(taken.status).toBe('done');
+            const undone = merged(taken, stored(undo(taken), '08:06'));
+            expect(undone.status).toBe('removed');
+            expect(merged(undone, stored(undo(undone), '08:30')).status).toBe('scheduled');
+        },
+    );
+
+    it('stays removed when a phone that never heard of it confirms and undoes', () => {
+        const taken = stored(confirm(dose, at('08:05')), '08:05');
+        const undone = stored(undo(taken), '08:06');
+        expect(merged(removed, undone).status).toBe('removed');
+        expect(merged(merged(removed, taken), undone).status).toBe('removed');
+        expect(merged(undone, removed).status).toBe('removed');
+    });
+});
+
+it('keeps the answers about chest pain that two devices gave', () => {
+    const used = { ...occurrenceFields.parse(confirm(dose, at('08:00')).fields), id: dose.id };
+    const answered = (chestPain, time) => ({
+        ...used,
+        chestPain,
+        updatedAt: at(time).toISOString(),
+    });
+    const both = merged(answered({ atRest: true }, '08:01'), answered({ gone: true }, '08:06'));
+    expect(both.chestPain).toEqual({ atRest: true, gone: true });
+});

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { leaveOut } from 'domain/agenda/commands';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Task } from 'domain/agenda/task';
-import { put, remove } from 'domain/records/writes';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
-
-import { useSaveWithUndo } from './useSaveWithUndo';
+import { useRemoveOccurrence } from 'src/features/agenda/useOccurrenceWrites';
+import { useDeleteTask } from 'src/features/agenda/useTaskWrites';
+import { occurrenceTitle } from 'src/features/agenda/words';
 
 interface Props {
     task: Task;
@@ -19,11 +17,12 @@ interface Props {
 
 export function DeleteTaskButton({ task, occurrence, onDeleted }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { records } = useFolder();
     const dialog = useDialog();
     const toast = useToast();
-    const saveWithUndo = useSaveWithUndo();
-    const words = t('task.delete', { returnObjects: true, title: task.title });
+    const deleteTask = useDeleteTask();
+    const removeOccurrence = useRemoveOccurrence();
+    const title = occurrence ? occurrenceTitle(occurrence) : task.title;
+    const words = t('task.delete', { returnObjects: true, title });
 
     const isSeries = task.repeatRule !== null;
     const choices: { value: Occurrence | 'task'; label: string; kind: 'danger' }[] = [];
@@ -41,12 +40,8 @@ export function DeleteTaskButton({ task, occurrence, onDeleted }: Props): ReactN
     const command = useCommand(async () => {
         const chosen = await dialog.choose({ title: words.title, message: words.message, choices });
         if (!chosen) return;
-        if (chosen === 'task') {
-            await records.save(remove('tasks', task.id));
-            toast(words.done, { undo: () => records.save(put('tasks', task.id, task)) });
-        } else {
-            await saveWithUndo([leaveOut(chosen)], words.done);
-        }
+        const undo = await (chosen === 'task' ? deleteTask(task) : removeOccurrence(chosen));
+        toast(words.done, { undo });
         onDeleted();
     });
 

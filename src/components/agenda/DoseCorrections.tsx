@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { undo } from 'domain/agenda/commands';
 import { canConfirm } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
+import { useReopenOccurrence } from 'src/features/agenda/useOccurrenceWrites';
 import { wordedFor } from 'src/features/agenda/words';
 
 import { TakenAtSheet } from './TakenAtSheet';
@@ -21,13 +20,13 @@ interface Props {
 /** Puts right a dose that was confirmed or skipped by mistake. */
 export function DoseCorrections({ dose, nearby, now, onGone }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { records } = useFolder();
+    const reopen = useReopenOccurrence();
     const dialog = useDialog();
     const toast = useToast();
     const [retiming, setRetiming] = useState(false);
     const inReach = canConfirm(dose, now);
 
-    const unskip = useCommand(() => records.save(undo(dose)));
+    const unskip = useCommand(() => reopen(dose));
     const unconfirm = useCommand(async () => {
         const agreed = await dialog.confirm({
             title: t('dose.undo.title'),
@@ -36,7 +35,7 @@ export function DoseCorrections({ dose, nearby, now, onGone }: Props): ReactNode
             danger: true,
         });
         if (!agreed) return;
-        await records.save(undo(dose));
+        await reopen(dose);
         toast(t('dose.undo.done'));
         onGone();
     });

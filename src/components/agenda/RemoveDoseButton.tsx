@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { leaveOut, undo } from 'domain/agenda/commands';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isAhead } from 'domain/agenda/status';
-import { Button, useCommand, useDialog } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
-
-import { useSaveWithUndo } from './useSaveWithUndo';
+import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
+import { useRemoveOccurrence, useReopenOccurrence } from 'src/features/agenda/useOccurrenceWrites';
 
 interface Props {
     dose: Occurrence;
@@ -18,16 +15,17 @@ interface Props {
 /** A professional's way to hold back a single dose, as before a procedure. */
 export function RemoveDoseButton({ dose, now, onRemoved }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { records } = useFolder();
     const dialog = useDialog();
-    const saveWithUndo = useSaveWithUndo();
+    const toast = useToast();
+    const removeOccurrence = useRemoveOccurrence();
+    const reopen = useReopenOccurrence();
     const { action, restore, done, ...question } = t('dose.remove', { returnObjects: true });
     const remove = useCommand(async () => {
         if (!(await dialog.confirm({ ...question, danger: true }))) return;
-        await saveWithUndo([leaveOut(dose)], done);
+        toast(done, { undo: await removeOccurrence(dose) });
         onRemoved();
     });
-    const putBack = useCommand(() => records.save(undo(dose)));
+    const putBack = useCommand(() => reopen(dose));
 
     if (dose.status === 'removed')
         return <Button kind="secondary" label={restore} onPress={putBack.run} />;

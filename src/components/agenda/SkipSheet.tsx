@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { skip } from 'domain/agenda/commands';
 import { skipForm } from 'domain/agenda/outcomeForms';
 import { type Occurrence, SKIP_REASONS } from 'domain/agenda/occurrence';
-import { Banner, InputField, RadioField, SaveButton, Sheet, useSaveForm } from 'src/components/ui';
+import {
+    Banner,
+    InputField,
+    RadioField,
+    SaveButton,
+    Sheet,
+    useSaveForm,
+    useToast,
+} from 'src/components/ui';
+import { useSkipOccurrences } from 'src/features/agenda/useOccurrenceWrites';
 import { wordedFor } from 'src/features/agenda/words';
-
-import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     occurrences: Occurrence[];
@@ -17,13 +23,13 @@ interface Props {
 
 export function SkipSheet({ occurrences, onClose, onSaved }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const saveWithUndo = useSaveWithUndo();
+    const toast = useToast();
+    const skip = useSkipOccurrences();
     const form = useSaveForm({
         schema: skipForm,
         defaultValues: { reason: '', note: '' },
         onSave: async ({ reason, note }) => {
-            const logEntries = occurrences.map((one) => skip(one, reason, note || null));
-            await saveWithUndo(logEntries, t('skip.saved'));
+            toast(t('skip.saved'), { undo: await skip(occurrences, reason, note) });
             onSaved();
         },
     });

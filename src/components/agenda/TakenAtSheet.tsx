@@ -59,7 +59,7 @@ export function TakenAtSheet({ doses, nearby, onClose, onSaved }: Props): ReactN
                 control={form.control}
                 name="time"
                 label={t('takenAt.time')}
-                hint={isAway ? t('takenAt.inZone', { place: placeOf(zone) }) : undefined}
+                hint={isAway ? t('clock.inZone', { place: placeOf(zone) }) : undefined}
             />
         </Sheet>
     );

@@ -1,11 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Task, TASK_TYPES } from 'domain/agenda/task';
 import { asTyped, blankTask, taskForm } from 'domain/agenda/taskForm';
-import { saveTask } from 'domain/agenda/taskSeries';
 import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
 import { localDate } from 'domain/time/zone';
 import {
@@ -23,6 +21,7 @@ import {
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useOccurrences } from 'src/features/agenda/useOccurrences';
+import { useSaveTask } from 'src/features/agenda/useTaskWrites';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatDate } from 'src/locales/format';
@@ -30,6 +29,7 @@ import { formatDate } from 'src/locales/format';
 import { DeleteTaskButton } from './DeleteTaskButton';
 import { TYPE_ICONS } from './looks';
 import { RepeatFields } from './RepeatFields';
+import { TaskZoneField } from './TaskZoneField';
 
 interface Props {
     task: Task | null;
@@ -39,19 +39,20 @@ interface Props {
 
 export function TaskEditor({ task, date }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { records, zone } = useFolder();
+    const { zone } = useFolder();
+    const saveTask = useSaveTask();
     const router = useFolderRouter();
     const toast = useToast();
     const readingWords = useReadingWords();
     const occurrence = useOccurrences(date, date).data?.find(({ taskId }) => taskId === task?.id);
     const close = (): void => router.back('/agenda');
 
+    const defaultValues = task ? asTyped(task, zone) : blankTask(date, zone);
     const form = useSaveForm({
         schema: taskForm(zone),
-        defaultValues: task ? asTyped(task, zone) : blankTask(date),
+        defaultValues,
         onSave: async (fields) => {
-            const today = localDate(new Date(), zone);
-            await records.save(saveTask(task?.id ?? randomUUID(), fields, task, today));
+            await saveTask(fields, task, occurrence);
             const start = formatDate(localDate(fields.startAt, zone), 'day');
             toast(task ? t('editor.saved') : t('editor.added', { start }));
             close();
@@ -104,6 +105,7 @@ export function TaskEditor({ task, date }: Props): ReactNode {
                 <DateField control={control} name="date" label={t('editor.date')} />
                 <TimeField control={control} name="time" label={t('editor.time')} />
             </Grid>
+            <TaskZoneField control={control} initial={defaultValues.zone} />
             <RepeatFields control={control} />
             <InputField
                 control={control}

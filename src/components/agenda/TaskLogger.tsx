@@ -1,20 +1,28 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirm, undo } from 'domain/agenda/commands';
 import { outcomeForm } from 'domain/agenda/outcomeForms';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen, needsLogger, statusAt } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
 import { localDate } from 'domain/time/zone';
 import { SnoozeButton } from 'src/components/reminders/SnoozeButton';
-import { Button, Column, InputField, SaveButton, useCommand, useSaveForm } from 'src/components/ui';
+import {
+    Button,
+    Column,
+    InputField,
+    SaveButton,
+    useCommand,
+    useSaveForm,
+    useToast,
+} from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { loggerPath } from 'src/features/agenda/paths';
+import { useCompleteTask, useReopenOccurrence } from 'src/features/agenda/useOccurrenceWrites';
+import { occurrenceTitle } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { SkipSheet } from './SkipSheet';
-import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface Props {
     /** Absent when a task was deleted after this occurrence was done. */
@@ -26,17 +34,19 @@ interface Props {
 
 export function TaskLogger({ task, occurrence, now, onDone }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { records, zone } = useFolder();
+    const { zone } = useFolder();
     const router = useFolderRouter();
-    const saveWithUndo = useSaveWithUndo();
+    const toast = useToast();
+    const completeTask = useCompleteTask();
+    const reopenOccurrence = useReopenOccurrence();
     const [skipping, setSkipping] = useState(false);
-    const reopen = useCommand(() => records.save(undo(occurrence)).then(onDone));
+    const reopen = useCommand(() => reopenOccurrence(occurrence).then(onDone));
     const form = useSaveForm({
         schema: outcomeForm,
         defaultValues: { note: '' },
         onSave: async ({ note }) => {
-            const done = confirm(occurrence, new Date(), { note: note || null });
-            await saveWithUndo([done], t('take.saved', { name: occurrence.title }));
+            const undo = await completeTask(occurrence, note);
+            toast(t('take.saved', { name: occurrenceTitle(occurrence) }), { undo });
             onDone();
         },
     });

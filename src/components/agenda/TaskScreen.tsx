@@ -22,17 +22,20 @@ import { TaskPlanCard } from './TaskPlanCard';
 export function TaskScreen(): ReactNode {
     const params = useLocalSearchParams();
     const date = calendarDate.safeParse(params.date).data;
-    return date ? <TaskOn date={date} taskId={String(params.taskId)} /> : <NotFoundScreen />;
+    if (!date) return <NotFoundScreen />;
+    return <TaskOn date={date} taskId={String(params.taskId)} id={String(params.id)} />;
 }
 
-function TaskOn({ date, taskId }: { date: string; taskId: string }): ReactNode {
+function TaskOn({ date, taskId, id }: Record<'date' | 'taskId' | 'id', string>): ReactNode {
     const { t } = useTranslation('agenda');
     const { viewer } = useFolder();
     const router = useFolderRouter();
     const now = useNow();
     const occurrences = useOccurrencesAround(date);
     const task = useTasks().data?.find(({ id }) => id === taskId);
-    const occurrence = occurrences.data?.find((one) => one.taskId === taskId && one.date === date);
+    // A day of a series can be moved onto another, and then only the id tells the two apart.
+    const onDay = occurrences.data?.filter((one) => one.taskId === taskId && one.date === date);
+    const occurrence = onDay?.find((one) => one.id === id) ?? onDay?.[0];
     const close = (): void => router.back('/agenda');
 
     if (occurrences.data && !occurrence) return <NotFoundScreen />;
@@ -58,7 +61,7 @@ function TaskOn({ date, taskId }: { date: string; taskId: string }): ReactNode {
                             <OutcomeDetails occurrence={shown} now={now} />
                             <LoggedRecordRow occurrence={shown} />
                         </Column>
-                        {task && <TaskPlanCard task={task} occurrence={shown} onDeleted={close} />}
+                        {task && <TaskPlanCard task={task} occurrence={shown} onChanged={close} />}
                         {viewer.role === 'patient' && (
                             <TaskLogger task={task} occurrence={shown} now={now} onDone={close} />
                         )}

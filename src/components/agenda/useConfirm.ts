@@ -1,15 +1,12 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import { confirmTakenAt } from 'domain/agenda/commands';
 import { canConfirm, isEarly, takenTooClose } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
-import { useDialog } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
+import { useDialog, useToast } from 'src/components/ui';
+import { useConfirmDoses } from 'src/features/agenda/useOccurrenceWrites';
 import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
 import { formatDuration, formatList } from 'src/locales/format';
-
-import { useSaveWithUndo } from './useSaveWithUndo';
 
 /** Without `takenAt` it is now. Resolves to whether anything was saved. */
 type Confirm = (doses: Occurrence[], nearby: Occurrence[], takenAt?: Date) => Promise<boolean>;
@@ -17,9 +14,9 @@ type Confirm = (doses: Occurrence[], nearby: Occurrence[], takenAt?: Date) => Pr
 /** The one way that doses are confirmed, so that no button goes round its questions. */
 export function useConfirm(): Confirm {
     const { t } = useTranslation(['agenda', 'common']);
-    const { records } = useFolder();
+    const confirmDoses = useConfirmDoses();
     const dialog = useDialog();
-    const saveWithUndo = useSaveWithUndo();
+    const toast = useToast();
 
     function questionAbout(dose: Occurrence, nearby: Occurrence[], takenAt: Date, now: Date) {
         const close = takenTooClose(dose, takenAt, nearby);
@@ -46,11 +43,11 @@ export function useConfirm(): Confirm {
             if (!(await dialog.confirm(question))) return false;
         }
 
-        const logEntries = doses.map((dose) => confirmTakenAt(dose, takenAt, now));
+        const undo = await confirmDoses(doses, takenAt, now);
         const name = formatList(doses.map(occurrenceTitle));
         // Undoing a corrected time would take back the whole confirmation.
-        if (doses.some(({ status }) => status === 'done')) await records.save(...logEntries);
-        else await saveWithUndo(logEntries, t('take.saved', { ...wordedFor(doses), name }));
+        const isCorrection = doses.some(({ status }) => status === 'done');
+        if (!isCorrection) toast(t('take.saved', { ...wordedFor(doses), name }), { undo });
         // The dose is saved, whether or not the device can vibrate.
         notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
         return true;

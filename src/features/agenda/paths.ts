@@ -9,8 +9,8 @@ export function dosesPath(doses: Group): Path {
 }
 
 export function occurrencePath(occurrence: Occurrence): Path {
-    const { type, taskId, date } = occurrence;
-    return type === 'dose' ? dosesPath([occurrence]) : `/tasks/${taskId}?date=${date}`;
+    const { id, type, taskId, date } = occurrence;
+    return type === 'dose' ? dosesPath([occurrence]) : `/tasks/${taskId}?date=${date}&id=${id}`;
 }
 
 /** Where a training or measurement task is carried out. Saving there completes it. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { confirm, leaveOut } from 'domain/agenda/commands';
+import { confirm, leaveOut, skip } from 'domain/agenda/commands';
+import { editTask, editTaskDay } from 'domain/agenda/taskEdits';
 import { saveTask, taskOccurrences } from 'domain/agenda/taskSeries';
 import { remove } from 'domain/records/writes';
 import { datesFrom, daysBetween } from 'domain/time/calendar';
@@ -100,4 +101,85 @@ it('completes the task that a logger names, or else the nearest that asks for it
     expect(await statuses()).toEqual(['08:00 due', '20:00 done']);
     await log({ ...reading, recordId: randomUUID(), taskId: tasks[0].id, date: day() });
     expect(await statuses()).toEqual(['08:00 done', '20:00 done']);
+});
+
+describe('editing', () => {
+    async function phoneWith(task) {
+        const phone = await openPhone(task);
+        const stored = () => phone.records.get('tasks', task.id);
+        const lines = async (first, last) =>
+            (await phone.agenda(first, last)).map(
+                ({ date, dueAt, title, status }) =>
+                    `${daysBetween(day(), date)} ${localTime(dueAt, MADRID)} ${title} ${status}`,
+            );
+        const changeDay = async (opened, changes, role = 'patient') => {
+            const typed = { ...opened, time: localTime(opened.dueAt, MADRID), ...changes };
+            await phone.save(...editTaskDay(await stored(), typed, { opened, role }));
+        };
+        const changeAll = async (changes, opened, role = 'patient') => {
+            const existing = await stored();
+            await phone.save(
+                ...editTask(existing, { ...task.fields, ...changes }, day(), { opened, role }),
+            );
+        };
+        return { ...phone, lines, changeDay, changeAll };
+    }
+    const dailyWalk = () => planTask('Walk', at('11:00'), { repeatRule: 'daily' });
+
+    it('moves one day of a series, twice, and leaves every other day as it was', async () => {
+        const { agenda, changeDay, lines } = await phoneWith(dailyWalk());
+        await changeDay((await agenda(2))[0], { date: day(3), time: '18:00' });
+        expect(await lines(0, 3)).toEqual([
+            '0 11:00 Walk scheduled',
+            '1 11:00 Walk scheduled',
+            '3 11:00 Walk scheduled',
+            '3 18:00 Walk scheduled',
+        ]);
+        const [regular, moved] = await agenda(3);
+        expect(moved.id).not.toBe(regular.id);
+
+        await changeDay(moved, { date: day(2) });
+        expect(await lines(2, 3)).toEqual(['2 18:00 Walk scheduled', '3 11:00 Walk scheduled']);
+    });
+
+    it('renames a moved day with its series, and drops it when the series no longer has it', async () => {
+        const { agenda, changeAll, changeDay, lines } = await phoneWith(dailyWalk());
+        await changeDay((await agenda(2))[0], { time: '18:00' });
+        await changeAll({ title: 'Stroll' });
+        expect(await lines(2)).toEqual(['2 18:00 Stroll scheduled']);
+        await changeAll({ endDate: day(1) });
+        expect(await lines(2)).toEqual([]);
+    });
+
+    it.each([
+        ['done', 'patient', (task) => confirm(task, new Date())],
+        ['done', 'professional', (task) => confirm(task, new Date())],
+        ['skipped', 'patient', (task) => skip(task, 'other')],
+    ])('changes the title and time of a %s task, for a %s', async (status, role, answer) => {
+        const single = await phoneWith(planTask('Dentist', at('11:00')));
+        await single.save(answer((await single.agenda())[0]));
+        const changes = { title: 'Clinic', startAt: at('12:30').toISOString() };
+        await single.changeAll(changes, (await single.agenda())[0], role);
+        expect(await single.lines(0)).toEqual([`0 12:30 Clinic ${status}`]);
+
+        const series = await phoneWith(dailyWalk());
+        await series.save(answer((await series.agenda())[0]));
+        jest.setSystemTime(at('09:00', 3));
+        await series.changeDay((await series.agenda())[0], { title: 'Swim', time: '12:30' }, role);
+        expect(await series.lines(0, 1)).toEqual([
+            `0 12:30 Swim ${status}`,
+            '1 11:00 Walk scheduled',
+        ]);
+    });
+
+    it('corrects the log entry that the timeline shows, and keeps its note', async () => {
+        const { agenda, changeAll, records, save } = await phoneWith(
+            planTask('Dentist', at('11:00')),
+        );
+        await save(confirm((await agenda())[0], new Date(), { note: 'Went well' }));
+        await changeAll({ title: 'Clinic' }, (await agenda())[0]);
+        expect(await records.list('occurrences')).toMatchObject([
+            { title: 'Clinic', status: 'done', note: 'Went well' },
+        ]);
+    });
 });
