@@ -1,0 +1,66 @@
+import { COUNT, FIGURE, NUMBER, numberOf, UNITS, WEIGHT } from './quantities';
+import { type Phrase, phrase, type Term } from './terms';
+
+const UNIT = `(${UNITS.pattern})`;
+const AT_MOST =
+    '(?:max(?:imum|imo|imal)?\\.?:?(?: of| de)?|(?:up to )?a maximum of|at most|up to|no more than|not to exceed|do not (?:exceed|take more than)|hasta|bis zu|hochstens)';
+const IN_A_DAY =
+    '(?: in(?: any)? 24 ?h(?:ours|rs)?| ?/ ?(?:24 ?h|day|dia|tag)| (?:a|per|in a|in one) day| daily| al dia| (?:pro|am) tag| taglich)';
+
+function amount(value: number, unit?: string, upTo: number | null = null): Term {
+    return { kind: 'amount', amount: value, upTo, unit: UNITS.meaningOf(unit) };
+}
+
+/** How much is taken. */
+export const AMOUNT_PHRASES: Phrase[] = [
+    phrase(`(${NUMBER})(?: ?${UNIT})?`, ([number, unit]) => [amount(numberOf(number), unit)]),
+    phrase(
+        `(${NUMBER})(?: ?- ?| (?:to|or|a|o|bis|oder) )(${NUMBER})(?: ?${UNIT})?`,
+        ([low, high, unit]) =>
+            numberOf(low) < numberOf(high) ? [amount(numberOf(low), unit, numberOf(high))] : null,
+    ),
+    // US labels say it twice: "1 (one) tablet".
+    phrase(`(${NUMBER}) ?\\((${NUMBER})\\)(?: ${UNIT})?`, ([number, again, unit]) =>
+        numberOf(number) === numberOf(again) ? [amount(numberOf(number), unit)] : null,
+    ),
+    phrase(`an? ${UNIT}`, ([unit]) => [amount(1, unit)]),
+    phrase(`(i{1,3}) ${UNIT}`, ([strokes = '', unit]) => [amount(strokes.length, unit)]),
+    phrase(
+        `(${COUNT}) ${UNIT} (?:y medi[oa]|and a half)(?= (?:al dia|cada|daily|once|twice))`,
+        ([count, unit]) => [amount(numberOf(count) + 0.5, unit)],
+    ),
+    phrase(`(${FIGURE}(?: ?- ?${FIGURE}){2,3})(?: ${UNIT})?`, ([scheme = '', unit]) => [
+        {
+            kind: 'scheme',
+            amounts: scheme.split('-').map((part) => numberOf(part.trim())),
+            unit: UNITS.meaningOf(unit),
+        },
+    ]),
+    // "2x1" is one twice a day in Germany, and two once a day elsewhere. "Täglich" settles it.
+    phrase(
+        `([1-4]) ?x ?(${FIGURE})(?: ${UNIT}\\.?)? (?:tae?glich|tgl)`,
+        ([times, number, unit]) => [
+            { kind: 'timesADay', count: numberOf(times) },
+            amount(numberOf(number), unit),
+        ],
+    ),
+    phrase(`(${WEIGHT})(?: total)?`, ([typed = '']) => [{ kind: 'weight', typed, of: 'dose' }]),
+    phrase(`(?:of|de|zu|a) (${WEIGHT})`, ([typed = '']) => [{ kind: 'weight', typed, of: 'each' }]),
+    phrase(
+        `${AT_MOST} (${COUNT}) ?(?:times|doses|x|veces|tomas|mal|${UNIT}\\.?)${IN_A_DAY}`,
+        ([count, unit], typed) => {
+            const limit: Term = {
+                kind: 'dailyMax',
+                count: numberOf(count),
+                unit: UNITS.meaningOf(unit),
+            };
+            // The app counts uses, so a limit in tablets is kept in its own words as well.
+            return unit ? [limit, { kind: 'note', typed }] : [limit];
+        },
+    ),
+    phrase(`${AT_MOST} (once|twice)${IN_A_DAY}`, ([word]) => [
+        { kind: 'dailyMax', count: word === 'once' ? 1 : 2, unit: null },
+    ]),
+    // With no period, this is a limit for one attack of pain.
+    phrase(`${AT_MOST} ${COUNT} (?:doses|dosis)`, (_, typed) => [{ kind: 'note', typed }]),
+];
