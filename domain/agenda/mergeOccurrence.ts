@@ -22,6 +22,10 @@ export function mergeOccurrence(
 ): LogEntry {
     if (incoming.deleted) return existing;
     if (existing.deleted) return incoming;
+    // It is too late to remove what was taken, and the record stays the patient's own.
+    if (existing.status === 'done' && incoming.status === 'removed' && !incoming.undone.length) {
+        return existing;
+    }
 
     const undone = union(existing.undone, incoming.undone);
     const stands = (tap: string): boolean => !undone.includes(tap);
