@@ -28,7 +28,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
     });
     app.setErrorHandler(answerError);
     app.addHook('onResponse', logRequest);
-    scheduleJobs(app, context);
+    scheduleJobs(app, context, MODULES);
 
     void app.register(async (site) => {
         await setBrowserRules(site, settings);
@@ -40,7 +40,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
             zlibOptions: { level: constants.Z_BEST_SPEED },
         });
         await serveSocket(site, context);
-        await site.register((api) => serveApi(api, context), { prefix: '/api' });
+        await site.register((api) => serveApi(api, context, MODULES), { prefix: '/api' });
         await servePortal(site, settings.portalDirectory);
     });
     return app;

@@ -1,6 +1,6 @@
-import type { ServerModule } from './module';
 import type { Database } from './db/database';
 import type { Mailer } from './mailer';
+import type { WriteHooks } from './records/folder';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -19,7 +19,7 @@ export interface ServerParts {
 
 /** Enough to read and write the clinic's data, as a command does. */
 export interface DataContext extends Pick<ServerParts, 'database' | 'clock'> {
-    modules: ServerModule[];
+    modules: WriteHooks[];
 }
 
 export interface ServerContext extends ServerParts, DataContext {}

@@ -2,36 +2,47 @@ import type { FastifyInstance } from 'fastify';
 
 import { MINUTE } from 'domain/time/units';
 
-import type { DataContext } from './context';
+import type { ServerContext } from './context';
+import type { ServerModule } from './module';
 
 declare module 'fastify' {
     interface FastifyInstance {
-        /** Runs every module's job once, after any run that is under way. */
+        /** Runs every module's job once, in order, after any run that is under way. */
         runJobs: () => Promise<void>;
     }
 }
 
-const EVERY = 15 * MINUTE;
-
-export function scheduleJobs(app: FastifyInstance, context: DataContext): void {
-    let running = Promise.resolve();
+/** Each job keeps its own pace, so that a long one holds up no mail that is due. */
+export function scheduleJobs(
+    app: FastifyInstance,
+    context: ServerContext,
+    modules: ServerModule[],
+): void {
+    const running = new Map<ServerModule, Promise<unknown>>();
     let timer: NodeJS.Timeout | undefined;
 
-    async function runEach(): Promise<void> {
-        for (const module of context.modules) {
-            await module
-                .job?.(context)
-                .catch((err: unknown) => app.log.error({ err }, 'job failed'));
-        }
+    function start(module: ServerModule): void {
+        if (!module.job || running.has(module)) return;
+        const run = module
+            .job(context)
+            .catch((err: unknown) => app.log.error({ err }, 'job failed'))
+            .finally(() => running.delete(module));
+        running.set(module, run);
     }
 
-    app.decorate('runJobs', () => (running = running.then(runEach)));
+    app.decorate('runJobs', async () => {
+        for (const module of modules) {
+            await running.get(module);
+            start(module);
+            await running.get(module);
+        }
+    });
     app.addHook('onListen', () => {
-        void app.runJobs();
-        timer = setInterval(() => void app.runJobs(), EVERY);
+        modules.forEach(start);
+        timer = setInterval(() => modules.forEach(start), MINUTE);
     });
     app.addHook('onClose', async () => {
         clearInterval(timer);
-        await running;
+        await Promise.all(running.values());
     });
 }

@@ -1,27 +1,27 @@
 import { accountModule } from './account/module';
 import { agendaModule } from './agenda/module';
-import type { ServerModule } from './module';
 import { careLinksModule } from './care-links/module';
 import { clinicModule } from './clinic/module';
+import { recordRoutes } from './flat/routes';
 import { labelsModule } from './labels/module';
-import { measurementsModule } from './measurements/module';
 import { medicinesModule } from './medicines/module';
 import { messagesModule } from './messages/module';
+import type { ServerModule } from './module';
 import { patientsModule } from './patients/module';
 import { questionnairesModule } from './questionnaires/module';
-import { recordsModule } from './records/module';
+import { syncRoute } from './sync/syncRoute';
 
-/** Hooks and jobs run in this order. */
+/** Write hooks run in this order. */
 export const MODULES: ServerModule[] = [
     accountModule,
     careLinksModule,
     clinicModule,
-    recordsModule,
+    { routes: recordRoutes },
+    { routes: syncRoute },
     messagesModule,
     medicinesModule,
     labelsModule,
     agendaModule,
-    measurementsModule,
     questionnairesModule,
     patientsModule,
 ];

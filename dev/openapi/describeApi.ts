@@ -66,7 +66,7 @@ export async function describeApi(): Promise<string> {
         },
     });
     // No request is served, so the routes need no database, mailer or clock.
-    await app.register((api) => serveApi(api, { modules: MODULES } as ServerContext), {
+    await app.register((api) => serveApi(api, {} as ServerContext, MODULES), {
         prefix: '/api',
     });
     await app.ready();

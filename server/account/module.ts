@@ -14,9 +14,6 @@ export const accountModule: ServerModule = {
         meRoutes(api, context);
     },
     commands: accountCommands,
-    types: {
-        profiles: { get: (_, profiles) => profiles.map((one) => ({ ...one, userId: one.id })) },
-    },
 
     async afterWrite({ database, patientId }, changes) {
         const profile = changes.find(({ type }) => type === 'profiles')?.record;

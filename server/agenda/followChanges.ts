@@ -3,9 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Profile } from 'domain/account/records';
 import type { Entry } from 'domain/records/registry';
 import { DAY } from 'domain/time/units';
-import type { StoredChange } from 'server/module';
 import { prepared } from 'server/db/database';
-import type { LockedFolder } from 'server/records/folder';
+import type { LockedFolder, StoredChange } from 'server/records/folder';
 
 import { generate, type Scope } from './generate';
 import { startRolling } from './extendOccurrences';

@@ -20,7 +20,19 @@ export type Api = FastifyInstance<
     ZodTypeProvider
 >;
 
-export async function serveApi(api: Api, context: ServerContext): Promise<void> {
+export interface RouteSource {
+    /**
+     * Paths are under `/api`. A route needs a sign-in, and one with `:patientId` needs access to
+     * that folder; see `guard.ts`.
+     */
+    routes?(api: Api, context: ServerContext): Promise<void> | void;
+}
+
+export async function serveApi(
+    api: Api,
+    context: ServerContext,
+    modules: RouteSource[],
+): Promise<void> {
     api.setValidatorCompiler(validatorCompiler);
     // A reply's schema types its handler and documents it. Checking it again would only cost time.
     api.setSerializerCompiler(() => JSON.stringify);
@@ -36,5 +48,5 @@ export async function serveApi(api: Api, context: ServerContext): Promise<void> 
         max: LIMITS.requestsPerMinute,
         keyGenerator: (request) => request.caller?.id ?? request.ip,
     });
-    for (const module of context.modules) await module.routes?.(api, context);
+    for (const module of modules) await module.routes?.(api, context);
 }

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { decodeError, type FieldError } from 'domain/input/fieldError';
 
 interface Details {
@@ -24,6 +26,14 @@ export class Refusal extends Error {
 
 export function invalid(field: string, message: string): Refusal {
     return new Refusal(422, message, { field });
+}
+
+/** The parsed input. Its first fault is thrown as a 422. */
+export function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+    const result = schema.safeParse(input);
+    if (result.success) return result.data;
+    const { path, message } = result.error.issues[0]!;
+    throw invalid(path.join('.'), message);
 }
 
 export function signedOut(): Refusal {

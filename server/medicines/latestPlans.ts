@@ -2,8 +2,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { type MedicinePlan, plansOf, unsavedPlan } from 'domain/medicines/plan';
 import type { Medicine, RegimenChange } from 'domain/medicines/records';
-import type { StoredChange } from 'server/module';
-import type { Folder, LockedFolder } from 'server/records/folder';
+import type { Folder, LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
 import { latestPeriods } from './tables';

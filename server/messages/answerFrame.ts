@@ -3,12 +3,12 @@ import type { ClientFrame, ServerFrame } from 'domain/messages/frames';
 import type { Message } from 'domain/messages/records';
 import { derivedId } from 'domain/records/derivedId';
 import type { Caller } from 'server/account/caller';
-import type { Submission } from 'server/module';
 import type { DataContext } from 'server/context';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 import { type LockedFolder, mayOpen, withFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
-import { submitWhole } from 'server/records/submit';
+import { submit, throwIfRefused } from 'server/records/submit';
+import type { Submission } from 'server/records/validateChange';
 
 type Send = Extract<ClientFrame, { type: 'message.send' }>;
 type Read = Extract<ClientFrame, { type: 'message.read' }>;
@@ -20,8 +20,9 @@ async function storeUnlessRepeat(
     record: Submission['record'],
 ): Promise<Message | undefined> {
     const { stamp } = folder;
-    const [kept] = await submitWhole(folder, caller, [{ type: 'messages', record }]);
-    return folder.stamp === stamp ? (kept?.record as Message) : undefined;
+    const outcomes = await submit(folder, caller, [{ type: 'messages', record }]);
+    throwIfRefused(outcomes);
+    return folder.stamp === stamp ? (outcomes[0]?.kept?.record as Message) : undefined;
 }
 
 function send(context: DataContext, caller: Caller, frame: Send): Promise<Message | undefined> {

@@ -4,22 +4,16 @@ import { Refusal } from 'server/http/refusal';
 import { publish } from 'server/live/events';
 
 export const messagesModule: ServerModule = {
-    types: {
-        messages: {
-            accept({ careTeam, now }, message: Message, existing) {
-                const time = now.toISOString();
-                if (existing) return { ...message, readAt: message.readAt && time };
-                if (!careTeam.includes(professionalIn(message))) {
-                    throw new Refusal(403, 'This person is no longer in your care team.');
-                }
-                const { createdAt, sentAt } = message;
-                return {
-                    ...message,
-                    createdAt: sentAt < createdAt ? sentAt : createdAt,
-                    sentAt: time,
-                };
-            },
-        },
+    beforeWrite({ careTeam, now }, { type, record, existing }) {
+        if (type !== 'messages') return record;
+        const message = record as Message;
+        const time = now.toISOString();
+        if (existing) return { ...message, readAt: message.readAt && time };
+        if (!careTeam.includes(professionalIn(message))) {
+            throw new Refusal(403, 'This person is no longer in your care team.');
+        }
+        const { createdAt, sentAt } = message;
+        return { ...message, createdAt: sentAt < createdAt ? sentAt : createdAt, sentAt: time };
     },
 
     async afterWrite({ database, patientId, careTeam }, changes) {

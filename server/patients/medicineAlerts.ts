@@ -3,10 +3,9 @@ import type { Medicine, RegimenChange } from 'domain/medicines/records';
 import { isActive } from 'domain/medicines/schedule';
 import { findingsInPeriod, isPrescribed } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
-import type { StoredChange } from 'server/module';
 import { checkOnServer } from 'server/labels/checkOnServer';
 import { readLatestPlans } from 'server/medicines/latestPlans';
-import type { LockedFolder } from 'server/records/folder';
+import type { LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
 import type { RecordAlerts } from './replaceAlerts';

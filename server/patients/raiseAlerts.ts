@@ -4,8 +4,7 @@ import { findingsIn } from 'domain/patients/findings';
 import { derivedId } from 'domain/records/derivedId';
 import type { Version } from 'domain/records/recordType';
 import { type Entry, indexOf, type TypeName } from 'domain/records/registry';
-import type { StoredChange } from 'server/module';
-import type { LockedFolder } from 'server/records/folder';
+import type { LockedFolder, StoredChange } from 'server/records/folder';
 
 import { medicineAlerts } from './medicineAlerts';
 import { type RecordAlerts, replaceAlerts } from './replaceAlerts';

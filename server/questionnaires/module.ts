@@ -4,8 +4,6 @@ import { id } from 'domain/input/fields';
 import { QUESTIONNAIRES } from 'domain/questionnaires/catalogue';
 import type { ServerModule } from 'server/module';
 
-import { answerInTime, presentAssignments, splitAssignment } from './assignments';
-
 const question = z.object({
     id: z.string(),
     text: z.string(),
@@ -24,13 +22,5 @@ export const questionnairesModule: ServerModule = {
             },
             handler: () => ({ questionnaires: QUESTIONNAIRES }),
         });
-    },
-    types: {
-        assignments: {
-            get: presentAssignments,
-            put: splitAssignment,
-            part: { type: 'answers', wholeId: (sheet) => sheet.id },
-        },
-        answers: { put: answerInTime },
     },
 };

@@ -1,9 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Actor } from 'domain/records/recordType';
-import type { ServerModule } from 'server/module';
-import type { DataContext } from 'server/context';
-import { inTransaction, prepared, type Queries } from 'server/db/database';
+import type { Actor, Version } from 'domain/records/recordType';
+import type { Change } from 'domain/records/registry';
+import { type Database, inTransaction, prepared, type Queries } from 'server/db/database';
 import { noAccess } from 'server/http/refusal';
 
 import { folders } from './tables';
@@ -17,11 +16,30 @@ export interface Folder {
 
 /** A folder inside a transaction that holds its lock, to write. */
 export interface LockedFolder extends Folder {
-    modules: ServerModule[];
+    modules: WriteHooks[];
     afterCommit: string[];
     /** These two follow the transaction's own writes. */
     careTeam: string[];
     stamp: number;
+}
+
+/** A change as it is stored, with the version that it replaces. */
+export interface StoredChange extends Change {
+    existing: Version | undefined;
+}
+
+/** How an area takes part in the transaction of every folder write. */
+export interface WriteHooks {
+    /** Sets what only the server knows on a person's valid change, or throws a `Refusal`. */
+    beforeWrite?(folder: LockedFolder, change: StoredChange): Version;
+    /** Runs once the rows are stored and the hooks of the modules before it have finished. */
+    afterWrite?(folder: LockedFolder, changes: StoredChange[]): Promise<void>;
+}
+
+interface FolderContext {
+    database: Database;
+    clock: { now: () => Date };
+    modules: WriteHooks[];
 }
 
 export function mayOpen(
@@ -45,7 +63,7 @@ const lockQuery = prepared((database) =>
  * has seen one has missed none before it. `work` must query through `folder.database` alone.
  */
 export function withFolder<Result>(
-    { database: pool, clock, modules }: DataContext,
+    { database: pool, clock, modules }: FolderContext,
     patientId: string,
     work: (folder: LockedFolder) => Promise<Result>,
 ): Promise<Result> {

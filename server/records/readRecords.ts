@@ -57,6 +57,12 @@ export async function readRecords<Name extends TypeName>(
     return rows.map(({ body }) => body as RecordOf<Name>);
 }
 
+/** The zone whose clocks the patient's plan follows. */
+export async function readZone(folder: Omit<Folder, 'now'>): Promise<string> {
+    const [profile] = await readRecords(folder, 'profiles');
+    return profile?.timeZone ?? 'UTC';
+}
+
 /** One page of what `reader` may see, oldest first. */
 export async function readPage(
     { database, patientId }: Folder,

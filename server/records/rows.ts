@@ -3,6 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, indexOf, recordType, type TypeName } from 'domain/records/registry';
+import type { Address } from 'domain/records/writeRules';
 
 import type { LockedFolder } from './folder';
 import { tableOf } from './tables';
@@ -38,18 +39,18 @@ function forEachType<Item extends { type: TypeName }, Result>(
 /** What the folder holds under these ids, tombstones included, by `keyOf`. */
 export async function readExisting(
     { database, patientId }: LockedFolder,
-    wanted: { type: TypeName; record: { id: string } }[],
+    wanted: Address[],
 ): Promise<Map<string, StampedRow>> {
     const existing = new Map<string, StampedRow>();
     await forEachType(wanted, async (type, ofType) => {
         // The LIMIT holds the plan to one look-up for each id, however small the table once was.
         const { rows } = await database.$client.query<Omit<StampedRow, keyof Change>>({
-            name: `held_${type}`,
+            name: `existing_${type}`,
             text: `SELECT existing.* FROM unnest($2::uuid[]) AS wanted, LATERAL (
                        SELECT body::text, stamp::float8, altered_from AS "alteredFrom"
                        FROM ${tableName(type)} WHERE patient_id = $1 AND id = wanted LIMIT 1
                    ) AS existing`,
-            values: [patientId, ofType.map(({ record }) => record.id)],
+            values: [patientId, [...new Set(ofType.map(({ record }) => record.id))]],
         });
         for (const found of rows) {
             const row = { ...found, type, record: JSON.parse(found.body) as Version };

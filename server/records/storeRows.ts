@@ -4,7 +4,6 @@ import { careTeamAfter } from 'domain/care-links/careTeam';
 import { mayRead } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
 import type { Change, TypeName } from 'domain/records/registry';
-import type { StoredChange } from 'server/module';
 import { prepared } from 'server/db/database';
 import { type LiveEvent, notification } from 'server/live/events';
 
@@ -38,10 +37,6 @@ function folderChanged({ patientId, careTeam }: LockedFolder, changes: Change[])
     return { type: 'folder.changed', patientId, to: [patientId, ...readers] };
 }
 
-async function runHooks(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
-    for (const module of folder.modules) await module.afterWrite?.(folder, changes);
-}
-
 /** Where every write ends: stamps the rows, stores them, runs the modules' hooks and tells devices. */
 export async function storeRows(
     folder: LockedFolder,
@@ -60,16 +55,12 @@ export async function storeRows(
     // Commits that notify wait for the disk one at a time, so this commonest event follows its own.
     folder.afterCommit.push(notification(folderChanged(folder, stored)));
 
-    // One connection runs its statements in order, so the hooks see the rows without waiting.
     const planStamp = stored.findLast(changesPlan)?.stamp ?? 0;
-    const steps = [
+    await Promise.all([
         writeRows(folder, stored),
         advanceQuery(folder.database).execute({ ...folder, planStamp }),
-        runHooks(folder, stored),
-    ];
-    // Should one fail, no other may still be running when the transaction is rolled back.
-    await Promise.allSettled(steps);
-    await Promise.all(steps);
+    ]);
+    for (const module of folder.modules) await module.afterWrite?.(folder, stored);
 }
 
 /** Stores the server's own changes just as they are, authors and times included. */

@@ -1,15 +1,15 @@
 import { id } from 'domain/input/fields';
 import { mayRead } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
-import { isTypeName, type TypeName } from 'domain/records/registry';
+import { isTypeName } from 'domain/records/registry';
+import { type Address, relatedRecords } from 'domain/records/writeRules';
 import { digest } from 'server/account/secrets';
-import { rulesFor, type Submission } from 'server/module';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 
-import { validateChange, type Writer } from './validateChange';
 import { type LockedFolder, mayOpen } from './folder';
 import { readExisting, type Row, rowOf } from './rows';
 import { storeRows } from './storeRows';
+import { type Submission, validateChange, type Writer, type Writing } from './validateChange';
 
 /** What became of one submitted change. */
 export interface Outcome {
@@ -21,39 +21,34 @@ export interface Outcome {
     refusal?: Refusal;
 }
 
-type Addressed = Submission & { type: TypeName };
-
 /** How JSON spells NUL and half a surrogate pair, neither of which PostgreSQL can store. */
 const UNSTORABLE = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
 
-function addressOf(sent: Submission): Addressed | Refusal {
+/** The change with its type and id checked, or its refusal. */
+export function addressed(sent: Submission): (Submission & Address) | Outcome {
     const { type, record } = sent;
-    if (!isTypeName(type)) return invalid('type', 'The server does not know this kind of record');
+    if (!isTypeName(type)) {
+        return { sent, refusal: invalid('type', 'The server does not know this kind of record') };
+    }
     const recordId = id.safeParse(record.id).data;
-    if (!recordId) return invalid('id', 'A record’s id has to be a UUID');
+    if (!recordId) return { sent, refusal: invalid('id', 'A record’s id has to be a UUID') };
     return { ...sent, type, record: recordId === record.id ? record : { ...record, id: recordId } };
 }
 
-function decide(
-    folder: LockedFolder,
-    writer: Writer,
-    sent: Addressed,
-    existing: Row | undefined,
-): Outcome {
-    const sentBody = JSON.stringify(sent.record);
+function accept(writing: Writing, sent: Submission & Address, existing: Row | undefined): Outcome {
+    const { writer } = writing;
+    const sentBody = JSON.stringify(sent.original ?? sent.record);
     const fingerprint = (): string => digest(writer.id + sentBody);
 
     // A repeat, as after a lost reply. Judged again, it could be refused or undo a later edit.
     if (existing?.body === sentBody && (sent.restored || existing.record.updatedBy === writer.id)) {
         return { sent, kept: existing, asSent: true };
     }
-    if (existing?.alteredFrom && existing.alteredFrom === fingerprint())
+    if (existing?.alteredFrom && existing.alteredFrom === fingerprint()) {
         return { sent, kept: existing };
+    }
 
-    const row = rowOf({
-        type: sent.type,
-        record: validateChange(folder, writer, sent, existing?.record),
-    });
+    const row = rowOf({ type: sent.type, record: validateChange(writing, sent, existing?.record) });
     if (row.body === existing?.body) return { sent, kept: existing };
     if (row.body.includes('\\u') && UNSTORABLE.test(row.body)) {
         throw invalid('record', 'This has a character in it that cannot be stored');
@@ -63,61 +58,59 @@ function decide(
     return { sent, kept: row, asSent };
 }
 
-/** Checks and stores a person's changes, each on its own: one refusal never blocks the rest. */
-export async function submit(
+function judge(writing: Writing, sent: Submission & Address, existing: Row | undefined): Outcome {
+    if (existing && !mayRead(writing.writer, existing)) return { sent, refusal: notAllowed() };
+    try {
+        return accept(writing, sent, existing);
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return { sent, kept: existing, refusal: error };
+    }
+}
+
+/**
+ * The one way in for people's changes. Each group is stored whole or not at all, and a refused
+ * group, whose only outcome is its first refusal, never blocks another.
+ */
+export async function submitGroups(
     folder: LockedFolder,
     writer: Writer,
-    submissions: Submission[],
-): Promise<Outcome[]> {
+    submitted: Submission[][],
+): Promise<Outcome[][]> {
     // Asked again under the lock, because the link may have been revoked since the request came.
     if (!mayOpen(writer, folder)) throw noAccess();
 
-    const addressed = submissions.map(addressOf);
-    const existing = await readExisting(
-        folder,
-        addressed.filter((each): each is Addressed => !(each instanceof Refusal)),
-    );
-    const written = new Map<string, Row>();
-    const implied: Submission[] = [];
+    const groups = submitted.map((group) => group.map(addressed));
+    const addresses = groups.flat().filter((each) => 'record' in each);
+    const related = addresses.flatMap((address) => relatedRecords(address, folder.patientId));
+    const existing = await readExisting(folder, [...addresses, ...related]);
+    const accepted = new Map<string, Row>();
+    const latest = (key: string): Row | undefined => accepted.get(key) ?? existing.get(key);
+    const writing: Writing = { folder, writer, find: (address) => latest(keyOf(address))?.record };
 
-    async function judge(sent: Addressed): Promise<Outcome> {
-        const key = keyOf(sent);
-        const current = written.get(key) ?? existing.get(key);
-        if (current && !mayRead(writer, current)) return { sent, refusal: notAllowed() };
-        try {
-            const outcome = decide(folder, writer, sent, current);
-            const rules = rulesFor(folder.modules, sent.type);
-            if (rules.implies && !sent.record.deleted) {
-                implied.push(...(await rules.implies(folder, sent.record)));
-            }
-            if (outcome.kept && outcome.kept !== current) written.set(key, outcome.kept);
-            return outcome;
-        } catch (error) {
-            if (!(error instanceof Refusal)) throw error;
-            return { sent, kept: current, refusal: error };
-        }
-    }
-
-    const outcomes: Outcome[] = [];
-    for (const [place, sent] of addressed.entries()) {
-        outcomes.push(
-            sent instanceof Refusal
-                ? { sent: submissions[place]!, refusal: sent }
-                : await judge(sent),
+    const outcomes = groups.map((group) => {
+        const judged = group.map((each) =>
+            'record' in each ? judge(writing, each, latest(keyOf(each))) : each,
         );
-    }
-    await storeRows(folder, [...written.values()], existing);
-    return implied.length ? [...outcomes, ...(await submit(folder, writer, implied))] : outcomes;
+        const refused = judged.find(({ refusal }) => refusal);
+        if (refused) return [refused];
+        for (const { kept } of judged) if (kept && !kept.stamp) accepted.set(keyOf(kept), kept);
+        return judged;
+    });
+    await storeRows(folder, [...accepted.values()], existing);
+    return outcomes;
 }
 
-/** As `submit`, but one refusal is thrown, which undoes them all. Gives the versions kept. */
-export async function submitWhole(
+/** Submits each change on its own. */
+export async function submit(
     folder: LockedFolder,
     writer: Writer,
-    submissions: Submission[],
-): Promise<Row[]> {
-    return (await submit(folder, writer, submissions)).flatMap(({ kept, refusal }) => {
-        if (refusal) throw refusal;
-        return kept ?? [];
-    });
+    changes: Submission[],
+): Promise<Outcome[]> {
+    const groups = changes.map((change) => [change]);
+    return (await submitGroups(folder, writer, groups)).flat();
+}
+
+export function throwIfRefused(outcomes: Outcome[]): void {
+    for (const { refusal } of outcomes) if (refusal) throw refusal;
 }

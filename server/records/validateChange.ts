@@ -3,18 +3,33 @@ import { z } from 'zod';
 import { id, instant } from 'domain/input/fields';
 import { mayWrite } from 'domain/records/access';
 import type { Actor, Envelope, Version } from 'domain/records/recordType';
-import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
+import { type Entry, recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import { resolveConflict } from 'domain/records/resolveConflict';
-import { rulesFor, type Submission } from 'server/module';
-import { invalid, notAllowed } from 'server/http/refusal';
+import { type Address, checkWrite } from 'domain/records/writeRules';
+import { invalid, notAllowed, parse } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 
-import { withExistingAdditions } from './additions';
 import type { LockedFolder } from './folder';
 
 export interface Writer extends Actor {
     /** When the database was last restored from a backup. */
     restoredAt: Date | null;
+}
+
+/** A change in the stored format, as it arrived. Nothing in it has been checked. */
+export interface Submission {
+    type: string;
+    record: { id: string; [field: string]: unknown };
+    restored?: boolean;
+    /** What the client sent, if `record` was made from that. A repeat is known by it. */
+    original?: object;
+}
+
+/** Who is writing where. `find` also sees what the same request has written so far. */
+export interface Writing {
+    folder: LockedFolder;
+    writer: Writer;
+    find: (address: Address) => Version | undefined;
 }
 
 /** What a writer may say beside a record's own fields. The server has the last word on each. */
@@ -31,13 +46,6 @@ const claimedEnvelope = z.compile(
 const claimedAuthors = z.object({ createdBy: id, updatedBy: id });
 
 const fieldsOf = new Map(TYPE_NAMES.map((type) => [type, z.compile(recordType(type).fields)]));
-
-function parse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-    const result = schema.safeParse(input);
-    if (result.success) return result.data;
-    const { path, message } = result.error.issues[0]!;
-    throw invalid(path.join('.'), message);
-}
 
 const earlier = (one: string, other: string): string => (one < other ? one : other);
 
@@ -63,9 +71,8 @@ function isGivenBack(writer: Writer, type: TypeName, updatedAt: string, now: Dat
 
 /** The version to keep once a submitted change has met the `existing` one. Throws a `Refusal`. */
 export function validateChange(
-    folder: LockedFolder,
-    writer: Writer,
-    { type, record: sent, restored }: Submission & { type: TypeName },
+    { folder, writer, find }: Writing,
+    { type, record: sent, restored }: Submission & Address,
     existing: Version | undefined,
 ): Version {
     const { patientId, now, modules } = folder;
@@ -87,17 +94,18 @@ export function validateChange(
         updatedAt,
         updatedBy: authors?.updatedBy ?? writer.id,
     };
-    const record: Version = claimed.deleted
+    let record: Version = claimed.deleted
         ? { ...envelope, deleted: true }
-        : {
-              ...parse(fieldsOf.get(type)!, withExistingAdditions(type, sent, existing)),
-              ...envelope,
-          };
+        : { ...parse(fieldsOf.get(type)!, sent), ...envelope };
     if (givenBack) return resolveConflict({ type, record }, existing);
 
     if (!mayWrite(writer, { type, record }, existing)) throw notAllowed();
-    const accepted = record.deleted
-        ? record
-        : rulesFor(modules, type).accept?.(folder, record, existing);
-    return resolveConflict({ type, record: accepted ?? record }, existing);
+    if (!record.deleted) {
+        const violation = checkWrite({ type, record } as Entry, { now, find });
+        if (violation) throw invalid(violation.field, violation.error);
+        for (const module of modules) {
+            record = module.beforeWrite?.(folder, { type, record, existing }) ?? record;
+        }
+    }
+    return resolveConflict({ type, record }, existing);
 }

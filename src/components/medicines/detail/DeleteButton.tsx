@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteMedicine, deletionNotice } from 'domain/medicines/deletion';
+import { deleteMedicine } from 'domain/medicines/deletion';
 import type { MedicinePlan } from 'domain/medicines/plan';
-import { remove } from 'domain/records/writes';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
@@ -28,12 +27,8 @@ export function DeleteButton({ plan }: Props): ReactNode {
             danger: true,
         });
         if (!agreed) return;
-        const regimens = plan.periods.map(({ change }) => change);
-        const advice = (await records.list('recommendations', { groupKey: id }))
-            .filter(({ authorId }) => viewer.role === 'patient' || authorId === viewer.id)
-            .map((recommendation) => remove('recommendations', recommendation.id));
-        const notice = viewer.role === 'patient' ? [] : [deletionNotice(plan, new Date())];
-        await records.save(...notice, ...deleteMedicine(id, regimens), ...advice);
+        const advice = await records.list('recommendations', { groupKey: id });
+        await records.save(...deleteMedicine(plan, advice, viewer, new Date()));
         toast(t('delete.done', { name }));
         router.back('/treatment');
     });

@@ -25,7 +25,7 @@ test('a later read gives what a first would, and works out only the medicine tha
     await records.save(
         put('medicines', renamed.medicine.id, { name: 'Adiro' }),
         stopMedicine(stopped, 'Cough', now),
-        ...deleteMedicine(deleted.medicine.id, [deleted.periods[0].change]),
+        ...deleteMedicine(deleted, [], store.owner, now),
     );
     const plans = await readMedicinePlans(records);
 

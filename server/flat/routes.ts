@@ -2,14 +2,16 @@ import { z } from 'zod';
 
 import { id, instant, text } from 'domain/input/fields';
 import { TYPE_NAMES } from 'domain/records/registry';
-import { rulesFor } from 'server/module';
 import type { DataContext } from 'server/context';
 import type { Api } from 'server/http/api';
 import { LIMITS } from 'server/limits';
+import { withFolder } from 'server/records/folder';
+import { readPage, readRecords } from 'server/records/readRecords';
+import { throwIfRefused } from 'server/records/submit';
 
-import { withFolder } from './folder';
-import { readPage, readRecords } from './readRecords';
-import { submitWhole } from './submit';
+import { FLAT_TYPES } from './flatTypes';
+import { show } from './show';
+import { submitFlat } from './submitFlat';
 
 const listParams = z.object({ patientId: id, type: z.enum(TYPE_NAMES) });
 const recordParams = listParams.extend({ recordId: id });
@@ -35,7 +37,7 @@ const listQuery = z.object({
 const anyRecord: z.ZodType = z.looseObject({ id }).describe('A record of that type');
 
 export function recordRoutes(api: Api, context: DataContext): void {
-    const { database, clock, modules } = context;
+    const { database, clock } = context;
 
     api.get('/patients/:patientId/:type', {
         schema: {
@@ -49,11 +51,10 @@ export function recordRoutes(api: Api, context: DataContext): void {
         handler: async ({ caller, params: { patientId, type }, query: { topic, ...page } }) => {
             const query = { ...page, groupKey: topic };
             const folder = { database, patientId, now: clock.now() };
-            const rules = rulesFor(modules, type);
-            const { records, next } = await (rules.page?.(folder, caller, query) ??
+            const { records, next } = await (FLAT_TYPES[type]?.list?.(folder, caller, query) ??
                 readPage(folder, caller, type, query));
             return {
-                records: (await rules.get?.(folder, records, query)) ?? records,
+                records: await show(folder, type, records),
                 next: next ? `${next.at}_${next.id}` : null,
             };
         },
@@ -68,17 +69,11 @@ export function recordRoutes(api: Api, context: DataContext): void {
             response: { 200: anyRecord },
         },
         handler: ({ caller, params: { patientId, type, recordId }, body }) => {
-            const rules = rulesFor(modules, type);
             const record = { ...body, id: recordId };
             return withFolder(context, patientId, async (folder) => {
-                const changes = (await rules.put?.(folder, record, caller)) ?? [{ type, record }];
-                await submitWhole(folder, caller, changes);
-
-                const filter = { ids: [recordId] };
-                const kept = await readRecords(folder, type, filter);
-                const shown = (await rules.get?.(folder, kept, filter)) ?? kept;
-                const isThis = (each: object): boolean => 'id' in each && each.id === recordId;
-                return shown.find(isThis) ?? { id: recordId, deleted: true };
+                throwIfRefused(await submitFlat(folder, caller, [{ type, record }]));
+                const kept = await readRecords(folder, type, { ids: [recordId] });
+                return (await show(folder, type, kept))[0] ?? { id: recordId, deleted: true };
             });
         },
     });
@@ -94,8 +89,7 @@ export function recordRoutes(api: Api, context: DataContext): void {
             await withFolder(context, patientId, async (folder) => {
                 const updatedAt = body?.updatedAt ?? folder.now.toISOString();
                 const record = { id: recordId, updatedAt, deleted: true };
-                const changes = await rulesFor(modules, type).remove?.(folder, record, caller);
-                await submitWhole(folder, caller, changes ?? [{ type, record }]);
+                throwIfRefused(await submitFlat(folder, caller, [{ type, record }]));
             });
             return reply.code(204).send();
         },

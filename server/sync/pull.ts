@@ -3,9 +3,8 @@ import { recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import type { Database } from 'server/db/database';
 import { noAccess } from 'server/http/refusal';
 import { LIMITS } from 'server/limits';
-
-import { mayOpen } from './folder';
-import { tableName } from './rows';
+import { mayOpen } from 'server/records/folder';
+import { tableName } from 'server/records/rows';
 
 /** The stamps above `after`, up to and with `until`. */
 export interface Stamps {

@@ -1,18 +1,20 @@
-import { keyOf } from 'domain/records/keyOf';
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { Rejection, SyncReply } from 'domain/records/sync';
+import { keyOf } from 'domain/records/keyOf';
+import type { Change } from 'domain/records/registry';
+import { type Rejection, SYNC_BATCH, type SyncReply } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
-import type { Submission } from 'server/module';
 import type { DataContext } from 'server/context';
+import { showChanges } from 'server/flat/show';
+import { submitFlat } from 'server/flat/submitFlat';
 import { noAccess } from 'server/http/refusal';
+import { type Folder, withFolder } from 'server/records/folder';
+import { type Outcome, submit } from 'server/records/submit';
+import type { Submission } from 'server/records/validateChange';
 
 import { isFault, storeAroundFaults } from './aroundFaults';
-import { withFolder } from './folder';
 import { noteProgress } from './progress';
 import { type Page, pull, type Stamps } from './pull';
-import { type Outcome, submit } from './submit';
-import { showWholes, submitWithWholes } from './wholes';
 
 interface Request {
     since: number;
@@ -41,21 +43,36 @@ function corrections(outcomes: Outcome[], pulled: Stamps): string[] {
     });
 }
 
+/** The app's changes pass through as JSON text. A plain client's are parsed, to be translated. */
+async function flatten(folder: Folder, texts: string[]): Promise<string[]> {
+    const changes = await showChanges(folder, JSON.parse(`[${texts.join()}]`) as Change[]);
+    return changes.map((change) => JSON.stringify(change));
+}
+
+/** A phone counts as synced only with its changes stored, and not while it has more to send. */
+async function noteSync(folder: Folder, caller: Caller, request: Request): Promise<void> {
+    const hasMore = request.changes.length >= SYNC_BATCH.changes;
+    if (caller.role !== 'patient' || !caller.folder || hasMore) return;
+    await noteProgress(folder, caller.folder, request.since);
+}
+
 /** All at once, and only after a fault in parts. `own` are the stamps that they were given. */
 async function push(
     context: DataContext,
     caller: Caller,
     patientId: string,
-    { changes, asStored }: Request,
+    request: Request,
 ): Promise<{ outcomes: Outcome[]; own: Stamps }> {
+    const { changes, asStored } = request;
     const attempt = (inParts: boolean): ReturnType<typeof push> =>
         withFolder(context, patientId, async (folder) => {
             const after = folder.stamp;
             const store = (some: Submission[]): Promise<Outcome[]> =>
-                (asStored ? submit : submitWithWholes)(folder, caller, some);
+                (asStored ? submit : submitFlat)(folder, caller, some);
             const outcomes = await (inParts
                 ? storeAroundFaults(folder, changes, store)
                 : store(changes));
+            await noteSync(folder, caller, request);
             return { outcomes, own: { after, until: folder.stamp } };
         });
     try {
@@ -88,11 +105,10 @@ export async function sync(
     if ((request.epoch ?? epoch) !== epoch) {
         return reply([], { rejected: [], until: 0, more: true });
     }
-    // First, so that a care team that hears of these changes finds the time of the sync with them.
-    if (caller.role === 'patient') await noteProgress(context, folder, since);
-
-    const { database, clock, modules } = context;
+    const { database, clock } = context;
     const { patientId, stamp } = folder;
+    const unlocked = { database, patientId, now: clock.now() };
+    if (!request.changes.length) await noteSync(unlocked, caller, request);
     const { outcomes, own } = request.changes.length
         ? await push(context, caller, patientId, request)
         : { outcomes: [], own: { after: stamp, until: stamp } };
@@ -103,8 +119,6 @@ export async function sync(
     const page = isBehind ? await pull(database, patientId, caller, since, own) : NOTHING_NEW;
     const until = Math.max(page.lastStamp ?? since, page.more ? 0 : own.until);
     const changes = corrections(outcomes, { after: since, until }).concat(page.changes ?? []);
-    const shown = request.asStored
-        ? changes
-        : await showWholes({ database, patientId, now: clock.now() }, modules, changes);
+    const shown = request.asStored ? changes : await flatten(unlocked, changes);
     return reply(shown, { rejected: rejections(outcomes), until, more: page.more });
 }

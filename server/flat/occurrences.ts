@@ -1,13 +1,21 @@
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
 
-import { UNANSWERED, type Occurrence } from 'domain/agenda/occurrence';
+import { confirm, leaveOut, skip, undo } from 'domain/agenda/commands';
+import { type Occurrence, occurrenceFields, UNANSWERED } from 'domain/agenda/occurrence';
 import { statusAt } from 'domain/agenda/status';
+import { instant } from 'domain/input/fields';
 import type { RecordOf } from 'domain/records/registry';
-import type { TypeRules } from 'server/module';
+import type { Write } from 'domain/records/writes';
+import { openOccurrences } from 'server/agenda/tables';
+import { parse } from 'server/http/refusal';
 import type { Folder } from 'server/records/folder';
-import { readPage, readRecords, type RecordFilter } from 'server/records/readRecords';
+import { readPage, type RecordFilter } from 'server/records/readRecords';
 
-import { openOccurrences } from './tables';
+import { asSubmission, type FlatType, type FlatWrite } from './flatType';
+
+/** The taps that a client sends back are the ones it has seen, and so the ones it may take back. */
+const sentTaps = z.object({ updatedAt: instant, confirmations: z.array(instant).default([]) });
 
 async function readOpen(
     { database, patientId }: Folder,
@@ -34,12 +42,19 @@ async function readOpen(
 }
 
 /** The occurrence with this id as a device would show it, whether or not it has a log entry. */
-async function readCurrent(folder: Folder, id: string): Promise<Occurrence | undefined> {
-    const [[open], [logEntry]] = await Promise.all([
-        readOpen(folder, { ids: [id] }, 1),
-        readRecords(folder, 'occurrences', { ids: [id] }),
-    ]);
-    return open ?? logEntry;
+async function readCurrent({ folder, sent, existing }: FlatWrite): Promise<Occurrence | undefined> {
+    const [open] = await readOpen(folder, { ids: [sent.record.id] }, 1);
+    return open ?? (existing?.deleted ? undefined : (existing as Occurrence | undefined));
+}
+
+/** The app's command that gives an occurrence the status that is `wanted`. */
+function commandFor(wanted: Occurrence, at: Date): Write {
+    const { status, doneAt, note, recordId, skipReason, confirmations } = wanted;
+    if (status === 'removed') return leaveOut(wanted);
+    if (status === 'skipped') return skip(wanted, skipReason, note);
+    if (status === 'scheduled') return undo(wanted);
+    const before = confirmations.length ? wanted : ({ ...wanted, status: 'scheduled' } as const);
+    return confirm(before, at, { doneAt, note, recordId });
 }
 
 /** One that was opened again is listed from the plan. One without a title was never in a plan. */
@@ -48,8 +63,8 @@ function isListed({ status, title }: Occurrence): boolean {
 }
 
 /** Over plain HTTP, log entries and generated occurrences are one list. */
-export const occurrenceRules: TypeRules = {
-    async page(folder, reader, query) {
+export const flatOccurrences: FlatType = {
+    async list(folder, reader, query) {
         const [logEntries, open] = await Promise.all([
             readPage(folder, reader, 'occurrences', query),
             readOpen(folder, query, query.limit + 1),
@@ -68,7 +83,7 @@ export const occurrenceRules: TypeRules = {
         };
     },
 
-    get: ({ patientId, now }, records) =>
+    show: ({ patientId, now }, records) =>
         (records as RecordOf<'occurrences'>[])
             .filter(({ status }) => status !== 'removed')
             .map((one) => {
@@ -76,20 +91,24 @@ export const occurrenceRules: TypeRules = {
                 return { ...one, patientId, status };
             }),
 
-    async put(folder, sent) {
-        const current = await readCurrent(folder, sent.id);
-        // The taps that it sends back are the ones it has seen, and so the ones it may take back.
-        const seen = Array.isArray(sent.confirmations) ? (sent.confirmations as unknown[]) : [];
-        const taps =
-            sent.status === 'done'
-                ? { confirmations: seen.length ? seen : [sent.updatedAt] }
-                : { undone: seen };
-        return [{ type: 'occurrences', record: { ...current, ...UNANSWERED, ...sent, ...taps } }];
+    async write(write) {
+        const { record, restored } = write.sent;
+        if (restored) return [write.sent];
+        const { updatedAt, confirmations } = parse(sentTaps, record);
+        const whole = { ...(await readCurrent(write)), ...UNANSWERED, ...record };
+        const wanted = { ...whole, ...parse(occurrenceFields, whole), confirmations };
+        const { type, record: logEntry } = asSubmission(
+            commandFor(wanted, new Date(updatedAt)),
+            updatedAt,
+        );
+        // Unlike the app, the API takes a note with any status.
+        return [{ type, record: { ...logEntry, note: wanted.note } }];
     },
 
-    async remove(folder, { id, updatedAt }) {
-        const current = await readCurrent(folder, id);
-        const record = { ...current, ...UNANSWERED, id, updatedAt, status: 'removed' };
-        return current ? [{ type: 'occurrences', record }] : [];
+    async remove(write) {
+        const current = await readCurrent(write);
+        return [
+            current ? asSubmission(leaveOut(current), write.sent.record.updatedAt) : write.sent,
+        ];
     },
 };

@@ -176,3 +176,42 @@ test('a professional’s rename or deletion leaves the patient a notice, as it d
     await nurse.api.delete(`${root}/medicines/${id}`);
     expect(await list('regimens')).toMatchObject([{ deletedName: 'Brilique' }]);
 });
+
+test('a deletion takes the recommendations that its author may delete, as it does in the app', async () => {
+    const { patient, list } = await newFolder();
+    const [nurse, doctor] = await Promise.all([newProfessional(server), newProfessional(server)]);
+    const root = `patients/${patient.user.id}`;
+    const save = async ({ api }, path, fields) =>
+        bodyOf(await api.put(`${root}/${path}`, { ...fields, updatedAt: server.clock.now() }));
+    const [first, second] = [randomUUID(), randomUUID()];
+    for (const medicineId of [first, second]) {
+        await save(patient, `medicines/${medicineId}`, TICAGRELOR);
+        for (const author of [nurse, doctor]) {
+            await link(patient, author);
+            const advice = { medicineId, authorId: author.user.id, text: 'With food' };
+            await save(author, `recommendations/${randomUUID()}`, advice);
+        }
+    }
+
+    await patient.api.delete(`${root}/medicines/${first}`);
+    await nurse.api.delete(`${root}/medicines/${second}`);
+    expect(await list('medicines')).toEqual([]);
+    expect(await list('recommendations')).toMatchObject([
+        { medicineId: second, authorId: doctor.user.id },
+    ]);
+});
+
+test('a sync keeps no medicine whose schedule is refused, and takes two versions in order', async () => {
+    const { patient, list } = await newFolder();
+    const [refused, edited] = [randomUUID(), randomUUID()];
+    const changes = [
+        { id: refused, endDate: '2026-12-31', updatedAt: '2027-01-11T10:00:00Z' },
+        { id: edited, updatedAt: '2027-01-11T10:00:00Z' },
+        { id: edited, times: ['09:00'], updatedAt: '2027-01-11T10:01:00Z' },
+    ].map((fields) => ({ type: 'medicines', record: { ...TICAGRELOR, ...fields } }));
+    const reply = await patient.api.post(`patients/${patient.user.id}/sync`, { since: 0, changes });
+    expect(reply.data.rejected).toMatchObject([
+        { type: 'medicines', id: refused, field: 'endDate' },
+    ]);
+    expect(await list('medicines')).toMatchObject([{ id: edited, times: ['09:00'] }]);
+});

@@ -1,9 +1,8 @@
-import type { Submission } from 'server/module';
 import { isOutage } from 'server/http/errors';
 import { Refusal } from 'server/http/refusal';
-
-import type { LockedFolder } from './folder';
-import type { Outcome } from './submit';
+import type { LockedFolder } from 'server/records/folder';
+import type { Outcome } from 'server/records/submit';
+import type { Submission } from 'server/records/validateChange';
 
 const NOT_STORED = 'The server could not store this. Try it again later.';
 
