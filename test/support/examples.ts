@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Answers } from 'domain/questionnaires/records';
+import { put } from 'domain/records/writes';
+
 import type { TestAccount } from './accounts';
-import { seedHistory } from './seed';
+import { seed, seedHistory } from './seed';
 import type { TestServer } from './server';
 
 /** Seeds a patient's history. Gives a way to make a valid record of any type, as `writer` would. */
@@ -12,6 +15,13 @@ export async function seedExamples(
 ) {
     const patientId = patient.user.id;
     const history = await seedHistory(server, patient, professional, 14);
+
+    // Answers have the id of an assignment that is still open.
+    const { questionnaireId } = history.find(({ type }) => type === 'answers')?.record as Answers;
+    const assignments = Array.from({ length: 100 }, () =>
+        put('assignments', randomUUID(), { questionnaireId, dueDate: '2099-01-01' }),
+    );
+    await seed(professional, patientId, ...assignments);
 
     return (type: string, writer = patient) => {
         const writerId = writer.user.id;
@@ -33,7 +43,7 @@ export async function seedExamples(
         };
         return {
             ...history.find((change) => change.type === type)?.record,
-            id: randomUUID(),
+            id: type === 'answers' ? assignments.pop()?.id : randomUUID(),
             updatedAt: server.clock.now().toISOString(),
             ...particular[type],
         };

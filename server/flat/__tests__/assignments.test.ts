@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { put, remove } from 'domain/records/writes';
+import { remove } from 'domain/records/writes';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
+import { syncAs } from 'test/support/changes';
 import { seed } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
 
@@ -63,8 +64,9 @@ test('after its due day it cannot be answered, but answers given in time still c
     expect((await shown()).status).toBe('expired');
     expect((await save(patient, { ...assignment, answers })).status).toBe(422);
 
-    const sheet = { ...assignment, answers, completedAt: '2027-03-02T22:59:00Z' };
-    await seed(patient, patient.user.id, put('answers', assignment.id, sheet));
+    const completedAt = '2027-03-02T22:59:00Z';
+    const record = { ...assignment, answers, completedAt, updatedAt: completedAt };
+    await syncAs(patient, patient, { changes: [{ type: 'answers', record }] });
     expect((await shown()).status).toBe('completed');
 });
 
