@@ -46,7 +46,10 @@ async function settleDown(world) {
     const refused = [];
     for (const device of world.devices) {
         for (const unsent of await device.store.outbox.refused()) {
-            expect(unsent.refusal).toMatch(/access|care team/);
+            const { takenAt, updatedAt } = unsent.record;
+            const clockWasAhead =
+                takenAt > updatedAt || takenAt > world.server.clock.now().toJSON();
+            expect(unsent.refusal).toMatch(clockWasAhead ? /future/ : /access|care team/);
             refused.push({ id: unsent.record.id, device });
             await device.store.outbox.discard(unsent);
         }
