@@ -5,6 +5,7 @@ import type { Actor } from 'domain/records/recordType';
 import { put, type Write } from 'domain/records/writes';
 
 import { changedGaps, type Gap } from './gaps';
+import { pausesOnlyIn } from './pauses';
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
 import type { Recommendation, RegimenChange, RegimenCheck } from './records';
 
@@ -18,7 +19,8 @@ export function changeKind({ regimen, replaces, renamed, deletedName }: RegimenC
     if (regimen.stops.length > replaces.stops.length) return 'stopped';
     if (regimen.stops.length < replaces.stops.length) return 'restarted';
     if (replaces.endDate && regimen.startDate > replaces.endDate) return 'restarted';
-    if (!dequal(regimen.pause, replaces.pause)) return regimen.pause ? 'paused' : 'resumed';
+    if (pausesOnlyIn(regimen, replaces).length) return 'paused';
+    if (pausesOnlyIn(replaces, regimen).length) return 'resumed';
     return !renamed && dequal(regimen, { ...replaces, zone: regimen.zone }) ? 'moved' : 'changed';
 }
 

@@ -7,7 +7,8 @@ import { DAY } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 
 import type { MedicinePlan, Period } from './plan';
-import { dosingOn, slotsOn, stateOn } from './schedule';
+import { daysOf } from './repeat';
+import { dosingOn, instructionsOn, slotsOn, stateOn } from './schedule';
 
 export interface PlannedDose {
     /** The same on every device, for one medicine, date and slot. */
@@ -54,7 +55,7 @@ function dosesUnder({ regimen, change }: Period, date: string, idStem: string): 
         unit,
         strength,
         form,
-        instructions: regimen.instructions,
+        instructions: instructionsOn(regimen, date),
         withdrawnAt: null,
     }));
 }
@@ -68,7 +69,7 @@ function followsChange(dose: PlannedDose, { before, regimen, change }: Period): 
         Date.parse(change.from) - Date.parse(dose.dueAt) < OVERDUE_FROM &&
         dose.date === localDate(change.from, dose.zone) &&
         before?.dosing.slots.length === regimen.dosing.slots.length &&
-        dequal(before.dosing.repeat, regimen.dosing.repeat)
+        dequal(daysOf(before.dosing.repeat), daysOf(regimen.dosing.repeat))
     );
 }
 

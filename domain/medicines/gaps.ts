@@ -4,6 +4,7 @@ import { MINUTE } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from './doses';
+import { pausesOf } from './pauses';
 import { currentRegimen, type MedicinePlan } from './plan';
 import type { Regimen } from './regimen';
 import { daysInRound, dosingOn, shortestGapMinutes } from './schedule';
@@ -73,9 +74,10 @@ function gapsAround(date: string, before: MedicinePlan, after: MedicinePlan, now
 /** What a change does to the time before each dose still to come, at once and at each step. */
 export function changedGaps(before: MedicinePlan, after: MedicinePlan, now: Date): ChangedGaps {
     const regimen = currentRegimen(after, now);
-    const { startDate, pause, steps, zone } = regimen;
+    const { startDate, steps, zone } = regimen;
+    const resumes = pausesOf(regimen).flatMap(({ resumeOn }) => resumeOn ?? []);
     const today = localDate(now, zone);
-    const gaps = [today, startDate, pause?.resumeOn ?? '', ...steps.map(({ from }) => from)]
+    const gaps = [today, startDate, ...resumes, ...steps.map(({ from }) => from)]
         .filter((date, index) => index === 0 || date > today)
         .flatMap((date) => gapsAround(date, before, after, now));
     const oneOffs = gaps

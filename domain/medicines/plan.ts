@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { localDate } from 'domain/time/zone';
 
-import { mergeRegimens } from './merge';
+import { mergeRegimens } from './mergeByField';
 import type { Medicine, RegimenChange } from './records';
 import type { Regimen } from './regimen';
 import { type MedicineState, seenOn, stateOn } from './schedule';

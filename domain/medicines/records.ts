@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant, requiredText, text } from 'domain/input/fields';
+import { calendarDate, id, instant, requiredText, text } from 'domain/input/fields';
 import { defineRecordType, type Stored, type Version } from 'domain/records/recordType';
 
 import { medicineError } from './errors';
@@ -13,6 +13,16 @@ export const medicineFields = z.object({
     /** What it is for. */
     reason: text(500).default(''),
 });
+
+export const REASON_CODES = [
+    'advised',
+    'side-effects',
+    'procedure',
+    'not-needed',
+    'ran-out',
+    'mistake',
+    'other',
+] as const;
 
 /** One decision about a medicine: the regimen that its author wanted, and the one they saw. */
 const regimenFields = z.object({
@@ -30,7 +40,9 @@ const regimenFields = z.object({
         .array(z.object({ id, dueAt: instant }))
         .max(100)
         .default([]),
-    /** Why it was stopped or paused. */
+    /** Why it was stopped, paused, cut back or deleted. */
+    reasonCode: z.enum(REASON_CODES).optional(),
+    /** What its author added to that, in their own words. */
     reason: text(500).default(''),
     renamed: z
         .object({ before: text(200), after: text(200) })
@@ -61,6 +73,8 @@ const supplyFields = z.object({
         .min(0)
         .max(100 * MOST_SUPPLY),
     countedAt: instant,
+    /** The last day on which the pack may be used. */
+    expiresOn: calendarDate.nullable().optional(),
 });
 
 /** About 450 kB of JPEG, which leaves room for other records in the same sync request. */
@@ -75,6 +89,7 @@ const photoFields = z.object({
 
 export type Medicine = Stored<z.output<typeof medicineFields>>;
 export type RegimenChange = Stored<z.output<typeof regimenFields>>;
+export type Reason = Partial<Pick<RegimenChange, 'reasonCode' | 'reason'>>;
 export type RegimenCheck = Stored<z.output<typeof checkFields>>;
 export type Recommendation = Stored<z.output<typeof recommendationFields>>;
 export type Supply = Stored<z.output<typeof supplyFields>>;

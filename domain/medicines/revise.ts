@@ -16,7 +16,7 @@ export interface Revision {
 }
 
 export interface RevisionOptions extends Partial<
-    Pick<RegimenChange, 'reason' | 'renamed' | 'deletedName'>
+    Pick<RegimenChange, 'reasonCode' | 'reason' | 'renamed' | 'deletedName'>
 > {
     /** The regimen that the author began from, if another may have arrived since. */
     seen?: Regimen;
@@ -48,6 +48,7 @@ export function revise(
             .map(({ id }) => id),
         addsFrom: (adds === 'now' ? now : instantAt(firstDay, '00:00', wanted.zone)).toISOString(),
         leftOut: leftOut.map(({ id, dueAt }) => ({ id, dueAt })),
+        ...(options.reasonCode && { reasonCode: options.reasonCode }),
         reason: options.reason ?? '',
         renamed: options.renamed ?? null,
         deletedName: options.deletedName ?? null,

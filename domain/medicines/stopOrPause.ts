@@ -1,6 +1,7 @@
 import type { Write } from 'domain/records/writes';
 
 import { changedGaps, type GapQuestion } from './gaps';
+import { pauseFields } from './pauses';
 import { currentRegimen, type MedicinePlan } from './plan';
 import type { Pause, Regimen } from './regimen';
 import { revise } from './revise';
@@ -22,9 +23,9 @@ export async function setPause(
     return answer && revise(plan, { pause }, now, { ...options, leftOut }).write;
 }
 
-/** Also cancels every later step, and a pause's planned end. */
+/** Also cancels every later step, and every pause. */
 export function stopped({ stops }: Regimen, now: Date): Partial<Regimen> {
-    return { stops: [...stops, now.toISOString()], steps: [], pause: null };
+    return { stops: [...stops, now.toISOString()], steps: [], ...pauseFields([]) };
 }
 
 export function stopMedicine(plan: MedicinePlan, reason: string, now: Date): Write {

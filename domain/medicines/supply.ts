@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { MISSED_AFTER } from 'domain/clinical/agenda';
-import { REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
+import { EXPIRY_LEAD_DAYS, REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
 import { typedNumber } from 'domain/input/amount';
 import { put, type Write } from 'domain/records/writes';
-import { addDays } from 'domain/time/calendar';
+import { addDays, daysBetween } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
@@ -75,6 +75,21 @@ export function supplyOutlook(
     return { left, runsOut: null, refillDue: left < oneDayOfUse };
 }
 
+export interface Expiry {
+    date: string;
+    /** Negative once it has expired. */
+    inDays: number;
+    replaceOn: string;
+    replaceDue: boolean;
+}
+
+export function expiryOf({ expiresOn }: Supply, today: string): Expiry | null {
+    if (!expiresOn) return null;
+    const replaceOn = addDays(expiresOn, -EXPIRY_LEAD_DAYS);
+    const inDays = daysBetween(today, expiresOn);
+    return { date: expiresOn, inDays, replaceOn, replaceDue: replaceOn <= today };
+}
+
 /** Whether the count was of another strength or form than is taken now. */
 export function isOfFormerPack(plan: MedicinePlan, { countedAt }: Supply, now: Date): boolean {
     const periods = plan.periods.filter(({ change }, index) => !index || change.from <= countedAt);
@@ -117,5 +132,5 @@ export function addToSupply(
     const settledUntil = new Date(now.getTime() - UNSETTLED).toISOString();
     const countedAt = supply.countedAt > settledUntil ? supply.countedAt : settledUntil;
     const count = supplyLeft(supply, logEntries) + added + takenAfter(countedAt, logEntries);
-    return put('supplies', supply.id, { count, countedAt });
+    return put('supplies', supply.id, { count, countedAt, expiresOn: supply.expiresOn });
 }

@@ -1,5 +1,5 @@
-import { realSteps } from '../merge';
 import type { Dosing, Regimen, Schedule, Step } from '../regimen';
+import { realSteps } from '../schedule';
 import { identifySlots, withMovedTimes } from '../slots';
 import type { MedicineDraft } from './medicineForm';
 import type { DraftStep } from './stepForm';

@@ -8,6 +8,7 @@ import { localDate } from 'domain/time/zone';
 
 import { type PlannedDose, plannedDoses } from '../doses';
 import { changedGaps, type GapQuestion } from '../gaps';
+import { pauseFields } from '../pauses';
 import type { MedicinePlan } from '../plan';
 import { medicineFields } from '../records';
 import type { Dosing, Regimen, Step } from '../regimen';
@@ -109,7 +110,7 @@ async function nextRegimen(
     const started = await withStartSettled(draft, seen, saving);
     const settled = started && (await withStepsSettled(started, seen, ask));
     if (!settled) return undefined;
-    const lifted = mode === 'restart' && { stops: [], pause: null };
+    const lifted = mode === 'restart' && { stops: [], ...pauseFields([]) };
     const wanted = { ...seen, ...scheduleOf(settled, seen), zone, ...lifted };
     const { name } = draft.details;
     const renamed = name === details.name ? null : { before: plan.medicine.name, after: name };

@@ -1,10 +1,10 @@
 import { changeKind } from 'domain/medicines/changes';
 import type { Gap } from 'domain/medicines/gaps';
-import type { RegimenChange } from 'domain/medicines/records';
+import type { Reason, RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 import { MINUTE } from 'domain/time/units';
 import { formatWhen } from 'src/features/agenda/words';
-import { formatDate, formatDuration } from 'src/locales/format';
+import { formatDate, formatDuration, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import { formWords } from './doseWords';
@@ -17,6 +17,12 @@ const t = i18n.getFixedT(null, 'medicines');
 export function changeWords(change: RegimenChange, author?: string): string {
     const what = t(`changes.kind.${changeKind(change)}`);
     return author ? t('changes.by', { what, author }) : what;
+}
+
+/** Side effects · A cough at night */
+export function reasonWords({ reasonCode, reason }: Reason): string {
+    const isNamed = reasonCode && reasonCode !== 'other';
+    return formatFacts(isNamed && t(`reason.${reasonCode}`), reason);
 }
 
 export function gapWords(gap: Gap, zone: string, now: Date): string {

@@ -18,11 +18,18 @@ function numberWords(amount: number, unit: string): string {
     return fraction ? `${Math.floor(amount) || ''}${fraction}` : formatNumber(amount, 4);
 }
 
-/** ½ tablet, 2 puffs, 2.5 ml. A treatment has no amount, and gives an empty string. */
-export function amountWords({ amount, unit }: { amount: number | null; unit: string }): string {
+interface Amount {
+    amount: number | null;
+    upTo?: number;
+    unit: string;
+}
+
+/** ½ tablet, 1–2 puffs, 2.5 ml. A treatment has no amount, and gives an empty string. */
+export function amountWords({ amount, upTo, unit }: Amount): string {
     if (amount === null) return unit;
-    const number = numberWords(amount, unit);
-    return t('amount', { number, unit: unitWords(unit, Math.ceil(amount)) }).trim();
+    const least = numberWords(amount, unit);
+    const number = upTo ? t('range', { least, most: numberWords(upTo, unit) }) : least;
+    return t('amount', { number, unit: unitWords(unit, Math.ceil(upTo ?? amount)) }).trim();
 }
 
 export function unitWords(unit: string, count = 2): string {

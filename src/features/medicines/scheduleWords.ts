@@ -1,4 +1,5 @@
 import type { AsNeeded, Dosing, Repeat, Schedule, Step } from 'domain/medicines/regimen';
+import { daysOf } from 'domain/medicines/repeat';
 import { daysBetween } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
@@ -23,18 +24,25 @@ export function dayWords(date: string, today: string): string {
     return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
 }
 
-function repeatWords(repeat: Repeat): string {
-    switch (repeat.kind) {
+function weekdaysWords(days: number[]): string {
+    return formatList(days.map((day) => formatWeekday(day)));
+}
+
+function daysWords(repeat: Repeat): string {
+    const days = daysOf(repeat);
+    switch (days.kind) {
         case 'daily':
             return t('schedule.every', { count: 1 });
         case 'interval':
-            return t('schedule.every', { count: repeat.every });
+            return days.every % 7
+                ? t('schedule.every', { count: days.every })
+                : t('schedule.everyWeeks', { count: days.every / 7 });
+        case 'months':
+            return t('schedule.everyMonths', { count: days.every });
         case 'weekdays':
-            return t('schedule.weekdays', {
-                days: formatList(repeat.days.map((day) => formatWeekday(day))),
-            });
+            return t('schedule.weekdays', { days: weekdaysWords(days.days) });
         case 'cycle':
-            return t('schedule.cycle', { count: repeat.on, off: repeat.off });
+            return t('schedule.cycle', { count: days.on, off: days.off });
     }
 }
 
@@ -47,6 +55,31 @@ function asNeededWords({ dailyMax, minGapMinutes }: AsNeeded, amount: string): s
     );
 }
 
+/** 1 tablet at 18:00 on Monday and Friday; ½ tablet at 18:00 on the other days */
+function byWeekdayWords(amounts: number[], doseWords: (amount: number) => string): string {
+    const groups = [...new Set(amounts.filter(Boolean))]
+        .map((amount) => ({
+            dose: doseWords(amount),
+            days: amounts.flatMap((own, index) => (own === amount ? index + 1 : [])),
+        }))
+        .sort((a, b) => a.days.length - b.days.length);
+    const rest = groups.length > 1 && !amounts.includes(0) ? groups.pop() : undefined;
+    return [
+        ...groups.map(({ dose, days }) =>
+            t('schedule.onDays', { dose, days: weekdaysWords(days) }),
+        ),
+        ...(rest ? [t('schedule.onOtherDays', { dose: rest.dose })] : []),
+    ].join(t('schedule.semicolon'));
+}
+
+/** 1 tablet at 18:00 one day, 2 tablets at 18:00 the next, in turn */
+function inTurnWords(doses: string[]): string {
+    const days = doses.map((dose, index) =>
+        t(index ? 'schedule.nextDay' : 'schedule.oneDay', { dose }),
+    );
+    return clauses(...days, t('schedule.inTurn'));
+}
+
 /** 1 tablet of 5 mg at 08:00, every day */
 export function strengthAndDosingWords({
     strength,
@@ -55,19 +88,23 @@ export function strengthAndDosingWords({
     repeat,
     asNeeded,
 }: Dosing): string {
-    function howMuch(amount: number | null): string {
-        const words = amountWords({ amount, unit });
+    function howMuch(amount: number | null, upTo?: number): string {
+        const words = amountWords({ amount, upTo, unit });
         return words && strength
             ? t('schedule.ofStrength', { amount: words, strength: strengthWords(strength) })
             : words || strength;
     }
-    if (asNeeded) return asNeededWords(asNeeded, howMuch(asNeeded.amount));
+    function atTimes(amount: number | null): string {
+        const own = slots.filter((slot) => (slot.amount ?? amount) === amount);
+        const times = formatList(own.map(({ time }) => time));
+        return t('schedule.atTimes', { amount: howMuch(amount), times }).trim();
+    }
+    if (asNeeded) return asNeededWords(asNeeded, howMuch(asNeeded.amount, asNeeded.upTo));
     if (!slots.length) return t('schedule.none');
-    const byAmount = [...new Set(slots.map(({ amount }) => amount))].map((amount) => {
-        const times = slots.filter((slot) => slot.amount === amount).map(({ time }) => time);
-        return t('schedule.atTimes', { amount: howMuch(amount), times: formatList(times) }).trim();
-    });
-    return clauses(...byAmount, repeatWords(repeat));
+    if (repeat.kind === 'weekdayAmounts') return byWeekdayWords(repeat.amounts, atTimes);
+    if (repeat.kind === 'alternating') return inTurnWords(repeat.amounts.map(atTimes));
+    const amounts = [...new Set(slots.map(({ amount }) => amount))];
+    return clauses(...amounts.map(atTimes), daysWords(repeat));
 }
 
 /** 1 tablet at 08:00 and 20:00, every day */

@@ -2,7 +2,7 @@ import type { MedicineSummary } from 'domain/folder/summary';
 import { isActive } from 'domain/medicines/schedule';
 import { localDate } from 'domain/time/zone';
 import type { Summary } from 'src/features/folder/readSummary';
-import { changeWords } from 'src/features/medicines/changeWords';
+import { changeWords, reasonWords } from 'src/features/medicines/changeWords';
 import { medicineTitle } from 'src/features/medicines/doseWords';
 import {
     capitalised,
@@ -38,7 +38,7 @@ function planCell(summary: MedicineSummary, zone: string): Content {
         const what = changeWords(change);
         return formatFacts(
             t('medicines.change', { what, date: day(localDate(change.from, zone)) }),
-            change.reason,
+            reasonWords(change),
         );
     });
     const strengths = newStrengths.map(({ dose, date }) =>

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
-import type { Dosing, Regimen, Step } from './regimen';
-import { dosingOn } from './schedule';
+import type { Dosing, Regimen } from './regimen';
+import { dosingOn, realSteps } from './schedule';
 import { withMovedTimes } from './slots';
 
 /** All of a dosing but its times of day. */
@@ -18,11 +18,6 @@ function mergeDosing(inForce: Dosing, seen: Dosing, wanted: Dosing): Dosing {
         ? inForce
         : withMovedTimes(wanted, seen, inForce);
     return withMovedTimes(quantity, seen, wanted);
-}
-
-/** Leaves out each step that changes nothing. */
-export function realSteps(dosing: Dosing, steps: Step[]): Step[] {
-    return steps.filter((step, index) => !dequal(step.dosing, steps[index - 1]?.dosing ?? dosing));
 }
 
 /**
@@ -53,6 +48,7 @@ export function mergeRegimens(inForce: Regimen, seen: Regimen, wanted: Regimen):
         endDate: merged('endDate'),
         zone: merged('zone'),
         pause: merged('pause'),
+        laterPauses: merged('laterPauses'),
         stops,
     };
 }
