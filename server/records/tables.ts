@@ -35,6 +35,10 @@ export const folders = pgTable(
         /** A device of the patient's has shown that it holds everything up to this. */
         pulledUntil: stamp().default(0),
         lastSyncAt: moment(),
+        /** When the oldest change to the plan was made that the patient has had no mail about. */
+        unmailedChangeAt: moment(),
+        /** The size of all its records. */
+        bytes: bigint({ mode: 'number' }).notNull().default(0),
     },
     (table) => [index().using('gin', table.careTeam)],
 );
