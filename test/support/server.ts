@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { join } from 'node:path';
 
+import type { Pool } from 'pg';
+
 import { MODULES } from 'server/modules';
 import { buildServer } from 'server/buildServer';
 import { openDatabase } from 'server/db/database';
@@ -32,10 +34,18 @@ function movableClock() {
     };
 }
 
-/** The real server on a throwaway database, with real SMTP. With `portal`, it serves `dist/`. */
-export async function startTestServer({ portal = false } = {}) {
+interface Options {
+    /** Serves `dist/`. */
+    portal?: boolean;
+    /** Fills the empty database before it is migrated. */
+    restore?: (client: Pool) => Promise<void>;
+}
+
+/** The real server on a throwaway database, with real SMTP. */
+export async function startTestServer({ portal, restore }: Options = {}) {
     const [throwaway, inbox] = await Promise.all([createThrowawayDatabase(), startInbox()]);
     const database = openDatabase(throwaway.url);
+    await restore?.(database.$client);
     await migrateDatabase(database);
 
     const port = await freePort();

@@ -1,0 +1,36 @@
+import { createTrainer } from 'src/features/training/trainer';
+import { createFakeDevice } from 'test/fakes/device';
+
+import { agendaOn, expected, NOW, upgradeDevice } from '../released';
+
+afterEach(() => jest.useRealTimers());
+
+test('a phone keeps every record and every unsent write', async () => {
+    const { before, changesIn, store } = await upgradeDevice('phone');
+    expect(await changesIn('records')).toMatchObject(before.records);
+    expect(await changesIn('outbox')).toMatchObject(before.outbox);
+    expect(await store.outbox.count()).toEqual({ waiting: 6, refused: 0 });
+});
+
+test('a phone derives the same doses, under the same ids', async () => {
+    const { store } = await upgradeDevice('phone');
+    expect(await agendaOn(store)).toEqual(expected.agendaOnPhone);
+});
+
+test('a training session that was cut off is offered again, and can be saved', async () => {
+    jest.useFakeTimers({ now: NOW });
+    const { store } = await upgradeDevice('phone');
+    const { id, activeMs, samples, maxBpm } = expected.checkpoint;
+    const trainer = createTrainer(createFakeDevice(''), store);
+    const stop = trainer.run();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(trainer.state.current().session).toMatchObject({ id, activeMs, status: 'interrupted' });
+
+    await trainer.finish({ timeZone: 'Europe/London', feltUnwell: false });
+    stop();
+    expect(await store.folder(expected.patient.id).get('training-sessions', id)).toMatchObject({
+        maxBpm,
+        secondsAbove: 1,
+        secondsInZone: samples - 1,
+    });
+});
