@@ -17,9 +17,17 @@ import { MOST_SUPPLY, type Supply } from './records';
 import type { Dosing, Regimen, Step } from './regimen';
 import { slotsOn } from './schedule';
 
+export interface CountedSupply {
+    supply: Supply;
+    /** Since the count. It is added up from the confirmations each time, so an undo gives it back. */
+    taken: number;
+    /** The medicine's log entries of today, at least. */
+    recentLog: Occurrence[];
+}
+
 export interface SupplyOutlook {
     left: number;
-    /** Absent when the supply outlasts the course or the year, or the medicine has no set times. */
+    /** Absent when the supply outlasts the course or `daysAhead`, or the medicine has no set times. */
     runsOut: { date: string; inDays: number; refillOn: string } | null;
     refillDue: boolean;
 }
@@ -33,36 +41,34 @@ function total(doses: ({ amount: number | null } | null)[]): number {
     return doses.reduce((sum, dose) => sum + (dose?.amount ?? 1), 0);
 }
 
-function takenAfter(instant: string, logEntries: Occurrence[]): number {
+export function takenAfter(instant: string, logEntries: Occurrence[]): number {
     return total(
         logEntries.filter(({ doneAt }) => doneAt && doneAt > instant).map(({ dose }) => dose),
     );
 }
 
-/** Worked out from the confirmations each time, so a repeat or an undo cannot put it out. */
-function supplyLeft({ count, countedAt }: Supply, logEntries: Occurrence[]): number {
-    return Math.max(0, rounded(count - takenAfter(countedAt, logEntries)));
+function supplyLeft({ count }: Supply, taken: number): number {
+    return Math.max(0, rounded(count - taken));
 }
 
-/** `logEntries` are the medicine's, from two days before the count or earlier. */
 export function supplyOutlook(
     plan: MedicinePlan,
-    supply: Supply,
-    logEntries: Occurrence[],
+    { supply, taken, recentLog }: CountedSupply,
     now: Date,
+    daysAhead = LOOK_AHEAD_DAYS,
 ): SupplyOutlook {
     const regimen = currentRegimen(plan, now);
     const today = localDate(now, regimen.zone);
     const settled = new Set(
-        logEntries.filter((logEntry) => logEntry.status !== 'scheduled').map(({ id }) => id),
+        recentLog.filter((logEntry) => logEntry.status !== 'scheduled').map(({ id }) => id),
     );
     const openToday = plannedDoses(plan, today, today).filter(
         ({ id, dueAt }) => !settled.has(id) && Date.parse(dueAt) + MISSED_AFTER >= now.getTime(),
     );
 
-    const left = supplyLeft(supply, logEntries);
+    const left = supplyLeft(supply, taken);
     let needed = 0;
-    for (let inDays = 0; inDays <= LOOK_AHEAD_DAYS; inDays += 1) {
+    for (let inDays = 0; inDays <= daysAhead; inDays += 1) {
         const date = addDays(today, inDays);
         needed += total(inDays === 0 ? openToday : slotsOn(regimen, date));
         if (rounded(needed) > left) {
@@ -131,6 +137,7 @@ export function addToSupply(
 ): Write {
     const settledUntil = new Date(now.getTime() - UNSETTLED).toISOString();
     const countedAt = supply.countedAt > settledUntil ? supply.countedAt : settledUntil;
-    const count = supplyLeft(supply, logEntries) + added + takenAfter(countedAt, logEntries);
+    const left = supplyLeft(supply, takenAfter(supply.countedAt, logEntries));
+    const count = left + added + takenAfter(countedAt, logEntries);
     return put('supplies', supply.id, { count, countedAt, expiresOn: supply.expiresOn });
 }

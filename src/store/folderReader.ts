@@ -2,6 +2,7 @@ import type { Entry, RecordOf, TypeName } from 'domain/records/registry';
 import type { RunSql, SqlValue } from 'src/services/sqlite/sqlite';
 
 import { changeIn, type ChangeRow } from './recordRows';
+import { type SupplyTotal, supplyTotals } from './supplyTotals';
 
 /** Narrows a list by each type's `at` and `groupKey`. Instants are ISO strings in UTC. */
 export interface Slice {
@@ -24,6 +25,7 @@ export interface FolderReader {
         types: readonly Name[],
         slice?: Slice,
     ) => Promise<Entry<Name>[]>;
+    supplyTotals: () => Promise<SupplyTotal[]>;
 }
 
 function sliceQuery(
@@ -68,5 +70,6 @@ export function folderReader(run: RunSql, patientId: string): FolderReader {
         },
         entries: async <Name extends TypeName>(types: readonly Name[], slice?: Slice) =>
             (await select(types, slice)).map((row) => changeIn(row) as Entry<Name>),
+        supplyTotals: () => supplyTotals(run, patientId),
     };
 }

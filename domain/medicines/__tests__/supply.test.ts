@@ -9,6 +9,7 @@ import {
     nextPack,
     supplyForm,
     supplyOutlook,
+    takenAfter,
 } from '../supply';
 
 async function counted(count: number, typed = {}) {
@@ -18,8 +19,11 @@ async function counted(count: number, typed = {}) {
     return phone;
 }
 
-const outlook = (phone: MedicineDevice) =>
-    supplyOutlook(phone.plan, phone.list('supplies')[0], phone.list('occurrences'), phone.now);
+function outlook(phone: MedicineDevice) {
+    const [[supply], recentLog] = [phone.list('supplies'), phone.list('occurrences')];
+    const taken = takenAfter(supply.countedAt, recentLog);
+    return supplyOutlook(phone.plan, { supply, taken, recentLog }, phone.now);
+}
 const getMore = (phone: MedicineDevice, added: number) =>
     phone.save(addToSupply(phone.list('supplies')[0], phone.list('occurrences'), added, phone.now));
 

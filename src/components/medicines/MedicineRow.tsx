@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { MedicineCheck } from 'domain/labels/checkMedicines';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
-import { supplyOutlook } from 'domain/medicines/supply';
+import { type CountedSupply, supplyOutlook } from 'domain/medicines/supply';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
 import { InteractionChip } from 'src/components/labels/InteractionChip';
@@ -13,7 +13,6 @@ import { useFolder } from 'src/context/folder';
 import { medicineTitle } from 'src/features/medicines/doseWords';
 import { capitalised, dosingWords } from 'src/features/medicines/scheduleWords';
 import { outlookWords, refillWords, stateWords } from 'src/features/medicines/stateWords';
-import type { CountedSupply } from 'src/features/medicines/useSupplies';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { MedicinePicture } from './MedicinePicture';
@@ -41,7 +40,7 @@ export function MedicineRow({ plan, check, counted, now }: Props): ReactNode {
     if (!isActive(state)) return <Row {...shared} detail={stateWords(plan, now)} />;
 
     const ahead = outlookWords(regimen, zone, localDate(now, zone));
-    const supply = counted && supplyOutlook(plan, counted.supply, counted.logEntries, now);
+    const supply = counted && supplyOutlook(plan, counted, now);
     const chips = (
         <>
             {(state === 'paused' || state === 'upcoming') && (

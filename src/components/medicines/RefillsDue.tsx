@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
 import { currentState } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
 import { supplyOutlook } from 'domain/medicines/supply';
@@ -19,7 +20,7 @@ export function RefillsDue({ now }: { now: Date }): ReactNode {
     return plans?.map((plan) => {
         const { id, name } = plan.medicine;
         const counted = supplies?.get(id);
-        const outlook = counted && supplyOutlook(plan, counted.supply, counted.logEntries, now);
+        const outlook = counted && supplyOutlook(plan, counted, now, REFILL_LEAD_DAYS);
         if (!outlook?.refillDue || !isActive(currentState(plan, now))) return null;
         return (
             <Row

@@ -2,26 +2,36 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Supply } from 'domain/medicines/records';
-import { DAY } from 'domain/time/units';
+import type { CountedSupply } from 'domain/medicines/supply';
+import { DAY, HOUR } from 'domain/time/units';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import type { FolderReader } from 'src/store/folderReader';
 
-/** A count, with the log entries that may have drawn on it since. */
-export interface CountedSupply {
-    supply: Supply;
-    logEntries: Occurrence[];
-}
+/** With a clock change, today began at most this long ago. */
+const LONGEST_DAY = 25 * HOUR;
+
+/** The rarest dose can be taken this long after it was due. */
+const LATEST_DOSE = 366 * DAY;
 
 /** By medicine id, for those whose supply is counted. */
 export async function readSupplies(records: FolderReader): Promise<Map<string, CountedSupply>> {
-    const counted = (await records.list('supplies')).map(async (supply) => {
-        const from = new Date(Date.parse(supply.countedAt) - 2 * DAY).toISOString();
-        const logEntries = await records.list('occurrences', { groupKey: supply.id, from });
-        return [supply.id, { supply, logEntries }] as const;
-    });
-    return new Map(await Promise.all(counted));
+    const totals = await records.supplyTotals();
+    const from = new Date(Date.now() - LONGEST_DAY).toISOString();
+    const recent = totals.length ? await records.list('occurrences', { from }) : [];
+    return new Map(
+        totals.map(({ supply, taken }) => {
+            const recentLog = recent.filter(({ taskId }) => taskId === supply.id);
+            return [supply.id, { supply, taken, recentLog }];
+        }),
+    );
 }
 
 export function useSupplies(): UseQueryResult<Map<string, CountedSupply>> {
     return useFolderQuery(['supplies'], ['supplies', 'occurrences'], readSupplies);
+}
+
+/** Every log entry that may have drawn on a count. */
+export function readLogSinceCount(records: FolderReader, supply: Supply): Promise<Occurrence[]> {
+    const from = new Date(Date.parse(supply.countedAt) - LATEST_DOSE).toISOString();
+    return records.list('occurrences', { groupKey: supply.id, from });
 }

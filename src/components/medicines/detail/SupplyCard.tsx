@@ -28,7 +28,7 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
     const regimen = currentRegimen(plan, now);
     const { unit } = regimen.dosing;
     const step = counted && nextPack(regimen);
-    const outlook = counted && supplyOutlook(plan, counted.supply, counted.logEntries, now);
+    const outlook = counted && supplyOutlook(plan, counted, now);
     return (
         <Card title={t('supply.title')}>
             {outlook ? (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Supply } from 'domain/medicines/records';
-import { addToSupply, countSupply, supplyForm } from 'domain/medicines/supply';
+import { addToSupply, type CountedSupply, countSupply, supplyForm } from 'domain/medicines/supply';
 import { put, remove } from 'domain/records/writes';
 import {
     Button,
@@ -15,7 +15,7 @@ import {
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { unitWords } from 'src/features/medicines/doseWords';
-import type { CountedSupply } from 'src/features/medicines/useSupplies';
+import { readLogSinceCount } from 'src/features/medicines/useSupplies';
 
 interface Props {
     task: 'count' | 'add';
@@ -35,7 +35,12 @@ export function SupplySheet({ task, medicineId, unit, counted, onClose }: Props)
         onSave: async ({ count }) => {
             await records.save(
                 task === 'add' && counted
-                    ? addToSupply(counted.supply, counted.logEntries, count, new Date())
+                    ? addToSupply(
+                          counted.supply,
+                          await readLogSinceCount(records, counted.supply),
+                          count,
+                          new Date(),
+                      )
                     : countSupply(medicineId, count, new Date()),
             );
             onClose();

@@ -24,8 +24,8 @@ async function taking(...times) {
     const medicine = prescribe('Ticagrelor', tablets('90 mg', times));
     const phone = await openPhone(...medicine.writes, countSupply(medicine.id, 10, now()));
     async function tabletsLeft() {
-        const { supply, logEntries } = (await readSupplies(phone.records)).get(medicine.id);
-        return supplyOutlook(medicine.plan, supply, logEntries, now()).left;
+        const counted = (await readSupplies(phone.records)).get(medicine.id);
+        return supplyOutlook(medicine.plan, counted, now()).left;
     }
     return { ...phone, medicine, tabletsLeft };
 }
