@@ -12,6 +12,7 @@ export const measurementError = defineErrors('measurements', {
     labTest: 'Say which test it was',
     labValue: 'Enter the result',
     labUnit: 'Choose the unit that your report shows',
+    beforeBirth: 'This date is before you were born',
     systolicNotHigher: 'Systolic must be higher than diastolic',
     weightRange: 'Weight must be from {{min}} to {{max}} kg',
     systolicRange:

@@ -1,31 +1,94 @@
 import type { Reading } from './readings';
 
-const LIPID_UNITS = ['mg/dL', 'mmol/L'];
+export type LabResult = Reading<'lab'>['values'];
 
-/** The usual follow-up tests, with the units that laboratories report them in. */
-export const LAB_TESTS: readonly { name: string; units: string[] }[] = [
-    { name: 'LDL cholesterol', units: LIPID_UNITS },
-    { name: 'HDL cholesterol', units: LIPID_UNITS },
-    { name: 'Total cholesterol', units: LIPID_UNITS },
-    { name: 'Triglycerides', units: LIPID_UNITS },
-    { name: 'HbA1c', units: ['%', 'mmol/mol'] },
-    { name: 'Glucose', units: ['mg/dL', 'mmol/L'] },
-    { name: 'Creatinine', units: ['mg/dL', 'µmol/L'] },
-    { name: 'eGFR', units: ['mL/min/1.73 m²'] },
-    { name: 'Potassium', units: ['mmol/L', 'mEq/L'] },
-];
+interface LabTest {
+    name: string;
+    /** What else a report, or a patient, calls it. */
+    otherNames?: readonly string[];
+    /** For each unit that laboratories use, the values that need no second look. */
+    likely: Record<string, readonly [number, number]>;
+}
+
+/** The usual follow-up tests. A ratio has the empty unit. */
+export const LAB_TESTS = [
+    { name: 'LDL cholesterol', likely: { 'mg/dL': [10, 600], 'mmol/L': [0.1, 12] } },
+    { name: 'HDL cholesterol', likely: { 'mg/dL': [8, 160], 'mmol/L': [0.2, 4.2] } },
+    { name: 'Total cholesterol', likely: { 'mg/dL': [40, 700], 'mmol/L': [1, 18] } },
+    { name: 'Triglycerides', likely: { 'mg/dL': [20, 3000], 'mmol/L': [0.2, 30] } },
+    { name: 'HbA1c', otherNames: ['A1c'], likely: { '%': [3, 18], 'mmol/mol': [15, 180] } },
+    {
+        name: 'Glucose',
+        otherNames: [
+            'Blood glucose',
+            'Fasting glucose',
+            'Blood sugar',
+            'Sugar',
+            'Glucosa',
+            'Glukose',
+            'Blutzucker',
+        ],
+        likely: { 'mg/dL': [25, 900], 'mmol/L': [1.2, 45] },
+    },
+    { name: 'Creatinine', likely: { 'mg/dL': [0.2, 15], 'µmol/L': [20, 1400] } },
+    { name: 'eGFR', otherNames: ['GFR'], likely: { 'mL/min/1.73 m²': [3, 160] } },
+    {
+        name: 'Potassium',
+        otherNames: ['K', 'K+', 'Serum potassium', 'Potasio', 'Kalium'],
+        likely: { 'mmol/L': [1.5, 9], 'mEq/L': [1.5, 9] },
+    },
+    { name: 'INR', otherNames: ['PT/INR', 'PT-INR'], likely: { '': [0.6, 10] } },
+] as const satisfies readonly LabTest[];
+
+type UsualTest = LabTest & { name: (typeof LAB_TESTS)[number]['name'] };
 
 /** Evens out case, spaces, raised digits and `u` typed for `µ`. */
 function spelling(typed: string): string {
     return typed.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/μ/g, 'u');
 }
 
-/** The same for two results only when they are of one test in one unit, and so can be compared. */
-export function labSeriesOf({ test, unit }: Omit<Reading<'lab'>['values'], 'value'>): string {
-    return `${spelling(test)} ${spelling(unit)}`;
+const TESTS_BY_SPELLING = new Map(
+    LAB_TESTS.flatMap((test: UsualTest) =>
+        [test.name, ...(test.otherNames ?? [])].map((name) => [spelling(name), test] as const),
+    ),
+);
+
+export function findLabTest(typed: string): UsualTest | undefined {
+    return TESTS_BY_SPELLING.get(spelling(typed));
 }
 
-/** None for a test that is not one of the usual ones. */
+/** The same for two results only when they are of one test in one unit, and so can be compared. */
+export function labSeriesOf({ test, unit }: Omit<LabResult, 'value'>): string {
+    return `${spelling(findLabTest(test)?.name ?? test)} ${spelling(unit)}`;
+}
+
+/** None for a ratio, or for a test that is not one of the usual ones. */
 export function usualUnits(test: string): string[] {
-    return LAB_TESTS.find(({ name }) => spelling(name) === spelling(test))?.units ?? [];
+    return Object.keys(findLabTest(test)?.likely ?? {}).filter(Boolean);
+}
+
+/** A result's unit as `LAB_TESTS` spells it. A test with only one unit needs no telling. */
+export function usualUnitOf({ test, unit }: LabResult): string | undefined {
+    const units = Object.keys(findLabTest(test)?.likely ?? {});
+    return units.length === 1 ? units[0] : units.find((one) => spelling(one) === spelling(unit));
+}
+
+/**
+ * For an unlikely value of a usual test, what may have been meant: the same figure in another unit,
+ * or with a missing decimal point. Otherwise `null`.
+ */
+export function likelySlips(result: LabResult): LabResult[] | null {
+    const { likely = {} } = findLabTest(result.test) ?? {};
+    const isLikely = (meant: LabResult): boolean => {
+        const [low, high] = likely[usualUnitOf(meant) ?? meant.unit] ?? [0, Infinity];
+        return meant.value >= low && meant.value <= high;
+    };
+    if (usualUnitOf(result) === undefined || isLikely(result)) return null;
+
+    const inOtherUnits = Object.keys(likely).map((unit) => ({ ...result, unit }));
+    const withPoint = [1, 2].map((places) => ({
+        ...result,
+        value: Number(`${result.value}e-${places}`),
+    }));
+    return [inOtherUnits, withPoint].flatMap((slips) => slips.find(isLikely) ?? []);
 }

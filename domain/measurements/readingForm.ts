@@ -7,16 +7,22 @@ import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 import { measurementError } from './errors';
 import { usualUnits } from './labs';
-import { type MeasurementKind, type Reading, readingValues } from './readings';
+import { confirmedValues, type MeasurementKind, type Reading, readingValues } from './readings';
 
 /** A reading as it is typed. */
 export interface ReadingForm {
     values: Record<string, string>;
     date: string;
     time: string;
+    /** The patient has said that a pressure or rate out of range is real. */
+    isReal: boolean;
 }
 
-export type TimedReading = Reading & { takenAt: string };
+export type TimedReading = (
+    (Reading & { outOfRange?: false }) | (Reading<'bp' | 'hr'> & { outOfRange: true })
+) & {
+    takenAt: string;
+};
 
 /** People copy a display as they see it: "82,5 kg". Any other unit is left in, to be refused. */
 const without = (unit: RegExp): z.ZodString =>
@@ -27,10 +33,8 @@ const MMHG = without(/mm ?hg$/i);
 const BPM = without(/bpm$/i);
 const MINUTES = without(/min(ute)?s?$/i);
 
-const { weight, bp, hr, diet, exercise, smoking, lab } = readingValues;
-
 // Each field runs its own rule, so that one save shows every mistake.
-const typedValues = {
+const typedValues = ({ weight, bp, hr, diet, exercise, smoking, lab }: typeof readingValues) => ({
     weight: z.object({
         kg: KG.pipe(typedNumber(measurementError('weight'))).pipe(weight.shape.kg),
     }),
@@ -61,11 +65,12 @@ const typedValues = {
             path: ['unit'],
             error: measurementError('labUnit'),
         }),
-};
+});
 
 /** Takes "120/80", typed in the first field alone, as both numbers. */
 function splitPressure(values: ReadingForm['values']): ReadingForm['values'] {
-    const [, systolic, diastolic] = /^ *(\d+) *\/ *(\d+) *$/.exec(values.systolic ?? '') ?? [];
+    const [, systolic, diastolic] =
+        /^(\d+) *(?:[/\\-]|over) *(\d+) *$/i.exec(MMHG.parse(values.systolic ?? '')) ?? [];
     return systolic && diastolic && !values.diastolic ? { ...values, systolic, diastolic } : values;
 }
 
@@ -75,11 +80,12 @@ export function formOf(
     zone: string,
 ): ReadingForm {
     const existing: Partial<Record<string, string | number | null>> = { ...values };
-    const names = Object.keys(typedValues[kind].shape);
+    const names = Object.keys(readingValues[kind].shape);
     return {
         values: Object.fromEntries(names.map((name) => [name, typeOut(existing[name] ?? '')])),
         date: localDate(takenAt, zone),
         time: localTime(takenAt, zone),
+        isReal: false,
     };
 }
 
@@ -93,25 +99,43 @@ interface FormContext {
     zone: string;
     /** The instant that the form opened with. It keeps its seconds if the time is left alone. */
     takenAt: string;
+    /** For a new reading, a time that is left alone means the moment of saving. */
+    isNew?: boolean;
+    birthYear?: number;
     now: () => Date;
 }
 
 export function readingFormSchema(context: FormContext): z.ZodType<TimedReading, ReadingForm> {
-    const { kind, zone, now } = context;
+    const { kind, zone, isNew, birthYear = 0, now } = context;
     const opened = formOf(context, zone);
-    const values = z
-        .record(z.string(), z.string())
-        .overwrite(splitPressure)
-        .pipe(typedValues[kind] as z.ZodType<object, ReadingForm['values']>)
-        .pipe(readingValues[kind] as z.ZodType<object, object>);
+    const formWith = <IsReal extends boolean>(isReal: IsReal, rules: typeof readingValues) => {
+        const values = z
+            .record(z.string(), z.string())
+            .overwrite(splitPressure)
+            .pipe(typedValues(rules)[kind] as z.ZodType<object, ReadingForm['values']>)
+            .pipe(rules[kind] as z.ZodType<object, object>);
+        return z.object({ values, date: calendarDate, time: timeOfDay, isReal: z.literal(isReal) });
+    };
 
-    return z.object({ values, date: calendarDate, time: timeOfDay }).transform((form, issues) => {
-        const untouched = form.date === opened.date && form.time === opened.time;
-        const at = untouched ? new Date(context.takenAt) : instantAt(form.date, form.time, zone);
-        if (!untouched && at > now()) {
-            const field = form.date > localDate(now(), zone) ? 'date' : 'time';
-            issues.addIssue({ code: 'custom', path: [field], message: inputError('inFuture') });
-        }
-        return { kind, values: form.values, takenAt: at.toISOString() } as TimedReading;
-    });
+    return z
+        .discriminatedUnion('isReal', [
+            formWith(false, readingValues),
+            formWith(true, confirmedValues),
+        ])
+        .transform(({ values, date, time, isReal }, issues) => {
+            const refuse = (field: string, message: string): void =>
+                issues.addIssue({ code: 'custom', path: [field], message });
+            const untouched = date === opened.date && time === opened.time;
+            const unchanged = isNew ? now() : new Date(context.takenAt);
+            const at = untouched ? unchanged : instantAt(date, time, zone);
+
+            if (!untouched && at > now()) {
+                refuse(date > localDate(now(), zone) ? 'date' : 'time', inputError('inFuture'));
+            }
+            if (Number(date.slice(0, 4)) < birthYear)
+                refuse('date', measurementError('beforeBirth'));
+            const outOfRange =
+                (isReal && !readingValues[kind].safeParse(values).success) || undefined;
+            return { kind, values, takenAt: at.toISOString(), outOfRange } as TimedReading;
+        });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { READING_RANGES } from 'domain/clinical/measurements';
+import { CONFIRMED_RANGES, READING_RANGES } from 'domain/clinical/measurements';
 import { inputError } from 'domain/input/errors';
 import { requiredText, text } from 'domain/input/fields';
 
@@ -19,14 +19,26 @@ type Subject =
     | 'cigarettes'
     | 'labValue';
 
-function decimal(subject: Subject, range: RangeName): z.ZodNumber {
-    const { min, max } = READING_RANGES[range];
-    const outside = { error: measurementError(`${subject}Range`, { min, max }), abort: true };
-    return z.number(inputError('number')).min(min, outside).max(max, outside);
+interface Range {
+    min: number;
+    max: number;
 }
 
-function whole(subject: Subject, range: RangeName): z.ZodNumber {
-    return decimal(subject, range).int(inputError('wholeNumber'));
+/** `accepted` may be wider than the range that the message names. */
+function decimal(
+    subject: Subject,
+    range: RangeName,
+    accepted: Range = READING_RANGES[range],
+): z.ZodNumber {
+    const outside = {
+        error: measurementError(`${subject}Range`, READING_RANGES[range]),
+        abort: true,
+    };
+    return z.number(inputError('number')).min(accepted.min, outside).max(accepted.max, outside);
+}
+
+function whole(subject: Subject, range: RangeName, accepted?: Range): z.ZodNumber {
+    return decimal(subject, range, accepted).int(inputError('wholeNumber'));
 }
 
 function optionalText(max: number) {
@@ -36,20 +48,26 @@ function optionalText(max: number) {
         .default('');
 }
 
+function vitalSigns(accepted: Record<keyof typeof CONFIRMED_RANGES, Range>) {
+    return {
+        bp: z
+            .object({
+                systolic: whole('systolic', 'systolic', accepted.systolic),
+                diastolic: whole('diastolic', 'diastolic', accepted.diastolic),
+                pulse: whole('pulse', 'bpm', accepted.bpm).nullish(),
+            })
+            .refine(({ systolic, diastolic }) => systolic > diastolic, {
+                path: ['systolic'],
+                error: measurementError('systolicNotHigher'),
+            }),
+        hr: z.object({ bpm: whole('heartRate', 'bpm', accepted.bpm) }),
+    };
+}
+
 /** The rules of each kind's values, for the form, the store and the server alike. */
 export const readingValues = {
     weight: z.object({ kg: decimal('weight', 'kg') }),
-    bp: z
-        .object({
-            systolic: whole('systolic', 'systolic'),
-            diastolic: whole('diastolic', 'diastolic'),
-            pulse: whole('pulse', 'bpm').nullish(),
-        })
-        .refine(({ systolic, diastolic }) => systolic > diastolic, {
-            path: ['systolic'],
-            error: measurementError('systolicNotHigher'),
-        }),
-    hr: z.object({ bpm: whole('heartRate', 'bpm') }),
+    ...vitalSigns(READING_RANGES),
     diet: z.object({ score: whole('diet', 'dietScore'), note: optionalText(1000) }),
     exercise: z.object({
         minutes: whole('minutes', 'minutes'),
@@ -65,6 +83,9 @@ export const readingValues = {
         unit: optionalText(24),
     }),
 };
+
+/** The same, once the patient has said that a pressure or rate out of range is real. */
+export const confirmedValues = { ...readingValues, ...vitalSigns(CONFIRMED_RANGES) };
 
 export type MeasurementKind = keyof typeof readingValues;
 

@@ -23,15 +23,9 @@ export interface Series {
     points: { x: number; y: number }[];
 }
 
-/** Kinds that describe a whole day, and what a second entry for that day does. */
-const BY_DAY: Partial<Record<MeasurementKind, 'adds' | 'replaces'>> = {
-    diet: 'replaces',
-    smoking: 'replaces',
-    exercise: 'adds',
-};
-
+/** Whether an entry describes a whole day. */
 export function isDaily(kind: MeasurementKind): boolean {
-    return kind in BY_DAY;
+    return kind === 'diet' || kind === 'smoking' || kind === 'exercise';
 }
 
 /** At least one reading, oldest first, all of one kind and, for labs, of one test and unit. */
@@ -51,19 +45,40 @@ export function comparableSets(readings: Measurement[]): Map<string, Comparable>
     return sets;
 }
 
+function combined(earlier: Measurement, later: Measurement): Measurement {
+    if (earlier.kind === 'exercise' && later.kind === 'exercise') {
+        const minutes = earlier.values.minutes + later.values.minutes;
+        return { ...later, values: { ...later.values, minutes } };
+    }
+    // A correction of yesterday's count carries whatever time the form offered.
+    return earlier.updatedAt > later.updatedAt ? earlier : later;
+}
+
+/**
+ * Leaves one entry a day of each kind that describes a whole day: its exercise added up, and the
+ * diet score or cigarette count that was written last.
+ */
+export function onePerDay(readings: Measurement[], zone: string): Measurement[] {
+    const kept = new Map<string | Measurement, Measurement>();
+    for (const reading of readings) {
+        const { kind, takenAt } = reading;
+        const key = isDaily(kind) ? `${kind}/${localDate(takenAt, zone)}` : reading;
+        const earlier = kept.get(key);
+        kept.set(key, earlier ? combined(earlier, reading) : reading);
+    }
+    return [...kept.values()];
+}
+
 export function seriesOf(readings: Comparable, firstDate: string, zone: string): Series[] {
     const [{ kind }] = readings;
     const origin = Date.parse(`${firstDate}T12:00Z`);
-    return PLOTTED[kind].map((name) => {
-        const points: Series['points'] = [];
-        for (const { takenAt, values } of readings) {
-            const time = isDaily(kind) ? '12:00' : localTime(takenAt, zone);
-            const x = (Date.parse(`${localDate(takenAt, zone)}T${time}Z`) - origin) / DAY;
-            const y = (values as Record<SeriesName, number>)[name];
-            const last = points.at(-1);
-            if (last?.x !== x || !isDaily(kind)) points.push({ x, y });
-            else last.y = BY_DAY[kind] === 'adds' ? last.y + y : y;
-        }
-        return { name, points };
+    const placed = onePerDay(readings, zone).map(({ takenAt, values }) => {
+        const time = isDaily(kind) ? '12:00' : localTime(takenAt, zone);
+        const x = (Date.parse(`${localDate(takenAt, zone)}T${time}Z`) - origin) / DAY;
+        return { x, values: values as Record<SeriesName, number> };
     });
+    return PLOTTED[kind].map((name) => ({
+        name,
+        points: placed.map(({ x, values }) => ({ x, y: values[name] })),
+    }));
 }

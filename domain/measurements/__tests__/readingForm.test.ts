@@ -127,3 +127,33 @@ test('whatever is typed, the form accepts only what the server would', () => {
         { seed: 6, numRuns: 1000 },
     );
 });
+
+test.each(['124/78 mmHg', '124 over 78', '124-78', ' 124\\78MMHG '])(
+    '"%s" is both numbers',
+    (systolic) => {
+        expect(enter('bp', { systolic }).values).toMatchObject({ systolic: 124, diastolic: 78 });
+    },
+);
+
+test('a pressure out of range is kept only once the patient says that it is real', () => {
+    const { fields } = measurementRecords.measurements;
+    const real = enter('bp', { systolic: '65', diastolic: '38' }, { isReal: true });
+    expect(fields.parse(real)).toMatchObject({ values: { systolic: 65 }, outOfRange: true });
+    expect(fields.safeParse({ ...real, outOfRange: undefined }).success).toBe(false);
+    expect(enter('hr', { bpm: '1200' }, { isReal: true })).toEqual({
+        bpm: expect.stringContaining('30 to 220'),
+    });
+    expect(enter('hr', { bpm: '60' }, { isReal: true }).outOfRange).toBeUndefined();
+    expect(enter('weight', { kg: '300' }, { isReal: true })).toEqual({ kg: expect.any(String) });
+});
+
+test('a new reading whose time was left alone is taken at the moment of saving', () => {
+    const nextDay = new Date('2027-01-08T09:00:00Z');
+    const context = { kind: 'hr', zone, takenAt, isNew: true, birthYear: 1955, now: () => nextDay };
+    const form = { ...formOf(context, zone), values: { bpm: '60' } };
+    const schema = readingFormSchema(context);
+    expect(schema.parse(form).takenAt).toBe(nextDay.toISOString());
+    expect(schema.safeParse({ ...form, date: '1954-12-31' }).error.issues).toMatchObject([
+        { path: ['date'] },
+    ]);
+});

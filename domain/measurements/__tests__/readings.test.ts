@@ -2,7 +2,6 @@ import { decodeError } from 'domain/input/fieldError';
 
 import { recordWorkout } from '../exercise';
 import { measurementRecords } from '../records';
-import { isFresh, urgencyOf } from '../urgency';
 
 const { fields } = measurementRecords.measurements;
 const takenAt = '2027-01-07T08:00:00.000Z';
@@ -83,41 +82,5 @@ describe('ranges', () => {
             endedAt: takenAt,
         });
         expect(fields.parse(write.fields).values.minutes).toBe(saved);
-    });
-});
-
-describe('thresholds', () => {
-    test.each([
-        [179, 109, null, null],
-        [180, 80, null, 'urgent'],
-        [150, 110, null, 'urgent'],
-        [90, 60, null, null],
-        [89, 60, null, 'low'],
-        [120, 80, 120, null],
-        [120, 80, 121, 'urgent'],
-        [120, 80, 45, null],
-        [120, 80, 44, 'low'],
-        [85, 60, 130, 'urgent'],
-        [190, 85, 40, 'urgent'],
-    ])('a pressure of %d/%d with a pulse of %s is %s', (systolic, diastolic, pulse, urgency) => {
-        expect(urgencyOf({ kind: 'bp', values: { systolic, diastolic, pulse } })).toBe(urgency);
-    });
-
-    test.each([
-        [44, 'low'],
-        [45, null],
-        [120, null],
-        [121, 'urgent'],
-    ])('a resting rate of %d is %s', (bpm, urgency) => {
-        expect(urgencyOf({ kind: 'hr', values: { bpm }, source: 'manual' })).toBe(urgency);
-    });
-
-    test('a rate from a training monitor is never urgent', () => {
-        expect(urgencyOf({ kind: 'hr', values: { bpm: 150 }, source: 'monitor' })).toBeNull();
-    });
-
-    test('a notice lasts for 24 hours', () => {
-        expect(isFresh(takenAt, new Date('2027-01-08T07:59:59Z'))).toBe(true);
-        expect(isFresh(takenAt, new Date('2027-01-08T08:00:00Z'))).toBe(false);
     });
 });

@@ -1,4 +1,4 @@
-import { comparableSets, seriesOf } from '../series';
+import { comparableSets, onePerDay, seriesOf } from '../series';
 
 const points = (kind, ...entries) =>
     seriesOf(
@@ -50,5 +50,24 @@ test('every blood pressure is plotted at its time of day, also after the clocks 
     ).toEqual([
         ['1.25: 185', '1.25: 150'],
         ['1.25: 112', '1.25: 90'],
+    ]);
+});
+
+test('a day has the sum of its exercise, and the count that was written last', () => {
+    const entry = (kind, values, time, written) => ({
+        kind,
+        values,
+        takenAt: `2027-01-06T${time}:00.000Z`,
+        updatedAt: `2027-01-${written}:00.000Z`,
+    });
+    const day = [
+        entry('smoking', { cigarettes: 2 }, '08:00', '07T08:00'),
+        entry('exercise', { minutes: 30 }, '09:00', '06T09:00'),
+        entry('exercise', { minutes: 15 }, '17:00', '06T17:00'),
+        entry('smoking', { cigarettes: 12 }, '21:00', '06T21:00'),
+    ];
+    expect(onePerDay(day, 'UTC').map(({ values }) => values)).toEqual([
+        { cigarettes: 2 },
+        { minutes: 45 },
     ]);
 });

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TimelineItem } from 'domain/folder/timeline';
-import { urgencyOf } from 'domain/measurements/urgency';
+import { readingConcern } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import type { Timeline } from 'src/features/folder/useTimeline';
@@ -43,7 +43,8 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
                 {...row}
                 detail={formatFacts(timeOf(item), fact)}
                 trailing={
-                    type === 'measurements' && urgencyOf(record) && <UrgencyChip reading={record} />
+                    type === 'measurements' &&
+                    readingConcern(record) && <UrgencyChip reading={record} />
                 }
                 onPress={path ? () => router.push(path) : undefined}
             >

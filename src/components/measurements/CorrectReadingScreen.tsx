@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 
 import type { TimedReading } from 'domain/measurements/readingForm';
 import type { Measurement } from 'domain/measurements/records';
-import { put } from 'domain/records/writes';
-import { useFolder } from 'src/context/folder';
 import { readingPath } from 'src/features/measurements/readingPath';
+import { useCorrectReading } from 'src/features/measurements/useReadingWrites';
 
 import { goBack } from '../ui';
 import { AddressedReading } from './AddressedReading';
 import { ReadingEditor } from './ReadingEditor';
 
 export function CorrectReadingScreen(): ReactNode {
-    const { records } = useFolder();
+    const correctReading = useCorrectReading();
 
     async function save(existing: Measurement, corrected: TimedReading): Promise<void> {
-        await records.save(put('measurements', existing.id, { ...existing, ...corrected }));
+        await correctReading(existing, corrected);
         goBack(readingPath(existing));
     }
 

@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DateRange, daysUpTo } from 'domain/folder/dateRange';
-import { isFresh } from 'domain/measurements/urgency';
+import { isFresh } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import { type KindOverview, useKindOverviews } from 'src/features/measurements/useReadings';
@@ -12,6 +12,7 @@ import { useNow } from 'src/features/records/useNow';
 import { Button, Grid, Loaded, Row, Screen } from '../ui';
 import { KindCard } from './KindCard';
 import { ReadingNotice } from './ReadingNotice';
+import { WeightGainNotice } from './WeightGainNotice';
 
 const CARD_DAYS = 30;
 
@@ -37,6 +38,9 @@ export function HealthScreen(): ReactNode {
         );
     }
 
+    const fresh = overview.data
+        ?.flatMap(({ newest }) => newest)
+        .filter(({ takenAt }) => isFresh(takenAt, now));
     const add = (): void => router.push('/measurements/new');
     return (
         <Screen
@@ -45,13 +49,10 @@ export function HealthScreen(): ReactNode {
             title={t('health.title')}
             footer={<Button icon="add" label={t('health.add')} onPress={add} />}
         >
-            {overview.data?.map(
-                ({ latest }) =>
-                    latest &&
-                    isFresh(latest.takenAt, now) && (
-                        <ReadingNotice key={latest.id} reading={latest} />
-                    ),
-            )}
+            {fresh?.map((reading) => {
+                const Notice = reading.kind === 'weight' ? WeightGainNotice : ReadingNotice;
+                return <Notice key={reading.id} reading={reading} />;
+            })}
             <Grid minWidth={280}>
                 {LINKS.map(({ to, icon }) => (
                     <Row

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { LAB_TESTS, usualUnits } from 'domain/measurements/labs';
+import { findLabTest, LAB_TESTS, usualUnits } from 'domain/measurements/labs';
 import type { ReadingForm, TimedReading } from 'domain/measurements/readingForm';
 
 import { InputField, NumberField, type SaveForm } from '../ui';
@@ -41,7 +41,7 @@ export function LabFields({ form }: { form: SaveForm<ReadingForm, TimedReading> 
                     options={units.map(asOption)}
                 />
             )}
-            {test !== '' && !units.length && (
+            {test !== '' && !findLabTest(test) && (
                 <InputField
                     optional
                     control={control}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formOf, readingFormSchema, type TimedReading } from 'domain/measurements/readingForm';
@@ -9,7 +9,9 @@ import { useFolder } from 'src/context/folder';
 import { useNow } from 'src/features/records/useNow';
 
 import { Column, DateField, goBack, Grid, SaveButton, Screen, TimeField, useSaveForm } from '../ui';
+import { OutOfRangeBanner } from './OutOfRangeBanner';
 import { ReadingNotice } from './ReadingNotice';
+import { useLabQuestion } from './useLabQuestion';
 import { ValueFields } from './ValueFields';
 
 interface Props {
@@ -21,30 +23,52 @@ interface Props {
 
 export function ReadingEditor({ kind, existing, onSave }: Props): ReactNode {
     const { t } = useTranslation('measurements');
-    const { zone } = useFolder();
+    const { zone, profile } = useFolder();
     const now = useNow();
-    const [start] = useState(() => {
-        const reading = existing ?? { kind, takenAt: now.toISOString() };
-        const schema = readingFormSchema({ ...reading, zone, now: () => new Date() });
-        return { schema, defaultValues: formOf(reading, zone) };
-    });
+    const checkLabResult = useLabQuestion();
+    const isNew = !existing;
+    const start = existing ?? { kind, takenAt: now.toISOString() };
+    const defaultValues = formOf(start, zone);
+    const { birthYear } = profile;
+    const schema = readingFormSchema({ ...start, zone, isNew, birthYear, now: () => new Date() });
+
     // A dangerous reading needs its notice even when the device cannot store it.
     const [unsaved, setUnsaved] = useState<TimedReading>();
     const form = useSaveForm({
-        ...start,
-        onSave: (reading) =>
-            onSave(reading).catch((error: unknown) => {
+        schema,
+        defaultValues,
+        onSave: async (typed) => {
+            const reading = await checkLabResult(typed);
+            if (!reading) return false;
+            await onSave(reading).catch((error: unknown) => {
                 setUnsaved(reading);
                 throw error;
-            }),
+            });
+        },
     });
+
+    // A new reading's time keeps up with the clock until the patient sets one.
+    const { date, time } = defaultValues;
+    const { resetField, formState } = form;
+    const followsClock = isNew && !formState.dirtyFields.date && !formState.dirtyFields.time;
+    useEffect(() => {
+        if (!followsClock) return;
+        resetField('date', { defaultValue: date });
+        resetField('time', { defaultValue: time });
+    }, [date, time, followsClock, resetField]);
 
     return (
         <Screen
+            help
             title={t(`kinds.${kind}`)}
             eyebrow={t(existing ? 'entry.correcting' : 'entry.adding')}
             onBack={() => goBack('/health')}
-            footer={<SaveButton form={form} label={t('entry.save')} />}
+            footer={
+                <>
+                    <OutOfRangeBanner form={form} schema={schema} />
+                    <SaveButton form={form} label={t('entry.save')} />
+                </>
+            }
         >
             {unsaved && <ReadingNotice reading={unsaved} />}
             <Column gap="lg">

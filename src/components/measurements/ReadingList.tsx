@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from 'domain/measurements/records';
-import { urgencyOf } from 'domain/measurements/urgency';
+import { readingConcern } from 'domain/safety/readings';
 import { useFolder } from 'src/context/folder';
 import { readingPath } from 'src/features/measurements/readingPath';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
@@ -32,7 +32,7 @@ export function ReadingList({ readings }: { readings: Measurement[] }): ReactNod
                     key={reading.id}
                     title={words.value(reading)}
                     detail={formatDateTime(reading.takenAt, zone, now)}
-                    trailing={urgencyOf(reading) && <UrgencyChip reading={reading} />}
+                    trailing={readingConcern(reading) && <UrgencyChip reading={reading} />}
                     onPress={() => router.push(readingPath(reading))}
                 >
                     {reading.kind === 'diet' && reading.values.note ? (

@@ -3,35 +3,57 @@ import { useTranslation } from 'react-i18next';
 
 import { tones } from 'designs/colors';
 import type { Reading } from 'domain/measurements/readings';
-import { urgencyOf } from 'domain/measurements/urgency';
+import { readingConcern, type ReadingFlag } from 'domain/safety/readings';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 
-import { CallButton } from '../help/CallButton';
+import { CallButton, CallClinicButton } from '../help/CallButton';
 import { Banner, Column, Text } from '../ui';
 
-/** Tells the patient what to do about a very high or a low reading. It needs no connection. */
+const ADVICE = {
+    highPressure: 'high',
+    fastPulse: 'high',
+    lowPressure: 'low',
+    slowPulse: 'low',
+    highPotassium: 'lab',
+    lowPotassium: 'lab',
+    highGlucose: 'lab',
+    lowEgfr: 'lab',
+    highInr: 'bleeding',
+    lowGlucose: 'sugar',
+} as const satisfies Record<ReadingFlag, string>;
+
+/** Tells the patient what to do about a figure that is too high or low. It needs no connection. */
 export function ReadingNotice({ reading }: { reading: Reading }): ReactNode {
     const { t } = useTranslation('measurements');
     const words = useReadingWords();
     const { user, clinic } = useSession();
-    const urgency = urgencyOf(reading);
-    if (!urgency || user.role !== 'patient') return null;
+    const concern = readingConcern(reading);
+    if (!concern || user.role !== 'patient') return null;
 
-    const tone = urgency === 'urgent' ? 'urgent' : 'warning';
-    const color = tones[tone].ink;
+    const { severity, flags } = concern;
+    const color = tones[severity].ink;
+    const advice = ADVICE[flags[0]];
+    const steps = [
+        t(`notice.first.${advice}`, { number: clinic.emergencyNumber }),
+        t(`notice.then.${severity === 'warning' && advice === 'low' ? 'again' : severity}`),
+    ];
     return (
-        <Banner tone={tone} title={t(`notice.${urgency}.title`)}>
+        <Banner
+            tone={severity}
+            title={t(`notice.title.${severity}`, { concern: words.concern(concern) })}
+        >
             <Column>
                 <Text variant="label" color={color}>
                     {words.value(reading)}
                 </Text>
-                {(['first', 'then'] as const).map((step) => (
+                {steps.map((step) => (
                     <Text key={step} variant="caption" color={color}>
-                        {t(`notice.${urgency}.${step}`, { number: clinic.emergencyNumber })}
+                        {step}
                     </Text>
                 ))}
                 <CallButton kind="pill" />
+                <CallClinicButton />
             </Column>
         </Banner>
     );

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from 'domain/measurements/records';
-import { isFresh } from 'domain/measurements/urgency';
+import { isFresh } from 'domain/safety/readings';
 import { useFolder } from 'src/context/folder';
-import { deleteReading } from 'src/features/measurements/deleteReading';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
+import { useDeleteReading } from 'src/features/measurements/useReadingWrites';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatDateTime } from 'src/locales/format';
@@ -14,6 +14,7 @@ import { Button, Card, Grid, Row, Screen, Text, useCommand, useDialog, useToast 
 import { AddressedReading } from './AddressedReading';
 import { ReadingNotice } from './ReadingNotice';
 import { UrgencyChip } from './UrgencyChip';
+import { WeightGainNotice } from './WeightGainNotice';
 
 export function ReadingScreen(): ReactNode {
     return <AddressedReading>{(reading) => <ReadingDetail reading={reading} />}</AddressedReading>;
@@ -21,12 +22,13 @@ export function ReadingScreen(): ReactNode {
 
 function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
     const { t } = useTranslation('measurements');
-    const { records, viewer, zone } = useFolder();
+    const { viewer, zone } = useFolder();
     const router = useFolderRouter();
     const words = useReadingWords();
     const dialog = useDialog();
     const toast = useToast();
     const now = useNow();
+    const deleteReading = useDeleteReading();
     const trend = `/measurements/${reading.kind}` as const;
     const value = words.value(reading);
 
@@ -35,7 +37,7 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
         if (!(await dialog.confirm({ ...question, danger: true }))) return;
         // Leaves first, or the screen would turn to "not found" on its way out.
         router.back(trend);
-        await deleteReading(records, reading);
+        await deleteReading(reading);
         toast(t('reading.deleted'));
     });
 
@@ -46,7 +48,10 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
             onBack={() => router.back(trend)}
         >
             {[reading.takenAt, reading.updatedAt].some((at) => isFresh(at, now)) && (
-                <ReadingNotice reading={reading} />
+                <>
+                    <ReadingNotice reading={reading} />
+                    <WeightGainNotice reading={reading} />
+                </>
             )}
             <Card tab={{ label: formatDateTime(reading.takenAt, zone, now) }}>
                 <Text variant="figure">{value}</Text>

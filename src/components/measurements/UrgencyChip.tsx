@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from 'domain/measurements/records';
-import { urgencyOf } from 'domain/measurements/urgency';
+import { readingConcern } from 'domain/safety/readings';
+import { useReadingWords } from 'src/features/measurements/useReadingWords';
 
 import { Chip } from '../ui';
 
-const LOOKS = {
-    urgent: { tone: 'urgent', icon: 'alert-circle' },
-    low: { tone: 'warning', icon: 'arrow-down' },
-} as const;
+const ICONS = { urgent: 'alert-circle', warning: 'warning-outline' } as const;
 
 export function UrgencyChip({ reading }: { reading: Measurement }): ReactNode {
-    const { t } = useTranslation('measurements');
-    const urgency = urgencyOf(reading);
-    return urgency && <Chip {...LOOKS[urgency]} label={t(`flag.${urgency}`)} />;
+    const words = useReadingWords();
+    const concern = readingConcern(reading);
+    if (!concern) return null;
+    return (
+        <Chip
+            tone={concern.severity}
+            icon={ICONS[concern.severity]}
+            label={words.concern(concern)}
+        />
+    );
 }

@@ -25,7 +25,8 @@ function valuesIn({ kind, values, takenAt }: Measurement): SampleValues[] {
 
 /** What the phone's health store should hold for a reading. */
 export function samplesOf(reading: Measurement): HealthSample[] {
-    if (reading.source === 'healthStore') return [];
+    // A health store refuses figures as far out as these, and would be asked again for ever.
+    if (reading.source === 'healthStore' || reading.outOfRange) return [];
     return valuesIn(reading).map((values) => ({
         ...values,
         id: reading.id,

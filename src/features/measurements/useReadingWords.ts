@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { exerciseTypeOf } from 'domain/measurements/exercise';
 import type { MeasurementKind, Reading } from 'domain/measurements/readings';
+import type { ReadingConcern } from 'domain/safety/readings';
+import { capitalised } from 'src/features/medicines/scheduleWords';
 import { formatNumber } from 'src/locales/format';
 
 type Translate = TFunction<'measurements'>;
@@ -22,6 +24,8 @@ export interface ReadingWords {
     parts: (reading: Reading) => Parts;
     /** "124/78 mmHg, pulse 72" */
     value: (reading: Reading) => string;
+    /** "Low pressure, fast pulse" */
+    concern: (concern: ReadingConcern) => string;
 }
 
 /** More than any laboratory reports, so that a value is shown just as it was entered. */
@@ -70,6 +74,7 @@ export function useReadingWords(): ReadingWords {
             name: ({ kind, values }) => (kind === 'lab' ? values.test : t(`kinds.${kind}`)),
             parts: (reading) => parts(t, reading),
             value: (reading) => value(t, reading),
+            concern: ({ flags }) => capitalised(flags.map((flag) => t(`flag.${flag}`)).join(', ')),
         }),
         [t],
     );

@@ -3,7 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type DateRange, instantsOf } from 'domain/folder/dateRange';
 import { MEASUREMENT_KINDS, type MeasurementKind } from 'domain/measurements/readings';
 import type { Measurement } from 'domain/measurements/records';
-import { type Comparable, comparableSets, comparisonKey } from 'domain/measurements/series';
+import {
+    type Comparable,
+    comparableSets,
+    comparisonKey,
+    onePerDay,
+} from 'domain/measurements/series';
 import { useFolder } from 'src/context/folder';
 
 import { useFolderQuery } from '../records/useFolderQuery';
@@ -12,25 +17,36 @@ const TYPES = ['measurements'] as const;
 
 export interface KindOverview {
     kind: MeasurementKind;
-    /** However long ago it was. */
+    /** However long ago it was. For a kind that describes a whole day, that day's figure. */
     latest?: Measurement;
     /** The readings in the range that can be compared with the latest. */
     recent?: Comparable;
+    /** The newest in the range of each set that can be compared: for labs, of each test. */
+    newest: Measurement[];
 }
 
+/** Enough to hold all the entries of one day. */
+const LAST_ENTRIES = 12;
+
 export function useKindOverviews(range: DateRange): UseQueryResult<KindOverview[]> {
-    const slice = instantsOf(range, useFolder().zone);
+    const { zone } = useFolder();
+    const slice = instantsOf(range, zone);
     return useFolderQuery(['readings', 'overview', slice], TYPES, async (records) => {
-        const readings = await records.list('measurements', slice);
+        const readings = onePerDay(await records.list('measurements', slice), zone);
         const sets = comparableSets(readings);
-        const earlier = async (groupKey: string): Promise<Measurement | undefined> =>
-            (await records.list('measurements', { groupKey, newestFirst: true, limit: 1 }))[0];
+        const earlier = async (groupKey: string): Promise<Measurement | undefined> => {
+            const last = { groupKey, newestFirst: true, limit: LAST_ENTRIES };
+            return onePerDay(await records.list('measurements', last), zone)[0];
+        };
 
         return Promise.all(
             MEASUREMENT_KINDS.map(async (kind) => {
                 const latest =
                     readings.findLast((one) => one.kind === kind) ?? (await earlier(kind));
-                return { kind, latest, recent: latest && sets.get(comparisonKey(latest)) };
+                const newest = [...sets.values()].flatMap((set) =>
+                    set[0].kind === kind ? set.slice(-1) : [],
+                );
+                return { kind, latest, newest, recent: latest && sets.get(comparisonKey(latest)) };
             }),
         );
     });

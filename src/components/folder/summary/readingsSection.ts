@@ -1,13 +1,12 @@
 import { MEASUREMENT_KINDS } from 'domain/measurements/readings';
 import type { Measurement } from 'domain/measurements/records';
 import { type Comparable, comparableSets } from 'domain/measurements/series';
-import { urgencyOf } from 'domain/measurements/urgency';
+import { readingConcern } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { plotReadings } from 'src/components/measurements/plotReadings';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
 import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
-import { i18n } from 'src/locales/i18n';
 
 import { section, t, table } from './blocks';
 import { chartFigure } from './chartFigure';
@@ -18,9 +17,9 @@ const titled = (title: string, content: Content): Content =>
 
 function flaggedTable(readings: Measurement[], zone: string, words: ReadingWords): Content {
     const rows = readings.flatMap((reading) => {
-        const urgency = urgencyOf(reading);
-        if (!urgency) return [];
-        const flag = html`<b>${i18n.t(`measurements:flag.${urgency}`)}</b>`;
+        const concern = readingConcern(reading);
+        if (!concern) return [];
+        const flag = html`<b>${words.concern(concern)}</b>`;
         return [
             [
                 formatDateTime(reading.takenAt, zone),
@@ -32,8 +31,8 @@ function flaggedTable(readings: Measurement[], zone: string, words: ReadingWords
     return table(
         [
             [t('when'), 28],
-            [t('readings.reading'), 50],
-            [t('readings.flag'), 22],
+            [t('readings.reading'), 44],
+            [t('readings.flag'), 28],
         ],
         rows,
     );
