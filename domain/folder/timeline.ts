@@ -15,7 +15,7 @@ export const SUBJECTS = [
 export type Subject = (typeof SUBJECTS)[number];
 
 /** A medicine shows through its regimens, and having looked at a change is not an event. */
-type Unlisted = 'medicines' | 'regimen-checks' | 'allergies' | 'medicine-reviews';
+type Unlisted = 'medicines' | 'regimen-checks';
 
 export type TimelineType = Exclude<TypeName, Unlisted>;
 
@@ -27,6 +27,8 @@ const SUBJECT_OF: Record<TimelineType, Subject> = {
     recommendations: 'medicines',
     supplies: 'medicines',
     'medicine-photos': 'medicines',
+    'medicine-reviews': 'medicines',
+    allergies: 'medicines',
     'training-sessions': 'training',
     'training-plans': 'training',
     assignments: 'questionnaires',

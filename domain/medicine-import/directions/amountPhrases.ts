@@ -45,7 +45,7 @@ export const AMOUNT_PHRASES: Phrase[] = [
         ],
     ),
     phrase(`(${WEIGHT})(?: total)?`, ([typed = '']) => [{ kind: 'weight', typed, of: 'dose' }]),
-    phrase(`(?:of|de|zu|a) (${WEIGHT})`, ([typed = '']) => [{ kind: 'weight', typed, of: 'each' }]),
+    phrase(`(?:of|de|zu) (${WEIGHT})`, ([typed = '']) => [{ kind: 'weight', typed, of: 'each' }]),
     phrase(
         `${AT_MOST} (${COUNT}) ?(?:times|doses|x|veces|tomas|mal|${UNIT}\\.?)${IN_A_DAY}`,
         ([count, unit], typed) => {

@@ -42,6 +42,7 @@ const NOTES = [
 const FILLERS = [
     'take|give|use|inhale|inject|apply|place|instill?|insert|spray|(?:to be )?(?:taken|used)|sig|directions|dose',
     'by mouth|by oral route|oral(?:ly)?|po|from today',
+    '(?:qty|quantity|disp(?:ense)?|refills?):? #?\\d+(?: (?:tablet|capsule)s?)?|\\d+ refills?|new|continue|unchanged',
     'tomar|tome|tomara|aplicar|inyectar|(?:por )?via oral|vo',
     '(?:ein)?nehmen(?: sie)?|je(?:weils)?',
     '[,;:.()|"“”-]',

@@ -60,7 +60,7 @@ export const UNITS = wordList({
     ml: 'mls?|millilit(?:re|er)s?|mililitros?',
     drop: `(?:drop|gtt)${PLURAL}|gotas?|tropfen`,
     injection: `(?:injection|pen|syringe)${PLURAL}|inyeccion(?:es)?|spritzen?|injektion(?:en)?`,
-    unit: `unit${PLURAL}|unidad(?:es)?|ui|einheiten|ie`,
+    unit: `unit${PLURAL}|unidad(?:es)?|iu|ui|einheiten|ie`,
     patch: 'patch(?:es)?|parches?|pflaster',
     application: 'applications?|aplicacion(?:es)?',
     sachet: `(?:sachet|packet)${PLURAL}|sobres?|beutel|btl`,

@@ -13,7 +13,8 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useToday } from 'src/features/records/useToday';
 import { useSessionWords } from 'src/features/training/useSessionWords';
 
-import { Button, Loaded, NotFoundScreen, Screen, useCommand } from '../ui';
+import { PrintButton } from '../print/PrintButton';
+import { Loaded, NotFoundScreen, Screen } from '../ui';
 import { DocumentPreview } from './DocumentPreview';
 import { summaryPage } from './summary/summaryPage';
 
@@ -40,7 +41,7 @@ function SummaryOf({ range }: { range: DateRange }): ReactNode {
         staleTime: Infinity,
         gcTime: 0,
     });
-    const handOn = useCommand(async () => prepared.data?.handOn());
+    const document = prepared.data;
 
     return (
         <Screen
@@ -48,15 +49,7 @@ function SummaryOf({ range }: { range: DateRange }): ReactNode {
             scroll={false}
             title={t('summary.title')}
             onBack={() => router.back('/summary')}
-            footer={
-                <Button
-                    icon={documents.handsOnBy === 'sharing' ? 'share-outline' : 'print-outline'}
-                    label={t(`summary.${documents.handsOnBy}`)}
-                    disabled={!prepared.data}
-                    busy={handOn.busy}
-                    onPress={handOn.run}
-                />
-            }
+            footer={<PrintButton prepare={document && (() => document)} />}
         >
             <Loaded query={prepared}>
                 {({ source }) => <DocumentPreview source={source} title={t('summary.title')} />}

@@ -49,7 +49,7 @@ function outcomeWords({
 export function useTimelineItemWords(
     medicines: Medicine[],
 ): (one: TimelineItem) => TimelineItemWords {
-    const { t } = useTranslation(['folder', 'questionnaires']);
+    const { t } = useTranslation(['folder', 'allergies', 'questionnaires']);
     const nameOf = useAuthorName();
     const readings = useReadingWords();
     const sessions = useSessionWords();
@@ -99,6 +99,23 @@ export function useTimelineItemWords(
                 return ofMedicine(record.id, by(t('line.supply')));
             case 'medicine-photos':
                 return ofMedicine(record.id, by(t('line.photo')));
+            case 'medicine-reviews':
+                return {
+                    icon: 'checkmark-done-outline',
+                    title: t('line.medicineReview'),
+                    fact: by(t('line.reviewed')),
+                    path: '/treatment',
+                };
+            case 'allergies':
+                return {
+                    icon: 'warning-outline',
+                    title: record.substance
+                        ? formatFacts(t(`allergies:kind.${record.kind}`), record.substance)
+                        : t('allergies:noneKnown'),
+                    fact: by(t('line.recorded')),
+                    text: record.reaction,
+                    path: '/medicines/allergies',
+                };
             case 'training-sessions':
                 return {
                     icon: 'walk-outline',

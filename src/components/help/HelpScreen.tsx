@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MedicineCardLink } from 'src/components/medicine-card/MedicineCardLink';
 import { Bullets, Card, goBack, Screen } from 'src/components/ui';
 
 import { CallClinicButton } from './CallButton';
@@ -11,6 +12,7 @@ export function HelpScreen(): ReactNode {
     return (
         <Screen title={t('title')} onBack={() => goBack('/')} plain>
             <HelpAdvice />
+            <MedicineCardLink />
             <Card title={t('lowSugar.title')}>
                 <Bullets items={t('lowSugar.steps', { returnObjects: true })} />
             </Card>

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MedicineCheck } from 'domain/labels/checkMedicines';
-import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import { currentRegimen, currentState } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
-import { type CountedSupply, supplyOutlook } from 'domain/medicines/supply';
+import { supplyOutlook } from 'domain/medicines/supply';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
+import { AllergyChips } from 'src/components/allergies/AllergyChips';
 import { InteractionChip } from 'src/components/labels/InteractionChip';
+import { ExpiryChip } from 'src/components/treatment/ExpiryChip';
+import type { ListedMedicine } from 'src/components/treatment/listedMedicine';
 import { Chip, makeStyles, Row, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { medicineTitle } from 'src/features/medicines/doseWords';
@@ -18,14 +20,11 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { MedicinePicture } from './MedicinePicture';
 import { STATE_LOOKS } from './stateLooks';
 
-interface Props {
-    plan: MedicinePlan;
-    check: MedicineCheck | undefined;
-    counted: CountedSupply | undefined;
+interface Props extends ListedMedicine {
     now: Date;
 }
 
-export function MedicineRow({ plan, check, counted, now }: Props): ReactNode {
+export function MedicineRow({ plan, check, allergyConflicts, counted, now }: Props): ReactNode {
     const styles = useStyles();
     const router = useFolderRouter();
     const { zone } = useFolder();
@@ -39,16 +38,19 @@ export function MedicineRow({ plan, check, counted, now }: Props): ReactNode {
     };
     if (!isActive(state)) return <Row {...shared} detail={stateWords(plan, now)} />;
 
-    const ahead = outlookWords(regimen, zone, localDate(now, zone));
+    const today = localDate(now, zone);
+    const ahead = outlookWords(regimen, zone, today);
     const supply = counted && supplyOutlook(plan, counted, now);
     const chips = (
         <>
+            <AllergyChips conflicts={allergyConflicts} />
             {(state === 'paused' || state === 'upcoming') && (
                 <Chip {...STATE_LOOKS[state]} label={stateWords(plan, now)} />
             )}
             {supply?.refillDue && (
                 <Chip tone="warning" icon="hourglass-outline" label={refillWords(supply)} />
             )}
+            {counted && <ExpiryChip supply={counted.supply} today={today} />}
             <InteractionChip check={check} />
         </>
     );

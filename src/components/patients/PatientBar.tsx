@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AllergiesLink } from 'src/components/allergies/AllergiesLink';
 import { Button, Icon, IconButton, Inline, makeStyles, Text, useIsWide } from 'src/components/ui';
 import { useLargeText } from 'src/components/ui/useWindow';
 import { useFolder } from 'src/context/folder';
@@ -21,6 +22,7 @@ export function PatientBar({ onClose }: Props): ReactNode {
     const { top, left, right } = useSafeAreaInsets();
     const { displayName, birthYear } = useFolder().profile;
     const close = { label: t('allPatients'), onPress: onClose };
+    const allergies = <AllergiesLink lines={1} />;
 
     return (
         <View
@@ -38,12 +40,14 @@ export function PatientBar({ onClose }: Props): ReactNode {
                             <Text variant="caption">{t('born', { year: birthYear })}</Text>
                         )}
                     </Inline>
+                    {wide && <View style={styles.beside}>{allergies}</View>}
                     {wide ? (
                         <Button kind="link" compact icon="people-outline" {...close} />
                     ) : (
                         <IconButton icon="close" {...close} />
                     )}
                 </Inline>
+                {!wide && <View style={styles.below}>{allergies}</View>}
                 <SectionLinks />
             </View>
         </View>
@@ -59,6 +63,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
         alignSelf: 'center',
         paddingHorizontal: space.gutter,
     },
+    beside: { maxWidth: '45%', marginRight: space.lg },
+    below: { marginTop: -space.sm, paddingHorizontal: space.gutter },
     roomy: { paddingRight: space.gutter },
     words: { rowGap: space.none, paddingVertical: space.xs },
 }));

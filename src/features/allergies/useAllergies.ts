@@ -1,16 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { type Allergy, type AllergyList, allergyListOf } from 'domain/allergies/allergies';
+import type { Allergy, AllergyList } from 'domain/allergies/allergies';
 import type { FieldsOf } from 'domain/records/registry';
 import { put, remove, type Write } from 'domain/records/writes';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
-import type { FolderReader } from 'src/store/folderReader';
 
-export async function readAllergies(records: FolderReader): Promise<AllergyList> {
-    return allergyListOf(await records.list('allergies'));
-}
+import { readAllergies } from './readAllergies';
 
 export function useAllergies(): UseQueryResult<AllergyList> {
     return useFolderQuery(['allergies'], ['allergies'], readAllergies);

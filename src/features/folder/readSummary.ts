@@ -1,4 +1,5 @@
 import type { Profile } from 'domain/account/records';
+import type { AllergyList } from 'domain/allergies/allergies';
 import { type DateRange, instantsOf } from 'domain/folder/dateRange';
 import { type MedicineSummary, summariseMedicines } from 'domain/folder/summary';
 import type { Measurement } from 'domain/measurements/records';
@@ -7,6 +8,7 @@ import type { TrainingSession } from 'domain/training/records';
 import type { OpenFolder } from 'src/context/folder';
 
 import { readOccurrences } from '../agenda/readOccurrences';
+import { readAllergies } from '../allergies/readAllergies';
 import { readMedicinePlans } from '../medicines/useMedicinePlans';
 
 /** Everything in a printed summary. Lists are oldest first. */
@@ -14,6 +16,8 @@ export interface Summary {
     profile: Profile;
     range: DateRange;
     madeAt: Date;
+    /** As they are known now, whatever the range. */
+    allergies: AllergyList;
     medicines: MedicineSummary[];
     readings: Measurement[];
     sessions: TrainingSession[];
@@ -27,12 +31,13 @@ export async function readSummary(
 ): Promise<Summary> {
     const period = instantsOf(range, zone);
     const plan = { medicines: await readMedicinePlans(records), tasks: [], zone };
-    const [doses, readings, sessions, answers] = await Promise.all([
+    const [doses, readings, sessions, answers, allergies] = await Promise.all([
         readOccurrences(records, plan, range.first, range.last),
         records.list('measurements', period),
         records.list('training-sessions', period),
         records.list('answers', period),
+        readAllergies(records),
     ]);
     const medicines = summariseMedicines(plan.medicines, doses, period, now);
-    return { profile, range, madeAt: now, medicines, readings, sessions, answers };
+    return { profile, range, madeAt: now, allergies, medicines, readings, sessions, answers };
 }

@@ -13,7 +13,7 @@ const FRACTIONS = new Map([
 ]);
 
 /** Tablets are split into halves and quarters. Everything else is measured in decimals. */
-function numberWords(amount: number, unit: string): string {
+export function numberWords(amount: number, unit: string): string {
     const fraction = unit === 'tablet' && FRACTIONS.get((amount % 1).toFixed(3));
     return fraction ? `${Math.floor(amount) || ''}${fraction}` : formatNumber(amount, 4);
 }

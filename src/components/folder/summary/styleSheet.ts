@@ -91,6 +91,12 @@ export const STYLE_SHEET = html`<style>
     .remark {
         white-space: pre-line;
     }
+    .boxed {
+        margin: 0.6em 0;
+        padding: 0.4em 0.7em;
+        border: 2px solid;
+        font-weight: bold;
+    }
     figcaption svg {
         margin-right: 0.4em;
     }

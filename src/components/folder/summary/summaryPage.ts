@@ -1,6 +1,8 @@
 import { outcomeOf } from 'domain/questionnaires/outcome';
 import { sessionConcerns } from 'domain/training/concerns';
 import { sessionMinutes } from 'domain/training/duration';
+import { printedPage } from 'src/components/print/printedPage';
+import { allergiesInFull } from 'src/features/allergies/allergyWords';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
 import type { SessionWords } from 'src/features/training/useSessionWords';
@@ -12,9 +14,8 @@ import { diarySection } from './diarySection';
 import { type Html, html } from './html';
 import { medicinesSection } from './medicinesSection';
 import { readingsSection } from './readingsSection';
-import { STYLE_SHEET } from './styleSheet';
 
-function heading({ profile, range, madeAt }: Summary): Html {
+function heading({ profile, range, madeAt, allergies }: Summary): Html {
     const { displayName, birthYear, eventDate, timeZone: zone } = profile;
     return html`<header>
         <b class="brand">${t('brand')}</b>
@@ -22,6 +23,7 @@ function heading({ profile, range, madeAt }: Summary): Html {
         <p>${t('patient', { birthYear, event: formatDate(eventDate) })}</p>
         <b>${t('period', { first: formatDate(range.first), last: formatDate(range.last) })}</b>
         ${remark(t('made', { when: formatDateTime(madeAt, zone), zone }))}
+        <p class="boxed">${allergiesInFull(allergies)}</p>
     </header>`;
 }
 
@@ -77,7 +79,6 @@ function questionnairesSection({ answers, profile }: Summary): Html {
     return section(t('questionnaires.title'), articles.length > 0 && articles);
 }
 
-/** The whole summary as one page of HTML that needs nothing from outside itself. */
 export function summaryPage(
     summary: Summary,
     words: { readings: ReadingWords; sessions: SessionWords },
@@ -90,15 +91,5 @@ export function summaryPage(
         questionnairesSection(summary),
         diarySection(summary, words.readings),
     ];
-    return html`<!doctype html>
-        <html lang="${i18n.language}">
-            <head>
-                <meta charset="utf-8" />
-                <title>${i18n.t('folder:summary.name', { ...summary.range })}</title>
-                ${STYLE_SHEET}
-            </head>
-            <body>
-                ${sections}
-            </body>
-        </html>`.markup;
+    return printedPage(i18n.t('folder:summary.name', { ...summary.range }), sections);
 }

@@ -1,0 +1,1 @@
+export { MedicineCardScreen as default } from 'src/components/medicine-card/MedicineCardScreen';

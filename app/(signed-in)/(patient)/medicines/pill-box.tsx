@@ -1,0 +1,1 @@
+export { PillBoxScreen as default } from 'src/components/pill-box/PillBoxScreen';

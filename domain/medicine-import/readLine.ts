@@ -1,0 +1,97 @@
+import type { LabelFacts } from 'domain/labels/label';
+import { typedStrength } from 'domain/labels/query';
+import { type Form, FORMS, isForm, unitsOf } from 'domain/medicines/forms';
+
+import { countDoses } from './directions/parseDirections';
+import { readDirections, type StatedDirections } from './directions/readDirections';
+import { fold } from './directions/terms';
+import { type LineParts, splitLine } from './splitLine';
+import { NOT_TAKEN } from './splitList';
+
+/** What is known of a name. Only one that is understood whole has a `label`. */
+export type LookUpName = (name: string) => {
+    understood: 'whole' | 'part' | 'none';
+    label?: Pick<LabelFacts, 'labelSetId' | 'forms' | 'strengths'>;
+};
+
+/** A line, as far as it is certain. Whatever is `null` has to be asked for. */
+export interface ReadLine {
+    name: string;
+    /** False until a name with unknown words has been confirmed. */
+    isNameSure: boolean;
+    labelSetId: string | null;
+    strength: string;
+    /** The label has no such strength, so the line may give the dose instead. */
+    isStrengthUnusual: boolean;
+    /** The forms that it could be. It is certain when there is one. */
+    forms: Form[];
+    directions: StatedDirections | null;
+    /** The day of the next dose, where doses are days apart. No line gives it. */
+    firstDay: string | null;
+}
+
+export const SWALLOWED_FORMS: Form[] = ['tablet', 'capsule'];
+
+function possibleForms({ form }: LineParts, unit: string | null, ofLabel: string[]): Form[] {
+    const fits = (one: Form): boolean => !unit || unitsOf(one).some((own) => own === unit);
+    if (form) return [form].filter(fits);
+    const known = ofLabel.filter(isForm).filter(fits);
+    if (known.length) return known;
+    return unit ? FORMS.filter(fits) : SWALLOWED_FORMS;
+}
+
+/** The directions, unless something about the product casts doubt on them. */
+function checkedDirections(
+    stated: StatedDirections,
+    parts: LineParts,
+    forms: Form[],
+): StatedDirections | null {
+    const { weight, unit, amounts } = stated;
+    const isCounted = !amounts.includes(null);
+    const doubts = [
+        !parts.name || NOT_TAKEN.test(fold(parts.name)),
+        // Tablets that are taken in puffs.
+        !forms.length,
+        // "10-0-8" of an injection may be units or millilitres.
+        isCounted && !unit && forms.every((form) => unitsOf(form).length > 1 || form === 'liquid'),
+        // In "80 mg (2 tablets)" the weight is the whole dose, and not each tablet's.
+        /^\((?!1 |one )/i.test(parts.directions) &&
+            isCounted &&
+            amounts.some((amount) => amount !== 1),
+        // "Bisoprolol 5 ½ tablet", "Ramipril 2.5 daily": the number may be the strength.
+        !parts.strength && /^\d+ ?[\d¼½¾]\S* /.test(parts.directions) && unit === 'tablet',
+        !parts.strength && !unit && /^[\d.,]+ (?!-)/.test(parts.directions) && isCounted,
+        // "2.5 mg - 5 mg" is a range, where "2.5 mg tablets, 5 mg" is two tablets.
+        weight?.of === 'dose' && !isCounted && !parts.form && /^\d/.test(parts.directions),
+        // "2 tablets (500 mg)" with no strength does not say whose weight that is.
+        weight?.of === 'dose' && !parts.strength && amounts.some((amount) => (amount ?? 1) !== 1),
+        forms.includes('drops') && /\bod\b/i.test(parts.directions),
+    ];
+    if (doubts.some(Boolean)) return null;
+    if (!weight || !parts.strength) return stated;
+    return forms.every((form) => isCounted || SWALLOWED_FORMS.includes(form))
+        ? countDoses(stated, parts.strength)
+        : null;
+}
+
+export function readLine(typed: string, lookUp: LookUpName): ReadLine {
+    const parts = splitLine(typed);
+    const { understood, label } = lookUp(parts.name);
+    const stated = readDirections(parts.directions);
+    const forms = possibleForms(parts, stated?.unit ?? null, label?.forms ?? []);
+    const directions = stated && checkedDirections(stated, parts, forms);
+
+    const strength = parts.strength || (directions?.weight?.typed ?? '');
+    const ofLabel = label && typedStrength(strength, label.strengths);
+    return {
+        name: parts.name.charAt(0).toUpperCase() + parts.name.slice(1),
+        isNameSure: understood === 'whole',
+        labelSetId: label?.labelSetId ?? null,
+        // The label's spelling would lose the "per 5 ml" of a liquid.
+        strength: ofLabel && !/[a-z] ?(\/|per)/.test(strength + ofLabel) ? ofLabel : strength,
+        isStrengthUnusual: Boolean(strength && label?.strengths.length && !ofLabel),
+        forms: forms.length ? forms : possibleForms(parts, null, []),
+        directions,
+        firstDay: null,
+    };
+}

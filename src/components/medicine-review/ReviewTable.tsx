@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { ListedMedicine } from 'src/components/treatment/listedMedicine';
+import { Loaded, Text, useTextScale } from 'src/components/ui';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { useLatestReview } from 'src/features/medicine-review/useMedicineReview';
+import { useMedicineUse } from 'src/features/medicine-review/useMedicineUse';
+
+import { ReviewRow } from './ReviewRow';
+import { COLUMNS, useTableStyles } from './tableStyles';
+
+/** At the usual text size. In a narrower window the table scrolls sideways. */
+const LEAST_WIDTH = 880;
+
+interface Props {
+    medicines: ListedMedicine[];
+    now: Date;
+}
+
+/** Every current medicine beside how it is really taken, for a medicines review. */
+export function ReviewTable({ medicines, now }: Props): ReactNode {
+    const { t } = useTranslation('medicine-review');
+    const styles = useTableStyles();
+    const minWidth = LEAST_WIDTH * useTextScale();
+    const nameOf = useAuthorName();
+    const changed = useLatestReview()?.changed;
+    return (
+        <Loaded query={useMedicineUse(now)}>
+            {(usageOf) => (
+                <>
+                    <ScrollView
+                        horizontal
+                        style={styles.frame}
+                        contentContainerStyle={[styles.lane, { minWidth }]}
+                    >
+                        <View role="table" aria-label={t('table')} style={styles.table}>
+                            <View role="row" style={styles.headings}>
+                                {COLUMNS.map((column) => (
+                                    <View key={column} role="columnheader" style={styles[column]}>
+                                        <Text variant="label" color="muted">
+                                            {t(`column.${column}`)}
+                                        </Text>
+                                    </View>
+                                ))}
+                            </View>
+                            {medicines.map((listed) => {
+                                const { id, createdBy, patientId } = listed.plan.medicine;
+                                return (
+                                    <ReviewRow
+                                        key={id}
+                                        {...listed}
+                                        addedBy={
+                                            createdBy === patientId
+                                                ? t('addedByPatient')
+                                                : t('addedBy', { name: nameOf(createdBy) })
+                                        }
+                                        usage={usageOf(id)}
+                                        isChanged={changed?.has(id) ?? false}
+                                        now={now}
+                                    />
+                                );
+                            })}
+                        </View>
+                    </ScrollView>
+                    <Text variant="caption">{t('legend')}</Text>
+                </>
+            )}
+        </Loaded>
+    );
+}
