@@ -15,10 +15,17 @@ export interface Mailer {
     send: (mail: Mail) => Promise<void>;
 }
 
-const PATIENCE = 8 * SECOND;
+const TIMEOUT = 8 * SECOND;
 
-function refusalFor(cause: { command?: string; responseCode?: number }): Refusal {
-    return cause.command === 'RCPT TO' && (cause.responseCode ?? 0) >= 550
+/**
+ * A reply that blames the recipient's address: status 5.1.x but for the two about the sender, or
+ * the usual words of a server that gives no status. "Relay access denied" is the clinic's to mend.
+ */
+const NO_SUCH_ADDRESS =
+    /^5\d\d[ -](5\.1\.(?![78]\b)|(?!5\.).*(no such|unknown|unrouteable|unavailable))/i;
+
+function refusalFor(cause: { command?: string; response?: string }): Refusal {
+    return cause.command === 'RCPT TO' && NO_SUCH_ADDRESS.test(cause.response ?? '')
         ? invalid('email', 'E-mail cannot be delivered to this address. Check its spelling')
         : new Refusal(503, 'We could not send the e-mail. Try again in a few minutes.', { cause });
 }
@@ -26,9 +33,9 @@ function refusalFor(cause: { command?: string; responseCode?: number }): Refusal
 export function smtpMailer(url: string, from: string): Mailer {
     const transport = createTransport({
         url,
-        connectionTimeout: PATIENCE,
-        greetingTimeout: PATIENCE,
-        socketTimeout: PATIENCE,
+        connectionTimeout: TIMEOUT,
+        greetingTimeout: TIMEOUT,
+        socketTimeout: TIMEOUT,
     });
     return {
         send: async (mail) => {

@@ -4,13 +4,16 @@ import type { FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify
  * An error's message can quote a query's values, a record or an address. What kind it is and
  * where it was thrown cannot.
  */
-function describeError(error: NodeJS.ErrnoException) {
+function describeError(error: NodeJS.ErrnoException & { responseCode?: number }) {
     const causes = [error];
     for (const { cause } of causes) if (cause) causes.push(cause as Error);
     const [, frames = ''] = error.message ? (error.stack?.split(error.message) ?? []) : [];
     return {
         type: causes.map((each) => each.constructor.name).join(' < '),
-        message: causes.flatMap(({ code }) => code ?? []).join(' < '),
+        message: causes
+            .flatMap(({ code, responseCode }) => [code, responseCode])
+            .filter(Boolean)
+            .join(' < '),
         stack: frames,
     };
 }
