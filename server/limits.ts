@@ -24,6 +24,29 @@ export const LIMITS = {
     requestsPerMinute: 6000,
 } as const;
 
+/** In each server process. A device sends one sync at a time, of at most 2.7 MB. */
+export const PER_ACCOUNT = {
+    requestsInFlight: 100,
+    bytesInFlight: 12 * MB,
+    /** Of those in flight, at once. The pool has ten connections. */
+    requestsHandled: 3,
+    /** Bodies are read at once up to the burst, and then at this rate. */
+    burstBytes: 8 * MB,
+    bytesPerSecond: 512 * KB,
+} as const;
+
+/** What one folder may hold. Ten years of real use come to about a tenth of each size. */
+export const QUOTA = {
+    activeMedicines: 60,
+    medicines: 500,
+    tasks: 1000,
+    /** Medicines, regimens and tasks together. */
+    planBytes: 16 * MB,
+    bytes: 256 * MB,
+    /** Unanswered doses and tasks of the last year. Beyond it, a backdated plan generates no more. */
+    pastOpenOccurrences: 15_000,
+} as const;
+
 /** Counted in PostgreSQL, so that all processes agree. A whole clinic may share one network address. */
 export const ATTEMPTS = {
     password: { perAccount: 10, perNetwork: 300, within: 15 * MINUTE },

@@ -1,7 +1,10 @@
 import type { Profile } from 'domain/account/records';
+import { agendaError } from 'domain/agenda/errors';
+import { hasNoDay } from 'domain/agenda/repeatRule';
 import type { Task } from 'domain/agenda/task';
 import { startOf } from 'domain/agenda/taskSeries';
 import { inputError } from 'domain/input/errors';
+import { pausesOf } from 'domain/medicines/pauses';
 import type { RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 import type { Answers, Assignment } from 'domain/questionnaires/records';
@@ -63,18 +66,29 @@ function checkTask(task: Task, folder: FolderView): Violation | undefined {
     if (task.sourceId) return undefined;
     const existing = folder.find({ type: 'tasks', record: task }) as Task | undefined;
     if (existing?.startAt === task.startAt && existing.endDate === task.endDate) return undefined;
-    return checkEnd('endDate', startOf(task, zoneOf(task.patientId, folder)).date, task.endDate);
+    const { date } = startOf(task, zoneOf(task.patientId, folder));
+    if (!hasNoDay(task.repeatRule, date, task.endDate)) return undefined;
+    return (
+        checkEnd('endDate', date, task.endDate) ?? {
+            field: 'endDate',
+            error: agendaError('onNoDay'),
+        }
+    );
 }
 
-function checkDates({ startDate, endDate, pause }: Regimen): Violation | undefined {
-    const inPause = pause && checkEnd('pause.resumeOn', pause.from, pause.resumeOn);
-    return inPause ?? checkEnd('endDate', startDate, endDate);
+function datesOutOfOrder(regimen: Regimen): Violation[] {
+    const inPauses = pausesOf(regimen).map(({ from, resumeOn }) =>
+        checkEnd('pause.resumeOn', from, resumeOn),
+    );
+    return [checkEnd('endDate', regimen.startDate, regimen.endDate), ...inPauses].filter(
+        (violation) => violation !== undefined,
+    );
 }
 
 /** Two people's edits can merge into such dates. A stop or a new dose on top of them must count. */
 function checkRegimen({ regimen, replaces }: RegimenChange): Violation | undefined {
-    const violation = checkDates(regimen);
-    return replaces && checkDates(replaces)?.field === violation?.field ? undefined : violation;
+    const inherited = replaces ? datesOutOfOrder(replaces).map(({ field }) => field) : [];
+    return datesOutOfOrder(regimen).find(({ field }) => !inherited.includes(field));
 }
 
 /**

@@ -8,7 +8,7 @@ import { AHEAD, generate } from './generate';
 import { agendaRolls } from './tables';
 
 /** Notes that some of a patient's plan has been generated only as far ahead as from now. */
-export async function startRolling({ database, patientId, now }: LockedFolder): Promise<void> {
+export async function noteGenerated({ database, patientId, now }: LockedFolder): Promise<void> {
     await database
         .insert(agendaRolls)
         .values({ patientId, rolledAt: now })
@@ -19,7 +19,7 @@ export async function startRolling({ database, patientId, now }: LockedFolder): 
         });
 }
 
-/** Adds the days that have come into view for each patient not rolled on within `age`. */
+/** Adds the days that have come into view for each patient who has had none added within `age`. */
 export async function extendOccurrences(context: DataContext, age = DAY): Promise<void> {
     const isBehind = lte(agendaRolls.rolledAt, new Date(context.clock.now().getTime() - age));
     const behind = await context.database.select().from(agendaRolls).where(isBehind);
@@ -34,5 +34,5 @@ export async function extendOccurrences(context: DataContext, age = DAY): Promis
             if (rowCount) await generate(folder, { since: rolledAt.getTime() + AHEAD });
         }).catch((error: unknown) => failures.push(error));
     }
-    if (failures.length) throw new AggregateError(failures, 'Some agendas were not rolled on');
+    if (failures.length) throw new AggregateError(failures, 'Some agendas were not extended');
 }

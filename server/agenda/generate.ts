@@ -1,40 +1,45 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, notInArray, sql } from 'drizzle-orm';
 
-import { logSpan, type CarePlan, occurrencesOf } from 'domain/agenda/expand';
+import { type CarePlan, logSpan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { OVERDUE_FROM, statusAt } from 'domain/agenda/status';
 import { plansOf } from 'domain/medicines/plan';
 import { DAY } from 'domain/time/units';
+import { QUOTA } from 'server/limits';
 import type { LockedFolder } from 'server/records/folder';
-import { readRecords } from 'server/records/readRecords';
+import { readRecords, readZone } from 'server/records/readRecords';
 
+import { idsIn, partsOf, type Span, spansOf } from './pieces';
 import { openOccurrences } from './tables';
 
 /** Thirty days in any zone, also on the day that passes before the next roll. */
 export const AHEAD = 32 * DAY;
 
 /** No phone stays offline for longer, and a start date of 1900 must not cost a century of rows. */
-const FURTHEST_BACK = 366 * DAY;
+export const FURTHEST_BACK = 366 * DAY;
+
+/** This much of the past is generated whatever the quota says. */
+const RECENT = 2 * DAY;
 
 /** The part of a plan to generate again. */
 export interface Scope {
-    /** One medicine or task. Otherwise all of them. */
-    taskId?: string;
+    /** Some medicines and tasks by id, or every task. Otherwise the whole plan. */
+    only?: string[] | 'tasks';
     /** In milliseconds. Otherwise as far back as anything is generated. */
     since?: number;
 }
 
 const dateAt = (ms: number): string => new Date(ms).toISOString().slice(0, 10);
 
-async function readCarePlan(folder: LockedFolder, taskId?: string): Promise<CarePlan> {
-    const ids = taskId === undefined ? undefined : [taskId];
-    const [medicines, regimens, tasks, [profile]] = await Promise.all([
-        readRecords(folder, 'medicines', { ids }),
-        readRecords(folder, 'regimens', { groupKey: taskId }),
-        readRecords(folder, 'tasks', { ids }),
-        readRecords(folder, 'profiles'),
+async function readCarePlan(folder: LockedFolder, only: Scope['only']): Promise<CarePlan> {
+    const [medicineIds, taskIds] = only === 'tasks' ? [[], undefined] : [only, only];
+    const [medicines, regimens, tasks, zone] = await Promise.all([
+        readRecords(folder, 'medicines', { ids: medicineIds }),
+        readRecords(folder, 'regimens', { groupKeys: medicineIds }),
+        readRecords(folder, 'tasks', { ids: taskIds }),
+        readZone(folder),
     ]);
-    return { medicines: plansOf(medicines, regimens), tasks, zone: profile?.timeZone ?? 'UTC' };
+    return { medicines: plansOf(medicines, regimens), tasks, zone };
 }
 
 function rowFor(body: Occurrence, now: Date): object {
@@ -61,25 +66,64 @@ async function upsert(
         WHERE existing.body <> excluded.body`);
 }
 
+/** Stores what is open in one piece of the plan, and gives the ids. */
+async function generatePiece(
+    folder: LockedFolder,
+    part: CarePlan,
+    { first, last }: Span,
+): Promise<string[]> {
+    const filter = { ...logSpan(first, last), groupKeys: idsIn(part) };
+    const logEntries = await readRecords(folder, 'occurrences', filter);
+    const open = occurrencesOf(part, logEntries, first, last).filter(
+        (one) => one.status === 'scheduled' && statusAt(one, folder.now) !== 'withdrawn',
+    );
+    if (open.length) await upsert(folder, open);
+    return open.map(({ id }) => id);
+}
+
+/** Works from the newest days back, for as long as the folder's quota has room for its past. */
+async function generatePart(folder: LockedFolder, part: CarePlan, whole: Span): Promise<void> {
+    const { database, patientId, now } = folder;
+    const { id, taskId, date } = openOccurrences;
+    const inFolder = eq(openOccurrences.patientId, patientId);
+    const recent = dateAt(+now - RECENT);
+    const isPast = between(date, dateAt(+now - FURTHEST_BACK), recent);
+
+    const open: string[] = [];
+    let past: number | undefined;
+    for (const span of spansOf(part, whole)) {
+        if (span.last < recent) {
+            past ??= await database.$count(
+                openOccurrences,
+                and(inFolder, isPast, notInArray(taskId, idsIn(part))),
+            );
+            if (past >= QUOTA.pastOpenOccurrences) break;
+        }
+        const ids = await generatePiece(folder, part, span);
+        open.push(...ids);
+        if (past !== undefined) past += ids.length;
+    }
+
+    const noLongerOpen = and(gte(date, whole.first), sql`${id} <> ALL (${sql.param(open)})`);
+    await database
+        .delete(openOccurrences)
+        .where(and(inFolder, inArray(taskId, idsIn(part)), noLongerOpen));
+}
+
 /** Makes the open occurrences in `scope` what the folder's records call for. */
-export async function generate(folder: LockedFolder, { taskId, since = 0 }: Scope): Promise<void> {
+export async function generate(folder: LockedFolder, { only, since = 0 }: Scope): Promise<void> {
     const { database, patientId, now } = folder;
     const first = dateAt(Math.min(Math.max(since, +now - FURTHEST_BACK), +now + AHEAD));
-    const last = dateAt(+now + AHEAD);
-    const [plan, logEntries] = await Promise.all([
-        readCarePlan(folder, taskId),
-        readRecords(folder, 'occurrences', { ...logSpan(first, last), groupKey: taskId }),
-    ]);
-    const open = occurrencesOf(plan, logEntries, first, last).filter(
-        (one) => one.status === 'scheduled' && statusAt(one, now) !== 'withdrawn',
-    );
+    const plan = await readCarePlan(folder, only);
 
-    const isDeleted = !plan.medicines.length && !plan.tasks.length;
-    const noLongerOpen = and(
-        eq(openOccurrences.patientId, patientId),
-        taskId ? eq(openOccurrences.taskId, taskId) : undefined,
-        isDeleted ? undefined : gte(openOccurrences.date, first),
-        sql`${openOccurrences.id} <> ALL (${sql.param(open.map(({ id }) => id))})`,
-    );
-    await Promise.all([database.delete(openOccurrences).where(noLongerOpen), upsert(folder, open)]);
+    const existing = new Set(idsIn(plan));
+    const deleted = Array.isArray(only) ? only.filter((id) => !existing.has(id)) : [];
+    if (deleted.length) {
+        const { patientId: owner, taskId } = openOccurrences;
+        await database
+            .delete(openOccurrences)
+            .where(and(eq(owner, patientId), inArray(taskId, deleted)));
+    }
+    for (const part of partsOf(plan))
+        await generatePart(folder, part, { first, last: dateAt(+now + AHEAD) });
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { confirm, leaveOut, skip, undo } from 'domain/agenda/commands';
 import { type Occurrence, occurrenceFields, UNANSWERED } from 'domain/agenda/occurrence';
+import { removalsAt, unansweredStatus } from 'domain/agenda/removals';
 import { statusAt } from 'domain/agenda/status';
 import { instant } from 'domain/input/fields';
 import type { RecordOf } from 'domain/records/registry';
@@ -48,13 +49,22 @@ async function readCurrent({ folder, sent, existing }: FlatWrite): Promise<Occur
 }
 
 /** The app's command that gives an occurrence the status that is `wanted`. */
-function commandFor(wanted: Occurrence, at: Date): Write {
-    const { status, doneAt, note, recordId, skipReason, confirmations } = wanted;
-    if (status === 'removed') return leaveOut(wanted);
-    if (status === 'skipped') return skip(wanted, skipReason, note);
-    if (status === 'scheduled') return undo(wanted);
-    const before = confirmations.length ? wanted : ({ ...wanted, status: 'scheduled' } as const);
-    return confirm(before, at, { doneAt, note, recordId });
+function commandFor(wanted: Occurrence, current: Occurrence | undefined, at: Date): Write {
+    const { status, doneAt, note, recordId, chestPain, skipReason, confirmations } = wanted;
+    const seen = { ...wanted, status: current?.status ?? 'scheduled', removals: current?.removals };
+    if (status === 'removed') return leaveOut(seen);
+    if (status === 'skipped') return skip(seen, skipReason, note);
+    if (status === 'scheduled') return undo(seen);
+    const unconfirmed = {
+        ...seen,
+        status: unansweredStatus(removalsAt(seen.status, seen.removals)),
+    };
+    return confirm(confirmations.length ? wanted : unconfirmed, at, {
+        doneAt,
+        note,
+        recordId,
+        chestPain,
+    });
 }
 
 /** One that was opened again is listed from the plan. One without a title was never in a plan. */
@@ -95,10 +105,11 @@ export const flatOccurrences: FlatType = {
         const { record, restored } = write.sent;
         if (restored) return [write.sent];
         const { updatedAt, confirmations } = parse(sentTaps, record);
-        const whole = { ...(await readCurrent(write)), ...UNANSWERED, ...record };
+        const current = await readCurrent(write);
+        const whole = { ...current, ...UNANSWERED, ...record };
         const wanted = { ...whole, ...parse(occurrenceFields, whole), confirmations };
         const { type, record: logEntry } = asSubmission(
-            commandFor(wanted, new Date(updatedAt)),
+            commandFor(wanted, current, new Date(updatedAt)),
             updatedAt,
         );
         // Unlike the app, the API takes a note with any status.

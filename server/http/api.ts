@@ -8,7 +8,8 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { ServerContext } from 'server/context';
 import { LIMITS } from 'server/limits';
 
-import { screenBodies } from './bodies';
+import { limitBodies } from './bodies';
+import { shareFairly } from './fairShare';
 import { guardRoutes } from './guard';
 
 /** Routes take zod schemas, and their handlers get the parsed values. */
@@ -41,7 +42,8 @@ export async function serveApi(
         done();
     });
     guardRoutes(api, context);
-    screenBodies(api);
+    shareFairly(api);
+    limitBodies(api);
 
     await api.register(cookie);
     await api.register(rateLimit, {

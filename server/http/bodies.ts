@@ -10,7 +10,7 @@ function countValues(value: unknown, depth: number): number {
     return members.reduce<number>((count, member) => count + countValues(member, depth + 1), 1);
 }
 
-export function screenBodies(api: FastifyInstance): void {
+export function limitBodies(api: FastifyInstance): void {
     // Many clients name a content type even when they send nothing, which Fastify would refuse.
     api.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
         const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);

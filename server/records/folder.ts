@@ -4,6 +4,7 @@ import type { Actor, Version } from 'domain/records/recordType';
 import type { Change } from 'domain/records/registry';
 import { type Database, inTransaction, prepared, type Queries } from 'server/db/database';
 import { noAccess } from 'server/http/refusal';
+import { createQueues } from 'server/queues';
 
 import { folders } from './tables';
 
@@ -18,9 +19,10 @@ export interface Folder {
 export interface LockedFolder extends Folder {
     modules: WriteHooks[];
     afterCommit: string[];
-    /** These two follow the transaction's own writes. */
+    /** These three follow the transaction's own writes. */
     careTeam: string[];
     stamp: number;
+    bytes: number;
 }
 
 /** A change as it is stored, with the version that it replaces. */
@@ -51,12 +53,15 @@ export function mayOpen(
 
 const lockQuery = prepared((database) =>
     database
-        .select({ careTeam: folders.careTeam, stamp: folders.stamp })
+        .select({ careTeam: folders.careTeam, stamp: folders.stamp, bytes: folders.bytes })
         .from(folders)
         .where(eq(folders.patientId, sql.placeholder('patientId')))
         .for('no key update')
         .prepare('lock_folder'),
 );
+
+/** Writers wait here without a connection, so that a busy folder takes only one from the pool. */
+const inTurn = createQueues(1);
 
 /**
  * Writers of one folder take turns, so its stamps are committed in rising order and a reader that
@@ -67,9 +72,11 @@ export function withFolder<Result>(
     patientId: string,
     work: (folder: LockedFolder) => Promise<Result>,
 ): Promise<Result> {
-    return inTransaction(pool, async (database, afterCommit) => {
-        const [locked] = await lockQuery(database).execute({ patientId });
-        if (!locked) throw noAccess();
-        return work({ ...locked, database, patientId, modules, afterCommit, now: clock.now() });
-    });
+    return inTurn(patientId, () =>
+        inTransaction(pool, async (database, afterCommit) => {
+            const [locked] = await lockQuery(database).execute({ patientId });
+            if (!locked) throw noAccess();
+            return work({ ...locked, database, patientId, modules, afterCommit, now: clock.now() });
+        }),
+    );
 }

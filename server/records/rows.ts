@@ -11,6 +11,7 @@ import { tableOf } from './tables';
 /** A version with its JSON text, which is made once and then stored, compared and sent as it is. */
 export interface Row extends Change {
     body: string;
+    bytes: number;
     alteredFrom: string | null;
 }
 
@@ -19,7 +20,8 @@ interface StampedRow extends Row {
 }
 
 export function rowOf({ type, record }: Change): Row {
-    return { type, record, body: JSON.stringify(record), alteredFrom: null };
+    const body = JSON.stringify(record);
+    return { type, record, body, bytes: Buffer.byteLength(body), alteredFrom: null };
 }
 
 export function tableName(type: TypeName): string {
@@ -47,7 +49,7 @@ export async function readExisting(
         const { rows } = await database.$client.query<Omit<StampedRow, keyof Change>>({
             name: `existing_${type}`,
             text: `SELECT existing.* FROM unnest($2::uuid[]) AS wanted, LATERAL (
-                       SELECT body::text, stamp::float8, altered_from AS "alteredFrom"
+                       SELECT body::text, bytes, stamp::float8, altered_from AS "alteredFrom"
                        FROM ${tableName(type)} WHERE patient_id = $1 AND id = wanted LIMIT 1
                    ) AS existing`,
             values: [patientId, [...new Set(ofType.map(({ record }) => record.id))]],
@@ -97,7 +99,7 @@ function asJson(row: StampedRow): string {
         group_key: groupKey,
         private_to: record.deleted ? undefined : recordType(type).privateTo?.(record),
         altered_from: row.alteredFrom,
-        bytes: Buffer.byteLength(body),
+        bytes: row.bytes,
     });
     return `${columns.slice(0, -1)},"body":${body}}`;
 }

@@ -11,11 +11,18 @@ import type { LockedFolder } from './folder';
 import { readExisting, type Row, rowOf, writeRows } from './rows';
 import { folders } from './tables';
 
-const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links'];
+const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links', 'regimen-checks', 'medicine-reviews'];
 
 function changesPlan({ type, record }: Change): boolean {
     return record.updatedBy !== record.patientId && !NOT_THE_PLAN.includes(type);
 }
+
+/** The wait for a mail starts with a change to the plan, unless an earlier one is waiting already. */
+const unmailedChangeAt = sql`CASE
+    WHEN ${sql.placeholder('planStamp')}::bigint = 0 THEN ${folders.unmailedChangeAt}
+    WHEN ${folders.planStamp} > ${folders.pulledUntil}
+        THEN coalesce(${folders.unmailedChangeAt}, ${sql.placeholder('now')})
+    ELSE ${sql.placeholder('now')} END`;
 
 const advanceQuery = prepared((database) =>
     database
@@ -23,6 +30,8 @@ const advanceQuery = prepared((database) =>
         .set({
             careTeam: sql`${sql.placeholder('careTeam')}`,
             stamp: sql`${sql.placeholder('stamp')}`,
+            bytes: sql`${sql.placeholder('bytes')}`,
+            unmailedChangeAt,
             planStamp: sql`greatest(${folders.planStamp}, ${sql.placeholder('planStamp')})`,
         })
         .where(eq(folders.patientId, sql.placeholder('patientId')))
@@ -51,6 +60,7 @@ export async function storeRows(
         ...row,
     }));
     folder.stamp = first + rows.length - 1;
+    for (const row of rows) folder.bytes += row.bytes - (existing.get(keyOf(row))?.bytes ?? 0);
     folder.careTeam = careTeamAfter(folder.careTeam, stored);
     // Commits that notify wait for the disk one at a time, so this commonest event follows its own.
     folder.afterCommit.push(notification(folderChanged(folder, stored)));

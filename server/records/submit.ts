@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { id } from 'domain/input/fields';
 import { mayRead } from 'domain/records/access';
 import { keyOf } from 'domain/records/keyOf';
@@ -7,9 +9,16 @@ import { digest } from 'server/account/secrets';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 
 import { type LockedFolder, mayOpen } from './folder';
+import { readQuota } from './quota';
 import { readExisting, type Row, rowOf } from './rows';
 import { storeRows } from './storeRows';
-import { type Submission, validateChange, type Writer, type Writing } from './validateChange';
+import {
+    isGivenBack,
+    type Submission,
+    validateChange,
+    type Writer,
+    type Writing,
+} from './validateChange';
 
 /** What became of one submitted change. */
 export interface Outcome {
@@ -23,6 +32,9 @@ export interface Outcome {
 
 /** How JSON spells NUL and half a surrogate pair, neither of which PostgreSQL can store. */
 const UNSTORABLE = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
+
+/** So many take about a millisecond to check. */
+const GROUPS_AT_A_TIME = 100;
 
 /** The change with its type and id checked, or its refusal. */
 export function addressed(sent: Submission): (Submission & Address) | Outcome {
@@ -53,6 +65,7 @@ function accept(writing: Writing, sent: Submission & Address, existing: Row | un
     if (row.body.includes('\\u') && UNSTORABLE.test(row.body)) {
         throw invalid('record', 'This has a character in it that cannot be stored');
     }
+    writing.charge(row, existing, isGivenBack(writing, sent, row.record.updatedAt));
     const asSent = row.body === sentBody;
     row.alteredFrom = asSent ? (existing?.alteredFrom ?? null) : fingerprint();
     return { sent, kept: row, asSent };
@@ -83,12 +96,19 @@ export async function submitGroups(
     const groups = submitted.map((group) => group.map(addressed));
     const addresses = groups.flat().filter((each) => 'record' in each);
     const related = addresses.flatMap((address) => relatedRecords(address, folder.patientId));
-    const existing = await readExisting(folder, [...addresses, ...related]);
+    const [existing, charge] = await Promise.all([
+        readExisting(folder, [...addresses, ...related]),
+        readQuota(
+            folder,
+            addresses.map(({ type }) => type),
+        ),
+    ]);
     const accepted = new Map<string, Row>();
     const latest = (key: string): Row | undefined => accepted.get(key) ?? existing.get(key);
-    const writing: Writing = { folder, writer, find: (address) => latest(keyOf(address))?.record };
+    const find: Writing['find'] = (address) => latest(keyOf(address))?.record;
+    const writing = { folder, writer, find, charge };
 
-    const outcomes = groups.map((group) => {
+    function judgeGroup(group: (typeof groups)[number]): Outcome[] {
         const judged = group.map((each) =>
             'record' in each ? judge(writing, each, latest(keyOf(each))) : each,
         );
@@ -96,7 +116,12 @@ export async function submitGroups(
         if (refused) return [refused];
         for (const { kept } of judged) if (kept && !kept.stamp) accepted.set(keyOf(kept), kept);
         return judged;
-    });
+    }
+
+    const outcomes: Outcome[][] = [];
+    for (const group of groups) {
+        if (outcomes.push(judgeGroup(group)) % GROUPS_AT_A_TIME === 0) await letOthersRun();
+    }
     await storeRows(folder, [...accepted.values()], existing);
     return outcomes;
 }

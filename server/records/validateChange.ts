@@ -3,13 +3,14 @@ import { z } from 'zod';
 import { id, instant } from 'domain/input/fields';
 import { mayWrite } from 'domain/records/access';
 import type { Actor, Envelope, Version } from 'domain/records/recordType';
-import { type Entry, recordType, TYPE_NAMES, type TypeName } from 'domain/records/registry';
+import { type Entry, recordType, TYPE_NAMES } from 'domain/records/registry';
 import { resolveConflict } from 'domain/records/resolveConflict';
 import { type Address, checkWrite } from 'domain/records/writeRules';
 import { invalid, notAllowed, parse } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 
 import type { LockedFolder } from './folder';
+import type { Charge } from './quota';
 
 export interface Writer extends Actor {
     /** When the database was last restored from a backup. */
@@ -30,6 +31,7 @@ export interface Writing {
     folder: LockedFolder;
     writer: Writer;
     find: (address: Address) => Version | undefined;
+    charge: Charge;
 }
 
 /** What a writer may say beside a record's own fields. The server has the last word on each. */
@@ -59,9 +61,14 @@ function capped(claimed: string, now: Date, existing: Version | undefined): stri
  * After a restore, the patient's device is the only witness to what the care team wrote since the
  * backup. Its word on authors is taken for that, and for nothing written afterwards.
  */
-function isGivenBack(writer: Writer, type: TypeName, updatedAt: string, now: Date): boolean {
+export function isGivenBack(
+    { writer, folder: { now } }: Writing,
+    { type, restored = false }: Submission & Address,
+    updatedAt: string,
+): boolean {
     const restoredAt = writer.restoredAt?.getTime() ?? -Infinity;
     return (
+        restored &&
         writer.role === 'patient' &&
         recordType(type).writers.length > 0 &&
         Date.parse(updatedAt) <= restoredAt &&
@@ -71,17 +78,19 @@ function isGivenBack(writer: Writer, type: TypeName, updatedAt: string, now: Dat
 
 /** The version to keep once a submitted change has met the `existing` one. Throws a `Refusal`. */
 export function validateChange(
-    { folder, writer, find }: Writing,
-    { type, record: sent, restored }: Submission & Address,
+    writing: Writing,
+    submission: Submission & Address,
     existing: Version | undefined,
 ): Version {
+    const { folder, writer, find } = writing;
     const { patientId, now, modules } = folder;
+    const { type, record: sent } = submission;
     const claimed = parse(claimedEnvelope, sent);
     if ((claimed.patientId ?? patientId) !== patientId) {
         throw invalid('patientId', 'This record belongs to another patient’s folder');
     }
 
-    const givenBack = restored && isGivenBack(writer, type, claimed.updatedAt, now);
+    const givenBack = isGivenBack(writing, submission, claimed.updatedAt);
     if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
 
     const authors = givenBack ? parse(claimedAuthors, sent) : undefined;

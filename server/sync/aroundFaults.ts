@@ -17,7 +17,7 @@ export async function storeAroundFaults(
     changes: Submission[],
     store: (some: Submission[]) => Promise<Outcome[]>,
 ): Promise<Outcome[]> {
-    const { database, stamp, careTeam, afterCommit } = folder;
+    const { database, stamp, careTeam, bytes, afterCommit } = folder;
     const announced = afterCommit.length;
     await database.$client.query('SAVEPOINT part');
     try {
@@ -27,7 +27,7 @@ export async function storeAroundFaults(
     } catch (cause) {
         if (!isFault(cause)) throw cause;
         await database.$client.query('ROLLBACK TO part; RELEASE part');
-        Object.assign(folder, { stamp, careTeam });
+        Object.assign(folder, { stamp, careTeam, bytes });
         afterCommit.length = announced;
 
         const refusal = new Refusal(500, NOT_STORED, { cause });

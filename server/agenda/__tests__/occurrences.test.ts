@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
+
 import { confirm, leaveOut, undo } from 'domain/agenda/commands';
 import { occurrenceFields } from 'domain/agenda/occurrence';
+import { plannedDoses } from 'domain/medicines/doses';
 import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
 import { put, remove } from 'domain/records/writes';
+import { openOccurrences } from 'server/agenda/tables';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { at, day, planTask, prescribe, tablets } from 'test/support/agenda';
 import { seed } from 'test/support/seed';
@@ -131,6 +135,37 @@ it('confirms with the rest taken from the plan, and undoes only for a write that
     }
     bodyOf(await send(patient, { ...done, status: 'scheduled' }));
     expect(await list({ to: at('09:00').toISOString() })).toMatchObject([{ status: 'scheduled' }]);
+});
+
+it('takes a removed dose out again when its confirmation is undone, as the app does', async () => {
+    await nurse.api.delete(`${path}/${dose.id}`);
+    const done = bodyOf(await send(patient, { status: 'done' }));
+    bodyOf(await send(patient, { ...done, status: 'scheduled' }));
+    expect(await statusOfDose()).toBeUndefined();
+});
+
+it('generates a large, backdated plan in pieces to just what it gives at once', async () => {
+    const times = ['01:00', '05:00', '09:00', '13:00', '17:00', '21:00', '23:30'];
+    const others = Array.from({ length: 13 }, (_, n) =>
+        prescribe(`Medicine ${n}`, tablets('1 mg', times.slice(n % 7)), { startDate: day(-20) }),
+    );
+    const [taken] = others[0].dosesOn(day(-9));
+    await seed(
+        patient,
+        patientId,
+        ...others.flatMap(({ writes }) => writes),
+        confirm(taken, at('06:00')),
+    );
+
+    const rows = await server.database
+        .select()
+        .from(openOccurrences)
+        .where(eq(openOccurrences.patientId, patientId));
+    const planned = [medicine, ...others].flatMap(({ plan }) =>
+        plannedDoses(plan, day(-20), day(32)),
+    );
+    const idsOf = (doses) => doses.map(({ id }) => id).sort();
+    expect(idsOf([...rows, taken])).toEqual(idsOf(planned));
 });
 
 it('refuses a bad field by name', async () => {

@@ -65,6 +65,7 @@ test.each([
     ['a reading out of range', 'values.systolic', 'measurements', pressure(900, NOW)],
     ['a session next week', 'startedAt', 'training-sessions', { startedAt: at('12:00', 7) }],
     ['a task that ends before it starts', 'endDate', 'tasks', walk({ endDate: day(-1) })],
+    ['a task on no day', 'endDate', 'tasks', walk({ repeatRule: 'wed,fri', endDate: day(1) })],
     ['a task without a title', 'title', 'tasks', walk({ title: ' ' })],
     ['a medicine without a name', 'name', 'medicines', { name: '' }],
     ['a regimen that ends before it starts', 'endDate', 'regimens', regimen(BACKWARDS)],
