@@ -1,5 +1,5 @@
-import { remark, table } from 'src/components/folder/summary/blocks';
-import { type Content, html } from 'src/components/folder/summary/html';
+import { remark, table } from 'src/components/print/blocks';
+import { type Content, html } from 'src/components/print/html';
 import { printedPage } from 'src/components/print/printedPage';
 import { cardGroups, type CardLine, type MedicineCard } from 'src/features/medicine-card/cardWords';
 import { i18n } from 'src/locales/i18n';

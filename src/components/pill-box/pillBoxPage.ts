@@ -1,8 +1,8 @@
 import type { Profile } from 'domain/account/records';
 import type { Compartment } from 'domain/pill-box/pillBox';
 import { weekdayOf } from 'domain/time/calendar';
-import { remark, table } from 'src/components/folder/summary/blocks';
-import { type Content, html } from 'src/components/folder/summary/html';
+import { remark, table } from 'src/components/print/blocks';
+import { type Content, html } from 'src/components/print/html';
 import { printedPage } from 'src/components/print/printedPage';
 import { medicineTitle, numberWords } from 'src/features/medicines/doseWords';
 import {

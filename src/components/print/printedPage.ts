@@ -1,7 +1,7 @@
 import { i18n } from 'src/locales/i18n';
 
-import { type Content, html } from '../folder/summary/html';
-import { STYLE_SHEET } from '../folder/summary/styleSheet';
+import { type Content, html } from './html';
+import { STYLE_SHEET } from './styleSheet';
 
 /** A page of HTML that needs nothing from outside itself. `styles` add to the common sheet. */
 export function printedPage(title: string, body: Content, styles?: Content): string {

@@ -1,11 +1,10 @@
+import { type Content, type Html, html } from 'src/components/print/html';
 import { lightColors as colors } from 'designs/colors';
 import type { ChartData } from 'src/components/chart/chartData';
 import { chartPaints } from 'src/components/chart/chartPaints';
 import { CHART_LAYERS, type ChartLayer, layOutChart } from 'src/components/chart/layOutChart';
 import { disc, square } from 'src/components/chart/paths';
 import type { KeyLine } from 'src/components/measurements/plotReadings';
-
-import { type Content, type Html, html } from './html';
 
 const SIZE = { width: 680, height: 190, fontSize: 12 };
 const PAINTS = chartPaints(colors);

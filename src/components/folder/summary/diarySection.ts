@@ -1,11 +1,12 @@
 import type { Measurement } from 'domain/measurements/records';
 import { localDate } from 'domain/time/zone';
+import { remark, table } from 'src/components/print/blocks';
+import type { Content } from 'src/components/print/html';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
 import { formatDate, formatFacts, formatTime } from 'src/locales/format';
 
-import { remark, section, t, table } from './blocks';
-import type { Content } from './html';
+import { section, t } from './section';
 
 /** With their widths in per cent. Lab results are already listed in full beside the charts. */
 const COLUMNS = [

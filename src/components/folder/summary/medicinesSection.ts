@@ -1,6 +1,8 @@
 import type { MedicineSummary } from 'domain/folder/summary';
 import { isActive } from 'domain/medicines/schedule';
 import { localDate } from 'domain/time/zone';
+import { remark, table } from 'src/components/print/blocks';
+import { type Content, type Html, html } from 'src/components/print/html';
 import type { Summary } from 'src/features/folder/readSummary';
 import { changeWords, reasonWords } from 'src/features/medicines/changeWords';
 import { medicineTitle } from 'src/features/medicines/doseWords';
@@ -11,8 +13,7 @@ import {
 } from 'src/features/medicines/scheduleWords';
 import { formatDate, formatFacts } from 'src/locales/format';
 
-import { remark, section, t, table } from './blocks';
-import { type Content, type Html, html } from './html';
+import { section, t } from './section';
 
 const day = (date: string): string => formatDate(date, 'medium');
 

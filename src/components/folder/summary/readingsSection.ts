@@ -4,13 +4,14 @@ import { type Comparable, comparableSets } from 'domain/measurements/series';
 import { readingConcern } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { plotReadings } from 'src/components/measurements/plotReadings';
+import { table } from 'src/components/print/blocks';
+import { type Content, type Html, html } from 'src/components/print/html';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
 import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 
-import { section, t, table } from './blocks';
+import { section, t } from './section';
 import { chartFigure } from './chartFigure';
-import { type Content, type Html, html } from './html';
 
 const titled = (title: string, content: Content): Content =>
     content && [html`<h3>${title}</h3>`, content];

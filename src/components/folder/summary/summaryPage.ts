@@ -2,6 +2,8 @@ import { outcomeOf } from 'domain/questionnaires/outcome';
 import { sessionConcerns } from 'domain/training/concerns';
 import { sessionMinutes } from 'domain/training/duration';
 import { printedPage } from 'src/components/print/printedPage';
+import { remark, table } from 'src/components/print/blocks';
+import { type Html, html } from 'src/components/print/html';
 import { allergiesInFull } from 'src/features/allergies/allergyWords';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
@@ -9,9 +11,8 @@ import type { SessionWords } from 'src/features/training/useSessionWords';
 import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
-import { remark, section, t, table } from './blocks';
+import { section, t } from './section';
 import { diarySection } from './diarySection';
-import { type Html, html } from './html';
 import { medicinesSection } from './medicinesSection';
 import { readingsSection } from './readingsSection';
 

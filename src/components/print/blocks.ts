@@ -1,16 +1,4 @@
-import { i18n } from 'src/locales/i18n';
-
 import { type Content, type Html, html } from './html';
-
-/** The printed summary's own strings. */
-export const t = i18n.getFixedT(null, 'folder', 'print');
-
-export function section(title: string, content: Content): Html {
-    return html`<section>
-        <h2>${title}</h2>
-        ${content || remark(t('nothing'))}
-    </section>`;
-}
 
 /** A line of lesser weight, or nothing when there is no text. */
 export function remark(text: string | false | null | undefined): Content {
