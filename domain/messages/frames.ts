@@ -2,7 +2,8 @@ import type { Message } from './records';
 
 /** What a device says over the socket. `auth` comes first. */
 export type ClientFrame =
-    | { type: 'auth'; token: string }
+    /** The app names its record format. A plain API client need not. */
+    | { type: 'auth'; token: string; format?: number }
     | { type: 'ping' }
     /** `clientId` becomes the message's id, so sending it again stores nothing new. */
     | {
@@ -16,7 +17,9 @@ export type ClientFrame =
 
 /** Each `message.send` and `message.read` is answered, also when it is a repeat. */
 export type ServerFrame =
-    | { type: 'ready' }
+    | { type: 'ready'; format?: number }
+    /** The answer to an `auth` with another format than the server's. The socket then closes. */
+    | { type: 'format.refused'; format: number }
     | { type: 'pong' }
     | { type: 'folder.changed'; patientId: string }
     | { type: 'message.new'; message: Message }
@@ -26,3 +29,5 @@ export type ServerFrame =
 
 /** The close code for a token that is missing, expired or withdrawn. */
 export const CLOSE_UNAUTHORISED = 4401;
+
+export const CLOSE_OTHER_FORMAT = 4426;

@@ -1,3 +1,5 @@
+import type { FieldError } from 'domain/input/fieldError';
+
 import type { Change } from './registry';
 
 /** A device fills a request up to either figure; the server's limits lie above both. */
@@ -14,16 +16,24 @@ export interface SyncRequest {
     /** The `epoch` of the last reply. If the server's differs, it answers with nothing else. */
     epoch?: string;
     changes: SentChange[];
-    /** Asks for records as they are stored, without the fields that a GET works out. */
-    asStored: true;
+    /**
+     * Sends and asks for records as they are stored, in this format. Release 1.0.0 has `true` here,
+     * so its server refuses this request too, and stores nothing that it would not understand.
+     */
+    asStored: { format: number };
+    /** The app has met a record that it cannot read. It holds its writes back until it can. */
+    stalled?: boolean;
+    /** A phone's own id. A browser has none. */
+    phoneId?: string;
+    /** The phone's reminders follow everything up to `since`. */
+    remindersPlanned?: boolean;
 }
 
 /** A change that the server will not store, and why, in words fit to show. */
-export interface Rejection {
+export interface Rejection extends FieldError {
     type: string;
     id: string;
     field?: string;
-    message: string;
 }
 
 export interface SyncReply {
@@ -40,4 +50,5 @@ export interface SyncReply {
     epoch: string;
     /** Lets a device correct its own clock. */
     serverTime: string;
+    format: number;
 }

@@ -8,6 +8,7 @@ import { inTransaction, type Queries } from 'server/db/database';
 import { Refusal, signedOut } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 import { publish } from 'server/live/events';
+import { forgetPhone } from 'server/sync/progress';
 
 import { digest, randomToken } from './secrets';
 import { orphanedTokens, tokens, type UserRow, users } from './tables';
@@ -89,7 +90,11 @@ export function endSignIn(context: DataContext, refreshToken: string): Promise<v
             .select({ id: tokens.signInId })
             .from(tokens)
             .where(eq(tokens.refreshHash, refreshHash));
-        await database.delete(tokens).where(inArray(tokens.signInId, signIn));
+        const [ended] = await database
+            .delete(tokens)
+            .where(inArray(tokens.signInId, signIn))
+            .returning();
+        if (ended) await forgetPhone(database, user.id, ended.signInId);
         await publish(database, { to: [user.id], type: 'sign-in.ended' });
     });
 }

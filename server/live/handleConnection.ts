@@ -1,7 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { WebSocket } from 'ws';
 
-import { type ClientFrame, CLOSE_UNAUTHORISED } from 'domain/messages/frames';
+import { type ClientFrame, CLOSE_OTHER_FORMAT, CLOSE_UNAUTHORISED } from 'domain/messages/frames';
+import { RECORD_FORMAT } from 'domain/records/format';
 import { MINUTE } from 'domain/time/units';
 import { type Caller, findCaller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
@@ -45,12 +46,17 @@ export function handleConnection(
 
     async function greet(frame: ClientFrame | undefined): Promise<void> {
         clearTimeout(deadline);
-        token = frame?.type === 'auth' ? frame.token : undefined;
+        const auth = frame?.type === 'auth' ? frame : undefined;
+        token = auth?.token;
         const caller = await checkToken();
         if (!caller || !isOpen()) return;
+        if ((auth?.format ?? RECORD_FORMAT) !== RECORD_FORMAT) {
+            peer.send({ type: 'format.refused', format: RECORD_FORMAT });
+            return socket.close(CLOSE_OTHER_FORMAT);
+        }
         socket.once('close', () => hub.leave(caller.id, peer));
         await hub.join(caller.id, peer);
-        peer.send({ type: 'ready' });
+        peer.send({ type: 'ready', format: auth?.format });
     }
 
     /** A frame that makes no sense is passed over: it may come from a newer app. */

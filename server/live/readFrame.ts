@@ -4,7 +4,7 @@ import type { ClientFrame } from 'domain/messages/frames';
 
 /** A frame's content is checked where it is acted on, so that its sender gets the reason. */
 export const clientFrame = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('auth'), token: z.string() }),
+    z.object({ type: z.literal('auth'), token: z.string(), format: z.int().optional() }),
     z.object({ type: z.literal('ping') }),
     z.object({
         type: z.literal('message.send'),

@@ -5,6 +5,7 @@ import {
     index,
     integer,
     json,
+    jsonb,
     pgTable,
     primaryKey,
     text,
@@ -15,6 +16,7 @@ import type { Tombstone } from 'domain/records/recordType';
 import { type RecordOf, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import { users } from 'server/account/tables';
 import { moment } from 'server/db/columns';
+import type { Phone } from 'server/sync/phones';
 
 /** The server's time in microseconds, made to rise strictly within one folder. */
 const stamp = () => bigint({ mode: 'number' }).notNull();
@@ -32,8 +34,11 @@ export const folders = pgTable(
         stamp: stamp().default(0),
         /** Of the care team's latest change to the plan. */
         planStamp: stamp().default(0),
-        /** A device of the patient's has shown that it holds everything up to this. */
+        /** Every change up to this has reached the patient: see `server/sync/phones.ts`. */
         pulledUntil: stamp().default(0),
+        phones: jsonb().$type<Phone[]>().notNull().default([]),
+        /** An app of the patient's cannot sync until it is updated. */
+        appOutdated: boolean().notNull().default(false),
         lastSyncAt: moment(),
         /** When the oldest change to the plan was made that the patient has had no mail about. */
         unmailedChangeAt: moment(),

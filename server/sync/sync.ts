@@ -1,8 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { RECORD_FORMAT } from 'domain/records/format';
 import { keyOf } from 'domain/records/keyOf';
 import type { Change } from 'domain/records/registry';
-import { type Rejection, SYNC_BATCH, type SyncReply } from 'domain/records/sync';
+import { type Rejection, SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
 import { showChanges } from 'server/flat/show';
@@ -16,11 +17,9 @@ import { isFault, storeAroundFaults } from './aroundFaults';
 import { noteProgress } from './progress';
 import { type Page, pull, type Stamps } from './pull';
 
-interface Request {
-    since: number;
-    epoch?: string;
+interface Request extends Omit<SyncRequest, 'changes' | 'asStored'> {
     changes: Submission[];
-    asStored?: boolean;
+    asStored?: boolean | SyncRequest['asStored'];
 }
 
 const NOTHING_NEW: Page = { changes: null, lastStamp: null, more: false };
@@ -53,7 +52,10 @@ async function flatten(folder: Folder, texts: string[]): Promise<string[]> {
 async function noteSync(folder: Folder, caller: Caller, request: Request): Promise<void> {
     const hasMore = request.changes.length >= SYNC_BATCH.changes;
     if (caller.role !== 'patient' || !caller.folder || hasMore) return;
-    await noteProgress(folder, caller.folder, request.since);
+    const { since, phoneId, remindersPlanned, stalled: outdated = false } = request;
+    const reached = phoneId && !remindersPlanned ? 0 : Math.min(since, caller.folder.stamp);
+    const report = { signInId: caller.signInId, phoneId, reached, outdated };
+    await noteProgress(folder, caller.folder, report);
 }
 
 /** All at once, and only after a fault in parts. `own` are the stamps that they were given. */
@@ -98,7 +100,8 @@ export async function sync(
         changes: string[],
         rest: Pick<SyncReply, 'rejected' | 'until' | 'more'>,
     ): string {
-        const others = JSON.stringify({ ...rest, epoch, serverTime: context.clock.now() });
+        const serverTime = context.clock.now();
+        const others = JSON.stringify({ ...rest, epoch, serverTime, format: RECORD_FORMAT });
         return `{"changes":[${changes.join()}],${others.slice(1)}`;
     }
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { id } from 'domain/input/fields';
+import { FIRST_FORMAT } from 'domain/records/format';
 import type { DataContext } from 'server/context';
 import type { Api } from 'server/http/api';
 import { LIMITS } from 'server/limits';
 
+import { checkFormat } from './checkFormat';
 import { sync } from './sync';
 
 /** Only what is needed to name a change in a refusal. The rest is checked one change at a time. */
@@ -20,7 +22,13 @@ const change = z.object({ type: z.string().max(100), record });
 const syncRequest = z.object({
     since: z.int('Send the "until" of the last reply, or 0').min(0),
     epoch: z.string().optional(),
-    asStored: z.boolean().optional().describe('Leaves out the fields that a `GET` works out'),
+    asStored: z
+        .union([z.boolean(), z.object({ format: z.int() })])
+        .optional()
+        .describe('The app’s record format. Leaves out the fields that a `GET` works out'),
+    stalled: z.boolean().optional().describe('The app has met a record that it cannot read'),
+    phoneId: id.optional(),
+    remindersPlanned: z.boolean().optional().describe('The phone’s reminders are up to `since`'),
     changes: z
         .array(change.extend({ restored: z.boolean().optional() }))
         .max(LIMITS.changesPerSync, `Send at most ${LIMITS.changesPerSync} changes at a time`)
@@ -41,6 +49,7 @@ const syncReply: z.ZodType = z.object({
     more: z.boolean(),
     epoch: z.string(),
     serverTime: z.iso.datetime(),
+    format: z.int(),
 });
 
 export function syncRoute(api: Api, context: DataContext): void {
@@ -52,7 +61,12 @@ export function syncRoute(api: Api, context: DataContext): void {
             body: syncRequest,
             response: { 200: syncReply },
         },
-        handler: async ({ caller, body, log }, reply) => {
+        handler: async ({ caller, headers, body, log }, reply) => {
+            const { asStored, phoneId } = body;
+            if (asStored) {
+                const format = asStored === true ? FIRST_FORMAT : asStored.format;
+                await checkFormat(context, { caller, headers }, { format, phoneId });
+            }
             if (body.epoch === caller.epoch && body.since > (caller.folder?.stamp ?? 0)) {
                 log.error(
                     'a device is ahead of the database: if that was restored, run after-restore',

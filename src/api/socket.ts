@@ -1,4 +1,5 @@
 import { type ClientFrame, CLOSE_UNAUTHORISED, type ServerFrame } from 'domain/messages/frames';
+import { FIRST_FORMAT, RECORD_FORMAT } from 'domain/records/format';
 import { SECOND } from 'domain/time/units';
 import { backoff } from 'src/utils/backoff';
 import { createSignal, type Subscribe } from 'src/utils/signal';
@@ -57,6 +58,11 @@ export function openSocket(serverUrl: string, tokens: AccessTokens): Socket {
     }
 
     function hear(frame: ServerFrame): void {
+        // Release 1.0.0 lets any app in.
+        if (frame.type === 'ready' && !frame.format) {
+            frames.emit({ type: 'format.refused', format: FIRST_FORMAT });
+            return retry();
+        }
         if (frame.type === 'ready' || frame.type === 'pong') {
             phase = 'ready';
             failures = 0;
@@ -68,7 +74,7 @@ export function openSocket(serverUrl: string, tokens: AccessTokens): Socket {
     function dial(token: string): void {
         if (phase === 'closed') return;
         connection = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/socket`);
-        connection.onopen = () => write({ type: 'auth', token });
+        connection.onopen = () => write({ type: 'auth', token, format: RECORD_FORMAT });
         connection.onmessage = ({ data }) => hear(JSON.parse(String(data)) as ServerFrame);
         // Every error is followed by a close.
         connection.onerror = () => undefined;

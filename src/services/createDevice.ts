@@ -9,6 +9,7 @@ import { bluetoothMonitors } from './monitor/bluetoothMonitors';
 import { createNotifier } from './notifier/createNotifier';
 import { devicePhotos } from './photos/devicePhotos';
 import { pictureFiles } from './pictures/pictureFiles';
+import { portalUpdates } from './updates/portalUpdates';
 import { platformWorkoutRuntime } from './workout/platformWorkoutRuntime';
 import { sqliteFiles } from './sqlite/sqliteFiles';
 import { createTabLock } from './tab-lock/tabLock';
@@ -28,6 +29,10 @@ export function createDevice(serverUrl: string): Device {
         pictures: pictureFiles,
         documents: platformDocuments,
         healthStore: platformHealthStore,
-        ...(Platform.OS === 'web' && { idleWatch, tabLock: createTabLock() }),
+        ...(Platform.OS === 'web' && {
+            idleWatch,
+            tabLock: createTabLock(),
+            updates: portalUpdates,
+        }),
     };
 }

@@ -8,6 +8,7 @@ import type { MonitorSource } from './monitor/monitorSource';
 import type { Notifier } from './notifier/notifier';
 import type { Photos } from './photos/photos';
 import type { PictureFiles } from './pictures/pictures';
+import type { PortalUpdates } from './updates/portalUpdates';
 import type { WorkoutRuntime } from './workout/workoutRuntime';
 import type { SqliteFiles } from './sqlite/sqlite';
 import type { TabLock } from './tab-lock/tabLock';
@@ -31,4 +32,6 @@ export interface Device {
     idleWatch?: IdleWatch;
     /** Only in a browser. */
     tabLock?: TabLock;
+    /** Only in a browser. */
+    updates?: PortalUpdates;
 }

@@ -1,3 +1,4 @@
+import { FormatMismatch } from 'domain/records/format';
 import type { Role } from 'domain/records/recordType';
 import type { Sqlite } from 'src/services/sqlite/sqlite';
 
@@ -24,12 +25,15 @@ const MIGRATIONS = [
     `ALTER TABLE records RENAME COLUMN topic TO group_key;
     DROP INDEX records_by_topic;
     CREATE INDEX records_by_group ON records (patient, type, group_key, at)
-        WHERE group_key IS NOT NULL;`,
+        WHERE group_key IS NOT NULL;
+    ALTER TABLE cursors ADD COLUMN stalled INTEGER NOT NULL DEFAULT 0;`,
 ];
 
 async function migrate(sqlite: Sqlite): Promise<void> {
     const [row] = await sqlite.run<{ user_version: number }>('PRAGMA user_version');
-    for (let done = row?.user_version ?? 0; done < MIGRATIONS.length; done += 1) {
+    const version = row?.user_version ?? 0;
+    if (version > MIGRATIONS.length) throw new FormatMismatch('app-outdated');
+    for (let done = version; done < MIGRATIONS.length; done += 1) {
         await sqlite.script(`BEGIN; ${MIGRATIONS[done]} PRAGMA user_version = ${done + 1}; COMMIT`);
     }
 }

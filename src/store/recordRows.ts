@@ -1,6 +1,6 @@
 import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
-import { type Change, indexOf, isTypeName, type TypeName } from 'domain/records/registry';
+import { type Change, indexOf, type TypeName } from 'domain/records/registry';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
 import { insertRows } from './database';
@@ -40,8 +40,7 @@ export async function existingVersions(
 export async function putRecords(run: RunSql, changes: Change[]): Promise<void> {
     const rows = changes.map((change) => {
         const { type, record } = change;
-        // A newer server may send a type that only a later release of the app will read.
-        const { at, groupKey } = isTypeName(type) ? indexOf(change) : { at: null, groupKey: null };
+        const { at, groupKey } = indexOf(change);
         return [record.patientId, type, record.id, at, groupKey, JSON.stringify(record)];
     });
     await insertRows(run, 'REPLACE INTO records (patient, type, id, at, group_key, body)', rows);

@@ -1,8 +1,10 @@
 import { mayWrite } from 'domain/records/access';
+import { FormatMismatch } from 'domain/records/format';
 import { keyOf } from 'domain/records/keyOf';
 import type { Version } from 'domain/records/recordType';
 import { type Change, recordType } from 'domain/records/registry';
 import { resolveConflict } from 'domain/records/resolveConflict';
+import { isEditable } from 'domain/records/unknownParts';
 import type { Write } from 'domain/records/writes';
 
 import { insertRows } from './database';
@@ -16,6 +18,9 @@ function changeFor(
     { type, id, fields }: Write,
     existing: Version | undefined,
 ): Change[] {
+    if (existing && fields !== null && !isEditable({ type, record: existing })) {
+        throw new FormatMismatch('app-outdated');
+    }
     // Whatever the clock says, an edit is later than the version it edits.
     const time = Math.max(serverClock.now(), existing ? Date.parse(existing.updatedAt) + 1 : 0);
     const updatedAt = new Date(time).toISOString();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { RECORD_FORMAT } from 'domain/records/format';
 import type { SyncReply } from 'domain/records/sync';
 
 import { bodyOf, type TestAccount } from './accounts';
@@ -16,5 +17,6 @@ export function weightChange({ user }: TestAccount, kg: number, overrides: objec
 /** One sync request, which has to succeed. */
 export async function syncAs({ api }: TestAccount, patient: TestAccount, request: object = {}) {
     const path = `patients/${patient.user.id}/sync`;
-    return bodyOf(await api.post<SyncReply>(path, { since: 0, asStored: true, ...request }));
+    const asStored = { format: RECORD_FORMAT };
+    return bodyOf(await api.post<SyncReply>(path, { since: 0, asStored, ...request }));
 }

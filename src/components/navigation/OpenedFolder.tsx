@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FolderContext } from 'src/context/folder';
 import { useFolderOpening } from 'src/features/records/useFolderOpening';
 
+import { OutdatedPage } from './OutdatedPage';
 import { StopPage, WaitPage } from './StopPage';
 
 interface Props {
@@ -27,6 +28,9 @@ export function OpenedFolder({ patientId, noProfile, meanwhile, children }: Prop
             return noProfile;
         case 'open':
             return <FolderContext value={opening.folder}>{children}</FolderContext>;
+        case 'app-outdated':
+        case 'server-outdated':
+            return <OutdatedPage outdated={opening.status}>{meanwhile}</OutdatedPage>;
         case 'unreachable':
             return (
                 <StopPage

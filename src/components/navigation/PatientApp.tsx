@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SignOutButton } from 'src/components/account/SignOutButton';
 import { HelpButton } from 'src/components/help/HelpButton';
 import { OnboardingScreen } from 'src/components/onboarding/OnboardingScreen';
-import { SyncLine } from 'src/components/sync/SyncLine';
+import { SyncNotice } from 'src/components/sync/SyncNotice';
 import { TrainingBar } from 'src/components/training/TrainingBar';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -16,7 +16,7 @@ const extras = {
     notice: (
         <>
             <TrainingBar />
-            <SyncLine />
+            <SyncNotice />
         </>
     ),
     helpButton: <HelpButton />,

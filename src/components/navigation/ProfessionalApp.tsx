@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { IdleSignOut } from 'src/components/patients/IdleSignOut';
-import { SyncLine } from 'src/components/sync/SyncLine';
+import { SyncNotice } from 'src/components/sync/SyncNotice';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 
 import { Workspace } from './Workspace';
 
-const extras = { notice: <SyncLine /> };
+const extras = { notice: <SyncNotice /> };
 
 export function ProfessionalApp(): ReactNode {
     return (

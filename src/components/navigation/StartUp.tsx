@@ -10,6 +10,7 @@ import { useDevice } from 'src/context/device';
 import { i18n } from 'src/locales/i18n';
 
 import { OneTabOnly } from './OneTabOnly';
+import { OutdatedPage } from './OutdatedPage';
 import { StopPage, WaitPage } from './StopPage';
 
 void SplashScreen.preventAutoHideAsync();
@@ -47,6 +48,7 @@ function OnceResumed({ children }: Props): ReactNode {
     }, [known]);
 
     if (!known) return <WaitPage />;
+    if (status === 'outdated') return <OutdatedPage outdated="app-outdated" />;
     if (status !== 'unreadable') return children;
     return (
         <StopPage

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isOutdated } from 'domain/records/format';
 import {
     Button,
     Column,
@@ -17,6 +18,7 @@ import { useNow } from 'src/features/records/useNow';
 import { useRefusedWrites } from 'src/features/records/useOutbox';
 import { formatAgo } from 'src/locales/format';
 
+import { OutdatedBanner } from './OutdatedBanner';
 import { RefusedWrite } from './RefusedWrite';
 import { useSyncWords } from './useSyncWords';
 
@@ -43,13 +45,14 @@ export function SyncScreen(): ReactNode {
                 <Text variant="heading" align="center">
                     {summary}
                 </Text>
-                <Text align="center">{t(`advice.${kind}`)}</Text>
+                {!isOutdated(kind) && <Text align="center">{t(`advice.${kind}`)}</Text>}
                 {syncedAt && (
                     <Text variant="caption" align="center">
                         {t('last', { ago: formatAgo(syncedAt, now) })}
                     </Text>
                 )}
             </Column>
+            {isOutdated(kind) && <OutdatedBanner outdated={kind} />}
             <Loaded query={refused}>
                 {(writes) =>
                     writes.map((write) => <RefusedWrite key={write.position} {...{ write, now }} />)

@@ -15,6 +15,8 @@ const LOOKS: Record<SyncStatus['kind'], Look> = {
     offline: { icon: 'cloud-offline-outline', tone: 'info' },
     server: { icon: 'cloud-offline-outline', tone: 'warning' },
     storage: { icon: 'warning-outline', tone: 'warning' },
+    'app-outdated': { icon: 'arrow-up-circle-outline', tone: 'warning' },
+    'server-outdated': { icon: 'arrow-up-circle-outline', tone: 'warning' },
     refused: { icon: 'warning-outline', tone: 'warning' },
 };
 

@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 
 import { encodeError } from 'domain/input/fieldError';
+import { FormatMismatch } from 'domain/records/format';
 import { RequestFailure } from 'src/api/requestFailure';
 import { i18n, sentence } from 'src/locales/i18n';
 import { StorageFailure } from 'src/store/database';
@@ -12,6 +13,7 @@ export function failureText(error: unknown): string {
         const refused = error.status !== undefined && error.status < 500;
         return refused ? sentence(encodeError(error)) : i18n.t('failure.server');
     }
+    if (error instanceof FormatMismatch) return i18n.t('sync:update.toChange');
     if (error instanceof ZodError && error.issues[0]) return sentence(error.issues[0].message);
     return i18n.t(error instanceof StorageFailure ? 'failure.storage' : 'failure.unknown');
 }

@@ -1,4 +1,5 @@
 import { ACCOUNT_DELETED, type SignIn } from 'domain/account/user';
+import { FormatMismatch } from 'domain/records/format';
 import { createAccessTokens } from 'src/api/accessTokens';
 import { type Api, createApi } from 'src/api/client';
 import { RequestFailure } from 'src/api/requestFailure';
@@ -18,6 +19,8 @@ export type AccountState =
     | { status: 'loading' }
     /** The saved sign-in or its database could not be opened. `resume` tries again. */
     | { status: 'unreadable' }
+    /** A later release wrote the database. */
+    | { status: 'outdated' }
     | { status: 'signed-out'; reason?: LeaveReason; email?: string }
     | { status: 'signed-in'; session: Session };
 
@@ -109,7 +112,9 @@ export function createAccount(device: Device): Account {
                 if (saved && !saved.leaving) return open(saved);
                 state.set({ status: 'signed-out' });
                 finishLeaving();
-            }).catch(() => state.set({ status: 'unreadable' })),
+            }).catch((error: unknown) =>
+                state.set({ status: error instanceof FormatMismatch ? 'outdated' : 'unreadable' }),
+            ),
         enter: ({ accessToken, ...saved }) =>
             inTurn(async () => {
                 await session?.close();

@@ -10,7 +10,9 @@ import type { Device } from 'src/services/device';
 import { startMessageSender } from 'src/store/messages/messageSender';
 import { openStore, type Store } from 'src/store/store';
 import { startSync, type Sync } from 'src/store/sync/scheduler';
+import type { Observable } from 'src/utils/signal';
 
+import { watchForNewRelease } from './newRelease';
 import { createStoreQueries } from './storeQueries';
 
 /** Everything that runs while someone is signed in. */
@@ -22,6 +24,7 @@ export interface Session {
     store: Store;
     sync: Sync;
     queries: QueryClient;
+    hasNewRelease: Observable<boolean>;
     close: () => Promise<void>;
 }
 
@@ -43,6 +46,7 @@ export async function openSession(
         postSync(api, patientId, request),
     );
     const stopMessageSender = startMessageSender(store, socket);
+    const hasNewRelease = watchForNewRelease(device, socket);
     const stopWaking = device.onWake(() => {
         socket.wake();
         void sync.now();
@@ -56,5 +60,5 @@ export async function openSession(
         queries.clear();
         await store.close();
     }
-    return { user, clinic, api, socket, store, sync, queries, close };
+    return { user, clinic, api, socket, store, sync, queries, hasNewRelease, close };
 }

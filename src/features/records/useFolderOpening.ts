@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { isOutdated, type Outdated } from 'domain/records/format';
 import { useSession } from 'src/context/account/AccountProvider';
 import type { OpenFolder } from 'src/context/folder';
 
@@ -9,6 +10,7 @@ export type FolderOpening =
     | { status: 'loading' }
     /** The device has no copy yet, and could not get one. */
     | { status: 'unreachable'; retry: () => void }
+    | { status: Outdated }
     | { status: 'denied' }
     /** The patient has not finished onboarding. */
     | { status: 'no-profile' }
@@ -29,16 +31,16 @@ export function useFolderOpening(patientId: string): FolderOpening {
             profile: await records.get('profiles', patientId),
         }),
     );
-    const failing = useSyncExternalStore(
-        sync.state.subscribe,
-        () => !data?.loaded && sync.state.current().problem !== null,
+    const problem = useSyncExternalStore(sync.state.subscribe, () =>
+        data?.loaded ? null : sync.state.current().problem,
     );
 
     return useMemo((): FolderOpening => {
         if (deniedId === patientId) return { status: 'denied' };
         if (!data?.loaded) {
+            if (data && isOutdated(problem)) return { status: problem };
             const retry = (): void => void sync.now().then(() => refetch());
-            return isError || (data && failing)
+            return isError || (data && problem)
                 ? { status: 'unreachable', retry }
                 : { status: 'loading' };
         }
@@ -46,5 +48,5 @@ export function useFolderOpening(patientId: string): FolderOpening {
         if (!profile) return { status: 'no-profile' };
         const folder = { patientId, viewer: user, profile, zone: profile.timeZone, records };
         return { status: 'open', folder };
-    }, [data, deniedId, failing, isError, patientId, records, refetch, sync, user]);
+    }, [data, deniedId, isError, patientId, problem, records, refetch, sync, user]);
 }

@@ -28,9 +28,13 @@ function useHasLasted(condition: boolean): boolean {
     return condition && lasted;
 }
 
-export function useSyncStatus(): SyncStatus {
+export function useSyncProblem(): SyncState['problem'] {
     const { state } = useSession().sync;
-    const problem = useSyncExternalStore(state.subscribe, () => state.current().problem);
+    return useSyncExternalStore(state.subscribe, () => state.current().problem);
+}
+
+export function useSyncStatus(): SyncStatus {
+    const problem = useSyncProblem();
     const { waiting = 0, refused = 0 } = useUnsentCount().data ?? {};
     const slow = useHasLasted(waiting > 0);
 

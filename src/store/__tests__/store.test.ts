@@ -137,7 +137,12 @@ it("puts nothing on a professional's disk but their own unsent writes", async ()
 it('offers a restored server all that it holds, with the authors it had', async () => {
     const store = await openTestStore(patient);
     const { id, fields } = messageWrite(patient.id, nurse.id, patient.id, 'Hello');
-    const message = { ...pulledProfile('', NOON).record, ...fields, id, updatedBy: nurse.id };
+    const message = {
+        ...pulledProfile(undefined, NOON).record,
+        ...fields,
+        id,
+        updatedBy: nurse.id,
+    };
     await sync(store, {
         changes: [pulledProfile('Ana', NOON), { type: 'messages', record: message }],
     });

@@ -1,3 +1,10 @@
+import {
+    FormatMismatch,
+    isOutdated,
+    type Outdated,
+    RECORD_FORMAT,
+    whichIsOutdated,
+} from 'domain/records/format';
 import { MINUTE } from 'domain/time/units';
 import { RequestFailure } from 'src/api/requestFailure';
 import type { Socket } from 'src/api/socket';
@@ -11,7 +18,7 @@ import type { SendSync } from './syncFolder';
 
 export interface SyncState {
     /** Why the last attempt failed. It will be tried again. */
-    problem: 'offline' | 'server' | 'storage' | null;
+    problem: 'offline' | 'server' | 'storage' | Outdated | null;
     /** The last success since the app started, by the device's clock. */
     syncedAt: string | null;
 }
@@ -22,22 +29,25 @@ export interface Sync {
     watch: (patientId: string, onDenied: () => void) => Unsubscribe;
     /** Resolves after one attempt. How that went is in `state`. */
     now: () => Promise<void>;
+    /**
+     * Says whether this phone's reminders follow all that its store holds. The server counts a
+     * change as delivered only then. Resolves once it has been told, if it was waiting to hear.
+     */
+    setRemindersPlanned: (planned: boolean) => Promise<void>;
     stop: () => void;
 }
 
 /** The socket announces changes. This is for a network that lets no socket through. */
 const POLL_EVERY = 5 * MINUTE;
 
-/** Lets the screen that made a write read it back before the sync takes its turn at SQLite. */
-const AFTER_A_WRITE = 150;
-
 function problemOf(error: unknown): SyncState['problem'] {
+    if (error instanceof FormatMismatch) return error.outdated;
     if (error instanceof StorageFailure) return 'storage';
     return error instanceof RequestFailure && error.offline ? 'offline' : 'server';
 }
 
 /** Decides when each folder syncs: after a write, on the socket's word, and again after a failure. */
-export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
+export function startSync(store: Store, socket: Socket, send: SendSync, phoneId?: string): Sync {
     const { owner, replica } = store;
     const state = createObservable<SyncState>({ problem: null, syncedAt: null });
     const watchers = new Set<{ patientId: string; onDenied: () => void }>();
@@ -47,6 +57,16 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failures = 0;
     let stopped = false;
+    let socketMismatch: Outdated | null = null;
+    let remindersPlanned = false;
+    let owesReceipt = false;
+
+    const sendWithReceipt: SendSync = (patientId, body) => {
+        if (!phoneId) return send(patientId, body);
+        // A pull that brings a care team's change is always followed by a request without writes.
+        owesReceipt = !remindersPlanned && (owesReceipt || !body.changes.length);
+        return send(patientId, { ...body, phoneId, remindersPlanned });
+    };
 
     const watched = (): string[] =>
         owner.role === 'patient' ? [owner.id] : [...watchers].map(({ patientId }) => patientId);
@@ -57,9 +77,11 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
         }
     }
 
-    async function handleConnection(patientId: string, hasWrites: boolean): Promise<void> {
+    async function syncOne(patientId: string, hasWrites: boolean): Promise<void> {
         try {
-            if (hasWrites || watched().includes(patientId)) await replica.sync(patientId, send);
+            if (hasWrites || watched().includes(patientId)) {
+                await replica.sync(patientId, sendWithReceipt);
+            }
         } catch (error) {
             // No one is denied their own folder: that 403 is from something on the way.
             const denied = error instanceof RequestFailure && error.status === 403;
@@ -73,26 +95,27 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
 
     async function pass(): Promise<void> {
         nextPass = undefined;
-        let problem: SyncState['problem'] = null;
+        let problem: SyncState['problem'] = socketMismatch;
         const note = (error: unknown): void => void (problem = problemOf(error));
 
-        const withWrites = (await replica.waiting().catch(note)) ?? [];
+        const withWrites =
+            owner.role === 'patient' ? [owner.id] : ((await replica.waiting().catch(note)) ?? []);
         const folders = new Set([...due, ...withWrites]);
         due.clear();
         for (const patientId of folders) {
-            if (!stopped)
-                await handleConnection(patientId, withWrites.includes(patientId)).catch(note);
+            if (!stopped) await syncOne(patientId, withWrites.includes(patientId)).catch(note);
         }
         if (stopped) return;
 
         failures = problem ? failures + 1 : 0;
         clearTimeout(timer);
-        timer = setTimeout(() => void request(watched()), problem ? backoff(failures) : POLL_EVERY);
+        const wait = problem && !isOutdated(problem) ? backoff(failures) : POLL_EVERY;
+        timer = setTimeout(() => void request(watched()), wait);
         const syncedAt = problem ? state.current().syncedAt : new Date().toISOString();
         state.set({ problem, syncedAt });
     }
 
-    /** However often this is called during a pass, one more pass follows it. */
+    /** Starts a pass at once. All that is asked for during a pass is batched into one more. */
     function request(patientIds: string[]): Promise<void> {
         if (stopped) return Promise.resolve();
         patientIds.forEach((patientId) => due.add(patientId));
@@ -101,10 +124,14 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
 
     const subscriptions = [
         store.onChange(({ cause, patientId }) => {
-            if (cause === 'queued') setTimeout(() => void request([patientId]), AFTER_A_WRITE);
+            if (cause === 'queued') void request([patientId]);
         }),
         socket.onFrame((frame) => {
-            if (frame.type === 'ready') void request(watched());
+            if (frame.type === 'ready' || frame.type === 'format.refused') {
+                const { format: server = RECORD_FORMAT } = frame;
+                socketMismatch = whichIsOutdated({ app: RECORD_FORMAT, server });
+                void request(watched());
+            }
             if (!('patientId' in frame) || !watched().includes(frame.patientId)) return;
             if (frame.type === 'link.revoked' && frame.professionalId === owner.id) {
                 deny(frame.patientId);
@@ -126,6 +153,10 @@ export function startSync(store: Store, socket: Socket, send: SendSync): Sync {
             };
         },
         now: () => request(watched()),
+        setRemindersPlanned: async (planned) => {
+            remindersPlanned = planned;
+            if (planned && owesReceipt) await request(watched());
+        },
         stop: () => {
             stopped = true;
             clearTimeout(timer);

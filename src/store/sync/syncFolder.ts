@@ -1,7 +1,10 @@
+import { encodeError } from 'domain/input/fieldError';
+import { FormatMismatch, RECORD_FORMAT } from 'domain/records/format';
 import { keyOf } from 'domain/records/keyOf';
 import { recordType, TYPE_NAMES } from 'domain/records/registry';
 import { resolveConflict } from 'domain/records/resolveConflict';
 import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
+import { isReadable } from 'domain/records/unknownParts';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
 import { readOutbox, type Unsent, WAITING_FOR_SOCKET, WAITING_FOR_SYNC } from '../outbox';
@@ -21,11 +24,12 @@ function fillRequest(waiting: Unsent[]): Unsent[] {
 }
 
 async function clearSent(run: RunSql, sent: Unsent[], { rejected }: SyncReply): Promise<void> {
+    if (!sent.length) return;
     const amongSent = 'position IN (SELECT value FROM json_each(?))';
     const positions = JSON.stringify(sent.map(({ position }) => position));
-    for (const { type, id, message } of rejected) {
+    for (const { type, id, ...error } of rejected) {
         const refuse = `UPDATE outbox SET refusal = ? WHERE id = ? AND type = ? AND ${amongSent}`;
-        await run(refuse, [message, id, type, positions]);
+        await run(refuse, [encodeError(error), id, type, positions]);
     }
     await run(`DELETE FROM outbox WHERE refusal IS NULL AND ${amongSent}`, [positions]);
 }
@@ -63,31 +67,44 @@ async function offerEverything(run: RunSql): Promise<void> {
 /** One request and its reply. Returns whether another is needed. */
 async function exchange(parts: StoreParts, send: SendSync, patientId: string): Promise<boolean> {
     const { database, changed } = parts;
-    const { since, epoch, loaded } = await readCursor(database.run, patientId);
+    const { since, epoch, loaded, stalled } = await readCursor(database.run, patientId);
     const condition = `patient = ? AND ${WAITING_FOR_SYNC}`;
     const waiting = await readOutbox(database.run, condition, [patientId], SYNC_BATCH.changes + 1);
-    const sent = fillRequest(waiting);
+    // A write made without knowing the folder's latest records could undo one of them.
+    const sent = stalled ? [] : fillRequest(waiting);
 
     const changes = sent.map(({ type, record, restored }) => ({ type, record, restored }));
-    const reply = await send(patientId, { since, epoch, changes, asStored: true });
+    const asStored = { format: RECORD_FORMAT };
+    const reply = await send(patientId, { since, epoch, changes, asStored, stalled });
     await parts.serverClock.setTo(reply.serverTime);
 
     if (epoch && reply.epoch !== epoch) {
         await database.transaction(async (run) => {
             if (parts.owner.role === 'patient') await offerEverything(run);
-            await writeCursor(run, patientId, { since: 0, epoch: reply.epoch, loaded });
+            await writeCursor(run, patientId, { since: 0, epoch: reply.epoch, loaded, stalled });
         });
         changed.emit({ patientId, types: TYPE_NAMES, cause: 'replaced' });
         return true;
     }
-    if (loaded && !sent.length && reply.until === since) return false;
+    if (!reply.changes.every(isReadable)) {
+        if (stalled) throw new FormatMismatch('app-outdated');
+        await writeCursor(database.run, patientId, {
+            since,
+            epoch: reply.epoch,
+            loaded,
+            stalled: true,
+        });
+        // The next request tells the server, and through it the care team.
+        return true;
+    }
+    if (loaded && !stalled && !sent.length && reply.until === since) return false;
 
     await database.transaction(async (run) => {
         await clearSent(run, sent, reply);
         await storePulled(run, patientId, reply);
         const reached = { since: reply.until, epoch: reply.epoch, loaded: loaded || !reply.more };
         const rewound = (await readCursor(run, patientId)).since !== since;
-        if (!rewound) await writeCursor(run, patientId, reached);
+        if (!rewound) await writeCursor(run, patientId, { ...reached, stalled: false });
     });
     changed.emit({ patientId, types: typesOf(sent), cause: 'sent' });
     const types = loaded ? typesOf(reply.changes) : TYPE_NAMES;
@@ -98,7 +115,7 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
         loaded &&
         parts.owner.role === 'patient' &&
         reply.changes.some(({ record }) => record.updatedBy !== patientId);
-    return reply.more || sent.length < waiting.length || owesReceipt;
+    return reply.more || stalled || sent.length < waiting.length || owesReceipt;
 }
 
 /** Sends a folder's waiting writes and pulls its changes. Stopping at any point loses nothing. */

@@ -1,3 +1,4 @@
+import { isEditable } from 'domain/records/unknownParts';
 import { createTrainer } from 'src/features/training/trainer';
 import { createFakeDevice } from 'test/fakes/device';
 
@@ -10,6 +11,11 @@ test('a phone keeps every record and every unsent write', async () => {
     expect(await changesIn('records')).toMatchObject(before.records);
     expect(await changesIn('outbox')).toMatchObject(before.outbox);
     expect(await store.outbox.count()).toEqual({ waiting: 6, refused: 0 });
+});
+
+test('nothing that 1.0.0 stored is taken for the work of a later release', async () => {
+    const { changesIn } = await upgradeDevice('phone');
+    expect((await changesIn('records')).filter((change) => !isEditable(change))).toEqual([]);
 });
 
 test('a phone derives the same doses, under the same ids', async () => {
