@@ -3,6 +3,7 @@ import { agendaModule } from './agenda/module';
 import { careLinksModule } from './care-links/module';
 import { clinicModule } from './clinic/module';
 import { recordRoutes } from './flat/routes';
+import { folderReadsModule } from './folder-reads/module';
 import { labelsModule } from './labels/module';
 import { medicinesModule } from './medicines/module';
 import { messagesModule } from './messages/module';
@@ -18,6 +19,7 @@ export const MODULES: ServerModule[] = [
     clinicModule,
     { routes: recordRoutes },
     { routes: syncRoute },
+    folderReadsModule,
     messagesModule,
     medicinesModule,
     labelsModule,

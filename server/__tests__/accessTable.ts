@@ -43,6 +43,7 @@ export const ROUTES = {
     'GET patients/:patientId/overview': CARE_TEAM,
     'POST patients/:patientId/reviews': CARE_TEAM,
 
+    'GET patients/:patientId/folder-reads': OWNER,
     'POST patients/:patientId/sync': FOLDER,
     'GET patients/:patientId/:type': FOLDER,
     'PUT patients/:patientId/:type/:recordId': FOLDER,

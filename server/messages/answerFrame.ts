@@ -4,6 +4,7 @@ import type { Message } from 'domain/messages/records';
 import { derivedId } from 'domain/records/derivedId';
 import type { Caller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
+import { recordRead } from 'server/folder-reads/folderReads';
 import { invalid, noAccess, notAllowed, Refusal } from 'server/http/refusal';
 import { type LockedFolder, mayOpen, withFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
@@ -59,6 +60,7 @@ function markRead(context: DataContext, caller: Caller, frame: Read): Promise<Me
         if (!mayOpen(caller, folder)) throw noAccess();
         const [message] = await readRecords(folder, 'messages', { ids: [messageId] });
         if (message?.recipientId !== caller.id) throw notAllowed();
+        if (caller.role === 'professional') await recordRead(folder, caller.id);
         return storeUnlessRepeat(folder, caller, { ...message, readAt: folder.now.toISOString() });
     });
 }
