@@ -8,7 +8,7 @@ import { hashPassword } from 'server/account/secrets';
 import { createUser, findUser } from 'server/account/users';
 import { grantAccess } from 'server/care-links/consent';
 import type { DataContext } from 'server/context';
-import { review, setWaiting } from 'server/patients/review';
+import { setReviewed } from 'server/patients/review';
 import { withFolder } from 'server/records/folder';
 import { storeChanges } from 'server/records/storeRows';
 import { folders } from 'server/records/tables';
@@ -85,9 +85,7 @@ async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): P
     const lastWritten = Math.max(...history.map(({ record }) => Date.parse(record.updatedAt)));
 
     await withFolder(context, patientId, async (folder) => {
-        const missedSoFar = { id: 'missed-doses', at: folder.now.toISOString() };
-        await review(folder, professionalId, { alerts: [missedSoFar], reviewed: true });
-        await setWaiting(folder, professionalId, false);
+        await setReviewed(folder, professionalId, true);
 
         const scenario = person.scenario?.(who, at).map((write) => sampleChange(who, write, at));
         await storeChanges(folder, scenario ?? []);

@@ -22,6 +22,8 @@ export type ServerFrame =
     | { type: 'format.refused'; format: number }
     | { type: 'pong' }
     | { type: 'folder.changed'; patientId: string }
+    /** For a professional: what the Patient List says of this patient has changed. */
+    | { type: 'patient.changed'; patientId: string }
     | { type: 'message.new'; message: Message }
     | { type: 'message.read'; message: Message }
     | { type: 'message.refused'; messageId: string; reason: string }

@@ -1,49 +1,58 @@
-import type { Reading } from 'domain/measurements/readings';
+import type { AddedMedicineFinding } from 'domain/safety/addedMedicines';
+import { SEVERITIES, type Severity } from 'domain/safety/detection';
+import type { MedicineChangeFinding } from 'domain/safety/medicineChanges';
+import type { MissedDosesFinding } from 'domain/safety/missedDoses';
+import type { NitrateClashFinding, NitrateUseFinding } from 'domain/safety/nitrates';
+import type { TrendFinding } from 'domain/safety/readingTrends';
 import type { TrainingConcern } from 'domain/training/concerns';
 
-/** Gravest first. */
-export const SEVERITIES = ['urgent', 'warning', 'notice'] as const;
-
-export type Severity = (typeof SEVERITIES)[number];
+import type { QuestionnaireFinding, ReadingFinding } from './findings';
 
 export type MedicineFinding =
-    /** `clashesWith` names the patient's other medicines that it should not simply join. */
-    | { kind: 'medicine-added'; medicineId: string; name: string; clashesWith: string[] }
-    | {
-          kind:
-              | 'medicine-stopped'
-              | 'medicine-paused'
-              | 'medicine-changed'
-              | 'medicine-deleted'
-              | 'medicine-conflict';
-          medicineId: string;
-          name: string;
-      };
+    | AddedMedicineFinding
+    | MedicineChangeFinding
+    | MissedDosesFinding
+    | NitrateUseFinding
+    | NitrateClashFinding;
 
-/** What one record gives the care team to look at. */
+/** All that the rules in `domain/safety` can find. */
 export type Finding =
-    | { kind: 'urgent-reading' | 'low-reading'; reading: Reading }
-    | { kind: 'urgent-answer'; title: string }
-    | TrainingConcern
-    | MedicineFinding;
+    ReadingFinding | TrendFinding | QuestionnaireFinding | TrainingConcern | MedicineFinding;
 
-/** These are counted when asked for. Reviewing one covers all that it counted up to its `at`. */
-type Tally = { kind: 'missed-doses'; date: string } | { kind: 'unread-messages' };
+/** What has since become of the record behind an urgent alert. */
+export type Retraction = 'corrected' | 'deleted';
 
-export type Alert = ((Finding & { recordId: string }) | Tally) & {
+export interface Review {
+    professionalId: string;
+    /** `null` for one from before the time of a review was kept. */
+    at: string | null;
+}
+
+/** This one is counted when asked for. Reviewing it covers the messages up to its `at`. */
+export const UNREAD_MESSAGES = 'unread-messages';
+
+export type Alert = ((Finding & { recordId: string }) | { kind: typeof UNREAD_MESSAGES }) & {
     id: string;
     severity: Severity;
+    since: string;
     at: string;
-    /** How many of this kind are waiting for the professional who asked. */
+    /** Rises each time that it comes back with something new. */
+    revision: number;
+    /** How many doses or messages it is about. Otherwise, how many of its kind are waiting. */
     count: number;
+    /** How many others of its kind are waiting for the professional who asked. */
+    more: number;
+    retracted: Retraction | null;
+    /** Of the whole care team. */
+    reviews: Review[];
 };
 
 export type AlertKind = Alert['kind'];
 
-export type TallyKind = Tally['kind'];
+function latestFirst(a: Alert, b: Alert): number {
+    return Number(b.at > a.at) - Number(b.at < a.at);
+}
 
-/** Among equally grave alerts, the latest comes first. */
 export function gravestFirst(a: Alert, b: Alert): number {
-    const graver = SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
-    return graver || Number(b.at > a.at) - Number(b.at < a.at);
+    return SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity) || latestFirst(a, b);
 }

@@ -1,78 +1,52 @@
-import { ALERT_SEVERITY, CLASH_SEVERITY, URGENT_SYMPTOMS } from 'domain/clinical/patients';
 import type { Reading } from 'domain/measurements/readings';
-import { urgencyOf } from 'domain/measurements/urgency';
-import { changeKind } from 'domain/medicines/changes';
-import type { Period } from 'domain/medicines/plan';
-import type { Medicine } from 'domain/medicines/records';
-import { outcomeOf } from 'domain/questionnaires/outcome';
-import type { Entry } from 'domain/records/registry';
-import { sessionConcerns } from 'domain/training/concerns';
+import type { Measurement } from 'domain/measurements/records';
+import { questionnaireOf } from 'domain/questionnaires/catalogue';
+import type { Answers } from 'domain/questionnaires/records';
+import { answersDetection, type AnswersFinding } from 'domain/safety/answers';
+import type { Detection } from 'domain/safety/detection';
+import { readingConcern, type ReadingFlag } from 'domain/safety/readings';
 
-import type { Finding, MedicineFinding, Severity } from './alert';
-
-/** What a record says by itself. Nearly all say nothing. */
-export function findingsIn({ type, record }: Entry): Finding[] {
-    switch (type) {
-        case 'measurements': {
-            const urgency = urgencyOf(record);
-            const reading = { kind: record.kind, values: record.values } as Reading;
-            return urgency ? [{ kind: `${urgency}-reading`, reading }] : [];
-        }
-        case 'answers': {
-            const { concern, title } = outcomeOf(record);
-            return concern ? [{ kind: 'urgent-answer', title }] : [];
-        }
-        case 'training-sessions':
-            return sessionConcerns(record);
-        default:
-            return [];
-    }
+/** Alerts from before the optional fields were added have none of them. */
+export interface ReadingFinding {
+    kind: 'urgent-reading' | 'high-reading' | 'low-reading';
+    reading: Reading;
+    flags?: ReadingFlag[];
 }
 
-export function isPrescribed({ createdBy, patientId }: Medicine): boolean {
-    return createdBy !== patientId;
+/** The same holds here. */
+export interface QuestionnaireFinding extends Partial<Omit<AnswersFinding, 'kind'>> {
+    kind: 'urgent-answer' | AnswersFinding['kind'];
+    title: string;
 }
 
-function patientsDoing(
-    medicine: Medicine,
-    { change }: Period,
-    clashesWith: string[],
-): MedicineFinding[] {
-    if (change.createdBy !== medicine.patientId) return [];
-    const named = { medicineId: medicine.id, name: medicine.name };
-    const kind = changeKind(change);
-    switch (kind) {
-        case 'added':
-        case 'restarted':
-            return [{ kind: 'medicine-added', ...named, clashesWith }];
-        case 'stopped':
-        case 'paused':
-            return [{ kind: `medicine-${kind}`, ...named }];
-        // A smaller dose or an earlier end date can amount to a stop.
-        case 'changed':
-            return isPrescribed(medicine) ? [{ kind: 'medicine-changed', ...named }] : [];
-        default:
-            return [];
-    }
-}
-
-/** What one change to a medicine says. `clashesWith` names the medicines that it interacts with. */
-export function findingsInPeriod(
-    medicine: Medicine,
-    period: Period,
-    clashesWith: string[],
-): MedicineFinding[] {
-    const findings = patientsDoing(medicine, period, clashesWith);
-    if (!period.conflict) return findings;
+export function detectInReading(measurement: Measurement): Detection<ReadingFinding>[] {
+    const concern = readingConcern(measurement);
+    if (!concern) return [];
+    const { severity, flags } = concern;
+    const direction = flags[0].startsWith('high') ? 'high' : 'low';
+    const kind = severity === 'urgent' ? 'urgent-reading' : (`${direction}-reading` as const);
+    const reading = { kind: measurement.kind, values: measurement.values } as Reading;
     return [
-        ...findings,
-        { kind: 'medicine-conflict', medicineId: medicine.id, name: medicine.name },
+        {
+            // With other figures it is another alert, which nobody has reviewed.
+            key: `${measurement.id}/${JSON.stringify({ kind, reading })}`,
+            severity,
+            at: measurement.takenAt,
+            recordId: measurement.id,
+            finding: { kind, reading, flags },
+        },
     ];
 }
 
-export function severityOf(finding: Finding): Severity {
-    if (finding.kind === 'medicine-added' && finding.clashesWith.length) return CLASH_SEVERITY;
-    const symptoms = finding.kind === 'training-symptoms' ? finding.symptoms : [];
-    if (symptoms.some((symptom) => URGENT_SYMPTOMS.includes(symptom))) return 'urgent';
-    return ALERT_SEVERITY[finding.kind];
+export function detectInAnswers(sheet: Answers): Detection<QuestionnaireFinding>[] {
+    const { finding, ...detection } = answersDetection(sheet);
+    const kind = detection.severity === 'urgent' ? 'urgent-answer' : finding.kind;
+    const { title } = questionnaireOf(sheet);
+    return [
+        {
+            ...detection,
+            evidence: [kind, ...finding.reasons],
+            finding: { ...finding, kind, title },
+        },
+    ];
 }

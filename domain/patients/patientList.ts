@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { id, instant } from 'domain/input/fields';
 import type { Message } from 'domain/messages/records';
+import { SEVERITIES, type Severity } from 'domain/safety/detection';
 import { daysBetween } from 'domain/time/calendar';
 
-import { type Alert, SEVERITIES } from './alert';
+import { type Alert, UNREAD_MESSAGES } from './alert';
 
 export interface ListedPatient {
     id: string;
@@ -15,9 +16,21 @@ export interface ListedPatient {
     lastSyncAt: string | null;
     /** The care team has changed something that no device of the patient's has fetched. */
     changeUndelivered: boolean;
+    /** The patient's app is too old to sync. */
+    appOutdated: boolean;
     /** Gravest first. The list holds one of each kind; a patient's overview holds the rest too. */
     alerts: Alert[];
+    /** How many alerts of each severity the professional who asked has yet to review. */
+    waiting: Record<Severity, number>;
 }
+
+export interface PatientOverview extends ListedPatient {
+    /** Those that the professional who asked reviewed last. */
+    reviewed: Alert[];
+}
+
+/** The most patients that one request for some of the list may name. */
+export const MOST_NAMED = 50;
 
 export interface InboxThread {
     patientId: string;
@@ -31,8 +44,9 @@ export const reviewRequest = z.object({
     alerts: z
         .array(
             z.object({
-                id: z.union([id, z.enum(['missed-doses', 'unread-messages'])]),
+                id: z.union([id, z.literal(UNREAD_MESSAGES)]),
                 at: instant,
+                revision: z.int32().optional(),
             }),
         )
         .min(1)
@@ -45,22 +59,23 @@ export type ReviewRequest = z.output<typeof reviewRequest>;
 
 const byName = new Intl.Collator('en', { numeric: true });
 
-function loadOf({ alerts }: ListedPatient): number[] {
-    return SEVERITIES.map((severity) =>
-        alerts.reduce((sum, alert) => (alert.severity === severity ? sum + alert.count : sum), 0),
-    );
-}
-
 /** Most urgent alerts first, then most warnings, then most notices, then by name. */
 export function inCallingOrder(patients: ListedPatient[]): ListedPatient[] {
-    return patients
-        .map((patient) => ({ patient, load: loadOf(patient) }))
-        .sort(
-            (a, b) =>
-                b.load.map((count, rank) => count - (a.load[rank] ?? 0)).find(Boolean) ??
-                byName.compare(a.patient.displayName, b.patient.displayName),
-        )
-        .map(({ patient }) => patient);
+    return [...patients].sort((a, b) => {
+        const deciding = SEVERITIES.find((severity) => a.waiting[severity] !== b.waiting[severity]);
+        return deciding
+            ? b.waiting[deciding] - a.waiting[deciding]
+            : byName.compare(a.displayName, b.displayName) || byName.compare(a.id, b.id);
+    });
+}
+
+/** The list after some of it was read again. A patient who was asked for and not given has left. */
+export function withRenewed(
+    list: ListedPatient[],
+    askedFor: string[],
+    renewed: ListedPatient[],
+): ListedPatient[] {
+    return inCallingOrder([...list.filter(({ id }) => !askedFor.includes(id)), ...renewed]);
 }
 
 /** The week of the heart event is week 1. */
@@ -68,11 +83,28 @@ export function recoveryWeek(eventDate: string, today: string): number {
     return Math.max(1, Math.floor(daysBetween(eventDate, today) / 7) + 1);
 }
 
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+    ø: 'o',
+    ł: 'l',
+    đ: 'd',
+    ð: 'd',
+    ħ: 'h',
+    ı: 'i',
+    ŧ: 't',
+    ŋ: 'n',
+    æ: 'ae',
+    œ: 'oe',
+    ß: 'ss',
+    þ: 'th',
+};
+
 const plain = (words: string): string =>
     words
-        .normalize('NFD')
+        .toLowerCase()
+        .normalize('NFKD')
         .replace(/[\u0300-\u036f'’]/g, '')
-        .toLowerCase();
+        .replace(/[^a-z]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 
 /** Finds "José O’Neill" by "oneill, jose": any order, case or accents. */
 export function withName<Named extends { displayName: string }>(

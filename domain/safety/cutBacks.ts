@@ -1,7 +1,10 @@
+import { dequal } from 'dequal';
+
 import { CORRECT_AS_NEEDED_WITHIN } from 'domain/clinical/safety';
 import { parseAmount } from 'domain/input/amount';
 import type { Identify } from 'domain/labels/identify';
 import { plannedDoses } from 'domain/medicines/doses';
+import { pauseFields, pausesOf, pausesOnlyIn } from 'domain/medicines/pauses';
 import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
 import type { Dosing, Regimen } from 'domain/medicines/regimen';
 import { dosingOn, isActive, slotsOn, stateOn } from 'domain/medicines/schedule';
@@ -27,7 +30,7 @@ const DAYS_COMPARED = 364;
 function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
     const { repeat, unit, strength } = dosing;
     const fromDate = 'firstDay' in repeat ? { ...repeat, firstDay: date } : repeat;
-    const unbroken = { startDate: date, endDate: null, pause: null, stops: [], steps: [] };
+    const unbroken = { startDate: date, endDate: null, ...pauseFields([]), stops: [], steps: [] };
     const alone = { ...regimen, ...unbroken, dosing: { ...dosing, repeat: fromDate } };
     const total = datesFrom(date, addDays(date, DAYS_COMPARED - 1))
         .flatMap((day) => slotsOn(alone, day))
@@ -40,6 +43,7 @@ function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
 /** Two tablets of 2.5 mg are no less than one of 5 mg. Without both strengths, the amounts decide. */
 function givesLess(before: Regimen, after: Regimen, date: string): boolean {
     const [was, is] = [dosingOn(before, date), dosingOn(after, date)];
+    if (dequal(was, is)) return false;
     const [amountBefore = 0, ...contentBefore] = yearsWorth(before, was, date);
     const [amountAfter = 0, ...contentAfter] = yearsWorth(after, is, date);
     // Sums of decimal amounts differ in their last digits.
@@ -51,11 +55,10 @@ function givesLess(before: Regimen, after: Regimen, date: string): boolean {
 
 /** Today, and each later date on which either regimen turns to something else. */
 function turningPoints(regimens: Regimen[], today: string): string[] {
-    const dates = regimens.flatMap(({ startDate, steps, pause }) => [
-        startDate,
-        pause?.from ?? today,
-        pause?.resumeOn ?? today,
-        ...steps.map(({ from }) => from),
+    const dates = regimens.flatMap((regimen) => [
+        regimen.startDate,
+        ...pausesOf(regimen).flatMap(({ from, resumeOn }) => [from, resumeOn ?? today]),
+        ...regimen.steps.map(({ from }) => from),
     ]);
     return [...new Set([today, ...dates.filter((date) => date > today)])];
 }
@@ -120,7 +123,8 @@ export function heartCutBack(
     const replaced = ingredients.every((one) => kept.includes(one)) ? null : 'replaced';
     const how = regimen ? (replaced ?? cutBackBetween(before, regimen, today)) : 'deleted';
     // Nobody corrects a slip with Stop or Pause.
-    const isMeant = regimen && (regimen.stops.length > 0 || regimen.pause !== null);
+    const isMeant =
+        regimen && (regimen.stops.length > 0 || pausesOnlyIn(regimen, before).length > 0);
     if (!how || (!isMeant && isOwnNewEntry(plan, now))) return null;
     return { how, isClot: groups.includes('clot') };
 }

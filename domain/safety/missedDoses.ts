@@ -24,7 +24,8 @@ export interface MissedDosesFinding {
     name: string;
     /** The day of the latest. */
     date: string;
-    missed: number;
+    /** How many were missed or skipped, and how many of those were skipped. */
+    count: number;
     skipped: number;
     reasons: SkipReason[];
     /** No dose was taken between them. */
@@ -123,7 +124,7 @@ export function detectMissedDoses(
                 medicineId: latest.taskId,
                 name: latest.title,
                 date: latest.date,
-                missed: all.length - skipped.length,
+                count: all.length,
                 skipped: skipped.length,
                 reasons: SKIP_REASONS.filter((one) => all.some((dose) => dose.skipReason === one)),
                 inARow: stretch.length === 1,

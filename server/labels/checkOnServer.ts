@@ -11,7 +11,10 @@ import { bundled } from './bundled/bundled';
 import { readImported } from './imported/readImported';
 
 /** Asks the database only when one of the medicines has an imported label. */
-async function sourceFor(database: Queries, medicines: DescribedMedicine[]): Promise<LabelSource> {
+export async function labelSourceFor(
+    database: Queries,
+    medicines: DescribedMedicine[],
+): Promise<LabelSource> {
     const labelSetIds = medicines.flatMap(({ labelSetId }) => labelSetId ?? []);
     const imported = await readImported(database, labelSetIds);
     return {
@@ -25,7 +28,7 @@ export async function checkOnServer(
     database: Queries,
     medicines: NamedMedicine[],
 ): Promise<Map<string, MedicineCheck>> {
-    return checkMedicines(medicines, await sourceFor(database, medicines));
+    return checkMedicines(medicines, await labelSourceFor(database, medicines));
 }
 
 /** Tells what is in any of `medicines`, as the app does. */
@@ -33,5 +36,5 @@ export async function identifyOnServer(
     database: Queries,
     medicines: DescribedMedicine[],
 ): Promise<Identify> {
-    return identifierFor(await sourceFor(database, medicines));
+    return identifierFor(await labelSourceFor(database, medicines));
 }

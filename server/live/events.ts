@@ -7,7 +7,7 @@ export const CHANNEL = 'mendbeat';
 
 /** News for the users in `to`, whichever process their sockets are on. */
 export type LiveEvent = { to: string[] } & (
-    | Extract<ServerFrame, { type: 'folder.changed' | 'link.revoked' }>
+    | Extract<ServerFrame, { type: 'folder.changed' | 'patient.changed' | 'link.revoked' }>
     /** By its id, because a message can be longer than a notification. */
     | { type: 'message.new' | 'message.read'; patientId: string; messageId: string }
     | { type: 'sign-in.ended' }

@@ -1,55 +1,68 @@
 import type { Profile } from 'domain/account/records';
-import { inCallingOrder, type ListedPatient, recoveryWeek } from 'domain/patients/patientList';
+import {
+    inCallingOrder,
+    type ListedPatient,
+    type PatientOverview,
+    recoveryWeek,
+} from 'domain/patients/patientList';
 import { localDate } from 'domain/time/zone';
 import type { DataContext } from 'server/context';
 
-import { readAlerts, type Watched } from './readAlerts';
+import { checkBeforeReading } from './checkByClock';
+import { readReviewed, readWaiting } from './readAlerts';
 
-interface Linked extends Watched {
-    displayName: string;
+interface Linked extends Pick<
+    ListedPatient,
+    'id' | 'displayName' | 'changeUndelivered' | 'appOutdated'
+> {
     lastSyncAt: Date | null;
-    changeUndelivered: boolean;
     profile: Profile | null;
 }
 
-const reviewedUntil = (kind: string): string => `(
-    SELECT max(until) FROM tally_reviews
-    WHERE patient_id = folders.patient_id AND professional_id = $1 AND kind = '${kind}')`;
-
 const LINKED = `
     SELECT users.id, display_name AS "displayName", last_sync_at AS "lastSyncAt",
-        plan_stamp > pulled_until AS "changeUndelivered", profiles.body AS profile,
-        ${reviewedUntil('missed-doses')} AS "dosesReviewed",
-        ${reviewedUntil('unread-messages')} AS "messagesReviewed"
+        plan_stamp > pulled_until AS "changeUndelivered", app_outdated AS "appOutdated",
+        profiles.body AS profile
     FROM folders JOIN users ON users.id = patient_id LEFT JOIN profiles USING (patient_id)
-    WHERE care_team @> ARRAY[$1::uuid] AND ($2::uuid IS NULL OR patient_id = $2)`;
+    WHERE care_team @> ARRAY[$1::uuid] AND ($2::uuid[] IS NULL OR patient_id = ANY ($2))`;
 
 /** An overview shows this many of a kind at a time. Reviewing them brings up the next. */
 const OVERVIEW_PER_KIND = 50;
 
-/** A professional's patients with the gravest alert of each kind, or `only` one with the rest too. */
+const MOST_REVIEWED = 200;
+
+/** A professional's patients, or `only` some of them, with the gravest alerts of each kind. */
 export async function listPatients(
     context: DataContext,
     professionalId: string,
-    only?: string,
+    only?: string[],
+    perKind = 1,
 ): Promise<ListedPatient[]> {
-    const now = context.clock.now();
-    const { rows: patients } = await context.database.$client.query<Linked>(LINKED, [
-        professionalId,
-        only,
-    ]);
-    const perKind = only ? OVERVIEW_PER_KIND : 1;
-    const alerts = await readAlerts({ ...context, professionalId, patients, perKind });
+    const { database, clock } = context;
+    const { rows } = await database.$client.query<Linked>(LINKED, [professionalId, only]);
+    const patientIds = rows.map(({ id }) => id);
+    await checkBeforeReading(context, patientIds);
+    const waitingFor = await readWaiting({ database, professionalId, patientIds }, perKind);
 
+    const now = clock.now();
     return inCallingOrder(
-        patients.map(({ id, displayName, lastSyncAt, changeUndelivered, profile }) => ({
-            id,
-            displayName,
+        rows.map(({ lastSyncAt, profile, ...patient }) => ({
+            ...patient,
             birthYear: profile?.birthYear ?? null,
             week: profile && recoveryWeek(profile.eventDate, localDate(now, profile.timeZone)),
             lastSyncAt: lastSyncAt?.toISOString() ?? null,
-            changeUndelivered,
-            alerts: alerts.get(id) ?? [],
+            ...waitingFor(patient.id),
         })),
     );
+}
+
+export async function readOverview(
+    context: DataContext,
+    professionalId: string,
+    patientId: string,
+): Promise<PatientOverview | undefined> {
+    const patientIds = [patientId];
+    const [patient] = await listPatients(context, professionalId, patientIds, OVERVIEW_PER_KIND);
+    const asked = { database: context.database, professionalId, patientIds };
+    return patient && { ...patient, reviewed: await readReviewed(asked, MOST_REVIEWED) };
 }

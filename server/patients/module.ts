@@ -1,6 +1,11 @@
 import type { ServerModule } from 'server/module';
 
+import { checkByClock } from './checkByClock';
 import { raiseAlerts } from './raiseAlerts';
 import { patientRoutes } from './routes';
 
-export const patientsModule: ServerModule = { routes: patientRoutes, afterWrite: raiseAlerts };
+export const patientsModule: ServerModule = {
+    routes: patientRoutes,
+    afterWrite: raiseAlerts,
+    job: checkByClock,
+};

@@ -1,101 +1,142 @@
-import { ALERT_SEVERITY } from 'domain/clinical/patients';
-import {
-    type Alert,
-    type Finding,
-    gravestFirst,
-    type Severity,
-    type TallyKind,
-} from 'domain/patients/alert';
-import { missedDoses } from 'server/agenda/missedDoses';
-import type { DataContext } from 'server/context';
+import { type Alert, type Finding, gravestFirst, UNREAD_MESSAGES } from 'domain/patients/alert';
+import type { ListedPatient } from 'domain/patients/patientList';
+import type { Database } from 'server/db/database';
 
 import { UNREAD_BY_PATIENT } from './inbox';
 
-/** A patient, with how far one professional has reviewed each tally. */
-export interface Watched {
-    id: string;
-    dosesReviewed: Date | null;
-    messagesReviewed: Date | null;
-}
-
-interface Asked extends DataContext {
+interface Asked {
+    database: Database;
     professionalId: string;
-    patients: Watched[];
-    /** The most to give of each kind, for each patient. */
-    perKind: number;
+    patientIds: string[];
 }
 
-type Found = [patientId: string, alert: Alert];
+export type Waiting = Pick<ListedPatient, 'alerts' | 'waiting'>;
+
+const COLUMNS = `id, record_id AS "recordId", severity, since, at, revision, retracted, reviews, finding`;
 
 /** The first test is what lets PostgreSQL use the partial index. */
-const WAITING = `waiting_for <> '{}' AND $1 = ANY (waiting_for) AND patient_id = wanted`;
+const IS_WAITING = `waiting_for <> '{}' AND $1 = ANY (waiting_for) AND patient_id = wanted`;
 
 // Each patient's alerts are counted from the index alone, and only the gravest are read whole.
-const RAISED = `
-    SELECT wanted AS "patientId", count, gravest.* FROM unnest($2::uuid[]) AS wanted,
-    LATERAL (SELECT kind, count(*)::int FROM alerts WHERE ${WAITING} GROUP BY kind) AS counted,
+const WAITING = `
+    SELECT wanted AS "patientId", total, urgent, warning, gravest.* FROM unnest($2::uuid[]) AS wanted,
     LATERAL (
-        SELECT id, record_id AS "recordId", severity, at, finding FROM alerts
-        WHERE ${WAITING} AND kind = counted.kind ORDER BY severity, at DESC LIMIT $3
+        SELECT kind, count(*)::int AS total,
+            count(*) FILTER (WHERE severity = 'urgent')::int AS urgent,
+            count(*) FILTER (WHERE severity = 'warning')::int AS warning
+        FROM alerts WHERE ${IS_WAITING} GROUP BY kind
+    ) AS counted,
+    LATERAL (
+        SELECT ${COLUMNS} FROM alerts
+        WHERE ${IS_WAITING} AND kind = counted.kind ORDER BY severity, at DESC LIMIT $3
     ) AS gravest`;
 
+const REVIEWED = `
+    SELECT ${COLUMNS} FROM alerts, jsonb_array_elements(reviews) AS review
+    WHERE patient_id = ANY ($2) AND review->>'professionalId' = $1
+    ORDER BY review->>'at' DESC NULLS LAST, at DESC, id LIMIT $3`;
+
 const UNREAD = `
-    SELECT patient_id AS "patientId", count, at FROM (${UNREAD_BY_PATIENT}) AS unread
-    JOIN unnest($2::uuid[], $3::timestamptz[]) AS watched (patient_id, reviewed) USING (patient_id)
-    WHERE at > coalesce(reviewed, '-infinity')`;
+    SELECT patient_id AS "patientId", count, at, coalesce(at <= until, false) AS "isReviewed",
+        reviewed_at AS "reviewedAt"
+    FROM (${UNREAD_BY_PATIENT}) AS unread LEFT JOIN LATERAL (
+        SELECT until, reviewed_at FROM tally_reviews
+        WHERE patient_id = unread.patient_id AND professional_id = $1::uuid ORDER BY until DESC LIMIT 1
+    ) AS review ON true
+    WHERE patient_id = ANY ($2)`;
 
-interface Counted {
-    patientId: string;
-    count: number;
-    at: Date;
-}
-
-interface Raised extends Counted {
-    id: string;
+interface Row extends Pick<Alert, 'id' | 'severity' | 'revision' | 'retracted' | 'reviews'> {
     recordId: string;
-    severity: Severity;
+    since: Date;
+    at: Date;
     finding: Finding;
 }
 
-async function raised({ database, professionalId, patients, perKind }: Asked): Promise<Found[]> {
-    const values = [professionalId, patients.map(({ id }) => id), perKind];
-    const { rows } = await database.$client.query<Raised>(RAISED, values);
-    return rows.map(({ patientId, finding, id, recordId, severity, at, count }) => [
+/** With the numbers of its kind that are waiting. */
+interface WaitingRow extends Row {
+    patientId: string;
+    total: number;
+    urgent: number;
+    warning: number;
+}
+
+interface UnreadRow {
+    patientId: string;
+    count: number;
+    at: Date;
+    isReviewed: boolean;
+    reviewedAt: Date | null;
+}
+
+function alertOf({ finding, since, at, ...row }: Row, total = 1): Alert {
+    const times = { since: since.toISOString(), at: at.toISOString() };
+    return { count: total, more: total - 1, ...finding, ...row, ...times };
+}
+
+async function readUnread(asked: Asked): Promise<{ patientId: string; alert: Alert }[]> {
+    const { database, professionalId, patientIds } = asked;
+    const { rows } = await database.$client.query<UnreadRow>(UNREAD, [professionalId, patientIds]);
+    return rows.map(({ patientId, count, at, isReviewed, reviewedAt }) => ({
         patientId,
-        { id, recordId, severity, at: at.toISOString(), count, ...finding },
-    ]);
-}
-
-function tally<Kind extends TallyKind>(kind: Kind, count: number, at: Date) {
-    return { kind, id: kind, severity: ALERT_SEVERITY[kind], at: at.toISOString(), count };
-}
-
-async function unread({ database, professionalId, patients }: Asked): Promise<Found[]> {
-    const { rows } = await database.$client.query<Counted>(UNREAD, [
-        professionalId,
-        patients.map(({ id }) => id),
-        patients.map(({ messagesReviewed }) => messagesReviewed),
-    ]);
-    return rows.map(({ patientId, count, at }) => [patientId, tally('unread-messages', count, at)]);
-}
-
-async function missed({ database, clock, patients }: Asked): Promise<Found[]> {
-    const wanted = patients.map(({ id, dosesReviewed }) => ({
-        patientId: id,
-        after: dosesReviewed,
+        alert: {
+            id: UNREAD_MESSAGES,
+            kind: UNREAD_MESSAGES,
+            severity: 'notice',
+            since: at.toISOString(),
+            at: at.toISOString(),
+            revision: 1,
+            count,
+            more: 0,
+            retracted: null,
+            reviews: isReviewed ? [{ professionalId, at: reviewedAt?.toISOString() ?? null }] : [],
+        },
     }));
-    const rows = await missedDoses(database, clock.now(), wanted);
-    return rows.map(({ patientId, count, lastMissedAt, date }) => [
-        patientId,
-        { date, ...tally('missed-doses', count, lastMissedAt) },
-    ]);
 }
 
-/** By patient, gravest first: the alerts that this professional has not reviewed. */
-export async function readAlerts(asked: Asked): Promise<Map<string, Alert[]>> {
-    const found = (await Promise.all([raised(asked), unread(asked), missed(asked)])).flat();
-    const byPatient = new Map(asked.patients.map(({ id }) => [id, [] as Alert[]]));
-    for (const [patientId, alert] of found) byPatient.get(patientId)?.push(alert);
-    for (const alerts of byPatient.values()) alerts.sort(gravestFirst);
-    return byPatient;
+/** Gives a look-up of what this professional has not reviewed, with `perKind` alerts of a kind at most. */
+export async function readWaiting(
+    asked: Asked,
+    perKind: number,
+): Promise<(patientId: string) => Waiting> {
+    const { database, professionalId, patientIds } = asked;
+    const [{ rows }, unread] = await Promise.all([
+        database.$client.query<WaitingRow>(WAITING, [professionalId, patientIds, perKind]),
+        readUnread(asked),
+    ]);
+
+    const byPatient = new Map<string, Waiting>();
+    function of(patientId: string): Waiting {
+        const found = byPatient.get(patientId) ?? {
+            alerts: [],
+            waiting: { urgent: 0, warning: 0, notice: 0 },
+        };
+        byPatient.set(patientId, found);
+        return found;
+    }
+    for (const { patientId, total, urgent, warning, ...row } of rows) {
+        const { alerts, waiting } = of(patientId);
+        if (!alerts.some(({ kind }) => kind === row.finding.kind)) {
+            waiting.urgent += urgent;
+            waiting.warning += warning;
+            waiting.notice += total - urgent - warning;
+        }
+        alerts.push(alertOf(row, total));
+    }
+    for (const { patientId, alert } of unread.filter((one) => !one.alert.reviews.length)) {
+        of(patientId).alerts.push(alert);
+        of(patientId).waiting.notice += 1;
+    }
+    for (const { alerts } of byPatient.values()) alerts.sort(gravestFirst);
+    return of;
+}
+
+/** The `most` alerts that this professional reviewed last, the latest first. */
+export async function readReviewed(asked: Asked, most: number): Promise<Alert[]> {
+    const { database, professionalId, patientIds } = asked;
+    const [{ rows }, unread] = await Promise.all([
+        database.$client.query<Row>(REVIEWED, [professionalId, patientIds, most]),
+        readUnread(asked),
+    ]);
+    const messages = unread.map(({ alert }) => alert).filter(({ reviews }) => reviews.length);
+    return [...messages, ...rows.map((row) => alertOf(row))];
 }

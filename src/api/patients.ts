@@ -1,13 +1,19 @@
-import type { InboxThread, ListedPatient, ReviewRequest } from 'domain/patients/patientList';
+import type {
+    InboxThread,
+    ListedPatient,
+    PatientOverview,
+    ReviewRequest,
+} from 'domain/patients/patientList';
 
 import type { Api } from './client';
 
-export async function getPatients(api: Api): Promise<ListedPatient[]> {
-    return (await api.get<{ patients: ListedPatient[] }>('patients')).data.patients;
+export async function getPatients(api: Api, only?: string[]): Promise<ListedPatient[]> {
+    const params = { only: only?.join() };
+    return (await api.get<{ patients: ListedPatient[] }>('patients', { params })).data.patients;
 }
 
-export async function getOverview(api: Api, patientId: string): Promise<ListedPatient> {
-    return (await api.get<ListedPatient>(`patients/${patientId}/overview`)).data;
+export async function getOverview(api: Api, patientId: string): Promise<PatientOverview> {
+    return (await api.get<PatientOverview>(`patients/${patientId}/overview`)).data;
 }
 
 export async function postReview(

@@ -1,5 +1,6 @@
 import account from './en/account.json';
 import agenda from './en/agenda.json';
+import alerts from './en/alerts.json';
 import allergies from './en/allergies.json';
 import auth from './en/auth.json';
 import careLinks from './en/care-links.json';
@@ -26,6 +27,7 @@ import treatment from './en/treatment.json';
 export const english = {
     account,
     agenda,
+    alerts,
     allergies,
     auth,
     'care-links': careLinks,

@@ -1,11 +1,17 @@
 import { recoveryWeek, withName } from '../patientList';
 
-const people = ['Sample José O’Neill', 'Sample Anne-Marie', 'Sample Patient A'].map(
-    (displayName) => ({ displayName }),
-);
+const people = [
+    'Sample José O’Neill',
+    'Sample Anne-Marie',
+    'Sample Patient A',
+    'Sample Søren Łoś-Weiß',
+].map((displayName) => ({ displayName }));
 
 test.each([
-    ['', [0, 1, 2]],
+    ['', [0, 1, 2, 3]],
+    ['soren', [3]],
+    ['SØREN', [3]],
+    ['los weiss', [3]],
     [' JOSE ', [0]],
     ["o'neill, josé", [0]],
     ['oneill', [0]],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
+import { seed } from 'test/support/seed';
 
 /** A patient linked to a nurse, with short ways to write the folder and read its alerts. */
 export async function linkedPatient(server, profile = {}, knownNurse?) {
@@ -36,6 +37,9 @@ export async function linkedPatient(server, profile = {}, knownNurse?) {
         measure: (kind, values, more = {}) =>
             save('measurements', { kind, values, takenAt: server.clock.now(), ...more }),
         alerts: async ({ api } = nurse) => bodyOf(await api.get(`${folder}/overview`)).alerts,
+        overview: async ({ api } = nurse) => bodyOf(await api.get(`${folder}/overview`)),
+        sync: (...writes) => seed(patient, patient.user.id, ...writes),
+        prescribe: ({ writes }) => seed(nurse, patient.user.id, ...writes),
         review: async (alerts, reviewed = true) =>
             bodyOf(await nurse.api.post(`${folder}/reviews`, { alerts, reviewed })),
     };

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function AlertList({ alerts }: Props): ReactNode {
-    const { t } = useTranslation('patients', { keyPrefix: 'overview' });
+    const { t } = useTranslation('alerts', { keyPrefix: 'review' });
     const name = useFolder().profile.displayName;
     const now = useNow();
     const toast = useToast();
@@ -24,19 +24,19 @@ export function AlertList({ alerts }: Props): ReactNode {
 
     const review = useCommand(async (seen: Alert[]) => {
         await setReviewed(seen, true);
-        const done = formatFacts(t('reviewed', { count: seen.length }), name);
+        const done = formatFacts(t('marked', { count: seen.length }), name);
         toast(done, { undo: () => setReviewed(seen, false) });
     });
 
     return (
         <Section
-            title={t('alerts')}
+            title={t('title')}
             aside={
                 alerts.length > 1 && (
                     <Button
                         kind="link"
                         compact
-                        label={t('reviewAll')}
+                        label={t('markAll')}
                         onPress={() => review.run(alerts)}
                     />
                 )
@@ -64,7 +64,11 @@ export function AlertList({ alerts }: Props): ReactNode {
                     key={alert.id}
                     alert={alert}
                     now={now}
-                    onReview={() => review.run([alert])}
+                    action={{
+                        label: t('mark'),
+                        icon: 'checkmark',
+                        onPress: () => review.run([alert]),
+                    }}
                 />
             ))}
         </Section>

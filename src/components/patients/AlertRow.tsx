@@ -1,52 +1,94 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Alert } from 'domain/patients/alert';
-import { Button, Icon, makeStyles, Row, useIsWide } from 'src/components/ui';
+import { localDate } from 'domain/time/zone';
+import { Button, Chip, type IconName, makeStyles, Row, Text, useIsWide } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { dayWords } from 'src/features/medicines/scheduleWords';
 import { alertPath } from 'src/features/patients/alertPath';
 import { useAlertWords } from 'src/features/patients/useAlertWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { formatDateTime, formatFacts } from 'src/locales/format';
 
 import { lookOf } from './alertLook';
+import { DeletedMedicineSheet } from './DeletedMedicineSheet';
 
 interface Props {
     alert: Alert;
     now: Date;
-    onReview: () => void;
+    /** A reviewed alert has no colour, so that those still waiting stand out. */
+    quiet?: boolean;
+    action: { label: string; icon: IconName; onPress: () => void };
 }
 
-export function AlertRow({ alert, now, onReview }: Props): ReactNode {
-    const { t } = useTranslation('patients');
+export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
+    const { t } = useTranslation('alerts');
     const styles = useStyles();
     const { zone } = useFolder();
     const router = useFolderRouter();
-    const words = useAlertWords();
     const wide = useIsWide();
-    const title = words.label(alert);
+    const nameOf = useAuthorName();
+    const [opened, setOpened] = useState(false);
 
-    const review = (
+    const today = localDate(now, zone);
+    const { label, facts = [] } = useAlertWords()(alert, today);
+    const firstDay = localDate(alert.since, zone);
+    const when = formatFacts(
+        t(`severity.${alert.severity}`),
+        formatDateTime(alert.at, zone, now),
+        firstDay < localDate(alert.at, zone) && t('since', { day: dayWords(firstDay, today) }),
+    );
+    const path = alertPath(alert);
+    const isDeletion = alert.kind === 'medicine-deleted';
+    const open = isDeletion ? () => setOpened(true) : path && (() => router.push(path));
+    const { icon, tone } = lookOf(alert);
+
+    const button = (
         <Button
-            kind={wide ? 'secondary' : 'link'}
+            kind={wide && !quiet ? 'secondary' : 'link'}
             compact
-            icon="checkmark"
-            label={t('overview.review')}
-            aria-label={t('overview.reviewOne', { alert: title })}
-            onPress={onReview}
+            {...action}
+            aria-label={t('review.named', { action: action.label, alert: label })}
         />
     );
     return (
         <View style={styles.alert}>
             <Row
-                {...lookOf(alert)}
-                title={title}
-                detail={words.detail(alert, zone, now)}
-                trailing={wide && <Icon name="chevron-forward" size="small" color="body" />}
-                action={wide && review}
-                onPress={() => router.push(alertPath(alert))}
-            />
-            {!wide && <View style={styles.below}>{review}</View>}
+                icon={icon}
+                tone={quiet ? 'neutral' : tone}
+                title={label}
+                action={wide && button}
+                onPress={open || undefined}
+            >
+                {facts.filter(Boolean).map((fact, place) => (
+                    <Text key={place} variant="caption" color="ink">
+                        {fact}
+                    </Text>
+                ))}
+                <Text variant="caption">{when}</Text>
+                {alert.reviews.map(({ professionalId, at }) => (
+                    <Text key={professionalId} variant="caption" color="success">
+                        {formatFacts(
+                            t('review.by', { name: nameOf(professionalId) }),
+                            at && formatDateTime(at, zone, now),
+                        )}
+                    </Text>
+                ))}
+                {alert.retracted && (
+                    <Chip icon="arrow-undo-outline" label={t(`retracted.${alert.retracted}`)} />
+                )}
+            </Row>
+            {!wide && <View style={styles.below}>{button}</View>}
+            {opened && isDeletion && (
+                <DeletedMedicineSheet
+                    deletion={alert}
+                    today={today}
+                    onClose={() => setOpened(false)}
+                />
+            )}
         </View>
     );
 }

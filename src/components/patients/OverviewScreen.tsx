@@ -5,8 +5,11 @@ import { Loaded, Screen } from 'src/components/ui';
 import { useOverview } from 'src/features/patients/usePatients';
 
 import { AlertList } from './AlertList';
+import { LatestFigures } from './LatestFigures';
 import { PatientFacts } from './PatientFacts';
+import { ReviewedAlerts } from './ReviewedAlerts';
 
+/** All that a call to the patient needs, on one page. */
 export function OverviewScreen(): ReactNode {
     const { t } = useTranslation('patients');
     return (
@@ -16,6 +19,8 @@ export function OverviewScreen(): ReactNode {
                     <>
                         <AlertList alerts={patient.alerts} />
                         <PatientFacts patient={patient} />
+                        <LatestFigures />
+                        <ReviewedAlerts alerts={patient.reviewed} />
                     </>
                 )}
             </Loaded>

@@ -1,13 +1,9 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ListedPatient } from 'domain/patients/patientList';
-import { Chip, Row, useIsWide } from 'src/components/ui';
-import { useAlertWords } from 'src/features/patients/useAlertWords';
-import { formatAgo, formatFacts } from 'src/locales/format';
+import { Chip, Row } from 'src/components/ui';
 
-import { lookOf } from './alertLook';
+import { useListing } from './useListing';
 
 interface Props {
     patient: ListedPatient;
@@ -15,30 +11,15 @@ interface Props {
 }
 
 export const PatientRow = memo(function PatientRow({ patient, now }: Props): ReactNode {
-    const { t } = useTranslation('patients');
-    const wide = useIsWide();
-    const words = useAlertWords();
-    const { id, displayName, birthYear, week, lastSyncAt, alerts } = patient;
-
-    const chips = alerts.map((alert) => {
-        const label = words.label(alert);
-        const more = 'recordId' in alert ? alert.count - 1 : 0;
-        const counted = more ? t('alert.andMore', { label, more }) : label;
-        return <Chip key={alert.id} {...lookOf(alert)} label={counted} />;
-    });
+    const { name, facts, chips, open } = useListing(patient, now);
     return (
         <Row
-            icon={wide ? 'person-outline' : undefined}
-            title={displayName || t('unnamed')}
-            detail={formatFacts(
-                birthYear !== null && t('born', { year: birthYear }),
-                week !== null && t('week', { week }),
-                lastSyncAt
-                    ? t('lastSynced', { ago: formatAgo(lastSyncAt, now) })
-                    : t('neverSynced'),
-            )}
-            trailing={chips.length > 0 && chips}
-            onPress={() => router.push(`/patients/${id}`)}
+            title={name}
+            detail={facts}
+            trailing={
+                chips.length > 0 && chips.map(({ id, ...chip }) => <Chip key={id} {...chip} />)
+            }
+            onPress={open}
         />
     );
 });

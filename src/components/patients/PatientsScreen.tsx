@@ -12,18 +12,23 @@ import {
     Loaded,
     Screen,
     useIsWide,
+    useTextScale,
 } from 'src/components/ui';
 import { useLargeText } from 'src/components/ui/useWindow';
 import { usePatients } from 'src/features/patients/usePatients';
 import { useNow } from 'src/features/records/useNow';
 
 import { PatientRow } from './PatientRow';
+import { PatientTableHead, PatientTableRow } from './PatientTable';
 import { PeopleList } from './PeopleList';
 
 export function PatientsScreen(): ReactNode {
     const { t } = useTranslation('patients');
     const wide = useIsWide();
     const cramped = useLargeText() && !wide;
+    // Larger text would not fit the table's lines.
+    const asTable = useTextScale() < 1.2 && wide;
+    const Listed = asTable ? PatientTableRow : PatientRow;
     const now = useNow();
     const query = usePatients();
     const [search, setSearch] = useState('');
@@ -80,7 +85,8 @@ export function PatientsScreen(): ReactNode {
                     <PeopleList
                         people={withName(patients, search)}
                         idOf={({ id }) => id}
-                        row={(patient) => <PatientRow patient={patient} now={now} />}
+                        head={asTable ? <PatientTableHead /> : undefined}
+                        row={(patient) => <Listed patient={patient} now={now} />}
                         empty={empty}
                         onRefresh={() => query.refetch()}
                     />

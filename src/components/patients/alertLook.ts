@@ -1,4 +1,5 @@
-import type { Alert, AlertKind, Severity } from 'domain/patients/alert';
+import type { Alert, AlertKind } from 'domain/patients/alert';
+import type { Severity } from 'domain/safety/detection';
 import type { IconName, Tone } from 'src/components/ui';
 
 const TONES: Record<Severity, Tone> = { urgent: 'urgent', warning: 'warning', notice: 'info' };
@@ -6,6 +7,14 @@ const TONES: Record<Severity, Tone> = { urgent: 'urgent', warning: 'warning', no
 const ICONS: Record<AlertKind, IconName> = {
     'urgent-reading': 'alert-circle',
     'urgent-answer': 'alert-circle',
+    'questionnaire-answered': 'clipboard-outline',
+    'high-reading': 'trending-up',
+    'weight-gain': 'scale-outline',
+    'high-average-pressure': 'trending-up',
+    'fast-at-rest': 'trending-up',
+    'smoking-again': 'flame-outline',
+    'nitrate-used': 'pulse-outline',
+    'nitrate-clash': 'alert-circle',
     'low-reading': 'trending-down',
     'training-symptoms': 'walk-outline',
     'training-above-zone': 'trending-up',

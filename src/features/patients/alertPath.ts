@@ -1,23 +1,32 @@
 import type { Alert } from 'domain/patients/alert';
-import type { Path } from 'src/features/navigation/path';
+import type { FolderPath } from 'src/features/navigation/path';
 
-/** Where in the patient's folder an alert's record is. */
-export function alertPath(alert: Alert): Path {
+/** Where in the patient's folder an alert's record is, unless it has been deleted. */
+export function alertPath(alert: Alert): FolderPath | undefined {
+    if (alert.retracted === 'deleted') return undefined;
     switch (alert.kind) {
         case 'urgent-reading':
+        case 'high-reading':
         case 'low-reading':
             return `/measurements/${alert.reading.kind}/${alert.recordId}`;
+        case 'weight-gain':
+            return '/measurements/weight';
+        case 'high-average-pressure':
+            return '/measurements/bp';
+        case 'fast-at-rest':
+            return '/health';
+        case 'smoking-again':
+            return '/measurements/smoking';
         case 'urgent-answer':
+        case 'questionnaire-answered':
             return `/questionnaires/${alert.recordId}`;
         case 'training-symptoms':
         case 'training-above-zone':
             return `/training/sessions/${alert.recordId}`;
-        case 'missed-doses':
-            return `/agenda?date=${alert.date}`;
         case 'unread-messages':
             return '/messages';
         case 'medicine-deleted':
-            return '/treatment';
+            return undefined;
         default:
             return `/medicines/${alert.medicineId}`;
     }

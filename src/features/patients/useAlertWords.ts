@@ -1,79 +1,100 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Reading } from 'domain/measurements/readings';
-import { urgencyOf } from 'domain/measurements/urgency';
 import type { Alert } from 'domain/patients/alert';
-import { localDate } from 'domain/time/zone';
-import { formatDateTime, formatFacts, formatList, formatRelativeDay } from 'src/locales/format';
+import type { QuestionnaireFinding, ReadingFinding } from 'domain/patients/findings';
+import { readingConcern } from 'domain/safety/readings';
+import { formatNumber } from 'src/locales/format';
 
 import { useReadingWords } from '../measurements/useReadingWords';
 import { useSessionWords } from '../training/useSessionWords';
+import { medicineAlertWords } from './medicineAlertWords';
+import { withReasons, type Wording } from './wording';
 
-interface AlertWords {
-    /** Short enough for a chip: "Blood pressure 185/112". */
-    label: (alert: Alert) => string;
-    /** Why, and when in the patient's zone. */
-    detail: (alert: Alert, zone: string, now: Date) => string;
-}
-
-/** The pulse on a cuff, where it is graver than the pressure beside it. */
-function pulseAtFault(reading: Reading): number | undefined {
-    if (reading.kind !== 'bp') return undefined;
-    const { pulse, ...values } = reading.values;
-    return urgencyOf({ kind: 'bp', values }) === urgencyOf(reading)
-        ? undefined
-        : (pulse ?? undefined);
-}
-
-export function useAlertWords(): AlertWords {
-    const { t } = useTranslation('patients');
+/** `today` is the patient's. Only the facts depend on it. */
+export function useAlertWords(): (alert: Alert, today?: string) => Wording {
+    const { t } = useTranslation('alerts');
     const readings = useReadingWords();
     const sessions = useSessionWords();
 
-    function label(alert: Alert): string {
-        if ('reading' in alert) {
-            const { reading } = alert;
-            const bpm = pulseAtFault(reading);
-            const [name, value] = [readings.name(reading), readings.parts(reading).figure];
-            return bpm ? t('alert.pulse', { bpm }) : t('alert.reading', { name, value });
-        }
-        if ('name' in alert) {
-            const clashes = 'clashesWith' in alert && alert.clashesWith.length > 0;
-            return t(clashes ? 'alert.medicine-clashes' : `alert.${alert.kind}`, {
-                name: alert.name,
-            });
-        }
-        if (alert.kind === 'training-above-zone') return sessions.concern(alert);
-        return t(`alert.${alert.kind}`, { count: alert.count });
+    function readingWords({ reading }: ReadingFinding): Wording {
+        const name = readings.name(reading);
+        const value =
+            reading.kind === 'lab' ? readings.value(reading) : readings.parts(reading).figure;
+        const pulse = reading.kind === 'bp' && reading.values.pulse;
+        const concern = readingConcern(reading);
+        return {
+            label: t(pulse ? 'reading.withPulse' : 'reading.plain', { name, value, pulse }),
+            facts: [concern && readings.concern(concern)],
+        };
     }
 
-    function why(alert: Exclude<Alert, { kind: 'missed-doses' }>): string {
+    function answerWords({
+        kind,
+        title,
+        reasons = [],
+        score,
+        freeText,
+    }: QuestionnaireFinding): Wording {
+        const why = reasons.map(
+            (reason) => reason !== 'highScore' && t(`answers.reason.${reason}`),
+        );
+        const points = score && t('answers.score', score);
+        const quote = freeText && t('quoted', { words: freeText });
+        if (kind === 'urgent-answer') {
+            return {
+                label: withReasons(t('answers.urgent'), why),
+                facts: [withReasons(title, [points]), quote],
+            };
+        }
+        const saysMore = points || reasons.length > 0;
+        return {
+            label: saysMore
+                ? withReasons(title, [points, ...why])
+                : t('answers.answered', { title }),
+            facts: [quote],
+        };
+    }
+
+    return (alert, today = alert.at.slice(0, 10)) => {
         switch (alert.kind) {
             case 'urgent-reading':
+            case 'high-reading':
             case 'low-reading':
-                return t(`why.${alert.kind}`);
+                return readingWords(alert);
+            case 'weight-gain': {
+                const gain = { kg: formatNumber(alert.gainKg), count: Math.max(1, alert.days) };
+                return {
+                    label: t('reading.weight-gain', gain),
+                    facts: [t('reading.weighs', { kg: formatNumber(alert.kg) })],
+                };
+            }
+            case 'high-average-pressure': {
+                const { systolic, diastolic, readings: count } = alert;
+                return {
+                    label: t('reading.average', { systolic, diastolic }),
+                    facts: [t('reading.averageOf', { count })],
+                };
+            }
+            case 'fast-at-rest':
+                return {
+                    label: t('reading.fast', { count: alert.days }),
+                    facts: [t('reading.latestRate', { bpm: alert.bpm })],
+                };
+            case 'smoking-again': {
+                const smoked = { count: alert.cigarettes, days: alert.smokeFreeDays };
+                return { label: t('reading.smoking'), facts: [t('reading.smoked', smoked)] };
+            }
             case 'urgent-answer':
-                return alert.title;
+            case 'questionnaire-answered':
+                return answerWords(alert);
             case 'training-symptoms':
-                return sessions.concern(alert);
+                return { label: t('training-symptoms'), facts: [sessions.concern(alert)] };
             case 'training-above-zone':
-                return t('why.training');
+                return { label: sessions.concern(alert), facts: [t('inTraining')] };
             case 'unread-messages':
-                return t('why.latestMessage');
-            case 'medicine-conflict':
-                return t('why.conflict');
+                return { label: t('unread', { count: alert.count }) };
             default:
-                return 'clashesWith' in alert && alert.clashesWith.length > 0
-                    ? t('why.clash', { names: formatList(alert.clashesWith) })
-                    : t('why.byPatient');
+                return medicineAlertWords(alert, today);
         }
-    }
-
-    return {
-        label,
-        detail: (alert, zone, now) =>
-            alert.kind === 'missed-doses'
-                ? t('why.latestDose', { day: formatRelativeDay(alert.date, localDate(now, zone)) })
-                : formatFacts(why(alert), formatDateTime(alert.at, zone, now)),
     };
 }

@@ -2,28 +2,38 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import type { ServerFrame } from 'domain/messages/frames';
 import type { Alert } from 'domain/patients/alert';
-import type { ListedPatient } from 'domain/patients/patientList';
+import {
+    type ListedPatient,
+    MOST_NAMED,
+    type PatientOverview,
+    withRenewed,
+} from 'domain/patients/patientList';
+import type { Api } from 'src/api/client';
 import { getOverview, getPatients, postReview } from 'src/api/patients';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
 
+import { changesTheList, patientIn } from './renewals';
 import { LIVE, useLiveQuery } from './useLiveQuery';
 
-function patientIn(frame: ServerFrame): string | undefined {
-    if ('message' in frame) return frame.message.patientId;
-    return 'patientId' in frame ? frame.patientId : undefined;
+async function updateList(
+    api: Api,
+    list: ListedPatient[],
+    ids: string[],
+): Promise<ListedPatient[]> {
+    return ids.length > MOST_NAMED
+        ? getPatients(api)
+        : withRenewed(list, ids, await getPatients(api, ids));
 }
-
-const isAboutAPatient = (frame: ServerFrame): boolean => patientIn(frame) !== undefined;
 
 export function usePatients(): UseQueryResult<ListedPatient[]> {
     const { api } = useSession();
     const patients = useLiveQuery({
         name: 'patients',
         read: () => getPatients(api),
-        staleAfter: isAboutAPatient,
+        staleAfter: changesTheList,
+        update: updateList,
     });
     const { refetch } = patients;
     useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -31,7 +41,7 @@ export function usePatients(): UseQueryResult<ListedPatient[]> {
 }
 
 /** The open folder's patient, with each of their alerts. */
-export function useOverview(): UseQueryResult<ListedPatient> {
+export function useOverview(): UseQueryResult<PatientOverview> {
     const { api } = useSession();
     const { patientId } = useFolder();
     return useLiveQuery({
@@ -46,8 +56,8 @@ export function useReview(): (alerts: Alert[], reviewed: boolean) => Promise<voi
     const { api, queries } = useSession();
     const { patientId } = useFolder();
     return async (alerts, reviewed) => {
-        const seen = alerts.map(({ id, at }) => ({ id, at }));
+        const seen = alerts.map(({ id, at, revision }) => ({ id, at, revision }));
         await postReview(api, patientId, { alerts: seen, reviewed });
-        await queries.invalidateQueries({ queryKey: [LIVE] });
+        await queries.invalidateQueries({ queryKey: [LIVE, `overview/${patientId}`] });
     };
 }

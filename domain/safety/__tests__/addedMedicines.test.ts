@@ -1,0 +1,60 @@
+import { checkMedicines } from 'domain/labels/checkMedicines';
+import { bundled } from 'server/labels/bundled/bundled';
+import { at, day } from 'test/support/agenda';
+
+import { detectAdditions } from '../addedMedicines';
+import { changed, entered, identify } from './enteredMedicine';
+
+/** What is raised when the patient adds `name` on the second day. */
+function adding(name, others = [], allergens = []) {
+    const plan = entered(name, 'patient', { startDate: day(1) });
+    const [{ severity, finding }] = detectAdditions(plan, {
+        plans: [plan, ...others],
+        allergies: allergens.map((substance) => ({ id: substance, substance, kind: 'allergy' })),
+        identify,
+        check: (plans) =>
+            checkMedicines(
+                plans.map(({ medicine }) => medicine),
+                bundled,
+            ),
+    });
+    return { severity, ...finding };
+}
+
+const stoppedAt = (plan, time) =>
+    changed(plan, { stops: [time.toISOString()] }, time, { by: 'nurse' });
+
+test.each([
+    ['Sildenafil', 'Nitroglycerin', 'urgent'],
+    ['Spironolactone', 'Ramipril', 'warning'],
+    ['Vitamin D', 'Ramipril', 'notice'],
+])('%s beside %s is %s', (name, other, severity) => {
+    const clashesWith = severity === 'notice' ? [] : [other];
+    expect(adding(name, [entered(other, 'nurse')])).toMatchObject({ severity, clashesWith });
+});
+
+test('an allergy is urgent', () => {
+    expect(adding('Amoxicillin', [], ['Penicillin', 'Latex'])).toMatchObject({
+        severity: 'urgent',
+        allergies: ['Penicillin'],
+    });
+});
+
+test('a name that could not be checked says so', () => {
+    expect(adding('Zzyzx drops')).toMatchObject({ severity: 'notice', understood: 'none' });
+});
+
+test('it is judged by the list that it joined, whatever became of that afterwards', () => {
+    const nitrate = entered('Nitroglycerin', 'nurse', { startDate: day(-60) });
+    expect(adding('Sildenafil', [stoppedAt(nitrate, at('12:00', -30))]).severity).toBe('notice');
+    expect(adding('Sildenafil', [stoppedAt(nitrate, at('12:00', 2))]).severity).toBe('urgent');
+});
+
+test.each([
+    ['nurse', 7, 'urgent'],
+    ['nurse', 8, 'notice'],
+    ['patient', 2, 'notice'],
+])('a nitrate that the %s adds on day %p makes it %s', (author, count, severity) => {
+    const nitrate = entered('Nitroglycerin', author, { startDate: day(count) });
+    expect(adding('Sildenafil', [nitrate]).severity).toBe(severity);
+});

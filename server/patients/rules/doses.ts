@@ -1,0 +1,152 @@
+import { eq } from 'drizzle-orm';
+
+import { logSpan, occurrencesOf } from 'domain/agenda/expand';
+import { OVERDUE_FROM, statusAt } from 'domain/agenda/status';
+import { LOOK_BACK } from 'domain/clinical/safety';
+import { currentRegimen, planOf } from 'domain/medicines/plan';
+import type { Assessment } from 'domain/patients/reconcile';
+import { detectMissedDoses } from 'domain/safety/missedDoses';
+import { AHEAD, FURTHEST_BACK } from 'server/agenda/generate';
+import { identifyOnServer } from 'server/labels/checkOnServer';
+import type { LockedFolder, StoredChange } from 'server/records/folder';
+import { readRecords } from 'server/records/readRecords';
+import { folders } from 'server/records/tables';
+
+import { assessHistory, type RuleFamily, versionsIn } from './family';
+
+/** A medicine whose doses have to be judged again, from this time on. */
+interface Touched {
+    medicineId: string;
+    at: string;
+}
+
+const TOPIC = 'doses/';
+
+/**
+ * The open doses that have become missed since a patient was last checked, and those that their phone
+ * has since synced without confirming. For a query that has `folders` and `alert_checks` in scope.
+ */
+export const NEWLY_MISSED = (now: string): string => `
+    SELECT task_id, due_at FROM open_occurrences WHERE patient_id = folders.patient_id
+        AND missed_at > coalesce(checked_at, '-infinity') AND missed_at <= ${now}
+    UNION ALL
+    SELECT task_id, due_at FROM open_occurrences WHERE patient_id = folders.patient_id
+        AND missed_at > coalesce(synced_at, '-infinity') AND missed_at <= last_sync_at`;
+
+const TOUCHED_BY_CLOCK = `
+    SELECT task_id AS "medicineId", min(due_at) AS at
+    FROM folders LEFT JOIN alert_checks USING (patient_id), LATERAL (${NEWLY_MISSED('$2')}) AS missed
+    WHERE patient_id = $1 GROUP BY task_id`;
+
+const LAST_ALERTS = `
+    SELECT record_id AS "medicineId", max(at) AS at FROM alerts
+    WHERE patient_id = $1 AND topic = ANY ($2) AND at >= $3 GROUP BY record_id`;
+
+async function readTouched(
+    { database, patientId }: LockedFolder,
+    query: { name: string; text: string },
+    ...values: unknown[]
+): Promise<Touched[]> {
+    const { rows } = await database.$client.query<{ medicineId: string; at: Date }>({
+        ...query,
+        values: [patientId, ...values],
+    });
+    return rows.map(({ medicineId, at }) => ({ medicineId, at: at.toISOString() }));
+}
+
+const dateAt = (ms: number): string => new Date(ms).toISOString().slice(0, 10);
+
+async function assessFrom(
+    folder: LockedFolder,
+    medicineId: string,
+    from: string,
+): Promise<Omit<Assessment, 'topic'>> {
+    const { database, patientId, now } = folder;
+    const first = dateAt(Math.min(Math.max(Date.parse(from), +now - FURTHEST_BACK), +now));
+    const last = dateAt(+now + AHEAD);
+    const [[medicine], regimens, logEntries, [synced]] = await Promise.all([
+        readRecords(folder, 'medicines', { ids: [medicineId] }),
+        readRecords(folder, 'regimens', { groupKey: medicineId }),
+        readRecords(folder, 'occurrences', { ...logSpan(first, last), groupKey: medicineId }),
+        database
+            .select({ at: folders.lastSyncAt })
+            .from(folders)
+            .where(eq(folders.patientId, patientId)),
+    ]);
+    if (!medicine) return { detections: [], deleted: true };
+
+    const plan = planOf(medicine, regimens);
+    const { dosing, zone } = currentRegimen(plan, now);
+    const identify = await identifyOnServer(database, [medicine]);
+    const { groups } = identify({ ...medicine, form: dosing.form });
+    const doses = occurrencesOf({ medicines: [plan], tasks: [], zone }, logEntries, first, last);
+    return {
+        detections: detectMissedDoses(doses, { groups, now, lastSyncAt: synced?.at ?? null }),
+        disproved: doses
+            .filter((dose) => dose.status === 'done' || statusAt(dose, now) === 'withdrawn')
+            .map(({ id }) => id),
+    };
+}
+
+async function assess(folder: LockedFolder, touched: Touched[]): Promise<Assessment[]> {
+    const assessments: Assessment[] = [];
+    for (const medicineId of new Set(touched.map((one) => one.medicineId))) {
+        const history = {
+            topic: TOPIC + medicineId,
+            changedAt: touched.filter((one) => one.medicineId === medicineId).map(({ at }) => at),
+            reach: LOOK_BACK,
+            assess: (from: string) => assessFrom(folder, medicineId, from),
+        };
+        assessments.push(...(await assessHistory(folder, history)));
+    }
+    return assessments;
+}
+
+function touchedByPlan(change: StoredChange): Touched[] {
+    const isRenamed = change.existing && !change.record.deleted;
+    return [
+        ...versionsIn(change, 'regimens').map(({ medicineId, from }) => ({ medicineId, at: from })),
+        ...versionsIn(change, 'medicines').map(({ id, createdAt }) => ({
+            medicineId: id,
+            at: isRenamed ? change.record.updatedAt : createdAt,
+        })),
+    ];
+}
+
+/** A confirmation can only clear an alert, and one that arrives in time cannot even do that. */
+async function touchedByAnswers(folder: LockedFolder, changes: StoredChange[]): Promise<Touched[]> {
+    const unconfirmed: Touched[] = [];
+    const confirmedLate: Touched[] = [];
+    for (const dose of changes.flatMap((change) => versionsIn(change, 'occurrences'))) {
+        if (dose.type !== 'dose' || dose.dose?.asNeeded) continue;
+        const touched = { medicineId: dose.taskId, at: dose.dueAt };
+        if (dose.status !== 'done') unconfirmed.push(touched);
+        else if (+folder.now - Date.parse(dose.dueAt) >= OVERDUE_FROM) confirmedLate.push(touched);
+    }
+    if (!confirmedLate.length) return unconfirmed;
+
+    const topics = [...new Set(confirmedLate.map(({ medicineId }) => TOPIC + medicineId))];
+    const [earliest] = confirmedLate.map(({ at }) => at).sort();
+    const alerted = await readTouched(
+        folder,
+        { name: 'last_dose_alerts', text: LAST_ALERTS },
+        topics,
+        earliest,
+    );
+    const mayClear = ({ medicineId, at }: Touched): boolean =>
+        alerted.some((last) => last.medicineId === medicineId && last.at >= at);
+    return [...unconfirmed, ...confirmedLate.filter(mayClear)];
+}
+
+export const doseRules: RuleFamily = {
+    afterChanges: async (folder, changes) =>
+        assess(folder, [
+            ...changes.flatMap(touchedByPlan),
+            ...(await touchedByAnswers(folder, changes)),
+        ]),
+    byClock: async (folder) =>
+        assess(
+            folder,
+            await readTouched(folder, { name: 'newly_missed', text: TOUCHED_BY_CLOCK }, folder.now),
+        ),
+};

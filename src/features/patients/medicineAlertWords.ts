@@ -1,0 +1,103 @@
+import type { MedicineFinding } from 'domain/patients/alert';
+import type { AddedMedicineFinding } from 'domain/safety/addedMedicines';
+import type { MedicineChangeFinding } from 'domain/safety/medicineChanges';
+import type { MissedDosesFinding } from 'domain/safety/missedDoses';
+import { isUrgentEpisode, type NitrateUseFinding } from 'domain/safety/nitrates';
+import { MINUTE } from 'domain/time/units';
+import { formatDuration, formatList } from 'src/locales/format';
+import { i18n } from 'src/locales/i18n';
+
+import { differencesBetween, reasonWords } from '../medicines/changeWords';
+import { strengthAndDosingWords } from '../medicines/scheduleWords';
+import { withReasons, type Wording } from './wording';
+
+const t = i18n.getFixedT(null, 'alerts');
+
+const timesWords = (times: number): string =>
+    t(`times.${(['once', 'twice'] as const)[times - 1] ?? 'more'}`, { times });
+
+const spanWords = (minutes: number): string => formatDuration(Math.max(1, minutes) * MINUTE);
+
+function missedDoses({
+    name,
+    count,
+    skipped,
+    reasons,
+    inARow,
+    unsynced,
+}: MissedDosesFinding): Wording {
+    const what = skipped
+        ? t(skipped < count ? 'doses.mixed' : 'doses.skipped', { name, times: timesWords(count) })
+        : t(inARow && count > 1 ? 'doses.missedInARow' : 'doses.missed', { name, count });
+    const why = reasons.map((reason) => reason !== 'other' && t(`doses.reason.${reason}`));
+    return { label: withReasons(what, why), facts: [unsynced && t('doses.unsynced')] };
+}
+
+function nitrateUse(finding: NitrateUseFinding): Wording {
+    const { name, uses, minutes, atRest, notGone, episodesInWeek: count } = finding;
+    if (count > 1 && !isUrgentEpisode(finding)) {
+        return { label: t('nitrate.frequent', { name, times: timesWords(count) }) };
+    }
+    const repeats = { name, times: timesWords(uses), span: spanWords(minutes) };
+    const what = uses > 1 ? t('nitrate.repeated', repeats) : t('nitrate.used', { name });
+    return {
+        label: withReasons(what, [atRest && t('nitrate.atRest'), notGone && t('nitrate.notGone')]),
+        facts: [count > 1 && t('nitrate.episodes', { count })],
+    };
+}
+
+function addition(finding: AddedMedicineFinding): Wording {
+    const { name, clashesWith, avoidWith = [], allergies = [], understood = 'whole' } = finding;
+    const listed = (key: 'allergies' | 'avoid' | 'clash', names: string[]): string | false =>
+        names.length > 0 && t(`medicine.${key}`, { names: formatList(names) });
+    return {
+        label: withReasons(t('medicine.medicine-added', { name }), [
+            allergies.length > 0 && t('medicine.allergy'),
+            clashesWith.length > 0 && t('medicine.interaction'),
+        ]),
+        facts: [
+            listed('allergies', allergies),
+            listed('avoid', avoidWith),
+            listed(
+                'clash',
+                clashesWith.filter((other) => !avoidWith.includes(other)),
+            ),
+            understood !== 'whole' && t(`medicine.understood.${understood}`),
+        ],
+    };
+}
+
+function change(finding: MedicineChangeFinding, today: string): Wording {
+    const { kind, how, name, newName, before, after } = finding;
+    const differences = before && after ? differencesBetween(before, after, today) : [];
+    return {
+        label: t(`medicine.${how ?? kind}`, { name, newName }),
+        facts: [
+            reasonWords(finding),
+            ...differences.map((difference) => t('medicine.difference', { ...difference })),
+            before &&
+                !differences.length &&
+                !newName &&
+                t('medicine.was', { dosing: strengthAndDosingWords(before.dosing) }),
+            kind === 'medicine-conflict' && t('medicine.conflict'),
+        ],
+    };
+}
+
+export function medicineAlertWords(finding: MedicineFinding, today: string): Wording {
+    switch (finding.kind) {
+        case 'missed-doses':
+            return missedDoses(finding);
+        case 'nitrate-used':
+            return nitrateUse(finding);
+        case 'nitrate-clash': {
+            const { first, second, minutesApart } = finding;
+            const label = t('nitrate.clash', { first, second, span: spanWords(minutesApart) });
+            return { label, facts: [t('nitrate.clashWhy')] };
+        }
+        case 'medicine-added':
+            return addition(finding);
+        default:
+            return change(finding, today);
+    }
+}
