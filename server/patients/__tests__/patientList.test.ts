@@ -1,3 +1,4 @@
+import { DAY } from 'domain/time/units';
 import { bodyOf, link, newAccount } from 'test/support/accounts';
 import { startTestServer } from 'test/support/server';
 
@@ -18,7 +19,7 @@ test('the list holds linked patients only, gravest first, with one alert of each
     );
     await linkedPatient(server, named('F'));
     await wrote.say('Hello');
-    await low.measure('hr', { bpm: 40 });
+    await low.measure('hr', { bpm: 42 });
     await low.measure('hr', { bpm: 41 });
     await urgent.measure('hr', { bpm: 121 });
     await left.patient.api.delete(`care-links/${left.careLink.id}`);
@@ -29,6 +30,30 @@ test('the list holds linked patients only, gravest first, with one alert of each
         { ...named('B'), alerts: [{ kind: 'unread-messages' }] },
         { ...named('A'), alerts: [] },
     ]);
+});
+
+test('three urgent readings come before one old urgent alert with three warnings of its kind', async () => {
+    const earlier = await linkedPatient(server, named('A'));
+    const now = await linkedPatient(server, named('B'), earlier.nurse);
+    const startedAt = new Date(server.clock.now() - 8 * DAY);
+    for (const symptom of ['chestPain', 'dizzy', 'dizzy', 'dizzy']) {
+        await earlier.save('training-sessions', { startedAt, symptoms: [symptom] });
+    }
+    for (const bpm of [130, 131, 132]) await now.measure('hr', { bpm });
+
+    expect(await listOf(earlier.nurse)).toMatchObject([
+        { ...named('B'), waiting: { urgent: 3, warning: 0, notice: 0 } },
+        { ...named('A'), waiting: { urgent: 1, warning: 3, notice: 0 } },
+    ]);
+});
+
+test('some of the list can be asked for, and never a patient who is not linked', async () => {
+    const { nurse } = await linkedPatient(server, named('A'));
+    const asked = [await linkedPatient(server, named('B'), nurse), await linkedPatient(server)];
+    const read = (only) => nurse.api.get('patients', { params: { only } });
+    const only = asked.map(({ patient }) => patient.user.id).join();
+    expect(bodyOf(await read(only)).patients).toMatchObject([named('B')]);
+    expect((await read('nobody')).status).toBe(422);
 });
 
 test('a patient who has not finished onboarding is listed without a week', async () => {
