@@ -7,25 +7,50 @@ import { localDate } from 'domain/time/zone';
 import { confirm } from './commands';
 import { UNANSWERED, type Occurrence } from './occurrence';
 
-export function recordUse(
+/** A dose with no time in the plan, yet to be confirmed: an as-needed use, or else an extra dose. */
+export function unplannedDose(
     id: string,
     { id: taskId, name, kind }: Medicine,
     { asNeeded, unit, strength, form }: Dosing,
-    now: Date,
+    at: Date,
     zone: string,
-): Write {
-    const use: Occurrence = {
+): Occurrence {
+    const dose = { amount: asNeeded?.amount ?? null, unit, strength, form, kind, asNeeded: true };
+    return {
         ...UNANSWERED,
         id,
         taskId,
         type: 'dose',
         title: name,
-        date: localDate(now, zone),
+        date: localDate(at, zone),
         timeZone: zone,
-        dueAt: now.toISOString(),
-        dose: { amount: asNeeded?.amount ?? null, unit, strength, form, kind, asNeeded: true },
+        dueAt: at.toISOString(),
+        dose: asNeeded ? dose : { ...dose, extra: true },
     };
-    return confirm(use, now);
+}
+
+/** One use, now, of the usual amount. */
+export function recordUse(
+    id: string,
+    medicine: Medicine,
+    dosing: Dosing,
+    now: Date,
+    zone: string,
+): Write {
+    return confirm(unplannedDose(id, medicine, dosing, now, zone), now);
+}
+
+const MOST_CHOICES = 3;
+
+/** The amounts to offer for a use. Of a wide range, only its ends. */
+export function amountChoices({ amount, upTo }: AsNeeded): (number | null)[] {
+    if (amount === null || upTo === undefined) return [amount];
+    const steps = Math.ceil(upTo - amount);
+    const below = Array.from(
+        { length: steps < MOST_CHOICES ? steps : 1 },
+        (_, step) => amount + step,
+    );
+    return [...below, upTo];
 }
 
 interface Usage {

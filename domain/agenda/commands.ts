@@ -37,6 +37,14 @@ export function confirmTakenAt(dose: Occurrence, takenAt: Date, now: Date): Writ
     return confirm(dose.dose?.asNeeded ? moved : dose, now, { doneAt });
 }
 
+/** The dose with the amount that was really taken. What the plan asked for is kept beside it. */
+export function withAmount(occurrence: Occurrence, amount: number | null): Occurrence {
+    if (!occurrence.dose) return occurrence;
+    const { plannedAmount = occurrence.dose.amount, ...dose } = occurrence.dose;
+    const differs = !dose.asNeeded && plannedAmount !== null && plannedAmount !== amount;
+    return { ...occurrence, dose: { ...dose, amount, ...(differs && { plannedAmount }) } };
+}
+
 /** Takes back the confirmations in `occurrence`, and none that this device has yet to hear of. */
 function withoutAnswer({ undone, confirmations }: Occurrence): Partial<Occurrence> {
     return { ...UNANSWERED, undone: [...undone, ...confirmations].sort().slice(-MAX_TAPS) };

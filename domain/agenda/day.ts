@@ -1,4 +1,7 @@
+import { localDate } from 'domain/time/zone';
+
 import type { Occurrence } from './occurrence';
+import { isOverdue } from './rareDoses';
 import { isDrug, isPlannedDrug, OVERDUE_FROM, type Status, statusAt } from './status';
 
 /** Medicines due together, or any other occurrence by itself. */
@@ -14,11 +17,20 @@ export function isCurrent(occurrence: Occurrence, now: Date): boolean {
     return !occurrence.dose?.asNeeded && waited >= 0 && waited < OVERDUE_FROM;
 }
 
+/** Of another day, but part of today: due within the last hours, overdue, or taken late today. */
+function reachesToday(occurrence: Occurrence, today: string, now: Date): boolean {
+    const { dose, doneAt, dueAt, timeZone } = occurrence;
+    const wasLate = dose && doneAt && Date.parse(doneAt) - Date.parse(dueAt) >= OVERDUE_FROM;
+    if (wasLate) return localDate(doneAt, timeZone) === today;
+    return isCurrent(occurrence, now) || isOverdue(occurrence, now);
+}
+
 /** A day's list. Today's begins with the medicines of this hour, last night's among them. */
 export function dayGroups(nearby: Occurrence[], date: string, today: string, now: Date): Group[] {
     const groups = new Map<string, Group>();
     for (const occurrence of nearby) {
-        if (occurrence.date !== date && !(date === today && isCurrent(occurrence, now))) continue;
+        if (occurrence.date !== date && !(date === today && reachesToday(occurrence, today, now)))
+            continue;
         const key = isPlannedDrug(occurrence) ? occurrence.dueAt : occurrence.id;
         const group = groups.get(key);
         // One tap never confirms two doses of one medicine.

@@ -1,14 +1,25 @@
 import { CONFIRM_WITHIN, EARLY_BEFORE, SHORTEST_GAP_SHARE } from 'domain/clinical/agenda';
+import { unusualAmount } from 'domain/medicines/editor/unusualAmount';
 import type { Dosing } from 'domain/medicines/regimen';
+import { amountsOf } from 'domain/medicines/schedule';
 
 import type { Occurrence } from './occurrence';
+import { isOverdue } from './rareDoses';
 import { isPlannedDrug, statusAt } from './status';
 
 const apart = (a: Date | string, b: Date | string): number =>
     Math.abs(new Date(a).getTime() - new Date(b).getTime());
 
 export function canConfirm(dose: Occurrence, now: Date): boolean {
-    return apart(dose.dueAt, now) <= CONFIRM_WITHIN;
+    return apart(dose.dueAt, now) <= CONFIRM_WITHIN || isOverdue(dose, now);
+}
+
+/** Whether the time and amount of a dose may be given, or put right after it was taken. */
+export function canRecord(dose: Occurrence, now: Date): boolean {
+    const [firstTap] = dose.confirmations;
+    return (
+        canConfirm(dose, now) || (firstTap !== undefined && apart(firstTap, now) <= CONFIRM_WITHIN)
+    );
 }
 
 export function isEarly(dose: Occurrence, takenAt: Date): boolean {
@@ -26,11 +37,13 @@ export function takenTooClose(
     nearby: Occurrence[],
 ): Occurrence | undefined {
     if (!isPlannedDrug(dose)) return undefined;
-    return othersOf(dose, nearby).find(
-        ({ dueAt, doneAt }) =>
-            doneAt !== null &&
-            apart(doneAt, takenAt) < apart(dueAt, dose.dueAt) * SHORTEST_GAP_SHARE,
-    );
+    return othersOf(dose, nearby).findLast((other) => {
+        // An extra dose has no planned gap, and this near it may have been the planned one.
+        const gap = other.dose?.extra
+            ? EARLY_BEFORE
+            : apart(other.dueAt, dose.dueAt) * SHORTEST_GAP_SHARE;
+        return other.doneAt !== null && apart(other.doneAt, takenAt) < gap;
+    });
 }
 
 /** The dose that a late one runs into: the latest whose time has come, or else the first ahead. */
@@ -46,6 +59,15 @@ export function followingDose(
 }
 
 /** False for a missed dose of a strength or an amount that has since been changed. */
-export function isPartOf({ dose }: Occurrence, { strength, slots }: Dosing): boolean {
-    return dose?.strength === strength && slots.some(({ amount }) => amount === dose.amount);
+export function isPartOf({ dose }: Occurrence, dosing: Dosing): boolean {
+    if (dose?.strength !== dosing.strength) return false;
+    return dose.amount === null || amountsOf(dosing).includes(dose.amount);
+}
+
+/** As in the editor, an amount such as 40 tablets is more likely a strength typed by mistake. */
+export function isUnusualAmount({ amount, ...pack }: NonNullable<Occurrence['dose']>): boolean {
+    const slots = [{ id: 0, time: '00:00', amount }];
+    return (
+        unusualAmount({ ...pack, slots, repeat: { kind: 'daily' }, asNeeded: null }) !== undefined
+    );
 }

@@ -88,6 +88,8 @@ export interface Occurrence extends OccurrenceFields {
     withdrawnAt?: string | null;
     /** How to take it, for as long as it is only planned. */
     instructions?: string;
+    /** Until when it can be taken late, if it is an open dose of a weekly or rarer medicine. */
+    lateUntil?: string;
 }
 
 export const UNANSWERED = {

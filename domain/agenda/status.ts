@@ -36,6 +36,11 @@ export function isOpen({ status, withdrawnAt }: Occurrence): boolean {
     return status === 'scheduled' && !withdrawnAt;
 }
 
+/** Neither confirmed nor skipped, whether or not it is still asked for. */
+export function isUnanswered({ status }: Occurrence): boolean {
+    return status === 'scheduled' || status === 'removed';
+}
+
 /** Open, and not yet missed. */
 export function isAhead(occurrence: Occurrence, now: Date): boolean {
     return isOpen(occurrence) && statusAt(occurrence, now) !== 'missed';

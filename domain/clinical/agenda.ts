@@ -18,3 +18,12 @@ export const SNOOZE_FOR = 15 * MINUTE;
 
 /** A supply that is still running out is mentioned once more, this many days before it ends. */
 export const LAST_REFILL_CALL_DAYS = 2;
+
+/** Once a pack is due to be replaced, it is mentioned this often until it expires. */
+export const EXPIRY_REMINDER_EVERY_DAYS = 7;
+
+/** The Agenda keeps asking after chest pain for this long from the use of a nitrate. */
+export const FOLLOW_CHEST_PAIN_FOR = HOUR;
+
+/** The Agenda says to call for this long after a nitrate met an erection medicine. */
+export const SHOW_NITRATE_CLASH_FOR = 4 * HOUR;

@@ -1,7 +1,11 @@
+import { checkTimeOf, latestNitrateUse } from 'domain/agenda/chestPain';
+import { takenTooClose } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen } from 'domain/agenda/status';
 import { FOLLOW_UP_AFTER } from 'domain/clinical/agenda';
+import { addDays, datesFrom } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
+import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 /** iOS keeps 64 waiting notifications, and not the soonest 64. */
 const MOST_WAITING = 60;
@@ -13,19 +17,25 @@ const FOLLOW_UPS_AHEAD = 3 * DAY;
 export type Snoozes = Record<string, string>;
 
 interface Refill {
+    kind: 'refill' | 'expiry';
     medicineId: string;
     name: string;
     at: string;
 }
 
-interface Shared {
-    kind: 'due' | 'follow-up' | 'snoozed';
+export interface SharedReminder {
+    kind: 'due' | 'follow-up' | 'snoozed' | 'overdue';
     at: string;
     occurrences: [Occurrence, ...Occurrence[]];
+    /** Doses of the same medicines that were taken only a short while before. */
+    justTaken: Occurrence[];
 }
 
 export type Reminder = { id: string } & (
-    Shared | ({ kind: 'refill' } & Refill) | { kind: 'open-app'; at: string }
+    | SharedReminder
+    | Refill
+    | { kind: 'chest-pain'; at: string; use: Occurrence }
+    | { kind: 'open-app'; at: string }
 );
 
 interface ReminderSources {
@@ -36,34 +46,58 @@ interface ReminderSources {
     knownUntil: string | null;
 }
 
-function timesFor(
-    { id, type, dueAt }: Occurrence,
-    snoozes: Snoozes,
-    now: Date,
-): [Shared['kind'], string][] {
-    const times: [Shared['kind'], string][] = [['due', dueAt]];
+type Timing = [SharedReminder['kind'], string];
+
+function timesFor({ id, type, dueAt }: Occurrence, snoozes: Snoozes, followsUp: boolean): Timing[] {
+    const times: Timing[] = [['due', dueAt]];
     const snoozedUntil = snoozes[id] ?? dueAt;
     if (snoozedUntil > dueAt) times.push(['snoozed', snoozedUntil]);
 
     const followUp = Date.parse(dueAt) + FOLLOW_UP_AFTER;
-    const isNear = followUp - now.getTime() <= FOLLOW_UPS_AHEAD;
-    if (type === 'dose' && isNear && Date.parse(snoozedUntil) < followUp) {
+    if (type === 'dose' && followsUp && Date.parse(snoozedUntil) < followUp) {
         times.push(['follow-up', new Date(followUp).toISOString()]);
     }
     return times;
 }
 
+/** At the dose's own time, on each later day on which it can still be taken. */
+function overdueTimes({ date, dueAt, timeZone, lateUntil }: Occurrence): Timing[] {
+    if (!lateUntil) return [];
+    return datesFrom(addDays(date, 1), localDate(lateUntil, timeZone))
+        .map((day) => instantAt(day, localTime(dueAt, timeZone), timeZone).toISOString())
+        .filter((at) => at < lateUntil)
+        .map((at) => ['overdue', at]);
+}
+
 function sharedReminders({ occurrences, snoozes }: ReminderSources, now: Date): Reminder[] {
-    const byId = new Map<string, Shared & { id: string }>();
+    const taken = occurrences.filter(({ status }) => status === 'done');
+    const byId = new Map<string, SharedReminder & { id: string }>();
     for (const occurrence of occurrences.filter(isOpen)) {
-        for (const [kind, at] of timesFor(occurrence, snoozes, now)) {
+        const dueAt = new Date(occurrence.dueAt);
+        const justTaken = takenTooClose(occurrence, dueAt, taken);
+        const isNear = +dueAt + FOLLOW_UP_AFTER - +now <= FOLLOW_UPS_AHEAD;
+        // Nobody is pressed to take a dose on top of the last.
+        const times = timesFor(occurrence, snoozes, isNear && !justTaken);
+        for (const [kind, at] of [...times, ...overdueTimes(occurrence)]) {
             const id = `${kind}/${at}`;
             const shared = byId.get(id);
-            if (shared) shared.occurrences.push(occurrence);
-            else byId.set(id, { id, kind, at, occurrences: [occurrence] });
+            byId.set(id, {
+                id,
+                kind,
+                at,
+                occurrences: shared ? [...shared.occurrences, occurrence] : [occurrence],
+                justTaken: (shared?.justTaken ?? []).concat(justTaken ?? []),
+            });
         }
     }
     return [...byId.values()];
+}
+
+function chestPainChecks(occurrences: Occurrence[]): Reminder[] {
+    const use = latestNitrateUse(occurrences);
+    if (!use || use.chestPain?.gone !== undefined) return [];
+    const at = checkTimeOf(use).toISOString();
+    return [{ id: `chest-pain/${at}`, kind: 'chest-pain', at, use }];
 }
 
 /**
@@ -73,10 +107,13 @@ function sharedReminders({ occurrences, snoozes }: ReminderSources, now: Date): 
 export function planReminders(sources: ReminderSources, now: Date): Reminder[] {
     const refills = sources.refills.map((refill): Reminder => ({
         ...refill,
-        id: `refill/${refill.medicineId}/${refill.at}`,
-        kind: 'refill',
+        id: `${refill.kind}/${refill.medicineId}/${refill.at}`,
     }));
-    const all = [...sharedReminders(sources, now), ...refills]
+    const all = [
+        ...chestPainChecks(sources.occurrences),
+        ...sharedReminders(sources, now),
+        ...refills,
+    ]
         .filter(({ at }) => sources.knownUntil === null || at < sources.knownUntil)
         .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 

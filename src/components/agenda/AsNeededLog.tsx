@@ -1,19 +1,18 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { recordUse, usageOf } from 'domain/agenda/asNeeded';
+import { usageOf } from 'domain/agenda/asNeeded';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import type { AsNeeded } from 'domain/medicines/regimen';
-import { Banner, Button, Column, Text, useCommand, useDialog } from 'src/components/ui';
+import { Banner, Column, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { readRecentUses, useRecentUses } from 'src/features/agenda/useRecentUses';
+import { useRecentUses } from 'src/features/agenda/useRecentUses';
+import { useClock } from 'src/features/agenda/useTravel';
 import { formatWhen } from 'src/features/agenda/words';
-import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatFacts } from 'src/locales/format';
 
-import { useSaveWithUndo } from './useSaveWithUndo';
+import { LogUse } from './LogUse';
 
 interface Props {
     plan: MedicinePlan;
@@ -28,57 +27,30 @@ export function AsNeededLog({ plan }: Props): ReactNode {
 }
 
 function Uses({ plan, limits, now }: Props & { limits: AsNeeded; now: Date }): ReactNode {
-    const { t } = useTranslation(['agenda', 'common']);
-    const { records, viewer, zone } = useFolder();
-    const router = useFolderRouter();
-    const dialog = useDialog();
-    const saveWithUndo = useSaveWithUndo();
-    const { medicine } = plan;
-    const worded = {
-        context: medicine.kind === 'drug' ? ('drug' as const) : undefined,
-        name: medicine.name,
-    };
-    const uses = useRecentUses(medicine.id).data;
-
-    // It is saved before the warning, so that nobody in pain has a question to answer first.
-    const log = useCommand(async () => {
-        const at = new Date();
-        const before = await readRecentUses(records, medicine.id);
-        const { atMaximum, waitUntil, isSameTap } = usageOf(before, limits, at);
-        if (isSameTap) return;
-        const use = recordUse(randomUUID(), medicine, currentRegimen(plan, at).dosing, at, zone);
-        await saveWithUndo([use], t('asNeeded.saved', worded));
-        if (!atMaximum && !waitUntil) return;
-        const wantsHelp = await dialog.confirm({
-            title: t(atMaximum ? 'asNeeded.overMaximum' : 'asNeeded.tooSoon'),
-            message: t('asNeeded.advice'),
-            confirm: t('asNeeded.getHelp'),
-            cancel: t('common:close'),
-        });
-        if (wantsHelp) router.push('/help');
-    });
+    const { t } = useTranslation('agenda');
+    const { viewer, zone } = useFolder();
+    const clock = useClock(now);
+    const uses = useRecentUses(plan.medicine.id).data;
+    const context = plan.medicine.kind === 'drug' ? 'drug' : undefined;
 
     const { lastAt, inLastDay, atMaximum, waitUntil } = usageOf(uses ?? [], limits, now);
-    const last = lastAt && t('asNeeded.last', { ...worded, when: formatWhen(lastAt, zone, now) });
+    const last =
+        lastAt && t('asNeeded.last', { context, when: formatWhen(lastAt, zone, now, clock) });
     const count = inLastDay > 1 && t('asNeeded.inLastDay', { count: inLastDay });
-    const wait = waitUntil && t('asNeeded.wait', { when: formatWhen(waitUntil, zone, now) });
+    const wait = waitUntil && t('asNeeded.wait', { when: formatWhen(waitUntil, zone, now, clock) });
     const limit = atMaximum ? t('asNeeded.atMaximum') : wait;
+    const limitBanner = limit && <Banner tone="warning" message={limit} />;
     return (
         <Column gap="sm">
             {uses && (
                 <Text variant="caption">
-                    {formatFacts(last ?? t('asNeeded.never', worded), count)}
+                    {formatFacts(last ?? t('asNeeded.never', { context }), count)}
                 </Text>
             )}
-            {limit && <Banner tone="warning" message={limit} />}
-            {viewer.role === 'patient' && (
-                <Button
-                    kind="secondary"
-                    icon="add"
-                    label={t('asNeeded.log', worded)}
-                    aria-label={t('asNeeded.logNamed', worded)}
-                    onPress={log.run}
-                />
+            {viewer.role === 'patient' ? (
+                <LogUse plan={plan} limits={limits} now={now} limitBanner={limitBanner} />
+            ) : (
+                limitBanner
             )}
         </Column>
     );

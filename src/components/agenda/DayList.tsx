@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dayGroups, type Group, isCurrent } from 'domain/agenda/day';
+import { asGroup, dayGroups, type Group, isCurrent } from 'domain/agenda/day';
 import { canConfirm } from 'domain/agenda/doseChecks';
-import type { Occurrence } from 'domain/agenda/occurrence';
-import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
+import type { DoseContext } from 'domain/agenda/doseSafety';
+import { isOverdue } from 'domain/agenda/rareDoses';
+import { isDrug, statusAt } from 'domain/agenda/status';
 import { localDate } from 'domain/time/zone';
 import { Column, Loaded, Row } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { dosesPath } from 'src/features/agenda/paths';
-import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
-import { useAwayZone } from 'src/features/agenda/useTravel';
+import { cautionNote } from 'src/features/agenda/safetyWords';
+import { useDoseContext } from 'src/features/agenda/useDoseContext';
+import { useClock } from 'src/features/agenda/useTravel';
+import { doseDetail, dueWords } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { formatTime } from 'src/locales/format';
 
 import { DayRow } from './DayRow';
 import { DoseCard, DoseRows } from './DoseCard';
 import { EmptyDay } from './EmptyDay';
+import { SafetyNotices } from './safety/SafetyNotices';
 import { TakeButton } from './TakeButton';
 
 interface Props {
@@ -29,60 +32,62 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
-    const occurrences = useOccurrencesAround(date);
-    const awayZone = useAwayZone(now);
+    const read = useDoseContext(date, now);
+    const clock = useClock(now);
     const today = localDate(now, zone);
     const isPatient = viewer.role === 'patient';
+    const isToDo = isPatient && date === today;
 
-    function timeOf(group: Group): string {
-        const [{ dueAt, timeZone }] = group;
-        const time = formatTime(dueAt, timeZone);
-        const here = formatTime(dueAt, awayZone ?? zone);
-        return isPatient && here !== time && group.some(isOpen)
-            ? t('timeHere', { time, here })
-            : time;
-    }
-
-    function entry(group: Group, nearby: Occurrence[]): ReactNode {
+    function entry(group: Group, context: DoseContext): ReactNode {
         const [first] = group;
-        const shared = { time: timeOf(group), now };
-        return group.length > 1 || (first.dose && isCurrent(first, now)) ? (
+        const shared = { time: dueWords(first, date, clock), now };
+        const isCard =
+            group.length > 1 || (first.dose && isCurrent(first, now)) || isOverdue(first, now);
+        return isCard ? (
             <DoseCard key={first.id} doses={group} {...shared}>
-                <DoseRows doses={group} now={now} />
-                {isPatient && <TakeButton doses={group} nearby={nearby} now={now} />}
+                <DoseRows doses={group} context={context} clock={clock} />
+                {isPatient && <TakeButton doses={group} context={context} />}
             </DoseCard>
         ) : (
-            <DayRow key={first.id} occurrence={first} {...shared} />
+            <DayRow
+                key={first.id}
+                occurrence={first}
+                detail={doseDetail(first, clock)}
+                caution={cautionNote(first, context, clock)}
+                {...shared}
+            />
         );
     }
 
-    function leftFromYesterday(nearby: Occurrence[]): ReactNode {
-        const left = nearby
-            .filter((dose) => dose.date < today && isDrug(dose) && canConfirm(dose, now))
-            .filter((dose) => statusAt(dose, now) === 'missed');
-        const [first, ...rest] = left;
-        if (!first) return null;
-        const together = rest.every(({ dueAt }) => dueAt === first.dueAt);
+    function leftFromYesterday({ nearby }: DoseContext): ReactNode {
+        const left = asGroup(
+            nearby
+                .filter((dose) => dose.date < today && isDrug(dose) && canConfirm(dose, now))
+                .filter((dose) => statusAt(dose, now) === 'missed' && !isOverdue(dose, now)),
+        );
+        if (!left) return null;
+        const together = left.every(({ dueAt }) => dueAt === left[0].dueAt);
         return (
             <Row
                 icon="alert-circle-outline"
                 tone="warning"
                 title={t('unconfirmedYesterday', { count: left.length })}
                 onPress={() =>
-                    together ? router.push(dosesPath([first, ...rest])) : onDateChange(first.date)
+                    together ? router.push(dosesPath(left)) : onDateChange(left[0].date)
                 }
             />
         );
     }
 
     return (
-        <Loaded query={occurrences}>
-            {(nearby) => {
-                const groups = dayGroups(nearby, date, today, now);
+        <Loaded query={read}>
+            {(context) => {
+                const groups = dayGroups(context.nearby, date, today, now);
                 return (
                     <Column gap="sm">
-                        {groups.map((group) => entry(group, nearby))}
-                        {isPatient && date === today && leftFromYesterday(nearby)}
+                        {isToDo && <SafetyNotices context={context} />}
+                        {groups.map((group) => entry(group, context))}
+                        {isToDo && leftFromYesterday(context)}
                         {groups.length === 0 && <EmptyDay />}
                     </Column>
                 );

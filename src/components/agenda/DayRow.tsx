@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
@@ -9,7 +10,7 @@ import { useFolder } from 'src/context/folder';
 import { doingPath, occurrencePath } from 'src/features/agenda/paths';
 import { useLoggedReading } from 'src/features/agenda/useLoggedReading';
 import { useTasks } from 'src/features/agenda/useOccurrences';
-import { doseDetail, statusLabel } from 'src/features/agenda/words';
+import { occurrenceTitle, statusLabel } from 'src/features/agenda/words';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatFacts } from 'src/locales/format';
@@ -19,11 +20,19 @@ import { OccurrenceRow } from './OccurrenceRow';
 interface Props {
     occurrence: Occurrence;
     time: string;
+    detail: string;
+    caution: string | undefined;
     now: Date;
 }
 
 /** A task, or a dose that stands alone. When a tap goes straight to a logger, a button leads to the task. */
-export function DayRow({ occurrence, time, now }: Props): ReactNode {
+export const DayRow = memo(function DayRow({
+    occurrence,
+    time,
+    detail,
+    caution,
+    now,
+}: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
@@ -42,19 +51,20 @@ export function DayRow({ occurrence, time, now }: Props): ReactNode {
             detail={formatFacts(
                 time,
                 isAhead && statusLabel(status, false),
-                reading ? readingWords.value(reading) : doseDetail(occurrence),
+                reading ? readingWords.value(reading) : detail,
             )}
             status={isAhead ? undefined : status}
+            caution={caution}
             path={path}
             action={
                 path !== page && (
                     <IconButton
                         icon="ellipsis-horizontal"
-                        label={t('task.options', { title: occurrence.title })}
+                        label={t('task.options', { title: occurrenceTitle(occurrence) })}
                         onPress={() => router.push(page)}
                     />
                 )
             }
         />
     );
-}
+}, dequal);

@@ -3,39 +3,67 @@ import { useTranslation } from 'react-i18next';
 
 import type { Group } from 'domain/agenda/day';
 import { canConfirm, isEarly } from 'domain/agenda/doseChecks';
+import {
+    adviceFor,
+    cautionFor,
+    clashAt,
+    type DoseContext,
+    mustKeepFrom,
+} from 'domain/agenda/doseSafety';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen, statusAt } from 'domain/agenda/status';
 import { SnoozeButton } from 'src/components/reminders/SnoozeButton';
 import { Button, useCommand } from 'src/components/ui';
 import { wordedFor } from 'src/features/agenda/words';
+import { formatList } from 'src/locales/format';
 
 import { SkipSheet } from './SkipSheet';
-import { TakenAtSheet } from './TakenAtSheet';
+import { TakenSheet } from './TakenSheet';
 import { useConfirm } from './useConfirm';
 
 interface Props {
     doses: Group;
-    nearby: Occurrence[];
-    now: Date;
+    context: DoseContext;
     onDone: () => void;
 }
 
 /** The answers that a patient can give for doses that have none yet. */
-export function DoseActions({ doses, nearby, now, onDone }: Props): ReactNode {
+export function DoseActions({ doses, context, onDone }: Props): ReactNode {
     const { t } = useTranslation('agenda');
+    const { now } = context;
     const confirm = useConfirm();
     const [sheet, setSheet] = useState<'earlier' | 'skip'>();
+    const closeSheet = (): void => setSheet(undefined);
+
+    // The main button never takes a dose that the screen advises against.
     const open = doses.filter(isOpen);
-    const takeNow = useCommand(async () => (await confirm(open, nearby)) && onDone());
+    const advisable = open.filter(
+        (dose) => !cautionFor(dose, context) && adviceFor(dose, context) !== 'leave',
+    );
+    const offered = advisable.length ? advisable : open;
+
+    /** After a dangerous pair the screen stays, to say whom to call. */
+    function finish(taken: Occurrence[], takenAt: Date): void {
+        if (taken.some((dose) => clashAt(dose, takenAt, context))) closeSheet();
+        else onDone();
+    }
+    const takeNow = useCommand(async () => {
+        if (await confirm(offered, mustKeepFrom(offered, context))) finish(offered, new Date());
+    });
 
     const inReach = canConfirm(doses[0], now);
-    const closing = { onClose: () => setSheet(undefined), onSaved: onDone };
+    const names = formatList(offered.map(({ title }) => title));
     return (
         <>
             {inReach && open.length > 0 && (
                 <Button
+                    kind={advisable.length ? 'primary' : 'secondary'}
                     icon="checkmark"
-                    label={t('take.now', wordedFor(open))}
+                    label={
+                        offered.length < open.length
+                            ? t('take.nowOnly', { names })
+                            : t('take.now', wordedFor(open))
+                    }
                     onPress={takeNow.run}
                 />
             )}
@@ -57,8 +85,22 @@ export function DoseActions({ doses, nearby, now, onDone }: Props): ReactNode {
                     onPress={() => setSheet('skip')}
                 />
             )}
-            {sheet === 'earlier' && <TakenAtSheet doses={doses} nearby={nearby} {...closing} />}
-            {sheet === 'skip' && <SkipSheet occurrences={open} {...closing} />}
+            {sheet === 'earlier' && (
+                <TakenSheet
+                    doses={doses}
+                    context={context}
+                    onClose={closeSheet}
+                    onSaved={(takenAt) => finish(doses, takenAt)}
+                />
+            )}
+            {sheet === 'skip' && (
+                <SkipSheet
+                    occurrences={open}
+                    context={context}
+                    onClose={closeSheet}
+                    onSaved={onDone}
+                />
+            )}
         </>
     );
 }

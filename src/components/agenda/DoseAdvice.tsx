@@ -1,36 +1,56 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { asGroup, type Group } from 'domain/agenda/day';
+import type { Group } from 'domain/agenda/day';
 import { canConfirm } from 'domain/agenda/doseChecks';
-import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
+import { callsToday, cautionFor, type DoseContext } from 'domain/agenda/doseSafety';
+import { isOpen, isUnanswered } from 'domain/agenda/status';
 import { Banner } from 'src/components/ui';
 import { wordedFor } from 'src/features/agenda/words';
 
-import { LateAdvice } from './LateAdvice';
+import { CallTodayBanner } from './safety/CallTodayBanner';
+import { CautionBanner } from './safety/CautionBanner';
+import { ClashBanner } from './safety/ClashBanner';
+import { MissedDoseAdvice } from './safety/MissedDoseAdvice';
 
 interface Props {
     doses: Group;
-    now: Date;
+    context: DoseContext;
 }
 
-/** What to know before answering for doses that are not simply due. */
-export function DoseAdvice({ doses, now }: Props): ReactNode {
+/** What the patient should know about doses that are not simply due or taken. */
+export function DoseAdvice({ doses, context }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    if (!canConfirm(doses[0], now)) {
-        const isAhead = statusAt(doses[0], now) === 'scheduled';
-        return <Banner message={t(isAhead ? 'dose.notYet' : 'take.tooLate.message')} />;
+    const { now } = context;
+    const unanswered = doses.filter(isUnanswered);
+    if (!doses.some((dose) => canConfirm(dose, now))) {
+        const isAhead = new Date(doses[0].dueAt) > now;
+        return (
+            unanswered.length > 0 && (
+                <Banner message={t(isAhead ? 'dose.notYet' : 'take.tooLate.message')} />
+            )
+        );
     }
-    const withdrawn = doses
+    const withdrawn = unanswered
         .filter((dose) => !isOpen(dose))
         .map((dose) => t('dose.withdrawn', { ...wordedFor([dose]), name: dose.title }));
-    const late = asGroup(
-        doses.filter((dose) => isDrug(dose) && isOpen(dose) && statusAt(dose, now) === 'missed'),
+    const calls = callsToday(context).filter(({ dose }) =>
+        doses.some(({ taskId }) => taskId === dose.taskId),
     );
     return (
         <>
+            <ClashBanner doses={doses} context={context} />
             {withdrawn.length > 0 && <Banner tone="warning" message={withdrawn.join('\n')} />}
-            {late && <LateAdvice doses={late} now={now} />}
+            {doses.map((dose) => (
+                <CautionBanner
+                    key={dose.id}
+                    dose={dose}
+                    caution={cautionFor(dose, context)}
+                    now={now}
+                />
+            ))}
+            <CallTodayBanner calls={calls} />
+            <MissedDoseAdvice doses={doses} context={context} />
         </>
     );
 }

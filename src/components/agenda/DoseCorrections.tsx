@@ -1,30 +1,30 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canConfirm } from 'domain/agenda/doseChecks';
+import { canRecord } from 'domain/agenda/doseChecks';
+import type { DoseContext } from 'domain/agenda/doseSafety';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useReopenOccurrence } from 'src/features/agenda/useOccurrenceWrites';
 import { wordedFor } from 'src/features/agenda/words';
 
-import { TakenAtSheet } from './TakenAtSheet';
+import { TakenSheet } from './TakenSheet';
 
 interface Props {
     dose: Occurrence;
-    nearby: Occurrence[];
-    now: Date;
+    context: DoseContext;
     /** Without its confirmation a dose may be in no plan, so the screen has to close. */
     onGone: () => void;
 }
 
 /** Puts right a dose that was confirmed or skipped by mistake. */
-export function DoseCorrections({ dose, nearby, now, onGone }: Props): ReactNode {
+export function DoseCorrections({ dose, context, onGone }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const reopen = useReopenOccurrence();
     const dialog = useDialog();
     const toast = useToast();
     const [retiming, setRetiming] = useState(false);
-    const inReach = canConfirm(dose, now);
+    const inReach = canRecord(dose, context.now);
 
     const unskip = useCommand(() => reopen(dose));
     const unconfirm = useCommand(async () => {
@@ -60,7 +60,7 @@ export function DoseCorrections({ dose, nearby, now, onGone }: Props): ReactNode
                 onPress={unconfirm.run}
             />
             {retiming && (
-                <TakenAtSheet doses={[dose]} nearby={nearby} onClose={close} onSaved={close} />
+                <TakenSheet doses={[dose]} context={context} onClose={close} onSaved={close} />
             )}
         </>
     );

@@ -8,9 +8,11 @@ import { localDate } from 'domain/time/zone';
 import { Button, Loaded, Section, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useOccurrencesInMonth } from 'src/features/agenda/useOccurrences';
+import { useClock } from 'src/features/agenda/useTravel';
 import { useNow } from 'src/features/records/useNow';
 
 import { AdherenceStats } from './AdherenceStats';
+import { ExtraDoseButton } from './ExtraDoseButton';
 import { HistoryRow } from './HistoryRow';
 import { StatusMonth } from './StatusMonth';
 
@@ -29,8 +31,9 @@ const FIRST_ROWS = 4;
 
 export function DoseHistory({ medicine }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { zone } = useFolder();
+    const { viewer, zone } = useFolder();
     const now = useNow();
+    const clock = useClock(now);
     const today = localDate(now, zone);
     /** The list shows one day, the whole month, or else the month's latest doses. */
     const [{ month, day, whole }, show] = useState<{ month: string; day?: string; whole?: true }>({
@@ -46,7 +49,7 @@ export function DoseHistory({ medicine }: Props): ReactNode {
         return (
             <>
                 {rows.map((dose) => (
-                    <HistoryRow key={dose.id} dose={dose} now={now} />
+                    <HistoryRow key={dose.id} dose={dose} clock={clock} now={now} />
                 ))}
                 {rows.length === 0 && <Text>{t(day ? 'history.emptyDay' : 'history.empty')}</Text>}
                 {rows.length < past.length && (
@@ -75,6 +78,9 @@ export function DoseHistory({ medicine }: Props): ReactNode {
                 onMonthChange={(first) => show({ month: first })}
             />
             <Loaded query={occurrences}>{list}</Loaded>
+            {viewer.role === 'patient' && medicine.kind === 'drug' && (
+                <ExtraDoseButton medicineId={medicine.id} now={now} />
+            )}
         </Section>
     );
 }

@@ -1,24 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isGuided } from 'domain/agenda/chestPain';
 import { asGroup, type Group } from 'domain/agenda/day';
-import type { Occurrence } from 'domain/agenda/occurrence';
+import type { DoseContext } from 'domain/agenda/doseSafety';
+import { isUnanswered } from 'domain/agenda/status';
 import { calendarDate } from 'domain/input/fields';
 import { localDate } from 'domain/time/zone';
 import { Loaded, NotFoundScreen, Screen } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
-import { wordedFor } from 'src/features/agenda/words';
+import { useDoseContext } from 'src/features/agenda/useDoseContext';
+import { useClock } from 'src/features/agenda/useTravel';
+import { clockTime, wordedFor } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
-import { formatRelativeDay, formatTime } from 'src/locales/format';
+import { formatRelativeDay } from 'src/locales/format';
 
 import { DoseActions } from './DoseActions';
 import { DoseAdvice } from './DoseAdvice';
 import { DoseCard, DoseRows } from './DoseCard';
 import { DoseCorrections } from './DoseCorrections';
 import { RemoveDoseButton } from './RemoveDoseButton';
+import { ChestPainScreen } from './safety/ChestPainScreen';
 import { SingleDose } from './SingleDose';
 
 /** One dose, or several that are due together. */
@@ -34,39 +38,47 @@ export function DoseScreen(): ReactNode {
 
 function FindDoses({ date, ids }: { date: string; ids: string[] }): ReactNode {
     const { t } = useTranslation('agenda');
-    const occurrences = useOccurrencesAround(date);
-    const nearby = occurrences.data;
-    if (!nearby) {
-        return (
-            <Screen title={t('dose.title_drug', { count: ids.length })}>
-                <Loaded query={occurrences}>{() => null}</Loaded>
-            </Screen>
-        );
-    }
-    const named = nearby.filter(({ id, dose }) => dose && ids.includes(id));
+    const read = useDoseContext(date, useNow());
+    const context = read.data;
+    const named = context?.nearby.filter(({ id, dose }) => dose && ids.includes(id)) ?? [];
     const doses = asGroup(named.filter(({ dueAt }) => dueAt === named[0]?.dueAt));
-    return doses ? <Doses doses={doses} nearby={nearby} /> : <NotFoundScreen />;
+    if (context && doses) return <Doses doses={doses} context={context} />;
+    // A use that was saved a moment ago may still be on its way from the store.
+    if (context && !read.isFetching()) return <NotFoundScreen />;
+    return (
+        <Screen title={t('dose.title_drug', { count: ids.length })}>
+            <Loaded query={{ ...read, data: undefined }}>{() => null}</Loaded>
+        </Screen>
+    );
 }
 
-function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): ReactNode {
+function Doses({ doses, context }: { doses: Group; context: DoseContext }): ReactNode {
     const { t } = useTranslation('agenda');
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
-    const now = useNow();
+    const { now } = context;
+    const clock = useClock(now);
+    const [correcting, setCorrecting] = useState(false);
     const close = (): void => router.back('/agenda');
 
     const [first] = doses;
     const isPatient = viewer.role === 'patient';
-    const unanswered =
-        isPatient &&
-        asGroup(doses.filter(({ status }) => status === 'scheduled' || status === 'removed'));
+    if (isPatient && !correcting && isGuided(first, context.nearby, now)) {
+        return (
+            <ChestPainScreen
+                use={first}
+                context={context}
+                onClose={close}
+                onCorrect={() => setCorrecting(true)}
+            />
+        );
+    }
 
     function buttons(): ReactNode {
-        if (unanswered)
-            return <DoseActions doses={unanswered} nearby={nearby} now={now} onDone={close} />;
+        const unanswered = isPatient && asGroup(doses.filter(isUnanswered));
+        if (unanswered) return <DoseActions doses={unanswered} context={context} onDone={close} />;
         if (doses.length > 1) return null;
-        if (isPatient)
-            return <DoseCorrections dose={first} nearby={nearby} now={now} onGone={close} />;
+        if (isPatient) return <DoseCorrections dose={first} context={context} onGone={close} />;
         return <RemoveDoseButton dose={first} now={now} onRemoved={close} />;
     }
 
@@ -74,16 +86,16 @@ function Doses({ doses, nearby }: { doses: Group; nearby: Occurrence[] }): React
         <Screen
             title={t('dose.title', wordedFor(doses))}
             subtitle={formatRelativeDay(first.date, localDate(now, zone))}
-            onBack={close}
+            onBack={correcting ? () => setCorrecting(false) : close}
             footer={buttons()}
             help
         >
-            {unanswered && <DoseAdvice doses={unanswered} now={now} />}
-            <DoseCard doses={doses} time={formatTime(first.dueAt, first.timeZone)} now={now}>
+            {isPatient && <DoseAdvice doses={doses} context={context} />}
+            <DoseCard doses={doses} time={clockTime(first.dueAt, first.timeZone, clock)} now={now}>
                 {doses.length > 1 ? (
-                    <DoseRows doses={doses} now={now} />
+                    <DoseRows doses={doses} context={context} clock={clock} />
                 ) : (
-                    <SingleDose dose={first} now={now} />
+                    <SingleDose dose={first} context={context} />
                 )}
             </DoseCard>
         </Screen>

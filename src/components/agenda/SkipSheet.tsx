@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { callsAbout, type DoseContext } from 'domain/agenda/doseSafety';
 import { skipForm } from 'domain/agenda/outcomeForms';
 import { type Occurrence, SKIP_REASONS } from 'domain/agenda/occurrence';
+import { isDrug } from 'domain/agenda/status';
 import {
     Banner,
     InputField,
@@ -15,13 +17,18 @@ import {
 import { useSkipOccurrences } from 'src/features/agenda/useOccurrenceWrites';
 import { wordedFor } from 'src/features/agenda/words';
 
+import { CallTodayBanner } from './safety/CallTodayBanner';
+import { MissedDoseAdvice } from './safety/MissedDoseAdvice';
+
 interface Props {
     occurrences: Occurrence[];
+    /** For doses. Other tasks get no advice. */
+    context?: DoseContext;
     onClose: () => void;
     onSaved: () => void;
 }
 
-export function SkipSheet({ occurrences, onClose, onSaved }: Props): ReactNode {
+export function SkipSheet({ occurrences, context, onClose, onSaved }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const toast = useToast();
     const skip = useSkipOccurrences();
@@ -34,6 +41,12 @@ export function SkipSheet({ occurrences, onClose, onSaved }: Props): ReactNode {
         },
     });
 
+    const skipReason = SKIP_REASONS.find((reason) => reason === form.watch('reason'));
+    const skipped = skipReason
+        ? occurrences
+              .filter(isDrug)
+              .map((dose): Occurrence => ({ ...dose, status: 'skipped', skipReason }))
+        : [];
     const title = t('skip.action', wordedFor(occurrences));
     return (
         <Sheet
@@ -50,7 +63,11 @@ export function SkipSheet({ occurrences, onClose, onSaved }: Props): ReactNode {
                     label: t(`skip.reasons.${value}`),
                 }))}
             />
-            {form.watch('reason') === 'side-effects' && <Banner message={t('skip.unwell')} />}
+            {skipReason === 'side-effects' && !skipped.length && (
+                <Banner message={t('skip.unwell')} />
+            )}
+            {context && <CallTodayBanner calls={callsAbout(skipped, context)} />}
+            {context && <MissedDoseAdvice doses={skipped} context={context} />}
             <InputField
                 control={form.control}
                 name="note"

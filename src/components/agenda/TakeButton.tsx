@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { asGroup, type Group } from 'domain/agenda/day';
 import { canConfirm, isEarly } from 'domain/agenda/doseChecks';
-import type { Occurrence } from 'domain/agenda/occurrence';
+import { cautionFor, type DoseContext, mustKeepFrom } from 'domain/agenda/doseSafety';
 import { isDrug, isOpen, statusAt } from 'domain/agenda/status';
 import { Button, Column, IconButton, Inline, useCommand } from 'src/components/ui';
 import { dosesPath } from 'src/features/agenda/paths';
@@ -13,26 +13,28 @@ import { useConfirm } from './useConfirm';
 
 interface Props {
     doses: Group;
-    nearby: Occurrence[];
-    now: Date;
+    context: DoseContext;
 }
 
-/** Confirms a card's open doses in one tap. Missed ones are opened instead, for their advice. */
-export function TakeButton({ doses, nearby, now }: Props): ReactNode {
+/** Confirms a card's open doses in one tap. Those with advice to read first are opened instead. */
+export function TakeButton({ doses, context }: Props): ReactNode {
+    const { now } = context;
     const { t } = useTranslation('agenda');
     const router = useFolderRouter();
     const take = useCommand(useConfirm());
     const open = asGroup(doses.filter(isOpen));
     if (!open || !canConfirm(open[0], now) || isEarly(open[0], now)) return null;
 
-    const [first] = open;
-    const count = open.length;
-    const status = statusAt(first, now);
+    const status = statusAt(open[0], now);
+    const plain = asGroup(open.filter((dose) => !cautionFor(dose, context)));
     const showAll = (): void => router.push(dosesPath(open));
-    if (status === 'missed') {
-        return <Button kind="secondary" label={t('take.record')} onPress={showAll} />;
+    if (status === 'missed' || !plain) {
+        const words = t(status === 'missed' ? 'take.record' : 'take.checkFirst');
+        return <Button kind="secondary" label={words} onPress={showAll} />;
     }
 
+    const [first] = plain;
+    const count = plain.length;
     function label(): string {
         if (!isDrug(first)) return t('take.markDone');
         if (count < doses.length) return t('take.remaining', { count, name: first.title });
@@ -47,10 +49,10 @@ export function TakeButton({ doses, nearby, now }: Props): ReactNode {
                     icon="checkmark"
                     label={label()}
                     busy={take.busy}
-                    onPress={() => take.run(open, nearby)}
+                    onPress={() => take.run(plain, mustKeepFrom(plain, context))}
                 />
             </Column>
-            {count > 1 && (
+            {open.length > 1 && (
                 <IconButton
                     icon="ellipsis-horizontal"
                     label={t('take.options')}

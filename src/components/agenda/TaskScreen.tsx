@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { statusAt } from 'domain/agenda/status';
 import { calendarDate } from 'domain/input/fields';
+import { localDate } from 'domain/time/zone';
 import { Column, Loaded, NotFoundScreen, Screen } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useOccurrencesAround, useTasks } from 'src/features/agenda/useOccurrences';
-import { repeatWords } from 'src/features/agenda/words';
+import { useClock } from 'src/features/agenda/useTravel';
+import { clockTime, repeatWords } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
-import { formatDateTime } from 'src/locales/format';
+import { formatRelativeDay } from 'src/locales/format';
 
 import { OutcomeDetails } from './OutcomeDetails';
 import { LoggedRecordRow } from './LoggedRecordRow';
@@ -27,10 +29,11 @@ export function TaskScreen(): ReactNode {
 }
 
 function TaskOn({ date, taskId, id }: Record<'date' | 'taskId' | 'id', string>): ReactNode {
-    const { t } = useTranslation('agenda');
-    const { viewer } = useFolder();
+    const { t } = useTranslation(['agenda', 'common']);
+    const { viewer, zone } = useFolder();
     const router = useFolderRouter();
     const now = useNow();
+    const clock = useClock(now);
     const occurrences = useOccurrencesAround(date);
     const task = useTasks().data?.find(({ id }) => id === taskId);
     // A day of a series can be moved onto another, and then only the id tells the two apart.
@@ -46,7 +49,13 @@ function TaskOn({ date, taskId, id }: Record<'date' | 'taskId' | 'id', string>):
                     ? `types.${occurrence.type}`
                     : 'task.pageTitle',
             )}
-            subtitle={occurrence && formatDateTime(occurrence.dueAt, occurrence.timeZone, now)}
+            subtitle={
+                occurrence &&
+                t('common:date.withTime', {
+                    date: formatRelativeDay(date, localDate(now, zone)),
+                    time: clockTime(occurrence.dueAt, occurrence.timeZone, clock),
+                })
+            }
             onBack={close}
         >
             <Loaded query={{ ...occurrences, data: occurrence }}>

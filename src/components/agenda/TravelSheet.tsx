@@ -1,18 +1,17 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isDrug, statusAt } from 'domain/agenda/status';
+import { comingDoseTimes } from 'domain/agenda/comingDoseTimes';
 import { moveToZone } from 'domain/medicines/zoneMove';
-import { put } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
 import { Button, Loaded, Radios, Sheet, Toggle, useCommand, useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useOccurrencesAround } from 'src/features/agenda/useOccurrences';
-import { useDeclinedZone } from 'src/features/agenda/useTravel';
+import { useDeclinedZone, useMoveToZone } from 'src/features/agenda/useTravel';
 import { formatWhen, placeOf } from 'src/features/agenda/words';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useNow } from 'src/features/records/useNow';
-import { formatList, formatTime } from 'src/locales/format';
+import { formatList } from 'src/locales/format';
 
 import { TravelGaps } from './TravelGaps';
 
@@ -24,7 +23,8 @@ interface Props {
 
 export function TravelSheet({ zone: target, onClose }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const { patientId, profile, records, zone: home } = useFolder();
+    const { zone: home } = useFolder();
+    const move = useMoveToZone();
     const toast = useToast();
     const now = useNow();
     const plans = useMedicinePlans().data;
@@ -46,22 +46,17 @@ export function TravelSheet({ zone: target, onClose }: Props): ReactNode {
 
     const save = useCommand(async () => {
         if (choice === 'keep' || !plans) return setDeclined(target).then(onClose);
-        const move = moveToZone(plans, target, new Date());
-        await records.save(
-            put('profiles', patientId, { ...profile, timeZone: target }),
-            ...(leavesOut ? move.writesLeavingOut : move.writes),
-        );
+        await move(plans, target, leavesOut);
         toast(t('travel.moved', { place: placeOf(target) }));
         onClose();
     });
 
-    function example(localIn: string): string | undefined {
-        const next = occurrences.data?.find(
-            (one) => isDrug(one) && statusAt(one, now) === 'scheduled',
-        );
-        if (!next) return undefined;
-        const [time, local] = [formatTime(next.dueAt, home), formatTime(next.dueAt, localIn)];
-        return t('travel.example', { time, local, place: placeOf(target) });
+    function nextDoses(followed: string): string | undefined {
+        const times = comingDoseTimes(plans ?? [], occurrences.data ?? [], followed, now);
+        const moments = formatList(times.map((time) => formatWhen(time, target, now)));
+        return times.length
+            ? t('travel.next', { count: times.length, moments, place: placeOf(target) })
+            : undefined;
     }
 
     return (
@@ -78,8 +73,8 @@ export function TravelSheet({ zone: target, onClose }: Props): ReactNode {
                         value={choice}
                         onChange={setChoice}
                         options={[
-                            { value: 'keep', label: labels.keep, detail: example(target) },
-                            { value: 'move', label: labels.move, detail: example(home) },
+                            { value: 'keep', label: labels.keep, detail: nextDoses(home) },
+                            { value: 'move', label: labels.move, detail: nextDoses(target) },
                         ]}
                     />
                 )}

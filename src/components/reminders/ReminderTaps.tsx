@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 
 import { isOpen } from 'domain/agenda/status';
 import { confirmableUnseen, foremost } from 'domain/reminders/answer';
-import { addDays } from 'domain/time/calendar';
 import { useConfirm } from 'src/components/agenda/useConfirm';
 import { useCommand } from 'src/components/ui';
 import { useDevice } from 'src/context/device';
 import { useFolder } from 'src/context/folder';
 import { reminderPath } from 'src/features/agenda/paths';
-import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
+import { readCarePlan, readOccurrencesAround } from 'src/features/agenda/readOccurrences';
 import type { NoticeResponse } from 'src/services/notifier/notifier';
 
 import { useSnooze } from './useSnooze';
@@ -27,7 +26,7 @@ export function ReminderTaps(): null {
 
         const { date, ids } = subject;
         const plan = await readCarePlan(records, zone);
-        const nearby = await readOccurrences(records, plan, addDays(date, -1), addDays(date, 1));
+        const nearby = await readOccurrencesAround(records, plan, date);
         const subjects = nearby.filter(({ id }) => ids.includes(id));
         if (action === 'snooze' && subjects.some(isOpen)) return snooze(subjects.filter(isOpen));
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { localClock } from 'src/features/agenda/useTravel';
+import { clockTime } from 'src/features/agenda/words';
 import { useReminderScheduler } from 'src/features/reminders/reminderScheduler';
-import { formatTime } from 'src/locales/format';
 
 export function useSnooze(): (occurrences: Occurrence[]) => Promise<void> {
     const { t } = useTranslation('reminders');
@@ -13,6 +14,6 @@ export function useSnooze(): (occurrences: Occurrence[]) => Promise<void> {
     const toast = useToast();
     return async (occurrences) => {
         const until = await scheduler.snooze(occurrences);
-        toast(t('snooze.until', { time: formatTime(until, zone) }));
+        toast(t('snooze.until', { time: clockTime(until, zone, localClock(zone)) }));
     };
 }

@@ -1,5 +1,6 @@
+import { answerChestPain } from 'domain/agenda/chestPain';
 import { confirm, confirmTakenAt, leaveOut, skip, undo } from 'domain/agenda/commands';
-import type { Occurrence, SkipReason } from 'domain/agenda/occurrence';
+import type { ChestPainAnswers, Occurrence, SkipReason } from 'domain/agenda/occurrence';
 import { useFolder } from 'src/context/folder';
 
 import { saveUndoably, type Undo } from './reopen';
@@ -45,4 +46,12 @@ export function useRemoveOccurrence(): (occurrence: Occurrence) => Promise<Undo>
 export function useReopenOccurrence(): (occurrence: Occurrence) => Promise<void> {
     const { records } = useFolder();
     return (occurrence) => records.save(undo(occurrence));
+}
+
+export function useAnswerChestPain(): (
+    use: Occurrence,
+    answers: ChestPainAnswers,
+) => Promise<void> {
+    const { records } = useFolder();
+    return (use, answers) => records.save(answerChestPain(use, answers, new Date()));
 }

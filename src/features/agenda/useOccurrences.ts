@@ -3,15 +3,22 @@ import { useMemo } from 'react';
 
 import { logSpan, occurrencesOf } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
+import { rareMedicines, withRareDoses } from 'domain/agenda/rareDoses';
 import type { Task } from 'domain/agenda/task';
-import { addDays, monthOf } from 'domain/time/calendar';
+import { monthOf } from 'domain/time/calendar';
 import { useFolder } from 'src/context/folder';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
-interface OccurrencesRead {
-    data: Occurrence[] | undefined;
+import { daysAround, readLogEntries, roundSlices } from './readOccurrences';
+
+const NONE: Occurrence[] = [];
+
+export interface Read<Data> {
+    data: Data | undefined;
     error: Error | null;
+    /** A function, since whoever asks is rendered again at the start of every read. */
+    isFetching: () => boolean;
     refetch: () => unknown;
 }
 
@@ -20,7 +27,11 @@ export function useTasks(): UseQueryResult<Task[]> {
 }
 
 /** The plan and the log entries are read apart, so that a confirmation rereads only a few days of log entries. */
-export function useOccurrences(first: string, last: string, medicineId?: string): OccurrencesRead {
+export function useOccurrences(
+    first: string,
+    last: string,
+    medicineId?: string,
+): Read<Occurrence[]> {
     const { zone } = useFolder();
     const slice = { ...logSpan(first, last), groupKey: medicineId };
     const reads = [
@@ -42,16 +53,38 @@ export function useOccurrences(first: string, last: string, medicineId?: string)
     return {
         data,
         error: reads.find(({ error }) => error)?.error ?? null,
+        isFetching: () => reads.some((read) => read.isFetching),
         refetch: () => Promise.all(reads.map((read) => read.refetch())),
     };
 }
 
-/** A day with its neighbours, in which the doses before and after its own are found. */
-export function useOccurrencesAround(date: string): OccurrencesRead {
-    return useOccurrences(addDays(date, -1), addDays(date, 1));
+/** A day with its neighbours, and the last round of each weekly or rarer medicine. */
+export function useOccurrencesAround(date: string): Read<Occurrence[]> {
+    const { first, last } = daysAround(date);
+    const near = useOccurrences(first, last);
+    const plans = useMedicinePlans().data;
+    const rare = useMemo(() => rareMedicines(plans ?? [], date), [date, plans]);
+    const slices = roundSlices(rare, first);
+    const rareLog = useFolderQuery(
+        ['logEntries', slices],
+        slices.length ? ['occurrences'] : [],
+        (records) => readLogEntries(records, slices),
+    );
+    const logEntries = slices.length ? rareLog.data : NONE;
+
+    const data = useMemo(
+        () => near.data && logEntries && withRareDoses(near.data, rare, logEntries, first),
+        [first, logEntries, near.data, rare],
+    );
+    return {
+        data,
+        error: near.error ?? rareLog.error,
+        isFetching: near.isFetching,
+        refetch: () => Promise.all([near.refetch(), rareLog.refetch()]),
+    };
 }
 
-export function useOccurrencesInMonth(date: string, medicineId?: string): OccurrencesRead {
+export function useOccurrencesInMonth(date: string, medicineId?: string): Read<Occurrence[]> {
     const { first, last } = monthOf(date);
     return useOccurrences(first, last, medicineId);
 }

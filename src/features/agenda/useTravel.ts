@@ -2,19 +2,52 @@ import { useQueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 
+import type { MedicinePlan } from 'domain/medicines/plan';
+import { moveToZone } from 'domain/medicines/zoneMove';
+import { put } from 'domain/records/writes';
 import { isKnownZone, localTime } from 'domain/time/zone';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
 import { useStoreQuery } from 'src/features/records/useStoreQuery';
 
+import type { Clock } from './words';
+
+/** The clock of the place where the device is. One that names no known zone goes by the plan's. */
+export function localClock(planZone: string): Clock {
+    const here = getCalendars()[0].timeZone;
+    return { zone: here && isKnownZone(here) ? here : planZone, isLocal: true };
+}
+
 /** The device's zone, when its clocks differ from those that the plan follows. */
 export function useAwayZone(now: Date): string | null {
     const { zone } = useFolder();
     return useMemo(() => {
-        const here = getCalendars()[0].timeZone;
-        const differs = here && isKnownZone(here) && localTime(now, here) !== localTime(now, zone);
-        return differs ? here : null;
+        const here = localClock(zone).zone;
+        return localTime(now, here) === localTime(now, zone) ? null : here;
     }, [now, zone]);
+}
+
+/** A patient reads times by the clock of the place where they are, and a professional by the plan's. */
+export function useClock(now: Date): Clock {
+    const { viewer, zone } = useFolder();
+    const awayZone = useAwayZone(now);
+    const isLocal = viewer.role === 'patient';
+    return { zone: isLocal ? (awayZone ?? zone) : zone, isLocal };
+}
+
+export function useMoveToZone(): (
+    plans: MedicinePlan[],
+    zone: string,
+    leavesOut: boolean,
+) => Promise<void> {
+    const { patientId, profile, records } = useFolder();
+    return (plans, zone, leavesOut) => {
+        const move = moveToZone(plans, zone, new Date());
+        return records.save(
+            put('profiles', patientId, { ...profile, timeZone: zone }),
+            ...(leavesOut ? move.writesLeavingOut : move.writes),
+        );
+    };
 }
 
 const DECLINED = 'declined-zone';

@@ -28,15 +28,30 @@ export function occurrenceTitle({ title, dose, type }: Occurrence): string {
     return medicineTitle(title || t(`types.${type}`), dose?.strength ?? '');
 }
 
+/** 1 tablet or, when that is not simply what was planned, ½ tablet instead of 1 tablet */
+export function takenAmountWords({ dose }: Occurrence): string {
+    if (!dose) return '';
+    const amount = amountWords(dose);
+    if (dose.plannedAmount === undefined) return formatFacts(dose.extra && t('extra.name'), amount);
+    const planned = amountWords({ ...dose, amount: dose.plannedAmount });
+    return t('amount.insteadOf', { amount, planned });
+}
+
 /** 1 tablet · With food or, once it is confirmed, 1 tablet · taken at 08:05 */
-export function doseDetail(occurrence: Occurrence): string {
-    const { dose, doneAt, timeZone, instructions } = occurrence;
+export function doseDetail(occurrence: Occurrence, clock: Clock): string {
+    const { dose, date, doneAt, timeZone, instructions } = occurrence;
     if (!dose) return '';
     // An amount beside it would read as an instruction.
     if (isWithdrawn(occurrence)) return isDrug(occurrence) ? t('dose.doNotTake') : '';
-    const time = doneAt && !dose.asNeeded && formatTime(doneAt, timeZone);
-    const at = time && t('when.at', { ...wordedFor([occurrence]), time });
-    return formatFacts(amountWords(dose), isOpen(occurrence) ? instructions : at);
+    const amount = takenAmountWords(occurrence);
+    if (!doneAt || dose.asNeeded) return formatFacts(amount, isOpen(occurrence) && instructions);
+
+    const doneOn = localDate(doneAt, timeZone);
+    const facts = { time: clockTime(doneAt, timeZone, clock), day: formatDate(doneOn, 'short') };
+    return formatFacts(
+        amount,
+        t(doneOn === date ? 'when.at' : 'when.on', { ...wordedFor([occurrence]), ...facts }),
+    );
 }
 
 export function statusLabel(status: Status, ofDrug: boolean): string {
@@ -44,10 +59,47 @@ export function statusLabel(status: Status, ofDrug: boolean): string {
     return t(isTaken ? `status.${status}_drug` : `status.${status}`);
 }
 
+/** The clock by which someone reads the times on their screen. */
+export interface Clock {
+    zone: string;
+    /** It is that of the place where they are. A professional reads by the patient's instead. */
+    isLocal: boolean;
+}
+
+/** New York, for America/New_York */
+export function placeOf(zone: string): string {
+    return zone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
+/** 20:00 or, on another clock than the reader's, 20:00 Madrid time (14:00 here) */
+export function clockTime(instant: Date | string, zone: string, clock?: Clock): string {
+    const time = formatTime(instant, zone);
+    const here = clock && clock.zone !== zone ? formatTime(instant, clock.zone) : time;
+    if (here === time) return time;
+    return t(clock?.isLocal ? 'clock.timeAndHere' : 'clock.time', {
+        time,
+        place: placeOf(zone),
+        here,
+    });
+}
+
 /** For the middle of a sentence: today at 20:00 */
-export function formatWhen(instant: Date | string, zone: string, now: Date): string {
+export function formatWhen(instant: Date | string, zone: string, now: Date, clock?: Clock): string {
     const day = dayWords(localDate(instant, zone), localDate(now, zone));
-    return t('when.moment', { day, time: formatTime(instant, zone) });
+    return t('when.moment', { day, time: clockTime(instant, zone, clock) });
+}
+
+/** 23:00 or, in the list of another day than its own, Yesterday, 23:00 */
+export function dueWords(
+    { date, dueAt, timeZone }: Occurrence,
+    listedOn: string,
+    clock: Clock,
+): string {
+    const time = clockTime(dueAt, timeZone, clock);
+    if (date === listedOn) return time;
+    const isNear = Math.abs(daysBetween(date, listedOn)) === 1;
+    const day = isNear ? formatRelativeDay(date, listedOn) : formatDate(date, 'short');
+    return i18n.t('date.withTime', { date: day, time });
 }
 
 export function dayHeading(date: string, today: string): { eyebrow: string; title: string } {
@@ -72,9 +124,4 @@ export function repeatWords({ repeatRule, endDate }: Task): string | undefined {
     if (repeatRule === null) return undefined;
     const repeat = ruleWords(repeatRule);
     return endDate ? t('task.repeats.until', { repeat, date: formatDate(endDate) }) : repeat;
-}
-
-/** New York, for America/New_York */
-export function placeOf(zone: string): string {
-    return zone.replace(/.*\//, '').replaceAll('_', ' ');
 }

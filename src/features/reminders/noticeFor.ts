@@ -1,7 +1,7 @@
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isDrug } from 'domain/agenda/status';
-import type { Reminder } from 'domain/reminders/plan';
-import { occurrenceTitle, wordedFor } from 'src/features/agenda/words';
+import type { Reminder, SharedReminder } from 'domain/reminders/plan';
+import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
 import { formatList, formatTime } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 import type { Notice } from 'src/services/notifier/notifier';
@@ -16,31 +16,66 @@ function counted(occurrences: Occurrence[]): string[] {
         .map((kind) => t(`notice.${kind}`, { count: counts[kind] }));
 }
 
-/** Anyone can read a lock screen, so unless `named` it says nothing of what is due. */
-export function noticeFor(reminder: Reminder, named: boolean): Notice {
-    const plain = { id: reminder.id, at: reminder.at, confirmWith: null };
-    if (reminder.kind === 'open-app') {
-        const words = { title: t('notice.openApp'), body: t('notice.openAppBody') };
-        return { ...plain, ...words, subject: { about: 'app' } };
-    }
-    if (reminder.kind === 'refill') {
-        const { name, medicineId } = reminder;
-        return {
-            ...plain,
-            title: t('notice.refill'),
-            body: named ? t('notice.refillNamed', { name }) : t('notice.refillUnnamed'),
-            subject: { about: 'refill', medicineId },
-        };
-    }
+type Content = Omit<Notice, 'id' | 'at'>;
 
-    const { kind, occurrences } = reminder;
+function sharedContent({ kind, occurrences, justTaken }: SharedReminder, named: boolean): Content {
     const [{ date, dueAt, timeZone }] = occurrences;
+    const subject = { about: 'occurrences' as const, date, ids: occurrences.map(({ id }) => id) };
     const what = formatList(named ? occurrences.map(occurrenceTitle) : counted(occurrences));
+    // Where there is something to read first, the notification has no Taken button.
+    if (kind === 'overdue') {
+        const words = { title: t('notice.overdue'), body: t('notice.overdueBody', { what }) };
+        return { ...words, confirmWith: null, subject };
+    }
+    const [last] = justTaken;
+    if (last?.doneAt) {
+        const taken = {
+            what: formatList(named ? justTaken.map(occurrenceTitle) : counted(justTaken)),
+            when: formatWhen(last.doneAt, timeZone, new Date(dueAt)),
+        };
+        const words = { title: t('notice.justTaken'), body: t('notice.justTakenBody', taken) };
+        return { ...words, confirmWith: null, subject };
+    }
     return {
-        ...plain,
         title: t(kind === 'due' ? 'notice.due' : 'notice.again', wordedFor(occurrences)),
         body: t('notice.body', { what, time: formatTime(dueAt, timeZone) }),
         confirmWith: occurrences.some(isDrug) ? 'taken' : 'done',
-        subject: { about: 'occurrences', date, ids: occurrences.map(({ id }) => id) },
+        subject,
     };
+}
+
+function contentOf(reminder: Reminder, named: boolean): Content {
+    switch (reminder.kind) {
+        case 'open-app':
+            return {
+                title: t('notice.openApp'),
+                body: t('notice.openAppBody'),
+                confirmWith: null,
+                subject: { about: 'app' },
+            };
+        case 'refill':
+        case 'expiry': {
+            const { kind, name, medicineId } = reminder;
+            return {
+                title: t(`notice.${kind}`),
+                body: named ? t(`notice.${kind}Named`, { name }) : t(`notice.${kind}Unnamed`),
+                confirmWith: null,
+                subject: { about: 'refill', medicineId },
+            };
+        }
+        case 'chest-pain':
+            return {
+                title: t('notice.chestPain'),
+                body: t('notice.chestPainBody'),
+                confirmWith: null,
+                subject: { about: 'occurrences', date: reminder.use.date, ids: [reminder.use.id] },
+            };
+        default:
+            return sharedContent(reminder, named);
+    }
+}
+
+/** Anyone can read a lock screen, so unless `named` it says nothing of what is due. */
+export function noticeFor(reminder: Reminder, named: boolean): Notice {
+    return { id: reminder.id, at: reminder.at, ...contentOf(reminder, named) };
 }

@@ -1,10 +1,9 @@
-import { CONFIRM_WITHIN } from 'domain/clinical/agenda';
 import { planReminders, type Snoozes } from 'domain/reminders/plan';
 import { refillDays } from 'domain/reminders/refills';
 import { addDays } from 'domain/time/calendar';
 import { instantAt, localDate } from 'domain/time/zone';
 import type { OpenFolder } from 'src/context/folder';
-import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
+import { readCarePlan, readOccurrencesAround } from 'src/features/agenda/readOccurrences';
 import { readSupplies } from 'src/features/medicines/useSupplies';
 import type { Notice } from 'src/services/notifier/notifier';
 
@@ -26,11 +25,11 @@ export async function readNotices(
 
     const zone = profile.timeZone;
     const morningOf = (date: string): string => instantAt(date, MID_MORNING, zone).toISOString();
-    const first = localDate(new Date(now.getTime() - CONFIRM_WITHIN), zone);
-    const last = addDays(localDate(now, zone), DAYS_AHEAD);
+    const today = localDate(now, zone);
+    const last = addDays(today, DAYS_AHEAD);
     const plan = await readCarePlan(records, zone);
     const sources = {
-        occurrences: await readOccurrences(records, plan, first, addDays(last, 1)),
+        occurrences: await readOccurrencesAround(records, plan, today, addDays(last, 1)),
         snoozes,
         refills: refillDays(plan.medicines, await readSupplies(records), now).map(
             ({ date, ...refill }) => ({ ...refill, at: morningOf(date) }),

@@ -13,6 +13,7 @@ import { at, MADRID, prescribe, tablets } from 'test/support/agenda';
 import { ReminderTaps } from '../ReminderTaps';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Madrid' }] }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
