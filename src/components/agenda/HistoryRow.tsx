@@ -5,7 +5,7 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import { statusAt } from 'domain/agenda/status';
 import { Row } from 'src/components/ui';
 import { occurrencePath } from 'src/features/agenda/paths';
-import { type Clock, clockTime, doseDetail } from 'src/features/agenda/words';
+import { type Clock, clockTime, doseDetail, skipReasonWords } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatDate, formatFacts } from 'src/locales/format';
 
@@ -18,12 +18,12 @@ interface Props {
 }
 
 export function HistoryRow({ dose, clock, now }: Props): ReactNode {
-    const { t } = useTranslation(['agenda', 'common']);
+    const { t } = useTranslation();
     const router = useFolderRouter();
-    const reason = dose.skipReason && t(`skip.reasons.${dose.skipReason}`);
+    const reason = dose.skipReason && skipReasonWords(dose.skipReason, [dose]);
     return (
         <Row
-            title={t('common:date.withTime', {
+            title={t('date.withTime', {
                 date: formatDate(dose.date, 'medium'),
                 time: clockTime(dose.dueAt, dose.timeZone, clock),
             })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { Row } from 'src/components/ui';
 import { useClock } from 'src/features/agenda/useTravel';
-import { formatWhen, wordedFor } from 'src/features/agenda/words';
+import { formatWhen, skipReasonWords, wordedFor } from 'src/features/agenda/words';
 import { formatFacts } from 'src/locales/format';
 
 interface Props {
@@ -20,7 +20,7 @@ export function OutcomeDetails({ occurrence, now }: Props): ReactNode {
     const when = doneAt && formatWhen(doneAt, timeZone, now, clock);
     const title = when
         ? t('dose.doneAt', { ...wordedFor([occurrence]), when })
-        : skipReason && t(`skip.reasons.${skipReason}`);
+        : skipReason && skipReasonWords(skipReason, [occurrence]);
     if (!title) return null;
     const answers = (['atRest', 'gone'] as const).map((question) => {
         const answer = chestPain[question];

@@ -15,7 +15,7 @@ import {
     useToast,
 } from 'src/components/ui';
 import { useSkipOccurrences } from 'src/features/agenda/useOccurrenceWrites';
-import { wordedFor } from 'src/features/agenda/words';
+import { skipReasonWords, wordedFor } from 'src/features/agenda/words';
 
 import { CallTodayBanner } from './safety/CallTodayBanner';
 import { MissedDoseAdvice } from './safety/MissedDoseAdvice';
@@ -60,7 +60,7 @@ export function SkipSheet({ occurrences, context, onClose, onSaved }: Props): Re
                 label={t('skip.reason')}
                 options={SKIP_REASONS.map((value) => ({
                     value,
-                    label: t(`skip.reasons.${value}`),
+                    label: skipReasonWords(value, occurrences),
                 }))}
             />
             {skipReason === 'side-effects' && !skipped.length && (

@@ -42,7 +42,7 @@ export function cautionNote(
 /** Leave this dose out. The next is due today at 20:00. */
 export function adviceWords(dose: Occurrence, context: DoseContext, clock: Clock): string {
     const { now } = context;
-    const advice = t(`missed.advice.${adviceFor(dose, context)}`);
+    const advice = t(`missed.advice.${adviceFor(dose, context) ?? 'ask'}`);
     const following = followingDose(dose, laterDoses(dose, context), now);
     if (!following) return advice;
     const when = formatWhen(following.doneAt ?? following.dueAt, following.timeZone, now, clock);

@@ -1,4 +1,4 @@
-import type { Occurrence } from 'domain/agenda/occurrence';
+import type { Occurrence, SkipReason } from 'domain/agenda/occurrence';
 import { readRule } from 'domain/agenda/repeatRule';
 import { isDrug, isOpen, isWithdrawn, type Status } from 'domain/agenda/status';
 import type { Task } from 'domain/agenda/task';
@@ -52,6 +52,11 @@ export function doseDetail(occurrence: Occurrence, clock: Clock): string {
         amount,
         t(doneOn === date ? 'when.at' : 'when.on', { ...wordedFor([occurrence]), ...facts }),
     );
+}
+
+export function skipReasonWords(reason: SkipReason, occurrences: Occurrence[]): string {
+    const ranOutOfDrug = reason === 'ran-out' && occurrences.some(isDrug);
+    return t(ranOutOfDrug ? 'skip.reasons.ran-out_drug' : `skip.reasons.${reason}`);
 }
 
 export function statusLabel(status: Status, ofDrug: boolean): string {

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { statusAt } from 'domain/agenda/status';
 import { put } from 'domain/records/writes';
-import { localTime } from 'domain/time/zone';
+import { localDate, localTime } from 'domain/time/zone';
 import { at, day, MADRID } from 'test/support/agenda';
 import { openTestStore } from 'test/support/store';
 
-import { readCarePlan, readOccurrences } from '../readOccurrences';
+import { readCarePlan, readOccurrences, readOccurrencesAround } from '../readOccurrences';
 
 beforeEach(() => void jest.useFakeTimers({ now: at('06:00') }));
 afterEach(() => void jest.useRealTimers());
@@ -26,5 +26,11 @@ export async function openPhone(...writes) {
         (await agenda(count)).map(
             (one) => `${localTime(one.dueAt, one.timeZone)} ${statusAt(one, new Date())}`,
         );
-    return { id, store, records, save: records.save, agenda, statuses };
+    /** What the Agenda has to go by at this moment. */
+    async function around() {
+        const [plan, now] = [await readCarePlan(records, MADRID), new Date()];
+        const nearby = await readOccurrencesAround(records, plan, localDate(now, MADRID));
+        return { nearby, plans: plan.medicines, now };
+    }
+    return { id, store, around, records, save: records.save, agenda, statuses };
 }

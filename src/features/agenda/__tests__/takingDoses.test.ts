@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { agendaError } from 'domain/agenda/errors';
-import { takenAtForm } from 'domain/agenda/outcomeForms';
-import { confirm, confirmTakenAt, skip, undo } from 'domain/agenda/commands';
+import { takenDoseForm } from 'domain/agenda/outcomeForms';
+import { confirm, confirmTakenAt, skip, undo, withAmount } from 'domain/agenda/commands';
 import { adherence } from 'domain/agenda/adherence';
-import { recordUse } from 'domain/agenda/asNeeded';
+import { amountChoices, recordUse, unplannedDose } from 'domain/agenda/asNeeded';
+import { comingDoseTimes } from 'domain/agenda/comingDoseTimes';
 import { dayGroups } from 'domain/agenda/day';
 import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
@@ -16,6 +17,7 @@ import { readSupplies } from 'src/features/medicines/useSupplies';
 import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 
 import { reopen } from '../reopen';
+import { doseDetail, dueWords, formatWhen } from '../words';
 import { openPhone } from './phone';
 
 const now = () => new Date();
@@ -84,9 +86,9 @@ it('stores 08:05 when told so at 11:00, and refuses a time too old or still to c
     const { agenda, save, statuses } = await taking('08:00');
     jest.setSystemTime(at('11:00'));
     const typed = (time, count = 0) =>
-        takenAtForm(MADRID, now).safeParse({ date: day(count), time });
+        takenDoseForm(MADRID, now).safeParse({ amount: '', date: day(count), time });
 
-    await save(confirmTakenAt((await agenda())[0], typed('08:05').data, now()));
+    await save(confirmTakenAt((await agenda())[0], typed('08:05').data.takenAt, now()));
     expect(await agenda()).toMatchObject([{ doneAt: at('08:05').toISOString() }]);
     expect(await statuses()).toEqual(['08:00 done']);
 
@@ -169,4 +171,105 @@ it('gives one dose, at 15:00 or 21:00, on the day a phone from Madrid wakes in N
     expect(await times(1)).toEqual(['15:00']);
     await save(...moveToZone([medicine.plan], newYork, now()).writes);
     expect([await times(0), await times(1)]).toEqual([['15:00'], ['21:00']]);
+});
+
+const AT_HOME = { zone: MADRID, isLocal: true };
+
+it('records an extra dose, which lowers the supply and leaves adherence as it was', async () => {
+    const { agenda, medicine, save, statuses, tabletsLeft } = await taking('08:00');
+    jest.setSystemTime(at('15:00'));
+    const extra = unplannedDose(
+        randomUUID(),
+        medicine.plan.medicine,
+        tablets('90 mg', ['08:00']),
+        now(),
+        MADRID,
+    );
+    await save(confirm(withAmount(extra, 1), now()));
+
+    expect(await statuses()).toEqual(['08:00 missed', '15:00 done']);
+    expect(doseDetail((await agenda())[1], AT_HOME)).toBe('Extra dose · 1 tablet');
+    expect(await tabletsLeft()).toBe(9);
+    expect(adherence(await agenda(), now())).toEqual({ confirmed: 0, due: 1, percent: 0 });
+});
+
+it('records half where a whole was planned, and forgets it when corrected or undone', async () => {
+    const { agenda, save, tabletsLeft } = await taking('08:00');
+    jest.setSystemTime(at('08:05'));
+    const dose = async () => (await agenda())[0];
+    const take = async (amount) => save(confirm(withAmount(await dose(), amount), now()));
+
+    await take(0.5);
+    expect(doseDetail(await dose(), AT_HOME)).toBe('½ tablet instead of 1 tablet · taken at 08:05');
+    expect(await tabletsLeft()).toBe(9.5);
+    await take(1);
+    expect(doseDetail(await dose(), AT_HOME)).toBe('1 tablet · taken at 08:05');
+    await take(2);
+    await save(undo(await dose()));
+    expect([doseDetail(await dose(), AT_HOME), await tabletsLeft()]).toEqual(['1 tablet', 10]);
+});
+
+it.each([
+    ['½', 0.5],
+    ['0,5', 0.5],
+    ['2 tablets', 2],
+    ['0', undefined],
+    ['', undefined],
+    ['40 mg', undefined],
+])('reads %j as the amount %p', (amount, wanted) => {
+    const read = takenDoseForm(MADRID, now, 'tablet').safeParse({
+        amount,
+        date: day(),
+        time: '05:00',
+    });
+    expect(read.data?.amount).toBe(wanted);
+});
+
+it.each([
+    [{ amount: 1 }, [1]],
+    [{ amount: 1, upTo: 2 }, [1, 2]],
+    [{ amount: 0.5, upTo: 1 }, [0.5, 1]],
+    [{ amount: 1, upTo: 3 }, [1, 2, 3]],
+    [{ amount: 5, upTo: 20 }, [5, 20]],
+])('offers %j as %j', (limits, choices) => {
+    expect(amountChoices(limits)).toEqual(choices);
+});
+
+it('calls last night’s 23:00 dose yesterday’s at 00:20', async () => {
+    const { agenda } = await taking('23:00');
+    const groups = dayGroups(await agenda(0, 2), day(1), day(1), at('00:20', 1));
+    expect(groups.map(([dose]) => dueWords(dose, day(1), AT_HOME))).toEqual([
+        'Yesterday, 23:00',
+        '23:00',
+    ]);
+});
+
+describe('between two clocks', () => {
+    const NEW_YORK = 'America/New_York';
+    const abroad = prescribe('Ticagrelor', tablets('90 mg', ['08:00', '20:00']), {
+        zone: NEW_YORK,
+    });
+
+    it('says whose clock a time is on', () => {
+        const [morning] = abroad.dosesOn(day());
+        const taken = { ...morning, status: 'done', doneAt: at('14:00').toISOString() };
+        expect(doseDetail(taken, AT_HOME)).toBe(
+            '1 tablet · taken at 08:00 New York time (14:00 here)',
+        );
+        expect(dueWords(taken, day(), { zone: MADRID, isLocal: false })).toBe(
+            '08:00 New York time',
+        );
+        expect(
+            formatWhen(at('20:05'), MADRID, at('20:00'), { zone: NEW_YORK, isLocal: true }),
+        ).toBe('today at 20:05 Madrid time (14:05 here)');
+    });
+
+    it('gives the real times after a move, also of a dose whose new time has passed', () => {
+        const after = (time) =>
+            comingDoseTimes([abroad.plan], [], MADRID, at(time)).map((due) =>
+                localTime(due, MADRID),
+            );
+        expect(after('15:00')).toEqual(['20:00', '08:00']);
+        expect(after('11:00')).toEqual(['14:00', '20:00', '08:00']);
+    });
 });
