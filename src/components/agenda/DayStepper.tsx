@@ -15,6 +15,7 @@ export function DayStepper({ date, today, onChange }: Props): ReactNode {
     return (
         <Inline justify="space-between">
             <IconButton
+                repeatable
                 icon="chevron-back"
                 label={t('days.previous')}
                 onPress={() => onChange(addDays(date, -1))}
@@ -30,6 +31,7 @@ export function DayStepper({ date, today, onChange }: Props): ReactNode {
                 />
             )}
             <IconButton
+                repeatable
                 icon="chevron-forward"
                 label={t('days.next')}
                 onPress={() => onChange(addDays(date, 1))}

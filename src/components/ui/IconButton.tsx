@@ -11,6 +11,7 @@ interface Props extends Required<Action> {
     kind?: 'plain' | 'primary';
     color?: ColorName;
     disabled?: boolean;
+    repeatable?: boolean;
 }
 
 export function IconButton({ icon, label, kind = 'plain', color, ...props }: Props): ReactNode {

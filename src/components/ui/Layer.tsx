@@ -2,6 +2,8 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { TapShield } from './TapShield';
+
 interface Props {
     title: string;
     /** Escape, or Android's back. */
@@ -19,6 +21,7 @@ function ModalLayer({ title, onClose, children }: Props): ReactNode {
             onRequestClose={onClose}
         >
             {children}
+            <TapShield />
         </Modal>
     );
 }
@@ -33,7 +36,10 @@ function WindowLayer({ children }: Props): ReactNode {
     return (
         // Keeps touches from reaching the controls that the layer is rendered in.
         <View style={{ position: 'absolute' }} onStartShouldSetResponder={() => true}>
-            <FullWindowOverlay>{children}</FullWindowOverlay>
+            <FullWindowOverlay>
+                {children}
+                <TapShield />
+            </FullWindowOverlay>
         </View>
     );
 }

@@ -70,6 +70,7 @@ export function MonthGrid(props: Props): ReactNode {
         <View style={styles.card}>
             <Inline justify="space-between">
                 <IconButton
+                    repeatable
                     icon="chevron-back"
                     label={t('month.previous')}
                     onPress={() => onMonthChange(addMonths(first, -1))}
@@ -78,6 +79,7 @@ export function MonthGrid(props: Props): ReactNode {
                     {formatDate(first, 'month')}
                 </Text>
                 <IconButton
+                    repeatable
                     icon="chevron-forward"
                     label={t('month.next')}
                     onPress={() => onMonthChange(addMonths(first, 1))}

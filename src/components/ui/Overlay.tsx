@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear } from './Appear';
@@ -8,7 +8,7 @@ import { FormScroll } from './FormScroll';
 import { Inline } from './Inline';
 import { KeyboardPadding } from './KeyboardPadding';
 import { Layer } from './Layer';
-import { DOUBLE_TAP_MS } from './Tappable';
+import { raiseShield } from './TapShield';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
@@ -28,10 +28,11 @@ export function Overlay({ title, aside, place, footer, onClose, children }: Prop
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
     const docked = place === 'bottom' && [styles.docked, { paddingBottom: bottom }];
-    const [openedAt] = useState(() => performance.now());
 
-    function tapOutside(): void {
-        if (docked && performance.now() - openedAt >= DOUBLE_TAP_MS) onClose();
+    function tapOutside(event: GestureResponderEvent): void {
+        if (!docked) return;
+        raiseShield(event);
+        onClose();
     }
 
     return (

@@ -9,24 +9,33 @@ import {
 } from 'react-native';
 
 import { choiceKeys } from './choiceKeys';
-
-/** An unsteady finger taps twice within this time, and means it once. */
-export const DOUBLE_TAP_MS = 600;
+import { raiseShield } from './TapShield';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
+    /** For a control that people tap several times on purpose, such as the next day's arrow. */
+    repeatable?: boolean;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<View>;
 }
 
 /** The base of every control: a button unless told otherwise, which shows a hover and a press. */
-export function Tappable({ role = 'button', onPress, style, ...props }: Props): ReactNode {
+export function Tappable({
+    role = 'button',
+    onPress,
+    repeatable,
+    style,
+    ...props
+}: Props): ReactNode {
     return (
         <Pressable
             {...props}
             {...((role === 'radio' || role === 'checkbox') && choiceKeys)}
             role={role}
-            onPress={() => onPress()}
+            onPress={(event) => {
+                if (!repeatable) raiseShield(event);
+                onPress();
+            }}
             style={({ pressed, hovered }) => [
                 style,
                 hovered && styles.hovered,

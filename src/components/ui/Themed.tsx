@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { TapShield } from './TapShield';
 import { darkTheme, lightTheme, ThemeContext } from './theme';
 
 interface Props {
     children: ReactNode;
 }
 
-/** Follows the device's light or dark setting, with one listener for the whole app. */
+/** The kit's root. It follows the device's light or dark setting, with one listener for the app. */
 export function Themed({ children }: Props): ReactNode {
     const dark = useColorScheme() === 'dark';
     const theme = dark ? darkTheme : lightTheme;
@@ -22,6 +23,7 @@ export function Themed({ children }: Props): ReactNode {
         <ThemeContext value={theme}>
             <StatusBar />
             <ThemeProvider value={forNavigators}>{children}</ThemeProvider>
+            <TapShield />
         </ThemeContext>
     );
 }

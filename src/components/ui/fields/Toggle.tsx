@@ -1,18 +1,24 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 
+import { Tappable } from '../Tappable';
+import { raiseShield } from '../TapShield';
 import { Text } from '../Text';
 import { makeStyles, useTheme } from '../theme';
 import type { ControlProps } from './control';
 
 type Props = Pick<ControlProps<boolean>, 'label' | 'hint' | 'value' | 'onChange'>;
 
+/** A switch does not say where it was tapped, so its row listens. */
+const AFTER_A_TAP = { [Platform.OS === 'web' ? 'onClick' : 'onTouchEnd']: raiseShield };
+
 export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     return (
-        <View style={styles.row}>
-            <Pressable
+        <View style={styles.row} {...AFTER_A_TAP}>
+            <Tappable
+                role="none"
                 accessible={false}
                 tabIndex={-1}
                 onPress={() => onChange(!value)}
@@ -20,7 +26,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
             >
                 <Text variant="strong">{label}</Text>
                 {hint ? <Text variant="caption">{hint}</Text> : null}
-            </Pressable>
+            </Tappable>
             <Switch
                 // A phone's switch does not read `aria-label`.
                 accessibilityLabel={label}
