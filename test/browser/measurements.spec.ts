@@ -83,7 +83,7 @@ test('a reading completes its task, can be corrected, and reopens the task when 
     await saveReading(page, { 'Resting heart rate': '29' });
     await expect(page.getByText('If this reading is real, get help now')).toBeVisible();
     await saveReading(page, { 'Resting heart rate': '44' });
-    const notice = page.getByRole('alert').filter({ hasText: 'This reading is low' });
+    const notice = page.getByRole('alert').filter({ hasText: 'Slow pulse' });
     await expect(notice).toBeVisible();
     await expectAccessible(page);
     const address = page.url();
