@@ -1,6 +1,7 @@
 /** Sizes in points, in the system font, before the reader's own text size applies. */
 export const typeScale = {
     display: { size: 104, line: 112, weight: '700', color: 'ink' },
+    callout: { size: 36, line: 42, weight: '700', color: 'ink' },
     title: { size: 26, line: 32, weight: '700', color: 'ink' },
     figure: { size: 26, line: 32, weight: '700', color: 'ink' },
     heading: { size: 20, line: 26, weight: '700', color: 'ink' },

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Column, IconButton, Inline, makeStyles, Segments, Text } from 'src/components/ui';
+import { Column, IconButton, Inline, makeStyles, Radios, Text } from 'src/components/ui';
 import { useObservable } from 'src/context/useObservable';
 
 import type { SimulatedStrap } from './simulatedStrap';
@@ -8,6 +8,10 @@ import type { SimulatedStrap } from './simulatedStrap';
 const MODES = [
     { value: 'steady', label: 'Steady' },
     { value: 'workout', label: 'Workout' },
+    { value: 'fast', label: 'Fast episode' },
+    { value: 'veryFast', label: 'Very fast' },
+    { value: 'slow', label: 'Slow episode' },
+    { value: 'loose', label: 'Loose strap' },
     { value: 'silent', label: 'Silent' },
     { value: 'off', label: 'Off' },
 ] as const;
@@ -49,7 +53,8 @@ export function StrapPanel({ strap }: Props): ReactNode {
                         <Text variant="figure">{bpm} bpm</Text>
                         <IconButton icon="add" label="Faster" onPress={() => nudge(STEP)} />
                     </Inline>
-                    <Segments
+                    <Radios
+                        compact
                         label="What the strap does"
                         options={MODES}
                         value={mode}
@@ -65,7 +70,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     panel: {
         position: 'absolute',
         right: 0,
-        bottom: '20%',
+        bottom: '16%',
         borderWidth: 1,
         borderRightWidth: 0,
         borderColor: colors.border,
@@ -73,5 +78,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
         borderBottomLeftRadius: radius.card,
         backgroundColor: colors.row,
     },
-    open: { width: 310, padding: space.md },
+    open: { width: 340, padding: space.md },
 }));

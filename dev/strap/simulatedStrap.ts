@@ -9,8 +9,18 @@ import { workoutBpm } from './workoutCurve';
 const MONITOR = { sourceId: 'simulated', id: 'simulated', name: 'Simulated strap', rssi: -55 };
 const WORKOUT = { seconds: 10 * 60, plateau: 100 };
 
+/** What the strap sends in each second. `fast` is an episode for a zone that ends at 110 to 125. */
+const SCENARIOS = {
+    workout: (second: number) =>
+        workoutBpm(second % WORKOUT.seconds, WORKOUT.seconds, WORKOUT.plateau),
+    fast: (second: number) => 146 + (second % 3),
+    veryFast: (second: number) => 184 + (second % 3),
+    slow: (second: number) => 34 + (second % 3),
+    loose: () => 0,
+};
+
 export interface StrapSettings {
-    mode: 'steady' | 'workout' | 'silent' | 'off';
+    mode: 'steady' | keyof typeof SCENARIOS | 'silent' | 'off';
     bpm: number;
     /** The app has searched for it or connected to it. */
     sought: boolean;
@@ -29,10 +39,10 @@ function packetOf(bpm: number): Uint8Array {
     return Uint8Array.of(0x16, bpm, interval & 0xff, interval >> 8);
 }
 
-function everySecond<Event>(job: RadioJob<Event>, logEntry: () => void): Promise<void> {
-    const timer = setInterval(logEntry, SECOND);
+function everySecond<Event>(job: RadioJob<Event>, send: () => void): Promise<void> {
+    const timer = setInterval(send, SECOND);
     job.onEnd(() => clearInterval(timer));
-    return Promise.resolve(logEntry());
+    return Promise.resolve(send());
 }
 
 export function createSimulatedStrap(): SimulatedStrap {
@@ -40,7 +50,8 @@ export function createSimulatedStrap(): SimulatedStrap {
     const adjust: SimulatedStrap['adjust'] = (change) =>
         settings.set({ ...settings.current(), ...change });
     const isOn = (): boolean => settings.current().mode !== 'off';
-    let workoutSecond = 0;
+    let playing = settings.current().mode;
+    let second = 0;
 
     function advertise(job: RadioJob<SearchEvent>): Promise<void> {
         adjust({ sought: true });
@@ -55,12 +66,12 @@ export function createSimulatedStrap(): SimulatedStrap {
         }
         return everySecond(job, () => {
             const { mode } = settings.current();
-            workoutSecond = mode === 'workout' ? (workoutSecond + 1) % WORKOUT.seconds : 0;
+            second = mode === playing ? second + 1 : 0;
+            playing = mode;
             if (mode === 'off') return job.fail('unreachable');
-            if (mode === 'workout')
-                adjust({ bpm: workoutBpm(workoutSecond, WORKOUT.seconds, WORKOUT.plateau) });
-            if (mode !== 'silent')
-                job.emit({ type: 'packet', bytes: packetOf(settings.current().bpm) });
+            if (mode === 'silent') return;
+            if (mode !== 'steady') adjust({ bpm: SCENARIOS[mode](second) });
+            job.emit({ type: 'packet', bytes: packetOf(settings.current().bpm) });
         });
     }
 

@@ -31,6 +31,7 @@ const SUBJECT_OF: Record<TimelineType, Subject> = {
     allergies: 'medicines',
     'training-sessions': 'training',
     'training-plans': 'training',
+    'walk-tests': 'training',
     assignments: 'questionnaires',
     answers: 'questionnaires',
     messages: 'messages',

@@ -4,7 +4,8 @@ import type { MedicineChangeFinding } from 'domain/safety/medicineChanges';
 import type { MissedDosesFinding } from 'domain/safety/missedDoses';
 import type { NitrateClashFinding, NitrateUseFinding } from 'domain/safety/nitrates';
 import type { TrendFinding } from 'domain/safety/readingTrends';
-import type { TrainingConcern } from 'domain/training/concerns';
+import type { TrainingConcern } from 'domain/safety/training';
+import type { TrainingPlanFinding } from 'domain/safety/trainingPlan';
 
 import type { QuestionnaireFinding, ReadingFinding } from './findings';
 
@@ -17,7 +18,12 @@ export type MedicineFinding =
 
 /** All that the rules in `domain/safety` can find. */
 export type Finding =
-    ReadingFinding | TrendFinding | QuestionnaireFinding | TrainingConcern | MedicineFinding;
+    | ReadingFinding
+    | TrendFinding
+    | QuestionnaireFinding
+    | TrainingConcern
+    | TrainingPlanFinding
+    | MedicineFinding;
 
 /** What has since become of the record behind an urgent alert. */
 export type Retraction = 'corrected' | 'deleted';

@@ -67,7 +67,7 @@ export function takenAmong(
 }
 
 /** A planned dose, such as one before exercise, is no sign of chest pain unless the patient says so. */
-function isForChestPain({ identity, dose, chestPain }: Taken): boolean {
+export function isForChestPain({ identity, dose, chestPain }: Taken): boolean {
     return identity.groups.includes('shortActingNitrate') && Boolean(dose?.asNeeded || chestPain);
 }
 

@@ -1,25 +1,60 @@
-import { SLOW_DOWN } from 'domain/clinical/training';
 import { SECOND } from 'domain/time/units';
 
+import { boutsOf, midwaySeconds } from './intervals';
+import { strapTrouble } from './link';
 import type { LiveSession } from './liveSession';
+import type { Training } from './machine';
 import { startOf, totalOf } from './phases';
 
-/** Something that the patient should learn without looking. There is none for "speed up". */
-export type Cue = 'main' | 'coolDown' | 'finished' | 'slowDown' | 'lost' | 'back' | 'stranded';
+/** The vibrations, which differ enough to be told apart in a pocket. */
+export const SIGNALS = ['next', 'slowDown', 'stop'] as const;
+export type CueSignal = (typeof SIGNALS)[number];
 
-/** The changes of phase still to come, and how much running time lies before each. */
-export function cuesAhead({ phaseSeconds, activeMs }: LiveSession): { cue: Cue; inMs: number }[] {
-    const at = (seconds: number): number => seconds * SECOND - activeMs;
-    const milestones = [
-        { cue: 'main', inMs: at(startOf('main', phaseSeconds)) },
-        { cue: 'coolDown', inMs: at(startOf('coolDown', phaseSeconds)) },
-        { cue: 'finished', inMs: at(totalOf(phaseSeconds)) },
-    ] as const;
-    return milestones.filter(({ inMs }) => inMs > 0);
+/** Each thing that the patient should learn without looking. There is none for "speed up". */
+export const CUE_SIGNALS = {
+    main: 'next',
+    work: 'next',
+    rest: 'next',
+    talkTest: 'next',
+    coolDown: 'next',
+    finished: 'next',
+    back: 'next',
+    above: 'slowDown',
+    // With the heart rate unknown, easing off to look at the phone is the right thing to do.
+    lost: 'slowDown',
+    stranded: 'slowDown',
+    loose: 'slowDown',
+    stuck: 'slowDown',
+    fast: 'stop',
+    'very-fast': 'stop',
+    slow: 'stop',
+} as const satisfies Record<string, CueSignal>;
+
+export type Cue = keyof typeof CUE_SIGNALS;
+
+function milestones(session: LiveSession): { cue: Cue; seconds: number }[] {
+    const { phaseSeconds, stopBpm } = session;
+    const at = (cue: Cue, seconds: number) => ({ cue, seconds });
+    const [, ...laterBouts] = boutsOf(session);
+    return [
+        at('main', startOf('main', phaseSeconds)),
+        ...laterBouts.map(({ kind, start }) => at(kind, start)),
+        ...(stopBpm ? [at('talkTest', midwaySeconds(session))] : []),
+        at('coolDown', startOf('coolDown', phaseSeconds)),
+        at('finished', totalOf(phaseSeconds)),
+    ].sort((a, b) => a.seconds - b.seconds);
 }
 
-function warningsDue({ aboveMs }: LiveSession): number {
-    return 1 + Math.floor((aboveMs - SLOW_DOWN.after) / SLOW_DOWN.thenEvery);
+/** The changes still to come, and how much running time lies before each. */
+export function cuesAhead(session: LiveSession): { cue: Cue; inMs: number }[] {
+    return milestones(session)
+        .map(({ cue, seconds }) => ({ cue, inMs: seconds * SECOND - session.activeMs }))
+        .filter(({ inMs }) => inMs > 0);
+}
+
+function alarmCue(before: LiveSession, { watch: { alarm }, status }: LiveSession): Cue | null {
+    if (!alarm || alarm === before.watch.alarm) return null;
+    return alarm.kind === 'above' && status !== 'running' ? null : alarm.kind;
 }
 
 function monitorCue(before: LiveSession, after: LiveSession): Cue | null {
@@ -31,10 +66,28 @@ function monitorCue(before: LiveSession, after: LiveSession): Cue | null {
     return isBack ? 'back' : null;
 }
 
-/** The most pressing thing that one step of a session brought about. */
-export function cueBetween(before: LiveSession, after: LiveSession): Cue | null {
-    if (warningsDue(after) > warningsDue(before)) return 'slowDown';
+function strapCue(before: Training, after: Training): Cue | null {
+    const troubleIn = ({ link, session }: Training): Cue | null =>
+        session?.status === 'running' && session.activeMs > 0 ? strapTrouble(link) : null;
+    return troubleIn(after) === troubleIn(before) ? null : troubleIn(after);
+}
+
+/** Someone who has been told to stop is not told that the next part has begun. */
+export function followsMilestones(session: LiveSession | null): session is LiveSession {
+    return session?.status === 'running' && session.unanswered === null;
+}
+
+function milestoneCue(before: LiveSession, after: LiveSession): Cue | null {
+    if (!followsMilestones(after)) return null;
     const wereAhead = cuesAhead(before);
-    const passed = wereAhead.slice(0, wereAhead.length - cuesAhead(after).length);
-    return monitorCue(before, after) ?? passed.at(-1)?.cue ?? null;
+    return wereAhead.slice(0, wereAhead.length - cuesAhead(after).length).at(-1)?.cue ?? null;
+}
+
+/** The most pressing thing that one step of the machine brought about. */
+export function cueBetween(before: Training, after: Training): Cue | null {
+    const [was, is] = [before.session, after.session];
+    if (!was || !is) return null;
+    return (
+        alarmCue(was, is) ?? monitorCue(was, is) ?? strapCue(before, after) ?? milestoneCue(was, is)
+    );
 }

@@ -1,18 +1,36 @@
-import { HOUR, SECOND } from 'domain/time/units';
+import { HOUR, MINUTE, SECOND } from 'domain/time/units';
 
-import { type Phase, phaseAt, type PhaseLengths, totalOf } from './phases';
-import { type Activity, LONGEST_SESSION_SECONDS } from './records';
+import { NEW_WATCH, type RateWatch, watchUntil } from './episodes';
+import type { Activity } from './fields';
+import { midwaySeconds, type SessionShape } from './intervals';
+import { type Phase, phaseAt, totalOf } from './phases';
+import {
+    EPISODE_KINDS,
+    type EpisodeKind,
+    LONGEST_SESSION_SECONDS,
+    type SessionFields,
+    type TalkAnswer,
+} from './records';
 import { EMPTY_LOG, logSample, type SampleLog } from './sampleLog';
-import { type HeartZone, standingOf } from './zone';
+import type { HeartZone } from './zone';
 
 /** With no sign of life for this long past the end of its plan, a session was left on by mistake. */
 const FORGOTTEN_AFTER = HOUR;
 
-export interface SessionSetup {
+/** A session this far past the end of its plan may have been left on, so its length is asked. */
+const OVERRUN_AFTER = 30 * MINUTE;
+
+/** A shorter session may have been started by mistake. */
+export const FALSE_START_SECONDS = 30;
+
+export interface SessionSetup
+    extends
+        SessionShape,
+        Pick<SessionFields, 'stopBpm' | 'plannedMinutes' | 'restingBpm' | 'cautions'> {
     id: string;
     activity: Activity;
+    /** Plays no part when there is a `stopBpm`. */
     zone: HeartZone;
-    phaseSeconds: PhaseLengths;
     /** The Agenda task that it was started from. */
     task?: { taskId?: string; date?: string };
 }
@@ -40,8 +58,12 @@ export interface LiveSession extends SessionSetup {
     pausedMs: number;
     /** A monitor has been heard, so its silence pauses the session. */
     monitored: boolean;
-    /** The unbroken stretch above the zone, up to now. */
-    aboveMs: number;
+    watch: RateWatch;
+    /** The gravest episode about which the patient has yet to say how they feel. */
+    unanswered: EpisodeKind | null;
+    /** The longest that the strap has seemed stuck. */
+    stuckMs: number;
+    talkTest: TalkAnswer | null;
     feltUnwell: boolean;
     log: SampleLog;
 }
@@ -56,7 +78,10 @@ export function beginSession(setup: SessionSetup, now: number): LiveSession {
         activeMs: 0,
         pausedMs: 0,
         monitored: false,
-        aboveMs: 0,
+        watch: NEW_WATCH,
+        unanswered: null,
+        stuckMs: 0,
+        talkTest: null,
         feltUnwell: false,
         log: EMPTY_LOG,
     };
@@ -64,7 +89,7 @@ export function beginSession(setup: SessionSetup, now: number): LiveSession {
 
 export function enter(session: LiveSession, status: SessionStatus): LiveSession {
     if (session.status === status || session.status === 'stopped') return session;
-    return { ...session, status, statusMs: 0, aboveMs: 0 };
+    return { ...session, status, statusMs: 0 };
 }
 
 export function elapsedSeconds({ activeMs }: LiveSession): number {
@@ -73,6 +98,21 @@ export function elapsedSeconds({ activeMs }: LiveSession): number {
 
 export function currentPhase(session: LiveSession): Phase {
     return phaseAt(elapsedSeconds(session), session.phaseSeconds);
+}
+
+export function isFalseStart(session: LiveSession): boolean {
+    const hasFinding = session.feltUnwell || session.watch.episodes.length > 0;
+    return elapsedSeconds(session) < FALSE_START_SECONDS && !hasFinding;
+}
+
+export function hasOverrun({ activeMs, phaseSeconds }: LiveSession): boolean {
+    return activeMs > totalOf(phaseSeconds) * SECOND + OVERRUN_AFTER;
+}
+
+/** A session guided by effort asks once, from midway until the cool-down. */
+export function isTalkTestDue(session: LiveSession): boolean {
+    if (!session.stopBpm || session.talkTest || currentPhase(session) !== 'main') return false;
+    return elapsedSeconds(session) >= midwaySeconds(session);
 }
 
 function run(session: LiveSession, ms: number): LiveSession {
@@ -84,8 +124,7 @@ function wait(session: LiveSession, ms: number): LiveSession {
     return { ...session, statusMs: session.statusMs + ms, pausedMs: session.pausedMs + ms };
 }
 
-/** `bpm` is the reading that held throughout these milliseconds, if one did. */
-export function ageSession(session: LiveSession, ms: number, bpm: number | null): LiveSession {
+function moveClock(session: LiveSession, ms: number): LiveSession {
     if (session.status !== 'running') return wait(session, ms);
     const runOnly = (part: number, status: SessionStatus): LiveSession =>
         wait(enter(run(session, part), status), ms - part);
@@ -96,11 +135,21 @@ export function ageSession(session: LiveSession, ms: number, bpm: number | null)
     const roomLeft = LONGEST_SESSION_SECONDS * SECOND - session.activeMs;
     if (ms >= roomLeft) return runOnly(roomLeft, 'stopped');
 
-    return { ...run(session, ms), aboveMs: isAbove(session, bpm) ? session.aboveMs + ms : 0 };
+    return run(session, ms);
 }
 
-function isAbove({ zone }: LiveSession, bpm: number | null): boolean {
-    return bpm !== null && standingOf(bpm, zone) === 'above';
+export function ageSession(before: LiveSession, ms: number): LiveSession {
+    const session = moveClock(before, ms);
+    const { activeMs, pausedMs, stopBpm, zone } = session;
+    const watch = watchUntil(
+        before.watch,
+        Math.floor((activeMs + pausedMs) / SECOND),
+        stopBpm ? { stopBpm } : zone,
+        (at) => Math.min(elapsedSeconds(session), elapsedSeconds(before) + at - before.watch.at),
+    );
+    const raised = watch.alarm === before.watch.alarm ? null : watch.alarm?.kind;
+    const unanswered = EPISODE_KINDS.find((kind) => kind === raised || kind === before.unanswered);
+    return { ...session, watch, unanswered: unanswered ?? null };
 }
 
 export function recordReading(session: LiveSession, bpm: number): LiveSession {

@@ -1,5 +1,7 @@
 import { RECONNECT_FOR } from 'domain/clinical/training';
 
+import { decodeHeartRate } from './decodeHeartRate';
+import { watchValue } from './episodes';
 import {
     ageLink,
     checkLink,
@@ -7,6 +9,7 @@ import {
     followConnection,
     type Link,
     linkTo,
+    strapTrouble,
     switchOff,
     switchOn,
 } from './link';
@@ -21,6 +24,9 @@ import {
 } from './liveSession';
 import type { ConnectionEvent, Monitor } from './monitor';
 import { type Phase, skipTo } from './phases';
+import type { TalkAnswer } from './records';
+import { ageRecovery, type Recovery } from './recovery';
+import { standingOf, type ZoneStanding } from './zone';
 
 /** All that is known about training on this device. A monitor and a session each work alone. */
 export interface Training {
@@ -28,6 +34,7 @@ export interface Training {
     now: number;
     link: Link | null;
     session: LiveSession | null;
+    recovery: Recovery | null;
 }
 
 export type TrainingEvent =
@@ -40,12 +47,25 @@ export type TrainingEvent =
     | { type: 'recover'; session: LiveSession; checkpointAt: number }
     | { type: 'pause' | 'resume' | 'continueWithout' }
     | { type: 'skip'; to: Phase }
-    | { type: 'stop'; feltUnwell: boolean }
-    | { type: 'clear' };
+    | { type: 'feelFine' }
+    | { type: 'talkTest'; answer: TalkAnswer }
+    | { type: 'stop'; feltUnwell: boolean; measureRecovery?: boolean }
+    | { type: 'skipRecovery' | 'missRecovery' | 'clear' };
 
 /** The patient is training, or has only paused. */
-export function isUnderWay({ session }: Training): boolean {
+function isUnderWay({ session }: Pick<Training, 'session'>): boolean {
     return session !== null && session.status !== 'interrupted' && session.status !== 'stopped';
+}
+
+/** A session or its recovery minute needs the monitor, whichever screen is showing. */
+export function isRecording(training: Training): boolean {
+    return isUnderWay(training) || training.recovery?.status === 'measuring';
+}
+
+/** `null` with no heart rate, and in a session that is guided by effort. */
+export function currentStanding({ link, session }: Training): ZoneStanding | null {
+    const bpm = currentBpm(link);
+    return bpm === null || !session || session.stopBpm ? null : standingOf(bpm, session.zone);
 }
 
 function nextLink(link: Link | null, event: TrainingEvent, elapsed: number): Link | null {
@@ -59,7 +79,6 @@ function nextLink(link: Link | null, event: TrainingEvent, elapsed: number): Lin
             return switchOn(link);
         case 'disconnect':
         case 'continueWithout':
-        case 'stop':
             return switchOff(link);
         case 'tick':
             return checkLink(link, elapsed);
@@ -77,7 +96,7 @@ function firstSession(event: TrainingEvent, now: number): LiveSession | null {
     if (event.type === 'start') return beginSession(event.setup, now);
     if (event.type !== 'recover') return null;
     const session = { ...enter(event.session, 'interrupted'), monitored: false };
-    return ageSession(session, Math.max(0, now - event.checkpointAt), null);
+    return ageSession(session, Math.max(0, now - event.checkpointAt));
 }
 
 function nextSession(session: LiveSession, event: TrainingEvent): LiveSession | null {
@@ -85,7 +104,12 @@ function nextSession(session: LiveSession, event: TrainingEvent): LiveSession | 
         case 'pause':
             return enter(session, 'paused');
         case 'resume':
-            return enter(session, 'running');
+            return { ...enter(session, 'running'), unanswered: null };
+        case 'feelFine':
+            // They were told to rest, so the clock waits until they choose to go on.
+            return { ...enter(session, 'paused'), unanswered: null };
+        case 'talkTest':
+            return { ...session, talkTest: event.answer };
         case 'connect':
             return session.status === 'stranded' ? enter(session, 'reconnecting') : session;
         case 'continueWithout':
@@ -119,22 +143,58 @@ function heedMonitor(session: LiveSession, link: Link | null): LiveSession {
     return waitedOut ? enter(session, 'stranded') : session;
 }
 
+/** Every value counts towards an episode, also during a pause and when it is no sample. */
+function watchPacket(session: LiveSession, link: Link | null, event: TrainingEvent): LiveSession {
+    const isOurs = event.type === 'packet' && link?.confirmed && link.status === 'connected';
+    const packet = isOurs && isUnderWay({ session }) && decodeHeartRate(event.bytes);
+    if (!packet) return session;
+    const stuckMs = strapTrouble(link) === 'stuck' ? (link.repeated?.ms ?? 0) : 0;
+    return {
+        ...session,
+        watch: watchValue(session.watch, packet.bpm),
+        stuckMs: Math.max(session.stuckMs, stuckMs),
+    };
+}
+
+function nextRecovery(
+    { session, recovery }: Training,
+    event: TrainingEvent,
+    elapsed: number,
+    bpm: number | null,
+): Recovery | null {
+    if (event.type === 'start' || event.type === 'skipRecovery') return null;
+    if (event.type === 'missRecovery') return recovery && { ...recovery, status: 'missed' };
+    // After a pause the heart has recovered already, and the reading would mean nothing.
+    const stopsNow =
+        event.type === 'stop' && event.measureRecovery && session?.status === 'running';
+    if (stopsNow && bpm !== null) {
+        return { sessionId: session.id, atStop: bpm, ms: 0, status: 'measuring' };
+    }
+    return recovery && ageRecovery(recovery, elapsed, bpm);
+}
+
+function isDoneWithMonitor(before: Training, after: Training, event: TrainingEvent): boolean {
+    const gaveUp = after.session?.status === 'stranded' && before.session?.status !== 'stranded';
+    const mayBeOver = event.type === 'stop' || before.recovery?.status === 'measuring';
+    return gaveUp || (mayBeOver && !isRecording(after));
+}
+
 /** Time comes from `now` alone, so any event keeps it right while timers are stopped. */
 export function advance(before: Training, event: TrainingEvent, now: number): Training {
     const elapsed = Math.max(0, now - before.now);
     const agedLink = before.link && ageLink(before.link, elapsed);
     const link = nextLink(agedLink, event, elapsed);
-    const commanded = before.session
-        ? nextSession(ageSession(before.session, elapsed, currentBpm(agedLink)), event)
-        : firstSession(event, now);
-    if (!commanded) return { now, link, session: null };
-
-    const session = heedMonitor(commanded, link);
-    const gaveUp = session.status === 'stranded' && commanded.status !== 'stranded';
     const newBpm = link?.reading === agedLink?.reading ? null : currentBpm(link);
-    return {
-        now,
-        link: gaveUp && link ? switchOff(link) : link,
-        session: newBpm === null ? session : recordReading(session, newBpm),
-    };
+
+    const commanded = before.session
+        ? nextSession(ageSession(before.session, elapsed), event)
+        : firstSession(event, now);
+    const watched = commanded && watchPacket(heedMonitor(commanded, link), link, event);
+    const session = watched && newBpm !== null ? recordReading(watched, newBpm) : watched;
+
+    const recovery = nextRecovery(before, event, elapsed, currentBpm(link));
+    const after = { now, link, session, recovery };
+    return link && isDoneWithMonitor(before, after, event)
+        ? { ...after, link: switchOff(link) }
+        : after;
 }

@@ -1,16 +1,36 @@
-import { addDays, weekdayOf } from 'domain/time/calendar';
+import { PROGRESS } from 'domain/clinical/training';
+import type { Measurement } from 'domain/measurements/records';
+import { addDays, datesFrom, weekdayOf } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 
-import { sessionMinutes } from './duration';
-import { totalOf } from './phases';
-import type { PlanFields, SessionFields } from './records';
+import { sessionMinutes, sessionSeconds } from './duration';
+import { ACTIVITIES } from './fields';
+import type { TrainingPlan } from './planFields';
+import type { SessionFields } from './records';
+import { plannedSessions } from './workouts';
 
+/** A figure is `null` for a week that has nothing to work it out from. */
 export interface TrainingWeek {
     monday: string;
+    /** Of sessions, and of exercise typed in as a reading. */
     minutes: number;
+    sessions: number;
+    planned: { minutes: number; sessions: number };
+    effort: number | null;
+    restingBpm: number | null;
+    /** Of walks that have a distance, in km/h. */
+    pace: number | null;
 }
 
-const mondayOf = (date: string): string => addDays(date, 1 - weekdayOf(date));
+export interface TrainingHistory {
+    plan: TrainingPlan | null;
+    sessions: SessionFields[];
+    readings: Measurement[];
+    /** The dates that the lists cover, where those cut a week short. */
+    range?: { first: string; last: string };
+}
+
+export const mondayOf = (date: string): string => addDays(date, 1 - weekdayOf(date));
 
 /** Oldest first, ending with this week's. */
 export function recentMondays(today: string, count: number): string[] {
@@ -19,20 +39,97 @@ export function recentMondays(today: string, count: number): string[] {
     );
 }
 
-export function weeklyMinutes(
-    sessions: SessionFields[],
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+function mean(values: (number | null | undefined)[]): number | null {
+    const known = values.filter((value) => typeof value === 'number');
+    return known.length ? sum(known) / known.length : null;
+}
+
+/** In km/h, over those that have a distance. */
+export function paceOf(sessions: SessionFields[]): number | null {
+    const measured = sessions.filter(
+        (session) => session.distanceMetres && sessionSeconds(session),
+    );
+    const metres = sum(measured.map(({ distanceMetres }) => distanceMetres ?? 0));
+    return metres ? (metres / sum(measured.map(sessionSeconds))) * 3.6 : null;
+}
+
+/** The app sets no goal of its own, and a plan asks for nothing before it was made. */
+function plannedIn(
+    monday: string,
+    { plan, range }: TrainingHistory,
+    zone: string,
+): TrainingWeek['planned'] {
+    if (!plan) return { minutes: 0, sessions: 0 };
+    const madeOn = localDate(plan.createdAt, zone);
+    const dates = datesFrom(monday, addDays(monday, 6))
+        .filter((date) => date >= madeOn)
+        .filter((date) => !range || (date >= range.first && date <= range.last));
+    const planned = plannedSessions(plan, dates);
+    return { minutes: sum(planned.map(({ minutes }) => minutes)), sessions: planned.length };
+}
+
+export function trainingWeeks(
+    history: TrainingHistory,
     mondays: string[],
     zone: string,
 ): TrainingWeek[] {
-    const minutes = new Map<string, number>();
-    for (const session of sessions) {
-        const monday = mondayOf(localDate(session.startedAt, zone));
-        minutes.set(monday, (minutes.get(monday) ?? 0) + sessionMinutes(session));
-    }
-    return mondays.map((monday) => ({ monday, minutes: minutes.get(monday) ?? 0 }));
+    const { sessions, readings } = history;
+    const weekOf = (instant: string): string => mondayOf(localDate(instant, zone));
+    const timed = sessions.map((session) => ({ week: weekOf(session.startedAt), session }));
+    // A session has an exercise reading of its own, which must not count again.
+    const typed = readings.flatMap((reading) =>
+        reading.kind === 'exercise' && !reading.sessionId
+            ? { week: weekOf(reading.takenAt), minutes: reading.values.minutes }
+            : [],
+    );
+    return mondays.map((monday) => {
+        const own = timed.filter(({ week }) => week === monday).map(({ session }) => session);
+        const extra = typed.filter(({ week }) => week === monday).map(({ minutes }) => minutes);
+        return {
+            monday,
+            minutes: sum([...own.map(sessionMinutes), ...extra]),
+            sessions: own.length,
+            planned: plannedIn(monday, history, zone),
+            effort: mean(own.map(({ effort }) => effort)),
+            restingBpm: mean(own.map(({ restingBpm }) => restingBpm)),
+            pace: paceOf(own.filter(({ activity }) => activity === 'walk')),
+        };
+    });
 }
 
-/** The app sets no goal of its own: without training days there is none. */
-export function plannedWeeklyMinutes(plan: PlanFields | null): number | undefined {
-    return plan?.weekdays.length ? plan.weekdays.length * totalOf(plan.phaseMinutes) : undefined;
+/** A difference too small to mean anything is `same`. */
+export interface Change {
+    first: number;
+    latest: number;
+    direction: 'up' | 'down' | 'same';
+}
+
+export interface Comparison {
+    minutes: Change;
+    /** `null` unless both ends have an effort. */
+    effort: Change | null;
+}
+
+function changeBetween(first: number | null, latest: number | null, least: number): Change | null {
+    if (first === null || latest === null) return null;
+    const way = latest > first ? 'up' : 'down';
+    return { first, latest, direction: Math.abs(latest - first) < least ? 'same' : way };
+}
+
+/** The first sessions of the usual activity against the latest. `null` while the two overlap. */
+export function compareSessions(oldestFirst: SessionFields[]): Comparison | null {
+    const [alike = []] = ACTIVITIES.map((each) =>
+        oldestFirst.filter(({ activity }) => activity === each),
+    ).sort((a, b) => b.length - a.length);
+    if (alike.length < 2 * PROGRESS.sessions) return null;
+    const compare = (figure: (session: SessionFields) => number | null, least: number) =>
+        changeBetween(
+            mean(alike.slice(0, PROGRESS.sessions).map(figure)),
+            mean(alike.slice(-PROGRESS.sessions).map(figure)),
+            least,
+        );
+    const minutes = compare(sessionMinutes, PROGRESS.minutes);
+    return minutes && { minutes, effort: compare(({ effort }) => effort, PROGRESS.effort) };
 }

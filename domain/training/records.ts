@@ -1,39 +1,69 @@
 import { z } from 'zod';
 
-import { BELIEVABLE_BPM, DEFAULT_PHASE_MINUTES, SYMPTOMS } from 'domain/clinical/training';
-import { inputError } from 'domain/input/errors';
-import { instant, text, timeOfDay } from 'domain/input/fields';
+import { SYMPTOMS } from 'domain/clinical/training';
+import { calendarDate, instant, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
 import { trainingError } from './errors';
-
-export const ACTIVITIES = ['walk', 'cycle', 'class', 'other'] as const;
-export type Activity = (typeof ACTIVITIES)[number];
+import { ACTIVITIES, bpm, whole } from './fields';
+import { intervalFields, planFields } from './planFields';
 
 export type Symptom = (typeof SYMPTOMS)[number];
 
 export const LONGEST_SESSION_SECONDS = 6 * 60 * 60;
 export const SECONDS_PER_STORED_SAMPLE = 5;
 const MOST_SAMPLES = LONGEST_SESSION_SECONDS / SECONDS_PER_STORED_SAMPLE + 1;
+export const MOST_EPISODES = 100;
+export const FURTHEST_METRES = 200_000;
 
-type Quantity = 'heartRate' | 'seconds' | 'percentage' | 'effort' | 'minutes' | 'weekday';
+/** Gravest first. */
+export const EPISODE_KINDS = ['very-fast', 'slow', 'fast'] as const;
+export type EpisodeKind = (typeof EPISODE_KINDS)[number];
 
-function whole(min: number, max: number, quantity: Quantity): z.ZodInt {
-    const message = trainingError(`${quantity}Range`, { min, max });
-    return z.int(message).min(min, message).max(max, message);
-}
+/** How much the patient could say, midway through a session guided by effort. */
+export const TALK_ANSWERS = ['sentences', 'words', 'none'] as const;
+export type TalkAnswer = (typeof TALK_ANSWERS)[number];
 
-const bpm = whole(BELIEVABLE_BPM.low, BELIEVABLE_BPM.high, 'heartRate');
 /** Some clients write 0 for a session without a monitor. */
 const bpmIfAny = z.preprocess((rate: number | null) => (rate === 0 ? null : rate), bpm.nullable());
 const seconds = whole(0, LONGEST_SESSION_SECONDS, 'seconds');
 const percent = whole(0, 100, 'percentage');
+export const sessionLength = whole(1, LONGEST_SESSION_SECONDS / 60, 'minutes');
+
+const episodeFields = z.object({
+    kind: z.enum(EPISODE_KINDS),
+    /** Its first and last second on the samples' clock, which stands still during a pause. */
+    from: seconds,
+    to: seconds,
+    /** How long it lasted, pauses included. */
+    seconds: z.int().positive(),
+    /** The highest value, or for `slow` the lowest. It may be one that is no sample. */
+    bpm: z.int().positive(),
+});
+
+export type Episode = z.output<typeof episodeFields>;
+
+const cautionFields = z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('resting-rate'), bpm: z.int().positive() }),
+    z.object({
+        kind: z.enum(['high-pressure', 'low-pressure']),
+        systolic: z.int().positive(),
+        diastolic: z.int().positive(),
+    }),
+    z.object({ kind: z.enum(['nitrate', 'chest-pain']) }),
+]);
+
+/** A reason to rest instead of starting. */
+export type StartCaution = z.output<typeof cautionFields>;
 
 /** What the patient adds once a session is saved. */
 export const feedbackFields = z.object({
     effort: whole(0, 10, 'effort').nullable().default(null),
     symptoms: z.array(z.enum(SYMPTOMS)).max(SYMPTOMS.length).default([]),
     note: text(2000).default(''),
+    distanceMetres: whole(1, FURTHEST_METRES, 'metres').nullish(),
+    /** The real length, where the timed one is wrong. */
+    correctedMinutes: sessionLength.nullish(),
 });
 
 const sessionFields = z
@@ -47,8 +77,11 @@ const sessionFields = z
             .object({ warmUp: seconds, main: seconds, coolDown: seconds })
             .nullable()
             .default(null),
-        /** The zone at the time, which a later plan does not change. */
+        /** What the session set out to follow, which a later plan does not change. */
         zone: z.object({ low: bpm, high: bpm }).nullable().default(null),
+        stopBpm: bpm.nullish(),
+        plannedMinutes: sessionLength.nullish(),
+        intervals: intervalFields.nullish(),
         /** For the chart alone: the figures below come from every second. `t` leaves pauses out. */
         samples: z
             .array(z.object({ t: seconds, bpm }))
@@ -56,11 +89,24 @@ const sessionFields = z
             .default([]),
         avgBpm: bpmIfAny.default(null),
         maxBpm: bpmIfAny.default(null),
+        /** How long the rate stayed near its maximum. */
+        peakSeconds: seconds.optional(),
+        measuredSeconds: seconds.optional(),
+        /** The longest that a strap which seemed stuck repeated one value. */
+        stuckSeconds: seconds.optional(),
         timeInZonePct: percent.nullable().default(null),
         mainInZonePct: percent.nullable().default(null),
         secondsBelow: seconds.default(0),
         secondsInZone: seconds.default(0),
         secondsAbove: seconds.default(0),
+        /** When left out, they are looked for in the samples. */
+        episodes: z.array(episodeFields).max(MOST_EPISODES).optional(),
+        /** Those that the patient was told of, and started anyway. */
+        cautions: z.array(cautionFields).max(5).optional(),
+        restingBpm: bpm.nullish(),
+        /** The rate at Stop, and a minute later. */
+        recovery: z.object({ atStop: bpm, after: bpm }).nullish(),
+        talkTest: z.enum(TALK_ANSWERS).nullish(),
         ...feedbackFields.shape,
     })
     .refine(({ startedAt, endedAt }) => endedAt === null || endedAt >= startedAt, {
@@ -71,40 +117,20 @@ const sessionFields = z
 export type SessionFields = z.output<typeof sessionFields>;
 export type TrainingSession = Stored<SessionFields>;
 
-export const planFields = z
-    .object({
-        /** Without these, the profile's zone or the estimate applies. */
-        zoneLow: bpm.nullable().default(null),
-        zoneHigh: bpm.nullable().default(null),
-        phaseMinutes: z
-            .object({
-                warmUp: whole(1, 30, 'minutes'),
-                main: whole(1, 180, 'minutes'),
-                coolDown: whole(1, 30, 'minutes'),
-            })
-            .default(DEFAULT_PHASE_MINUTES),
-        activity: z.enum(ACTIVITIES).default('walk'),
-        /** Monday is 1 and Sunday is 7. */
-        weekdays: z
-            .array(whole(1, 7, 'weekday'))
-            .max(7)
-            .overwrite((days) => [...new Set(days)].sort())
-            .default([]),
-        time: timeOfDay.default('10:00'),
-    })
-    .superRefine(({ zoneLow, zoneHigh }, context) => {
-        const refuse = (field: string, message: string): void =>
-            context.addIssue({ code: 'custom', path: [field], message });
+/** Fills in what a session leaves out. */
+export function completeSession(fields: z.input<typeof sessionFields>): SessionFields {
+    return sessionFields.parse(fields);
+}
 
-        if (zoneLow !== null && zoneHigh !== null) {
-            if (zoneHigh <= zoneLow) refuse('zoneHigh', inputError('highNotAboveLow'));
-        } else if (zoneLow !== zoneHigh) {
-            refuse(zoneLow === null ? 'zoneLow' : 'zoneHigh', inputError('bothOrNeither'));
-        }
-    });
+/** The distance walked in six minutes, as measured at the clinic. */
+export const walkTestFields = z.object({
+    date: calendarDate,
+    metres: whole(10, 1000, 'metres'),
+    note: text(500).default(''),
+});
 
-export type PlanFields = z.output<typeof planFields>;
-export type TrainingPlan = Stored<PlanFields>;
+export type WalkTestFields = z.output<typeof walkTestFields>;
+export type WalkTest = Stored<WalkTestFields>;
 
 export const trainingRecords = {
     'training-sessions': defineRecordType({
@@ -117,5 +143,10 @@ export const trainingRecords = {
         fields: planFields,
         writers: ['professional'],
         at: (plan) => plan.updatedAt,
+    }),
+    'walk-tests': defineRecordType({
+        fields: walkTestFields,
+        writers: ['professional'],
+        at: ({ date }) => `${date}T12:00:00.000Z`,
     }),
 };

@@ -18,12 +18,15 @@ interface HeartRateSummary {
 }
 
 /** Takes every second's sample. Thinned ones would miss a short peak. */
-export function summariseSamples(samples: readonly Sample[], zone: HeartZone): HeartRateSummary {
+export function summariseSamples(
+    samples: readonly Sample[],
+    zone: HeartZone | null,
+): HeartRateSummary {
     const seconds = { below: 0, in: 0, above: 0 };
     let sum = 0;
     let max = 0;
     for (const { bpm } of samples) {
-        seconds[standingOf(bpm, zone)] += 1;
+        if (zone) seconds[standingOf(bpm, zone)] += 1;
         sum += bpm;
         max = Math.max(max, bpm);
     }
@@ -31,11 +34,19 @@ export function summariseSamples(samples: readonly Sample[], zone: HeartZone): H
     return {
         avgBpm: count ? Math.round(sum / count) : null,
         maxBpm: count ? max : null,
-        timeInZonePct: count ? Math.round((seconds.in * 100) / count) : null,
+        timeInZonePct: count && zone ? Math.round((seconds.in * 100) / count) : null,
         secondsBelow: seconds.below,
         secondsInZone: seconds.in,
         secondsAbove: seconds.above,
     };
+}
+
+const NEAR_PEAK_BPM = 5;
+
+/** How long the rate stayed near its maximum, which tells a strap's blip from a real climb. */
+export function peakSeconds(samples: readonly Sample[]): number {
+    const max = samples.reduce((highest, { bpm }) => Math.max(highest, bpm), 0);
+    return samples.filter(({ bpm }) => max - bpm <= NEAR_PEAK_BPM).length;
 }
 
 /** One sample for each five seconds that had any: their highest, so that the chart shows peaks. */

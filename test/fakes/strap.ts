@@ -8,7 +8,8 @@ export function createStrap(id = 'ours', battery: number | null = 80) {
         attempts: 0,
         connection: null as { notify?: (bytes: number[]) => void; drop: () => void } | null,
         send: (...bytes: number[]) => strap.connection?.notify?.(bytes),
-        beat: (bpm: number) => strap.send(0x00, bpm),
+        /** As a strap that is worn sends it, with skin contact. */
+        beat: (bpm: number) => strap.send(0x06, bpm),
         switchOn: () => void (strap.on = true),
         switchOff: () => {
             strap.on = false;

@@ -5,6 +5,7 @@ export function createFakeWorkoutRuntime() {
         screenOn: false,
         running: false,
         cues: [] as string[],
+        signals: [] as string[],
         planned: [] as { title: string; at: Date }[],
     };
     const hold = (what: 'screenOn' | 'running') => () => {
@@ -14,7 +15,11 @@ export function createFakeWorkoutRuntime() {
     const workoutRuntime: WorkoutRuntime = {
         keepScreenOn: hold('screenOn'),
         keepRunning: hold('running'),
-        cue: ({ title }) => void seen.cues.push(title),
+        vibrate: (signal) => void seen.signals.push(signal),
+        cue: ({ title, signal }) => {
+            seen.cues.push(title);
+            seen.signals.push(signal);
+        },
         planCues: (cues) => void (seen.planned = cues),
     };
     return Object.assign(seen, workoutRuntime);

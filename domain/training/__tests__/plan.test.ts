@@ -3,18 +3,19 @@ import { taskOccurrences } from 'domain/agenda/taskSeries';
 import { datesFrom } from 'domain/time/calendar';
 import { instantAt, localTime } from 'domain/time/zone';
 
-import { planWrites } from '../plan';
-import { plannedWeeklyMinutes, recentMondays, weeklyMinutes } from '../progress';
-import { planFields } from '../records';
+import { parseTitleCode, planWrites } from '../plan';
+import { planFields } from '../planFields';
+import { advanceStage, holdStage, templateProgramme } from '../programme';
 
 const zone = 'Europe/Madrid';
 
 /** The task after a plan is saved on a day of January 2027, whose 4th is a Monday. */
 function taskAfter(plan, [day, time], existingTask = null) {
     const now = instantAt(`2027-01-${day}`, time, zone);
-    const context = { patientId: 'patient', zone, now, taskTitle: 'Walk', existingTask };
+    const context = { patientId: 'patient', zone, now, tasks: existingTask ? [existingTask] : [] };
     const write = planWrites(planFields.parse(plan), context).find(({ type }) => type === 'tasks');
-    return write ? { ...taskFields.parse(write.fields), id: write.id } : existingTask;
+    if (!write) return existingTask;
+    return write.fields && { ...taskFields.parse(write.fields), id: write.id };
 }
 
 const dueTimes = (task) =>
@@ -60,20 +61,80 @@ test.each([
     ]);
 });
 
-test("weeks run from Monday on the patient's clock, and count minutes without pauses", () => {
-    const session = (startedAt, main) => ({
-        startedAt,
-        phaseSeconds: { warmUp: 0, main, coolDown: 0 },
+test('tonight follows each edit made that afternoon', () => {
+    const afternoon = ['07', '15:00'];
+    const first = taskAfter({ weekdays: [1, 4], time: '18:00' }, ['04', '08:00']);
+    const moved = taskAfter({ weekdays: [1, 5], time: '10:00' }, afternoon, first);
+    expect(dueTimes(moved)).toEqual(['04 18:00', '08 10:00', '11 10:00', '15 10:00']);
+    const cleared = taskAfter({ weekdays: [] }, afternoon, moved);
+    expect(dueTimes(cleared)).toEqual(['04 18:00']);
+    const later = taskAfter({ weekdays: [4], time: '20:00' }, afternoon, cleared);
+    expect(dueTimes(later)).toEqual(['04 18:00', '07 20:00', '14 20:00']);
+});
+
+test('a change of zone leaves the session that is due today', () => {
+    const first = taskAfter({ weekdays: [4] }, ['04', '08:00']);
+    const rezoned = taskAfter(
+        { weekdays: [4], zoneLow: 80, zoneHigh: 100 },
+        ['07', '15:00'],
+        first,
+    );
+    expect(dueTimes(rezoned)).toEqual(dueTimes(first));
+});
+
+test('days that are cleared before the first of them leave no task', () => {
+    const first = taskAfter({ weekdays: [4] }, ['04', '08:00']);
+    expect(taskAfter({ weekdays: [] }, ['04', '09:00'], first)).toBeNull();
+});
+
+describe('a programme', () => {
+    const template = templateProgramme('2027-01-04');
+    const programme = {
+        ...template,
+        stages: template.stages.map((stage) => ({ ...stage, weekdays: [1, 4] })),
+    };
+    const minutes = (task) =>
+        taskOccurrences(task, datesFrom('2027-01-04', '2027-01-24'), zone).map(
+            ({ title }) => parseTitleCode(title).minutes,
+        );
+    const first = taskAfter({ programme }, ['04', '08:00']);
+
+    test('puts each stage on the Agenda as a code, and its last goes on', () => {
+        expect(minutes(first)).toEqual([10, 10, 15, 15, 20, 20]);
+        expect(taskOccurrences(first, ['2027-09-06'], zone)).toMatchObject([
+            { title: 'training:walk:40' },
+        ]);
     });
-    const sessions = [
-        session('2027-01-03T22:30:00Z', 600),
-        session('2027-01-03T23:30:00Z', 1200),
-        session('2027-01-06T10:00:00Z', 1800),
-    ];
-    expect(weeklyMinutes(sessions, recentMondays('2027-01-10', 3), zone)).toEqual([
-        { monday: '2026-12-21', minutes: 0 },
-        { monday: '2026-12-28', minutes: 10 },
-        { monday: '2027-01-04', minutes: 50 },
+
+    test('that is held, then advanced, changes only the days to come', () => {
+        const held = holdStage(programme, '2027-01-08');
+        const afterHold = taskAfter({ programme: held }, ['08', '12:00'], first);
+        expect(minutes(afterHold)).toEqual([10, 10, 10, 10, 15, 15]);
+        const advanced = { programme: advanceStage(held, '2027-01-14') };
+        expect(minutes(taskAfter(advanced, ['14', '12:00'], afterHold))).toEqual([
+            10, 10, 10, 15, 15, 20,
+        ]);
+    });
+
+    test('has nothing planned in a stage without days', () => {
+        const stages = programme.stages.with(1, { ...programme.stages[1], weekdays: [] });
+        expect(
+            minutes(taskAfter({ programme: { ...programme, stages } }, ['04', '08:00'])),
+        ).toEqual([10, 10, 20, 20]);
+    });
+});
+
+test('a second activity has a task of its own, from its own date', () => {
+    const secondActivity = { activity: 'strength', weekdays: [3], startDate: '2027-01-11' };
+    const context = {
+        patientId: 'patient',
+        zone,
+        now: instantAt('2027-01-04', '08:00', zone),
+        tasks: [],
+    };
+    const [, ...tasks] = planWrites(planFields.parse({ weekdays: [1], secondActivity }), context);
+    expect(tasks.map(({ id, fields }) => dueTimes({ ...taskFields.parse(fields), id }))).toEqual([
+        ['04 10:00', '11 10:00'],
+        ['13 16:00'],
     ]);
-    expect(plannedWeeklyMinutes(planFields.parse({ weekdays: [1, 3, 5] }))).toBe(120);
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { put } from 'domain/records/writes';
+import { useOwnZoneQuestion } from 'src/components/training/useOwnZoneQuestion';
 import {
     goBack,
     SaveButton,
@@ -22,10 +23,13 @@ export function ProfileScreen(): ReactNode {
     const toast = useToast();
     const { patientId, profile, records } = useFolder();
     const today = useToday();
+    const askAboutZone = useOwnZoneQuestion();
     const form = useSaveForm({
         schema: profileForm(profile, today),
         defaultValues: typedProfile(profile),
-        onSave: async (fields) => {
+        onSave: async (typed) => {
+            const fields = await askAboutZone(typed, today, profile);
+            if (!fields) return false;
             await records.save(put('profiles', patientId, fields));
             toast(t('profile.saved'));
             goBack('/account');

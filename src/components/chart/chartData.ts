@@ -25,6 +25,8 @@ export interface ChartData {
     bars?: ChartPoint[];
     /** A shaded range of `y`, such as a training zone. */
     band?: { low: number; high: number };
+    /** Shaded stretches of `x`, such as episodes of a fast heart rate. */
+    highlights?: { from: number; to: number }[];
     /** A dashed level, such as the planned minutes. */
     target?: number;
     /** Dashed uprights at these values of `x`. */

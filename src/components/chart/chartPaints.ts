@@ -12,6 +12,7 @@ interface Paint {
 export function chartPaints(colors: Colors): Record<ChartLayer, Paint> {
     return {
         band: { fill: colors.successTint },
+        highlights: { fill: colors.warningTint, stroke: colors.warning, strokeWidth: 1 },
         grid: { fill: 'none', stroke: colors.line, strokeWidth: 0.75 },
         bars: { fill: colors.brand },
         guides: { fill: 'none', stroke: colors.border, strokeWidth: 1.25, strokeDasharray: '4 4' },

@@ -5,6 +5,7 @@ import { valueAxis } from './valueAxis';
 /** From back to front. */
 export const CHART_LAYERS = [
     'band',
+    'highlights',
     'grid',
     'bars',
     'guides',
@@ -74,7 +75,7 @@ function textsBelow(labels: ChartLabel[], { width, height, fontSize }: ChartSize
 }
 
 export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
-    const { span, lines, bars, band, target, dividers = [], labels = [] } = data;
+    const { span, lines, bars, band, target, highlights = [], dividers = [], labels = [] } = data;
     const { width, height, fontSize } = size;
 
     const top = fontSize * 0.75;
@@ -119,6 +120,9 @@ export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
     return {
         paths: {
             band: band ? rectangle({ x: left, y: y(band.high) }, { x: right, y: y(band.low) }) : '',
+            highlights: highlights
+                .map(({ from, to }) => rectangle({ x: x(from), y: top }, { x: x(to), y: bottom }))
+                .join(''),
             grid: levels.map((level) => (level === target ? '' : across(level))).join(''),
             bars: bars?.map(place).map(bar).join('') ?? '',
             guides: dividers.map(upright).join('') + (target === undefined ? '' : across(target)),

@@ -11,7 +11,6 @@ import { readSummary } from 'src/features/folder/readSummary';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useToday } from 'src/features/records/useToday';
-import { useSessionWords } from 'src/features/training/useSessionWords';
 
 import { PrintButton } from '../print/PrintButton';
 import { Loaded, NotFoundScreen, Screen } from '../ui';
@@ -29,7 +28,7 @@ function SummaryOf({ range }: { range: DateRange }): ReactNode {
     const { documents } = useDevice();
     const folder = useFolder();
     const router = useFolderRouter();
-    const words = { readings: useReadingWords(), sessions: useSessionWords() };
+    const words = { readings: useReadingWords() };
 
     // Made once for each visit, so that what is shared is exactly what was looked at.
     const prepared = useQuery({

@@ -6,7 +6,7 @@ import type { Medicine } from 'domain/medicines/records';
 import { questionnaireOf } from 'domain/questionnaires/catalogue';
 import { outcomeOf } from 'domain/questionnaires/outcome';
 import { indexOf } from 'domain/records/registry';
-import { sessionConcerns } from 'domain/training/concerns';
+import { sessionConcerns } from 'domain/safety/training';
 import { dosesPath, occurrencePath } from 'src/features/agenda/paths';
 import { occurrenceTitle, repeatWords, statusLabel } from 'src/features/agenda/words';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
@@ -14,7 +14,9 @@ import { readingPath } from 'src/features/measurements/readingPath';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { changeWords } from 'src/features/medicines/changeWords';
 import type { Path } from 'src/features/navigation/path';
-import { useSessionWords } from 'src/features/training/useSessionWords';
+import { taskTitle } from 'src/features/training/planWords';
+import { walkTestWords } from 'src/features/training/progressWords';
+import { concernWords, sessionDetail, sessionTitle } from 'src/features/training/sessionWords';
 import { formatFacts, formatList } from 'src/locales/format';
 
 import { STATUS_LOOKS } from '../agenda/looks';
@@ -52,7 +54,6 @@ export function useTimelineItemWords(
     const { t } = useTranslation(['folder', 'allergies', 'questionnaires']);
     const nameOf = useAuthorName();
     const readings = useReadingWords();
-    const sessions = useSessionWords();
 
     const ofMedicine = (medicineId: string, fact: string, text?: string): TimelineItemWords => ({
         icon: 'medkit-outline',
@@ -81,7 +82,7 @@ export function useTimelineItemWords(
             case 'tasks':
                 return {
                     icon: 'calendar-outline',
-                    title: record.title,
+                    title: taskTitle(record.title),
                     fact: by(t('line.task')),
                     text: repeatWords(record),
                     path: record.sourceId ? '/training' : `/tasks/${record.id}/edit`,
@@ -119,9 +120,9 @@ export function useTimelineItemWords(
             case 'training-sessions':
                 return {
                     icon: 'walk-outline',
-                    title: sessions.title(record),
-                    fact: sessions.detail(record),
-                    text: formatFacts(...sessionConcerns(record).map(sessions.concern)),
+                    title: sessionTitle(record),
+                    fact: sessionDetail(record),
+                    text: formatFacts(...sessionConcerns(record).map(concernWords)),
                     path: `/training/sessions/${record.id}`,
                 };
             case 'training-plans':
@@ -129,6 +130,14 @@ export function useTimelineItemWords(
                     icon: 'walk-outline',
                     title: t('line.trainingPlan'),
                     fact: by(t('line.planSet'), record.updatedBy),
+                    path: '/training',
+                };
+            case 'walk-tests':
+                return {
+                    icon: 'footsteps-outline',
+                    title: walkTestWords(record),
+                    fact: by(t('line.recorded')),
+                    text: record.note,
                     path: '/training',
                 };
             case 'assignments':

@@ -5,12 +5,18 @@ import { Banner, Bullets, Card, Column } from 'src/components/ui';
 
 import { CallButton } from './CallButton';
 
+interface Props {
+    /** Goes just below the button. */
+    children?: ReactNode;
+}
+
 /** When to call for an ambulance, and the button that does. It needs no connection. */
-export function HelpAdvice(): ReactNode {
+export function HelpAdvice({ children }: Props): ReactNode {
     const { t } = useTranslation('help');
     return (
         <Column>
             <CallButton />
+            {children}
             <Banner
                 icon="eye-off-outline"
                 title={t('unwatched.title')}

@@ -9,6 +9,7 @@ import {
     ProfileFields,
     type ProfilePart,
 } from 'src/components/account/ProfileFields';
+import { useOwnZoneQuestion } from 'src/components/training/useOwnZoneQuestion';
 import { Button, Text, useCommand, useSaveForm } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 import { type CheckedProfile, profileForm, typedProfile } from 'src/features/account/profileForm';
@@ -34,8 +35,9 @@ export function OnboardingScreen(): ReactNode {
 
     const onSave = (profile: CheckedProfile): Promise<void> =>
         store.folder(user.id).save(put('profiles', user.id, profile));
+    const schema = profileForm({ timeZone }, today);
     const form = useSaveForm({
-        schema: profileForm({ timeZone }, today),
+        schema,
         defaultValues: typedProfile({ displayName: user.displayName }),
         onSave,
     });
@@ -43,9 +45,18 @@ export function OnboardingScreen(): ReactNode {
     const { watch, clearErrors } = form;
     useEffect(() => watch((_, { name }) => clearErrors(name)).unsubscribe, [clearErrors, watch]);
 
+    const askAboutZone = useOwnZoneQuestion();
+    async function confirmZone(): Promise<boolean> {
+        const typed = schema.safeParse(form.getValues()).data;
+        const confirmed = typed && (await askAboutZone(typed, today));
+        if (confirmed) form.reset(typedProfile(confirmed), { keepDefaultValues: true });
+        return confirmed !== null;
+    }
+
     const next = useCommand(async () => {
         const fields = step && isQuestion(step) && PROFILE_PARTS[step];
         if (fields && !(await form.trigger(fields, { shouldFocus: true }))) return;
+        if (step === 'zone' && !(await confirmZone())) return;
         if (number < STEPS.length) setNumber(number + 1);
         else await form.handleSubmit(onSave, () => setNumber(1))();
     });

@@ -6,7 +6,7 @@ import { daysUpTo } from 'domain/folder/dateRange';
 import { outcomeOf } from 'domain/questionnaires/outcome';
 import { answersDetection } from 'domain/safety/answers';
 import { localDate } from 'domain/time/zone';
-import { plannedWeeklyMinutes } from 'domain/training/progress';
+import { positionOn } from 'domain/training/programme';
 import { KindCard } from 'src/components/measurements/KindCard';
 import { Grid, Section } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
@@ -18,9 +18,17 @@ import { withReasons } from 'src/features/patients/wording';
 import { useAssignmentLists } from 'src/features/questionnaires/useAssignments';
 import { useNow } from 'src/features/records/useNow';
 import { useToday } from 'src/features/records/useToday';
+import { positionWords } from 'src/features/training/planWords';
+import { weekMinutesWords, weekSessionsWords } from 'src/features/training/progressWords';
 import { usePlan } from 'src/features/training/usePlan';
-import { useTrainingWeeks } from 'src/features/training/useSavedSessions';
-import { formatDate, formatPercent, formatRelativeDay, formatTime } from 'src/locales/format';
+import { useTrainingWeeks } from 'src/features/training/useProgress';
+import {
+    formatDate,
+    formatFacts,
+    formatPercent,
+    formatRelativeDay,
+    formatTime,
+} from 'src/locales/format';
 
 import { FigureCard } from './FigureCard';
 
@@ -83,19 +91,22 @@ function DosesTaken(): ReactNode {
 
 function Training(): ReactNode {
     const { t } = useTranslation('patients', { keyPrefix: 'figures.training' });
-    const planned = plannedWeeklyMinutes(usePlan().data ?? null);
+    const today = useToday();
+    const plan = usePlan().data;
     const [lastWeek, thisWeek] = useTrainingWeeks(2).data ?? [];
     if (!lastWeek || !thisWeek) return null;
 
-    const words = (count: number): string =>
-        planned ? t('ofPlan', { minutes: count, planned }) : t('minutes', { count });
+    const position = plan?.programme && positionOn(plan.programme, today);
     return (
         <FigureCard
             icon="walk-outline"
             title={t('title')}
-            caption={t(planned ? 'thisWeek' : 'noPlan')}
-            figure={words(thisWeek.minutes)}
-            lines={[t('lastWeek', { minutes: words(lastWeek.minutes) })]}
+            caption={t(plan ? 'thisWeek' : 'noPlan')}
+            figure={weekMinutesWords(thisWeek)}
+            lines={[
+                formatFacts(weekSessionsWords(thisWeek), position && positionWords(position)),
+                t('lastWeek', { minutes: weekMinutesWords(lastWeek) }),
+            ]}
             path="/training"
         />
     );

@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { sessionConcerns } from 'domain/training/concerns';
 import type { TrainingSession } from 'domain/training/records';
 import { Chip } from 'src/components/ui';
-import { useSessionWords } from 'src/features/training/useSessionWords';
+import { concernWords } from 'src/features/training/sessionWords';
+import { useSessionFindings } from 'src/features/training/useSessionFindings';
 
 interface Props {
     session: TrainingSession;
 }
 
 export function ConcernChips({ session }: Props): ReactNode {
-    const words = useSessionWords();
-    return sessionConcerns(session).map((concern) => (
-        <Chip
-            key={concern.kind}
-            tone="warning"
-            icon="warning-outline"
-            label={words.concern(concern)}
-        />
-    ));
+    return useSessionFindings(session)
+        .concerns.map(concernWords)
+        .map((label) => <Chip key={label} tone="warning" icon="warning-outline" label={label} />);
 }

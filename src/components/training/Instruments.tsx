@@ -1,16 +1,51 @@
 import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { conditionOf, currentBpm } from 'domain/training/link';
-import { elapsedSeconds } from 'domain/training/liveSession';
-import { Row } from 'src/components/ui';
+import { conditionOf, currentBpm, type Link } from 'domain/training/link';
+import {
+    currentPhase,
+    elapsedSeconds,
+    isTalkTestDue,
+    type LiveSession,
+} from 'domain/training/liveSession';
+import { Row, Text } from 'src/components/ui';
 import { useTraining } from 'src/features/training/useTrainer';
 
+import { EffortPanel } from './EffortPanel';
+import { EpisodePanel } from './EpisodePanel';
 import { MonitorAdvice } from './MonitorAdvice';
 import { MonitorRow } from './MonitorRow';
 import { PhaseCard } from './PhaseCard';
 import { RecentTrace } from './RecentTrace';
 import { ZonePanel } from './ZonePanel';
+
+function expectsRate(link: Link | null, { monitored, status }: LiveSession): boolean {
+    return (link?.confirmed && link.status === 'connected') || (monitored && status !== 'stranded');
+}
+
+/** The one thing that the patient should see first. */
+function Lead({ link, session }: { link: Link | null; session: LiveSession }): ReactNode {
+    const { t } = useTranslation('training');
+    const { status, unanswered, stopBpm, talkTest, zone } = session;
+    const bpm = currentBpm(link);
+
+    if (unanswered) return <EpisodePanel kind={unanswered} bpm={bpm} />;
+    if (stopBpm) {
+        const answer = currentPhase(session) === 'main' ? talkTest : null;
+        return (
+            <EffortPanel
+                bpm={bpm}
+                stopBpm={stopBpm}
+                talkTest={isTalkTestDue(session) ? 'due' : answer}
+            />
+        );
+    }
+    if (expectsRate(link, session)) return <ZonePanel bpm={bpm} zone={zone} />;
+    if (status !== 'running') return null;
+    return (
+        <Row icon="chatbubble-ellipses-outline" {...t('live.byFeel', { returnObjects: true })} />
+    );
+}
 
 interface Props {
     /** Goes just below the heart rate. */
@@ -25,24 +60,31 @@ export function Instruments({ children }: Props): ReactNode {
     const traced = useDeferredValue(session);
     if (!session) return null;
 
-    const { status, monitored, zone, phaseSeconds } = session;
+    const { status, phaseSeconds, intervals, activity, unanswered } = session;
     const condition = link && conditionOf(link);
-    const isConnected = link?.confirmed && link.status === 'connected';
-    const showsRate = isConnected || (monitored && status !== 'stranded');
+    // A silent strap can still accept a connection. To the patient it is simply lost.
+    const isLost = status === 'reconnecting' || status === 'stranded';
+    const isAdviceMoot =
+        unanswered || condition === 'unreachable' || (isLost && condition === 'noBeat');
+    const isRowMoot = status === 'stopped' || (isLost && link?.status === 'connected');
     return (
         <>
-            {showsRate && <ZonePanel bpm={currentBpm(link)} zone={zone} />}
-            {!showsRate && status === 'running' && (
-                <Row
-                    icon="chatbubble-ellipses-outline"
-                    {...t('live.byFeel', { returnObjects: true })}
+            <Lead link={link} session={session} />
+            {!isAdviceMoot && <MonitorAdvice about={condition} />}
+            {children}
+            {!unanswered && (
+                <PhaseCard
+                    elapsed={elapsedSeconds(session)}
+                    {...{ phaseSeconds, intervals, activity }}
                 />
             )}
-            {condition !== 'unreachable' && <MonitorAdvice about={condition} />}
-            {children}
-            <PhaseCard elapsed={elapsedSeconds(session)} phases={phaseSeconds} />
-            {status !== 'stopped' && <MonitorRow showsRate={false} />}
-            {showsRate && traced && <RecentTrace session={traced} />}
+            {!isRowMoot && <MonitorRow />}
+            {expectsRate(link, session) && traced && (
+                <>
+                    <RecentTrace session={traced} />
+                    <Text variant="caption">{t('noEcg')}</Text>
+                </>
+            )}
         </>
     );
 }

@@ -20,7 +20,7 @@ export function MonitorAdvice({ about }: Props): ReactNode {
     return (
         <Banner
             {...t(`advice.${about}`, { returnObjects: true })}
-            tone={about === 'doubtful' ? 'warning' : 'info'}
+            tone={about === 'doubtful' || about === 'stuck' ? 'warning' : 'info'}
             action={about === 'denied' && Platform.OS !== 'web' ? toSettings : undefined}
         />
     );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { conditionOf } from 'domain/training/link';
+import { conditionOf, restingBpm } from 'domain/training/link';
 import { Button, Chip, Row } from 'src/components/ui';
 import { useTrainer, useTraining } from 'src/features/training/useTrainer';
 import { formatFacts } from 'src/locales/format';
@@ -10,14 +10,14 @@ import { formatFacts } from 'src/locales/format';
 const LOW_BATTERY = 15;
 
 interface Props {
-    /** Off where the heart rate is shown in large already. */
+    /** On before a session, where it is the resting rate. Elsewhere the rate is shown in large. */
     showsRate?: boolean;
     /** Off on the screen that it would open. */
     opens?: boolean;
 }
 
 export const MonitorRow = memo(function MonitorRow({
-    showsRate = true,
+    showsRate = false,
     opens = true,
 }: Props): ReactNode {
     const { t } = useTranslation('training');
@@ -27,6 +27,7 @@ export const MonitorRow = memo(function MonitorRow({
     const condition = useTraining(({ link }) => link && conditionOf(link));
     const battery = useTraining(({ link }) => link?.battery ?? null);
     const bpm = useTraining(({ link }) => (showsRate ? link?.reading?.bpm : undefined));
+    const resting = useTraining(({ link }) => (showsRate ? restingBpm(link) : null));
     const onPress = opens ? () => router.push('/training/monitor') : undefined;
     if (!monitor || !condition) {
         return (
@@ -41,7 +42,9 @@ export const MonitorRow = memo(function MonitorRow({
 
     const facts = formatFacts(
         t(`monitor.status.${condition}`),
-        bpm !== undefined && t('monitor.bpm', { bpm }),
+        resting
+            ? t('monitor.resting', { bpm: resting })
+            : bpm !== undefined && t('monitor.bpm', { bpm }),
         battery !== null && t('monitor.battery', { percent: battery }),
     );
     return (

@@ -44,7 +44,7 @@ function ChosenMonitorScreen({ link }: { link: Link }): ReactNode {
                 </Column>
                 {!link.confirmed && <Text variant="caption">{t('pairing.check')}</Text>}
             </Card>
-            <MonitorRow showsRate={false} opens={false} />
+            <MonitorRow opens={false} />
             <MonitorAdvice about={conditionOf(link)} />
             <Button
                 kind="secondary"

@@ -1,89 +1,120 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { put } from 'domain/records/writes';
-import { sessionRemovals } from 'domain/training/finish';
-import { feedbackFields, type TrainingSession } from 'domain/training/records';
+import { concernSeverity } from 'domain/safety/training';
+import type { TrainingSession } from 'domain/training/records';
 import {
     Banner,
     Button,
-    ChecksField,
     goBack,
+    Grid,
     InputField,
-    RadioField,
+    NumberField,
+    Radios,
+    Row,
     SaveButton,
     useCommand,
     useDialog,
     useSaveForm,
 } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
+import { useAlertStaysNote } from 'src/features/patients/useAlertStaysNote';
+import { useNow } from 'src/features/records/useNow';
+import { detailsForm, detailsValues } from 'src/features/training/sessionForms';
+import {
+    PRESSURE_WITHIN,
+    useDeleteSession,
+    useSavedAnswer,
+    useUpdateSession,
+} from 'src/features/training/useSavedSessions';
+import { useSessionFindings } from 'src/features/training/useSessionFindings';
 import { useTrainingOptions } from 'src/features/training/useTrainingOptions';
 
+import { RecoveryRow } from './RecoveryRow';
 import { SummaryFrame } from './SummaryFrame';
+import { SymptomChecks } from './SymptomChecks';
 
 interface Props {
     session: TrainingSession;
 }
 
+function HowItFelt({ session }: Props): ReactNode {
+    const { t } = useTranslation('training', { keyPrefix: 'feedback' });
+    const { failed, ...effort } = useSavedAnswer(session, 'effort');
+    return (
+        <>
+            <Radios
+                {...effort}
+                label={t('effort')}
+                options={useTrainingOptions().efforts}
+                error={failed ? t('notSaved') : undefined}
+            />
+            <SymptomChecks session={session} label={t('symptoms')} />
+            {session.symptoms.length > 0 && (
+                <Banner
+                    tone="warning"
+                    title={t('advice.title')}
+                    message={t('advice.message')}
+                    action={{ label: t('advice.action'), onPress: () => router.push('/help') }}
+                />
+            )}
+        </>
+    );
+}
+
 /** The session is saved already. Every question here may go unanswered. */
 export function OwnSummary({ session }: Props): ReactNode {
     const { t } = useTranslation(['training', 'common']);
-    const { records } = useFolder();
     const dialog = useDialog();
-    const { efforts, symptoms } = useTrainingOptions();
+    const alertStaysNote = useAlertStaysNote();
+    const update = useUpdateSession(session.id);
+    const deleteSession = useDeleteSession();
+    const { concerns } = useSessionFindings(session);
+    const justEnded =
+        +useNow() - Date.parse(session.endedAt ?? session.startedAt) < PRESSURE_WITHIN;
     const form = useSaveForm({
-        schema: feedbackFields,
-        defaultValues: feedbackFields.parse(session),
-        onSave: async (feedback) => {
-            if (form.formState.isDirty) {
-                await records.save(
-                    put('training-sessions', session.id, { ...session, ...feedback }),
-                );
-            }
+        schema: detailsForm(session),
+        defaultValues: detailsValues(session),
+        onSave: async (changes) => {
+            if (form.formState.isDirty) await update(changes);
             goBack('/training');
         },
     });
     const { control } = form;
-    const hasSymptoms = Boolean(useWatch({ control, name: 'symptoms' })?.length);
 
     const remove = useCommand(async () => {
         const question = t('summary.deleteQuestion', { returnObjects: true });
-        if (!(await dialog.confirm({ ...question, danger: true }))) return;
+        const isUrgent = concerns.some((concern) => concernSeverity(concern) === 'urgent');
+        const message = [question.message, alertStaysNote(isUrgent, 'deleted')].join(' ').trim();
+        if (!(await dialog.confirm({ ...question, message, danger: true }))) return;
         form.reset();
-        await records.save(...sessionRemovals(session.id, session));
+        await deleteSession(session);
         goBack('/training');
     });
 
     return (
         <SummaryFrame
             session={session}
+            lead={<RecoveryRow session={session} />}
             footer={<SaveButton form={form} label={t('common:done')} />}
         >
-            <RadioField
-                control={control}
-                name="effort"
-                label={t('feedback.effort')}
-                options={efforts}
-            />
-            <ChecksField
-                control={control}
-                name="symptoms"
-                label={t('feedback.symptoms')}
-                options={symptoms}
-            />
-            {hasSymptoms && (
-                <Banner
-                    tone="warning"
-                    title={t('feedback.advice.title')}
-                    message={t('feedback.advice.message')}
-                    action={{
-                        label: t('feedback.advice.action'),
-                        onPress: () => router.push('/help'),
-                    }}
+            <HowItFelt session={session} />
+            <Grid minWidth={150}>
+                <NumberField
+                    control={control}
+                    name="minutes"
+                    label={t('details.minutes')}
+                    unit={t('plan.minutes')}
+                    whole
                 />
-            )}
+                <NumberField
+                    control={control}
+                    name="kilometres"
+                    label={t('details.distance')}
+                    unit={t('details.km')}
+                    optional
+                />
+            </Grid>
             <InputField
                 control={control}
                 name="note"
@@ -91,6 +122,14 @@ export function OwnSummary({ session }: Props): ReactNode {
                 optional
                 multiline
             />
+            {justEnded && (
+                <Row
+                    icon="speedometer-outline"
+                    title={t('pressure.add')}
+                    detail={t('pressure.optional')}
+                    onPress={() => router.push('/measurements/bp/new')}
+                />
+            )}
             <Button
                 kind="link"
                 compact

@@ -1,35 +1,55 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SECOND } from 'domain/time/units';
-import { phaseAt, type PhaseLengths, PHASES, spentInPhases } from 'domain/training/phases';
-import { Card, Column, Inline, makeStyles, Text } from 'src/components/ui';
+import type { Activity } from 'domain/training/fields';
+import { boutAt, type SessionShape } from 'domain/training/intervals';
+import { phaseAt, PHASES, spentInPhases } from 'domain/training/phases';
+import { Card, Column, Inline, Text } from 'src/components/ui';
 import { formatStopwatch } from 'src/locales/format';
 
-interface Props {
-    /** In seconds, as are the phases. */
+import { PartsBar } from './PartsBar';
+
+interface Props extends SessionShape {
+    /** In seconds. */
     elapsed: number;
-    phases: PhaseLengths;
+    activity: Activity;
 }
 
-export const PhaseCard = memo(function PhaseCard({ elapsed, phases }: Props): ReactNode {
+export const PhaseCard = memo(function PhaseCard({
+    elapsed,
+    activity,
+    ...shape
+}: Props): ReactNode {
     const { t } = useTranslation('training');
-    const styles = useStyles();
+    const phases = shape.phaseSeconds;
     const current = phaseAt(elapsed, phases);
     const spent = spentInPhases(elapsed, phases);
-    const left = phases[current] - spent[current];
+    const bout = boutAt(elapsed, shape);
+    const left = bout ? bout.end - elapsed : phases[current] - spent[current];
+    const time = formatStopwatch(left * SECOND);
+    const work = activity === 'walk' ? 'walk' : 'work';
     return (
         <Card>
-            <Inline justify="space-between" wrap>
-                <Column gap="none" style={styles.figure}>
-                    <Text variant="caption">{t(`live.phase.${current}`)}</Text>
-                    <Text variant="figure">
-                        {left > 0
-                            ? t('live.left', { time: formatStopwatch(left * SECOND) })
-                            : t('live.complete')}
-                    </Text>
-                </Column>
+            <Inline justify="space-between" align="flex-start" wrap>
+                {bout ? (
+                    <Column gap="none" style={styles.figure}>
+                        <Text variant="caption">
+                            {t('live.round', { round: bout.round, rounds: shape.intervals?.count })}
+                        </Text>
+                        <Text variant="callout">
+                            {t(`live.bout.${bout.kind === 'rest' ? 'rest' : work}`, { time })}
+                        </Text>
+                    </Column>
+                ) : (
+                    <Column gap="none" style={styles.figure}>
+                        <Text variant="caption">{t(`live.phase.${current}`)}</Text>
+                        <Text variant="figure">
+                            {left > 0 ? t('live.left', { time }) : t('live.complete')}
+                        </Text>
+                    </Column>
+                )}
                 <Column gap="none" align="flex-end">
                     <Text variant="caption">{t('live.elapsed')}</Text>
                     <Text variant="figure" role="timer">
@@ -38,20 +58,9 @@ export const PhaseCard = memo(function PhaseCard({ elapsed, phases }: Props): Re
                 </Column>
             </Inline>
             <Column aria-hidden gap="sm">
-                <Inline gap="xs">
-                    {PHASES.map((phase) => (
-                        <View key={phase} style={[styles.phase, { flexGrow: phases[phase] }]}>
-                            <View
-                                style={[
-                                    styles.spent,
-                                    {
-                                        width: `${phases[phase] ? (100 * spent[phase]) / phases[phase] : 100}%`,
-                                    },
-                                ]}
-                            />
-                        </View>
-                    ))}
-                </Inline>
+                <PartsBar
+                    parts={PHASES.map((phase) => ({ length: phases[phase], done: spent[phase] }))}
+                />
                 <Inline justify="space-between" wrap>
                     {PHASES.map((phase) => (
                         <Text key={phase} variant={phase === current ? 'label' : 'caption'}>
@@ -64,13 +73,4 @@ export const PhaseCard = memo(function PhaseCard({ elapsed, phases }: Props): Re
     );
 });
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-    figure: { maxWidth: '100%' },
-    phase: {
-        flexBasis: space.gutter,
-        overflow: 'hidden',
-        borderRadius: radius.round,
-        backgroundColor: colors.line,
-    },
-    spent: { height: space.sm, borderRadius: radius.round, backgroundColor: colors.ink },
-}));
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

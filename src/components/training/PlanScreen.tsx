@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { localDate } from 'domain/time/zone';
-import { PHASES } from 'domain/training/phases';
-import type { PlanFields, TrainingPlan } from 'domain/training/records';
-import { estimatedMaximum } from 'domain/training/zone';
+import type { PlanFields, TrainingPlan } from 'domain/training/planFields';
+import { estimatedMaximum, highestRateIn } from 'domain/training/zone';
 import {
-    ChecksField,
+    DateField,
     Grid,
     Loaded,
     NumberField,
@@ -22,13 +21,106 @@ import {
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useToday } from 'src/features/records/useToday';
 import { planForm, planFormValues } from 'src/features/training/planForm';
-import { usePlan, useTargets } from 'src/features/training/usePlan';
-import { useSavePlan } from 'src/features/training/useSavePlan';
-import { useTrainingOptions } from 'src/features/training/useTrainingOptions';
-import { formatWeekday } from 'src/locales/format';
+import { usePlan, useSavePlan, useTargetZone } from 'src/features/training/usePlan';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { ProgrammeFields } from './ProgrammeFields';
+import { type InPlanForm, PlanToggle, WorkoutFields, ZoneFields } from './WorkoutFields';
+
+function GuideSection({ control }: InPlanForm): ReactNode {
+    const { t } = useTranslation('training', { keyPrefix: 'plan' });
+    const byEffort = useWatch({ control, name: 'byEffort' });
+    const { origin, ...withoutPlan } = useTargetZone(null);
+    return (
+        <Section title={t('guide.title')}>
+            <RadioField
+                control={control}
+                name="byEffort"
+                label={t('guide.title')}
+                hideLabel
+                options={[
+                    { value: false, ...t('guide.zone', { returnObjects: true }) },
+                    { value: true, ...t('guide.effort', { returnObjects: true }) },
+                ]}
+            />
+            {byEffort ? (
+                <NumberField
+                    control={control}
+                    name="stopBpm"
+                    label={t('stopBpm')}
+                    hint={t('stopBpmHint')}
+                    unit={t('bpm')}
+                    whole
+                />
+            ) : (
+                <>
+                    <ZoneFields control={control} prefix="" />
+                    <Text variant="caption">
+                        {t(
+                            origin === 'estimate' ? 'without.estimate' : 'without.profile',
+                            withoutPlan,
+                        )}
+                    </Text>
+                </>
+            )}
+        </Section>
+    );
+}
+
+function SessionsSection({ control }: InPlanForm): ReactNode {
+    const { t } = useTranslation('training', { keyPrefix: 'plan' });
+    const hasProgramme = useWatch({ control, name: 'hasProgramme' });
+    return (
+        <Section title={t('sessions.title')}>
+            <RadioField
+                control={control}
+                name="hasProgramme"
+                label={t('sessions.title')}
+                hideLabel
+                options={[
+                    { value: true, ...t('sessions.programme', { returnObjects: true }) },
+                    { value: false, ...t('sessions.fixed', { returnObjects: true }) },
+                ]}
+            />
+            <TimeField control={control} name="time" label={t('time')} hint={t('timeHint')} />
+            {hasProgramme ? (
+                <ProgrammeFields control={control} />
+            ) : (
+                <WorkoutFields control={control} prefix="" />
+            )}
+        </Section>
+    );
+}
+
+function SecondActivitySection({ control }: InPlanForm): ReactNode {
+    const { t } = useTranslation('training', { keyPrefix: 'plan' });
+    const isOn = useWatch({ control, name: 'hasSecondActivity' });
+    return (
+        <Section title={t('second.title')}>
+            <PlanToggle
+                control={control}
+                name="hasSecondActivity"
+                label={t('second.label')}
+                hint={t('second.hint')}
+            />
+            {isOn && (
+                <>
+                    <WorkoutFields control={control} prefix="secondActivity." />
+                    <Grid minWidth={170}>
+                        <TimeField control={control} name="secondActivity.time" label={t('time')} />
+                        <DateField
+                            control={control}
+                            name="secondActivity.startDate"
+                            label={t('second.from')}
+                            optional
+                        />
+                    </Grid>
+                </>
+            )}
+        </Section>
+    );
+}
 
 interface Props {
     plan: TrainingPlan | null;
@@ -37,23 +129,23 @@ interface Props {
 
 function PlanEditor({ plan, onClose }: Props): ReactNode {
     const { t } = useTranslation('training');
-    const { profile, zone } = useFolder();
+    const { profile } = useFolder();
+    const today = useToday();
     const dialog = useDialog();
     const toast = useToast();
     const savePlan = useSavePlan();
-    const { activities } = useTrainingOptions();
-    const { origin, ...withoutPlan } = useTargets(null).zone;
 
     /** A slip such as 210 for 120 would silence every warning to slow down. */
-    async function isMeant({ zoneHigh: high }: PlanFields): Promise<boolean> {
-        const maximum = estimatedMaximum(profile.birthYear, localDate(new Date(), zone));
-        if (high === null || high <= maximum || high === plan?.zoneHigh) return true;
+    async function isMeant(fields: PlanFields): Promise<boolean> {
+        const maximum = estimatedMaximum(profile.birthYear, today);
+        const high = highestRateIn(fields);
+        if (high <= maximum || (plan && high === highestRateIn(plan))) return true;
         return dialog.confirm(t('plan.highQuestion', { high, maximum, returnObjects: true }));
     }
 
     const form = useSaveForm({
         schema: planForm,
-        defaultValues: planFormValues(plan),
+        defaultValues: planFormValues(plan, today),
         onSave: async (fields) => {
             if (!(await isMeant(fields))) return false;
             await savePlan(fields);
@@ -61,7 +153,6 @@ function PlanEditor({ plan, onClose }: Props): ReactNode {
             onClose();
         },
     });
-    const { control } = form;
 
     return (
         <Screen
@@ -69,65 +160,9 @@ function PlanEditor({ plan, onClose }: Props): ReactNode {
             onBack={onClose}
             footer={<SaveButton form={form} label={t('plan.save')} />}
         >
-            <Section title={t('plan.zone')}>
-                <Grid minWidth={130}>
-                    {(['zoneLow', 'zoneHigh'] as const).map((name) => (
-                        <NumberField
-                            key={name}
-                            control={control}
-                            name={name}
-                            label={t(`plan.${name}`)}
-                            unit={t('plan.bpm')}
-                            whole
-                        />
-                    ))}
-                </Grid>
-                <Text variant="caption">
-                    {t(
-                        origin === 'estimate' ? 'plan.without.estimate' : 'plan.without.profile',
-                        withoutPlan,
-                    )}
-                </Text>
-            </Section>
-            <Section title={t('plan.phases')}>
-                <Grid minWidth={104}>
-                    {PHASES.map((phase) => (
-                        <NumberField
-                            key={phase}
-                            control={control}
-                            name={`phaseMinutes.${phase}`}
-                            label={t(`phase.${phase}`)}
-                            unit={t('plan.minutes')}
-                            whole
-                        />
-                    ))}
-                </Grid>
-            </Section>
-            <Section title={t('plan.schedule')}>
-                <RadioField
-                    control={control}
-                    name="activity"
-                    label={t('before.activity')}
-                    options={activities}
-                    compact
-                />
-                <ChecksField
-                    control={control}
-                    name="weekdays"
-                    label={t('plan.weekdays')}
-                    options={WEEKDAYS.map((value) => ({
-                        value,
-                        label: formatWeekday(value, 'short'),
-                    }))}
-                    compact
-                />
-                <TimeField
-                    control={control}
-                    name="time"
-                    label={t('plan.time')}
-                    hint={t('plan.timeHint')}
-                />
-            </Section>
+            <GuideSection control={form.control} />
+            <SessionsSection control={form.control} />
+            <SecondActivitySection control={form.control} />
         </Screen>
     );
 }

@@ -9,7 +9,7 @@ import { Chart } from 'src/components/chart/Chart';
 import type { ChartData } from 'src/components/chart/chartData';
 import { Card } from 'src/components/ui';
 
-import { heartRateLine } from './heartRateLine';
+import { heartRateLine, limitMarks } from './heartRateLine';
 
 const MINUTES = 3;
 
@@ -30,7 +30,7 @@ export const RecentTrace = memo(
         const data: ChartData = {
             span: { from, to },
             lines: [heartRateLine(thinSamples(samplesSince(session.log, from)))],
-            band: session.zone,
+            ...limitMarks(session),
             labels: [
                 { x: from, text: t('live.traceStart', { minutes: MINUTES }) },
                 { x: to, text: t('live.traceEnd') },

@@ -1,17 +1,16 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTE } from 'domain/time/units';
-import { sessionMinutes, sessionSeconds } from 'domain/training/duration';
+import { timedSeconds } from 'domain/training/duration';
 import { PHASES, startOf } from 'domain/training/phases';
 import type { TrainingSession } from 'domain/training/records';
 import { Chart } from 'src/components/chart/Chart';
 import type { ChartData } from 'src/components/chart/chartData';
 import { Card } from 'src/components/ui';
-import { useSessionWords } from 'src/features/training/useSessionWords';
-import { formatDuration } from 'src/locales/format';
+import { lengthWords, sessionDetail } from 'src/features/training/sessionWords';
+import { useSessionFindings } from 'src/features/training/useSessionFindings';
 
-import { heartRateLine } from './heartRateLine';
+import { heartRateLine, limitMarks } from './heartRateLine';
 
 interface Props {
     session: TrainingSession;
@@ -19,33 +18,41 @@ interface Props {
 
 export function SessionChart({ session }: Props): ReactNode {
     const { t } = useTranslation('training');
-    const words = useSessionWords();
+    const { episodes } = useSessionFindings(session);
     const data = useMemo((): ChartData => {
-        const { phaseSeconds: lengths, samples, zone } = session;
+        const { phaseSeconds: lengths, samples } = session;
         const phases = PHASES.flatMap((phase) =>
             lengths?.[phase]
                 ? { phase, start: startOf(phase, lengths), length: lengths[phase] }
                 : [],
         );
         return {
-            span: { from: 0, to: Math.max(sessionSeconds(session), samples.at(-1)?.t ?? 0) },
+            span: {
+                from: 0,
+                to: Math.max(
+                    timedSeconds(session),
+                    samples.at(-1)?.t ?? 0,
+                    ...episodes.map(({ to }) => to),
+                ),
+            },
             lines: [heartRateLine(samples)],
-            band: zone ?? undefined,
+            ...limitMarks(session),
+            highlights: episodes,
             dividers: phases.slice(1).map(({ start }) => start),
             labels: phases.map(({ phase, start, length }) => ({
                 x: start + length / 2,
                 text: t(`phase.${phase}`),
             })),
         };
-    }, [session, t]);
+    }, [session, episodes, t]);
 
     return (
         <Card
             title={t('summary.chart', {
-                duration: formatDuration(sessionMinutes(session) * MINUTE),
+                duration: lengthWords(data.span.to),
             })}
         >
-            <Chart data={data} description={words.detail(session)} />
+            <Chart data={data} description={sessionDetail(session)} />
         </Card>
     );
 }

@@ -2,30 +2,38 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionStatus } from 'domain/training/liveSession';
-import { Button, Column, Grid, useCommand } from 'src/components/ui';
-import { useTrainer } from 'src/features/training/useTrainer';
+import { Button, Column, Grid, Text, useCommand } from 'src/components/ui';
+import type { Ending } from 'src/features/training/trainer';
+import { useTrainer, useTraining } from 'src/features/training/useTrainer';
 
 import { NextPhaseButton } from './NextPhaseButton';
 import { StopButton } from './StopButton';
 
 interface Props {
     status: SessionStatus;
-    onFinish: (feltUnwell: boolean) => Promise<void>;
+    onFinish: (ending: Ending) => Promise<void>;
 }
 
 export function SessionControls({ status, onFinish }: Props): ReactNode {
     const { t } = useTranslation(['training', 'common']);
     const { send } = useTrainer();
+    const hadEpisode = useTraining(({ session }) => Boolean(session?.unanswered));
     const finish = useCommand(onFinish).run;
 
     const save = (
         <Button
             kind={status === 'stopped' ? 'primary' : 'secondary'}
             label={t('live.save')}
-            onPress={() => finish(false)}
+            onPress={() => finish({ feltUnwell: false })}
         />
     );
-    const unwell = <Button kind="danger" label={t('live.unwell')} onPress={() => finish(true)} />;
+    const unwell = (
+        <Button
+            kind="danger"
+            label={t('live.unwell')}
+            onPress={() => finish({ feltUnwell: true })}
+        />
+    );
     const resume = (
         <Button icon="play" label={t('live.resume')} onPress={() => send({ type: 'resume' })} />
     );
@@ -38,6 +46,21 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
         />
     );
 
+    if (hadEpisode && status !== 'stopped') {
+        return (
+            <Column gap="sm">
+                <Text variant="heading">{t('episode.question')}</Text>
+                <Grid minWidth={130} gap="sm">
+                    {unwell}
+                    <Button
+                        kind="secondary"
+                        label={t('episode.fine')}
+                        onPress={() => send({ type: 'feelFine' })}
+                    />
+                </Grid>
+            </Column>
+        );
+    }
     switch (status) {
         case 'stopped':
             return save;
@@ -74,7 +97,7 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
                     {status === 'paused' ? resume : pause}
                     <StopButton
                         kind={status === 'paused' ? 'secondary' : 'primary'}
-                        onStop={() => finish(false)}
+                        onStop={() => finish({ feltUnwell: false, measureRecovery: true })}
                     />
                 </Grid>
             );

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sessionSeconds } from 'domain/training/duration';
+import { isPartlyMeasured, measuredSeconds, sessionSeconds } from 'domain/training/duration';
+import { paceOf } from 'domain/training/progress';
 import type { TrainingSession } from 'domain/training/records';
-import { Banner, Card, Column, Grid, Stat } from 'src/components/ui';
-import { formatPercent } from 'src/locales/format';
+import { Banner, Card, Column, Grid, Stat, Text } from 'src/components/ui';
+import { useFolder } from 'src/context/folder';
+import { useReadingWords } from 'src/features/measurements/useReadingWords';
+import { briefPeakWords, coverageWords, lengthWords } from 'src/features/training/sessionWords';
+import { useSessionPressures } from 'src/features/training/useSavedSessions';
+import { formatNumber, formatPercent, formatTime } from 'src/locales/format';
 
 import { Fact } from './Fact';
 import { SessionChart } from './SessionChart';
@@ -13,10 +18,42 @@ interface Props {
     session: TrainingSession;
 }
 
-export function SessionFigures({ session }: Props): ReactNode {
+function HeartRateStats({ session }: Props): ReactNode {
+    const { t } = useTranslation('training', { keyPrefix: 'summary' });
+    const { avgBpm, maxBpm, timeInZonePct, stuckSeconds, samples } = session;
+    const length = briefPeakWords(session);
+    if (avgBpm === null) return samples.length ? null : <Banner title={t('noHeartRate')} />;
+    return (
+        <>
+            <Grid minWidth={84} gap="sm">
+                <Stat value={String(avgBpm)} label={t('average')} />
+                {maxBpm !== null && <Stat value={String(maxBpm)} label={t('highest')} />}
+                {timeInZonePct !== null && (
+                    <Stat value={formatPercent(timeInZonePct)} label={t('inZone')} />
+                )}
+            </Grid>
+            {isPartlyMeasured(session) && (
+                <Banner title={coverageWords(session)} message={t('partly')} />
+            )}
+            {stuckSeconds ? (
+                <Banner
+                    title={t('stuck.title')}
+                    message={t('stuck.message', { length: lengthWords(stuckSeconds) })}
+                />
+            ) : null}
+            {length && <Text variant="caption">{t('briefPeak', { bpm: maxBpm, length })}</Text>}
+        </>
+    );
+}
+
+function SessionFacts({ session }: Props): ReactNode {
     const { t } = useTranslation('training');
-    const { avgBpm, maxBpm, timeInZonePct, mainInZonePct, zone } = session;
-    const { secondsBelow, secondsInZone, secondsAbove } = session;
+    const timeZone = useFolder().zone;
+    const readingWords = useReadingWords();
+    const { zone, mainInZonePct, restingBpm, recovery, distanceMetres, intervals, talkTest } =
+        session;
+    const { secondsBelow, secondsInZone, secondsAbove, stopBpm, plannedMinutes } = session;
+    const measured = measuredSeconds(session);
     const time = (seconds: number): string =>
         t('summary.minutesAndSeconds', {
             minutes: Math.floor(seconds / 60),
@@ -24,34 +61,67 @@ export function SessionFigures({ session }: Props): ReactNode {
         });
 
     return (
-        <Column>
-            {avgBpm === null ? (
-                <Banner title={t('summary.noHeartRate')} />
-            ) : (
-                <Grid minWidth={84} gap="sm">
-                    <Stat value={String(avgBpm)} label={t('summary.average')} />
-                    {maxBpm !== null && (
-                        <Stat value={String(maxBpm)} label={t('summary.highest')} />
-                    )}
-                    {timeInZonePct !== null && (
-                        <Stat value={formatPercent(timeInZonePct)} label={t('summary.inZone')} />
-                    )}
-                </Grid>
+        <Card>
+            <Fact label={t('summary.duration')} value={time(sessionSeconds(session))} />
+            {plannedMinutes ? (
+                <Fact
+                    label={t('summary.planned')}
+                    value={t('before.minutes', { minutes: plannedMinutes })}
+                />
+            ) : null}
+            {intervals && (
+                <Fact label={t('summary.intervals')} value={t('summary.rounds', intervals)} />
             )}
+            {measured > 0 && <Fact label={t('summary.measured')} value={time(measured)} />}
+            {zone && secondsBelow + secondsInZone + secondsAbove > 0 && (
+                <>
+                    <Fact label={t('summary.below', zone)} value={time(secondsBelow)} />
+                    <Fact label={t('summary.within', zone)} value={time(secondsInZone)} />
+                    <Fact label={t('summary.above', zone)} value={time(secondsAbove)} />
+                </>
+            )}
+            {mainInZonePct !== null && (
+                <Fact label={t('summary.mainInZone')} value={formatPercent(mainInZonePct)} />
+            )}
+            {stopBpm ? (
+                <Fact label={t('plan.stopBpm')} value={t('monitor.bpm', { bpm: stopBpm })} />
+            ) : null}
+            {talkTest && <Fact label={t('talk.name')} value={t(`talk.${talkTest}.answer`)} />}
+            {restingBpm ? (
+                <Fact label={t('summary.resting')} value={t('monitor.bpm', { bpm: restingBpm })} />
+            ) : null}
+            {recovery && <Fact label={t('recovery.fact')} value={t('recovery.value', recovery)} />}
+            {distanceMetres ? (
+                <Fact
+                    label={t('details.distance')}
+                    value={t('summary.distance', {
+                        km: formatNumber(distanceMetres / 1000, 2),
+                        pace: formatNumber(paceOf([session]) ?? 0, 1),
+                    })}
+                />
+            ) : null}
+            {useSessionPressures(session).map((reading) => (
+                <Fact
+                    key={reading.id}
+                    label={t(
+                        reading.takenAt <= session.startedAt ? 'pressure.before' : 'pressure.after',
+                        { time: formatTime(reading.takenAt, timeZone) },
+                    )}
+                    value={readingWords.parts(reading).figure}
+                />
+            ))}
+        </Card>
+    );
+}
+
+export function SessionFigures({ session }: Props): ReactNode {
+    const { t } = useTranslation('training');
+    return (
+        <Column>
+            <HeartRateStats session={session} />
             {session.samples.length > 0 && <SessionChart session={session} />}
-            <Card>
-                <Fact label={t('summary.duration')} value={time(sessionSeconds(session))} />
-                {zone && secondsBelow + secondsInZone + secondsAbove > 0 && (
-                    <>
-                        <Fact label={t('summary.below', zone)} value={time(secondsBelow)} />
-                        <Fact label={t('summary.within', zone)} value={time(secondsInZone)} />
-                        <Fact label={t('summary.above', zone)} value={time(secondsAbove)} />
-                    </>
-                )}
-                {mainInZonePct !== null && (
-                    <Fact label={t('summary.mainInZone')} value={formatPercent(mainInZonePct)} />
-                )}
-            </Card>
+            <SessionFacts session={session} />
+            {session.samples.length > 0 && <Text variant="caption">{t('noEcg')}</Text>}
         </Column>
     );
 }

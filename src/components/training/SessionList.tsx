@@ -1,68 +1,58 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Activity, TrainingSession } from 'domain/training/records';
-import { Button, EmptyState, type IconName, Loaded, Row, Section, Text } from 'src/components/ui';
+import { Button, EmptyState, Loaded, Section, useIsWide, useTextScale } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { useFolderRouter } from 'src/features/records/useFolderRouter';
-import { useNow } from 'src/features/records/useNow';
 import { useLatestSessions } from 'src/features/training/useSavedSessions';
-import { useSessionWords } from 'src/features/training/useSessionWords';
-import { formatDateTime } from 'src/locales/format';
 
-import { ConcernChips } from './ConcernChips';
+import { SessionRow } from './SessionRow';
+import { SessionTable } from './SessionTable';
 
 const PAGE = 10;
 
-const ICONS: Record<Activity, IconName> = {
-    walk: 'walk-outline',
-    cycle: 'bicycle-outline',
-    class: 'people-outline',
-    other: 'fitness-outline',
-};
+/** From this text size on, six columns no longer fit. */
+const TABLE_TEXT_SCALE = 1.4;
 
 export function SessionList(): ReactNode {
     const { t } = useTranslation(['training', 'common']);
-    const { zone } = useFolder();
-    const router = useFolderRouter();
-    const now = useNow();
-    const words = useSessionWords();
+    const isProfessional = useFolder().viewer.role === 'professional';
+    const isWide = useIsWide();
+    const asTable = useTextScale() < TABLE_TEXT_SCALE && isWide && isProfessional;
     const [shown, setShown] = useState(PAGE);
     const query = useLatestSessions(shown + 1);
 
-    const rowOf = (session: TrainingSession): ReactNode => (
-        <Row
-            key={session.id}
-            icon={ICONS[session.activity]}
-            title={words.title(session)}
-            detail={formatDateTime(session.startedAt, zone, now)}
-            onPress={() => router.push(`/training/sessions/${session.id}`)}
-        >
-            <Text variant="caption">{words.brief(session)}</Text>
-            <ConcernChips session={session} />
-        </Row>
-    );
     return (
         <Section title={t('progress.sessions')}>
             <Loaded query={query}>
-                {(sessions) => (
-                    <>
-                        {!sessions.length && (
+                {(sessions) => {
+                    const page = sessions.slice(0, shown);
+                    if (!page.length) {
+                        return (
                             <EmptyState
                                 icon="walk-outline"
                                 {...t('progress.empty', { returnObjects: true })}
                             />
-                        )}
-                        {sessions.slice(0, shown).map(rowOf)}
-                        {sessions.length > shown && (
-                            <Button
-                                kind="secondary"
-                                label={t('common:showMore')}
-                                onPress={() => setShown(shown + PAGE)}
-                            />
-                        )}
-                    </>
-                )}
+                        );
+                    }
+                    return (
+                        <>
+                            {asTable ? (
+                                <SessionTable sessions={page} />
+                            ) : (
+                                page.map((session) => (
+                                    <SessionRow key={session.id} session={session} />
+                                ))
+                            )}
+                            {sessions.length > shown && (
+                                <Button
+                                    kind="secondary"
+                                    label={t('common:showMore')}
+                                    onPress={() => setShown(shown + PAGE)}
+                                />
+                            )}
+                        </>
+                    );
+                }}
             </Loaded>
         </Section>
     );

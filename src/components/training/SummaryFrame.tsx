@@ -2,30 +2,36 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sessionConcerns } from 'domain/training/concerns';
+import { sessionSeconds } from 'domain/training/duration';
+import { FALSE_START_SECONDS } from 'domain/training/liveSession';
 import type { TrainingSession } from 'domain/training/records';
 import { Column, Grid, Screen } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
+import { useSessionFindings } from 'src/features/training/useSessionFindings';
 import { formatDateTime } from 'src/locales/format';
 
+import { EpisodeBanner } from './EpisodeBanner';
 import { SessionFigures } from './SessionFigures';
 
 interface Props {
     session: TrainingSession;
+    /** Goes above the figures. */
+    lead?: ReactNode;
     footer?: ReactNode;
     children: ReactNode;
 }
 
 /** A session's figures, with how it felt after or beside them. */
-export function SummaryFrame({ session, footer, children }: Props): ReactNode {
+export function SummaryFrame({ session, lead, footer, children }: Props): ReactNode {
     const { t } = useTranslation('training');
     const { finished } = useLocalSearchParams<{ finished?: string }>();
     const router = useFolderRouter();
     const when = formatDateTime(session.startedAt, useFolder().zone, useNow());
-    // Overdoing it earns no praise.
-    const praised = Boolean(finished) && sessionConcerns(session).length === 0;
+    const { concerns } = useSessionFindings(session);
+    // Neither overdoing it nor a false start earns praise.
+    const praised = finished && !concerns.length && sessionSeconds(session) >= FALSE_START_SECONDS;
     return (
         <Screen
             title={t(praised ? 'summary.wellDone' : `activity.${session.activity}`)}
@@ -35,6 +41,8 @@ export function SummaryFrame({ session, footer, children }: Props): ReactNode {
             wide
             footer={footer}
         >
+            <EpisodeBanner session={session} />
+            {lead}
             <Grid gap="lg">
                 <SessionFigures session={session} />
                 <Column gap="lg">{children}</Column>

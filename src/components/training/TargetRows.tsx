@@ -2,36 +2,54 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MINUTE } from 'domain/time/units';
-import { totalOf } from 'domain/training/phases';
-import type { TrainingPlan } from 'domain/training/records';
+import type { TrainingPlan, Workout } from 'domain/training/planFields';
+import { workoutMinutes } from 'domain/training/workouts';
 import { Row } from 'src/components/ui';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { useTargets } from 'src/features/training/usePlan';
+import { phaseWords } from 'src/features/training/planWords';
+import { useTargetZone } from 'src/features/training/usePlan';
 import { formatDuration } from 'src/locales/format';
 
 interface Props {
     plan: TrainingPlan | null;
+    workout?: Workout;
 }
 
-/** The phases, the zone and where the zone came from. */
-export function TargetRows({ plan }: Props): ReactNode {
+/** How long to train, how hard, and who says so. */
+export function TargetRows({ plan, workout }: Props): ReactNode {
     const { t } = useTranslation('training');
     const authorName = useAuthorName();
-    const { zone, phaseMinutes } = useTargets(plan);
+    const zone = useTargetZone(plan);
+    const author = plan && authorName(plan.updatedBy);
     return (
         <>
-            <Row
-                icon="timer-outline"
-                title={formatDuration(totalOf(phaseMinutes) * MINUTE)}
-                detail={t('targets.phases', phaseMinutes)}
-            />
-            <Row
-                icon="heart-outline"
-                title={t('targets.zone', { ...zone })}
-                detail={t(`targets.origin.${zone.origin}`, {
-                    author: plan && authorName(plan.updatedBy),
-                })}
-            />
+            {workout && (
+                <Row
+                    icon="timer-outline"
+                    title={formatDuration(workoutMinutes(workout) * MINUTE)}
+                    detail={phaseWords(workout)}
+                />
+            )}
+            {plan?.stopBpm ? (
+                <Row
+                    icon="chatbubble-ellipses-outline"
+                    title={t('targets.byEffort')}
+                    detail={t('targets.stopAt', { bpm: plan.stopBpm, author })}
+                />
+            ) : (
+                <Row
+                    icon="heart-outline"
+                    title={t('targets.zone', { ...zone })}
+                    detail={t(`targets.origin.${zone.origin}`, { author })}
+                />
+            )}
+            {workout?.instructions ? (
+                <Row
+                    icon="reader-outline"
+                    title={t('targets.instructions')}
+                    detail={workout.instructions}
+                />
+            ) : null}
         </>
     );
 }

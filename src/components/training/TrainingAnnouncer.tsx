@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SECOND } from 'domain/time/units';
-import { currentBpm } from 'domain/training/link';
-import { currentPhase } from 'domain/training/liveSession';
-import { standingOf } from 'domain/training/zone';
+import { boutAt } from 'domain/training/intervals';
+import { currentPhase, elapsedSeconds } from 'domain/training/liveSession';
+import { currentStanding } from 'domain/training/machine';
 import { Text } from 'src/components/ui';
 import { useAnnouncement } from 'src/components/ui/useAnnouncement';
 import { useTraining } from 'src/features/training/useTrainer';
@@ -14,19 +14,22 @@ import { formatFacts } from 'src/locales/format';
 /** A heart that hovers at the zone's edge should not keep a screen reader talking. */
 const DEBOUNCE = 3 * SECOND;
 
-/** Tells a screen reader of each change of phase or zone, and not of every beat. */
+/** Tells a screen reader of each change of phase, interval or zone, and not of every beat. */
 export function TrainingAnnouncer(): ReactNode {
     const { t } = useTranslation('training');
     const [spoken, setSpoken] = useState('');
     const phase = useTraining(
         ({ session }) => session?.status === 'running' && currentPhase(session),
     );
-    const standing = useTraining(({ link, session }) => {
-        const bpm = currentBpm(link);
-        return session && bpm !== null && standingOf(bpm, session.zone);
-    });
+    const standing = useTraining(currentStanding);
+    const bout = useTraining(
+        ({ session }) => session && boutAt(elapsedSeconds(session), session)?.kind,
+    );
     const words = phase
-        ? formatFacts(standing && t(`live.standing.${standing}`), t(`live.phase.${phase}`))
+        ? formatFacts(
+              standing && t(`live.standing.${standing}`),
+              bout ? t(`cues.${bout}.title`) : t(`live.phase.${phase}`),
+          )
         : '';
 
     useEffect(() => {

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { currentBpm } from 'domain/training/link';
-import { standingOf } from 'domain/training/zone';
+import { currentStanding } from 'domain/training/machine';
 import { Column, Icon, makeStyles, Tappable, Text, useTheme } from 'src/components/ui';
 import { useTraining } from 'src/features/training/useTrainer';
 import { formatFacts, formatStopwatch } from 'src/locales/format';
 
-import { ZONE_LOOKS } from './zoneLooks';
+import { EPISODE_LOOKS, ZONE_LOOKS } from './zoneLooks';
 
-const EXISTING = { fill: 'warningTint', ink: 'warning', icon: 'pause-circle' } as const;
+const WAITING = { fill: 'warningTint', ink: 'warning', icon: 'pause-circle' } as const;
 
 /** The way back to a session from any other screen. */
 export function TrainingBar(): ReactNode {
@@ -23,27 +23,29 @@ export function TrainingBar(): ReactNode {
     const training = useTraining((state) => (focused && state.session ? state : null));
     if (!training?.session) return null;
 
-    const { status, activeMs, zone } = training.session;
+    const { status, activeMs, unanswered } = training.session;
     const bpm = currentBpm(training.link);
-    const standing = bpm === null ? 'none' : standingOf(bpm, zone);
-    const { fill, ink, icon } = status === 'running' ? ZONE_LOOKS[standing] : EXISTING;
+    const standing = currentStanding(training);
+    const usual = status === 'running' ? ZONE_LOOKS[standing ?? 'none'] : WAITING;
+    const { fill, ink, icon } = unanswered ? EPISODE_LOOKS[unanswered] : usual;
+    const title = unanswered ? t(`cues.${unanswered}.title`) : t(`live.status.${status}`);
     const invitation = t(status === 'interrupted' ? 'live.decide' : 'live.return');
     return (
         <Tappable
-            aria-label={formatFacts(t(`live.status.${status}`), invitation)}
+            aria-label={formatFacts(title, invitation)}
             onPress={() => router.navigate('/training/start', { dangerouslySingular: true })}
             style={[styles.bar, { backgroundColor: colors[fill] }]}
         >
             <Icon name={icon} color={ink} />
             <Column grow gap="none">
                 <Text variant="label" color={ink}>
-                    {t(`live.status.${status}`)}
+                    {title}
                 </Text>
                 <Text variant="caption" color={ink}>
                     {formatFacts(
                         formatStopwatch(activeMs),
                         bpm !== null && t('monitor.bpm', { bpm }),
-                        bpm === null ? invitation : t(`live.standing.${standing}`),
+                        standing && !unanswered ? t(`live.standing.${standing}`) : invitation,
                     )}
                 </Text>
             </Column>

@@ -2,39 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { put } from 'domain/records/writes';
-import type { Symptom, TrainingSession } from 'domain/training/records';
 import { HelpAdvice } from 'src/components/help/HelpAdvice';
-import { Button, Checks, goBack, Screen, useCommand } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
+import { Button, goBack, Screen, Text } from 'src/components/ui';
 import { useSavedSession } from 'src/features/training/useSavedSessions';
-import { useTrainingOptions } from 'src/features/training/useTrainingOptions';
 
-/** Each tick is saved as it is made: someone who feels ill may never reach a button. */
-function SymptomChecks({ session }: { session: TrainingSession }): ReactNode {
-    const { t } = useTranslation('training');
-    const { records } = useFolder();
-    const options = useTrainingOptions().symptoms;
-    const record = useCommand((symptoms: Symptom[]) =>
-        records.save(put('training-sessions', session.id, { ...session, symptoms })),
-    );
-    return (
-        <>
-            <Checks
-                label={t('unwell.question')}
-                hint={t('unwell.saved')}
-                options={options}
-                value={session.symptoms}
-                onChange={record.run}
-            />
-            <Button
-                kind="secondary"
-                label={t('unwell.summary')}
-                onPress={() => router.replace(`/training/sessions/${session.id}`)}
-            />
-        </>
-    );
-}
+import { SymptomChecks } from './SymptomChecks';
 
 export function UnwellScreen(): ReactNode {
     const { t } = useTranslation('training');
@@ -42,8 +14,18 @@ export function UnwellScreen(): ReactNode {
     const session = useSavedSession(sessionId).data;
     return (
         <Screen title={t('unwell.title')} onBack={() => goBack('/')} plain>
-            <HelpAdvice />
-            {session && <SymptomChecks session={session} />}
+            <Text>{t('unwell.call')}</Text>
+            <HelpAdvice>
+                {session && <SymptomChecks session={session} label={t('unwell.question')} />}
+                {session && <Text variant="caption">{t('unwell.saved')}</Text>}
+            </HelpAdvice>
+            {session && (
+                <Button
+                    kind="secondary"
+                    label={t('unwell.summary')}
+                    onPress={() => router.replace(`/training/sessions/${session.id}`)}
+                />
+            )}
         </Screen>
     );
 }

@@ -1,9 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { typeScale } from 'designs/type';
 import { type HeartZone, standingOf } from 'domain/training/zone';
-import { Column, Icon, Inline, makeStyles, Text, useTheme } from 'src/components/ui';
+import { Column, Icon, Inline, Text } from 'src/components/ui';
+import { formatFacts } from 'src/locales/format';
 
+import { LivePanel } from './LivePanel';
 import { ZoneGauge } from './ZoneGauge';
 import { ZONE_LOOKS } from './zoneLooks';
 
@@ -12,21 +16,13 @@ interface Props {
     zone: HeartZone;
 }
 
-/** The heart rate at arm's length, with its place in the zone as a colour, a word and an icon. */
+/** The heart rate, with its place in the zone as a colour, a word and an icon. */
 export const ZonePanel = memo(function ZonePanel({ bpm, zone }: Props): ReactNode {
     const { t } = useTranslation('training');
-    const styles = useStyles();
-    const { colors } = useTheme();
     const standing = bpm === null ? 'none' : standingOf(bpm, zone);
     const { fill, ink, icon } = ZONE_LOOKS[standing];
     return (
-        <Column
-            role="group"
-            aria-label={t('live.heartRate')}
-            gap="none"
-            align="center"
-            style={[styles.panel, { backgroundColor: colors[fill] }]}
-        >
+        <LivePanel aria-label={t('live.heartRate')} fill={fill} gap="none" align="center">
             <Inline style={styles.standing}>
                 <Icon name={icon} size="large" color={ink} />
                 <Text variant="heading" color={ink}>
@@ -36,20 +32,24 @@ export const ZonePanel = memo(function ZonePanel({ bpm, zone }: Props): ReactNod
             <Text variant="display" color={ink}>
                 {bpm ?? t('live.blank')}
             </Text>
-            <Text color={ink} align="center">
-                {t('live.unit')}
-                {(standing === 'above' || standing === 'below') && (
-                    <Text variant={standing === 'above' ? 'strong' : 'body'} color={ink}>
-                        {t(`live.guidance.${standing}`)}
-                    </Text>
-                )}
-            </Text>
+            <Column justify="center" style={styles.guidance}>
+                <Text
+                    variant={standing === 'above' ? 'callout' : 'body'}
+                    color={ink}
+                    align="center"
+                >
+                    {standing === 'above'
+                        ? t('cues.above.title')
+                        : formatFacts(t('live.unit'), standing === 'below' && t('live.noPush'))}
+                </Text>
+            </Column>
             <ZoneGauge bpm={bpm} zone={zone} fill={fill} ink={ink} />
-        </Column>
+        </LivePanel>
     );
 });
 
-const useStyles = makeStyles(({ radius, space }) => ({
-    panel: { padding: space.gutter, paddingBottom: space.md, borderRadius: radius.dialog },
+const styles = StyleSheet.create({
     standing: { maxWidth: '100%' },
-}));
+    // As tall as "Slow down", so that nothing below moves when the rate crosses the zone's edge.
+    guidance: { maxWidth: '100%', minHeight: typeScale.callout.line },
+});

@@ -12,13 +12,14 @@ interface Props extends TextProps {
     align?: 'center' | 'right';
 }
 
-const { display, small } = typeScale;
+const { display, callout, small } = typeScale;
 
 const TRAITS: Partial<Record<TextVariant, TextProps & { 'aria-level'?: number }>> = {
     title: { role: 'heading', 'aria-level': 1 },
     heading: { role: 'heading', 'aria-level': 2 },
-    // One already fills a phone's width, and the other labels tabs and axes, which cannot grow.
+    // Two already fill a phone's width, and the other labels tabs and axes, which cannot grow.
     display: { allowFontScaling: false },
+    callout: { allowFontScaling: false },
     small: { allowFontScaling: false },
 };
 
@@ -42,6 +43,13 @@ const styles = StyleSheet.create({
         fontSize: display.size,
         lineHeight: display.line,
         letterSpacing: -3,
+        fontVariant: ['tabular-nums'],
+    },
+    callout: {
+        ...fontOf('callout'),
+        fontSize: callout.size,
+        lineHeight: callout.line,
+        letterSpacing: -0.6,
         fontVariant: ['tabular-nums'],
     },
     title: { ...fontOf('title'), letterSpacing: -0.4 },

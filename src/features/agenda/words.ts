@@ -6,6 +6,7 @@ import { daysBetween, weekdayOf } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { amountWords, medicineTitle } from 'src/features/medicines/doseWords';
 import { dayWords } from 'src/features/medicines/scheduleWords';
+import { taskTitle } from 'src/features/training/planWords';
 import {
     formatDate,
     formatFacts,
@@ -25,7 +26,7 @@ export function wordedFor(occurrences: Occurrence[]): { context?: 'drug'; count:
 
 /** Ticagrelor 90 mg */
 export function occurrenceTitle({ title, dose, type }: Occurrence): string {
-    return medicineTitle(title || t(`types.${type}`), dose?.strength ?? '');
+    return medicineTitle(taskTitle(title) || t(`types.${type}`), dose?.strength ?? '');
 }
 
 /** 1 tablet or, when that is not simply what was planned, ½ tablet instead of 1 tablet */

@@ -20,8 +20,15 @@ export function alertPath(alert: Alert): FolderPath | undefined {
         case 'urgent-answer':
         case 'questionnaire-answered':
             return `/questionnaires/${alert.recordId}`;
+        case 'training-idle':
+        case 'training-own-zone':
+        case 'training-zone-review':
+            return '/training';
+        case 'training-episode':
         case 'training-symptoms':
         case 'training-above-zone':
+        case 'training-effort':
+        case 'training-caution':
             return `/training/sessions/${alert.recordId}`;
         case 'unread-messages':
             return '/messages';

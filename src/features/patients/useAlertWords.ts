@@ -6,7 +6,7 @@ import { readingConcern } from 'domain/safety/readings';
 import { formatNumber } from 'src/locales/format';
 
 import { useReadingWords } from '../measurements/useReadingWords';
-import { useSessionWords } from '../training/useSessionWords';
+import { trainingAlertWords } from '../training/alertWords';
 import { medicineAlertWords } from './medicineAlertWords';
 import { withReasons, type Wording } from './wording';
 
@@ -14,7 +14,6 @@ import { withReasons, type Wording } from './wording';
 export function useAlertWords(): (alert: Alert, today?: string) => Wording {
     const { t } = useTranslation('alerts');
     const readings = useReadingWords();
-    const sessions = useSessionWords();
 
     function readingWords({ reading }: ReadingFinding): Wording {
         const name = readings.name(reading);
@@ -87,10 +86,15 @@ export function useAlertWords(): (alert: Alert, today?: string) => Wording {
             case 'urgent-answer':
             case 'questionnaire-answered':
                 return answerWords(alert);
+            case 'training-episode':
             case 'training-symptoms':
-                return { label: t('training-symptoms'), facts: [sessions.concern(alert)] };
             case 'training-above-zone':
-                return { label: sessions.concern(alert), facts: [t('inTraining')] };
+            case 'training-effort':
+            case 'training-caution':
+            case 'training-idle':
+            case 'training-own-zone':
+            case 'training-zone-review':
+                return trainingAlertWords(alert);
             case 'unread-messages':
                 return { label: t('unread', { count: alert.count }) };
             default:

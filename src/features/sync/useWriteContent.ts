@@ -5,14 +5,15 @@ import type { Change, Entry } from 'domain/records/registry';
 import { occurrenceTitle } from 'src/features/agenda/words';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
-import { useSessionWords } from 'src/features/training/useSessionWords';
+import { taskTitle } from 'src/features/training/planWords';
+import { walkTestWords } from 'src/features/training/progressWords';
+import { sessionDetail, sessionTitle } from 'src/features/training/sessionWords';
 import { formatDate, formatFacts } from 'src/locales/format';
 
 /** What a write says, so that its author can recognise it and enter it again. */
 export function useWriteContent(): (write: Change) => string | undefined {
     const { t } = useTranslation('sync');
     const reading = useReadingWords();
-    const session = useSessionWords();
 
     return (write) => {
         if (write.record.deleted) return t('refused.removal');
@@ -29,13 +30,15 @@ export function useWriteContent(): (write: Change) => string | undefined {
             case 'allergies':
                 return formatFacts(record.substance, record.reaction);
             case 'tasks':
-                return formatFacts(record.title, record.notes);
+                return formatFacts(taskTitle(record.title), record.notes);
             case 'occurrences':
                 return formatFacts(occurrenceTitle(record), formatDate(record.date), record.note);
             case 'measurements':
                 return formatFacts(reading.name(record), reading.value(record));
             case 'training-sessions':
-                return formatFacts(session.title(record), session.detail(record), record.note);
+                return formatFacts(sessionTitle(record), sessionDetail(record), record.note);
+            case 'walk-tests':
+                return formatFacts(walkTestWords(record), formatDate(record.date), record.note);
             case 'assignments':
             case 'answers':
                 return questionnaireOf(record).title;

@@ -1,5 +1,7 @@
 import { SECOND } from 'domain/time/units';
-import type { LiveSession } from 'domain/training/liveSession';
+import { watchRecording } from 'domain/training/episodes';
+import { beginSession, type LiveSession } from 'domain/training/liveSession';
+import { type SampleLog, samplesSince } from 'domain/training/sampleLog';
 import type { Sample } from 'domain/training/samples';
 import type { DeviceValues } from 'src/store/deviceValues';
 import { createQueue } from 'src/utils/queue';
@@ -12,7 +14,8 @@ const INTERVAL = 3 * SECOND;
 
 interface Head {
     at: number;
-    session: Omit<LiveSession, 'log'>;
+    /** Version 1.0.0 kept no watch. */
+    session: Omit<LiveSession, 'log' | 'watch'> & Partial<Pick<LiveSession, 'watch'>>;
     fullPageCount: number;
     lastPage: readonly Sample[];
 }
@@ -28,6 +31,18 @@ interface Checkpoints {
 /** Whether wiping the device would lose a session that has not been saved. */
 export async function holdsUnsavedSession(values: DeviceValues): Promise<boolean> {
     return (await values.get(HEAD)) !== null;
+}
+
+/** What an older checkpoint lacks is as in a new session, and its samples are searched for episodes. */
+function restore({ session }: Head, log: SampleLog): LiveSession {
+    const watch = session.watch ?? watchRecording(samplesSince(log, 0), session.zone);
+    return { ...beginSession(session, session.startedAt), ...session, watch, log };
+}
+
+function hasMovedOn(kept: LiveSession, session: LiveSession): boolean {
+    // The clock stands still in a pause, but an episode can begin there.
+    const hasChanged = session.status !== kept.status || session.watch.alarm !== kept.watch.alarm;
+    return hasChanged || session.activeMs - kept.activeMs >= INTERVAL;
 }
 
 /** Each full page of samples is written once, and before the head that counts it. */
@@ -59,12 +74,9 @@ export function openCheckpoints(values: DeviceValues): Checkpoints {
                 fullPages.push((await values.get<Sample[]>(pageName(pagesKept))) ?? []);
             }
             const log = { fullPages, lastPage: head.lastPage };
-            return { session: { ...head.session, log }, checkpointAt: head.at };
+            return { session: restore(head, log), checkpointAt: head.at };
         },
-        isDue: (session) =>
-            session && last
-                ? session.status !== last.status || session.activeMs - last.activeMs >= INTERVAL
-                : session !== last,
+        isDue: (session) => (session && last ? hasMovedOn(last, session) : session !== last),
         write: (session, at) => {
             last = session;
             return inTurn(() => (session ? keep(session, at) : erase()));

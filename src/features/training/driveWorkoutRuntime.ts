@@ -1,8 +1,14 @@
 import { SECOND } from 'domain/time/units';
-import { type Cue, cueBetween, cuesAhead } from 'domain/training/cues';
-import { isUnderWay, type Training } from 'domain/training/machine';
+import {
+    type Cue,
+    CUE_SIGNALS,
+    cueBetween,
+    cuesAhead,
+    followsMilestones,
+} from 'domain/training/cues';
+import { isRecording, type Training } from 'domain/training/machine';
 import { i18n } from 'src/locales/i18n';
-import type { Notice, WorkoutRuntime } from 'src/services/workout/workoutRuntime';
+import type { CueNotice, Notice, WorkoutRuntime } from 'src/services/workout/workoutRuntime';
 import type { Observable, Unsubscribe } from 'src/utils/signal';
 
 /** A planned cue comes this late, so that an app that is awake has withdrawn it and given its own. */
@@ -10,6 +16,10 @@ const GRACE = 3 * SECOND;
 
 function noticeOf(cue: Cue | 'running'): Notice {
     return i18n.t(`training:cues.${cue}`, { returnObjects: true });
+}
+
+function cueNotice(cue: Cue): CueNotice {
+    return { ...noticeOf(cue), signal: CUE_SIGNALS[cue] };
 }
 
 function holdWhile(
@@ -33,30 +43,31 @@ function holdWhile(
 }
 
 function giveCues(state: Observable<Training>, workoutRuntime: WorkoutRuntime): Unsubscribe {
-    let before = state.current().session;
-    const unsubscribe = state.subscribe(({ session, now }) => {
-        const cue = before && session && cueBetween(before, session);
-        if (cue) workoutRuntime.cue(noticeOf(cue));
-        if (cue || session?.status !== before?.status) {
-            const ahead = session?.status === 'running' ? cuesAhead(session) : [];
+    let before = state.current();
+    const unsubscribe = state.subscribe((training) => {
+        const { session, now } = training;
+        const cue = cueBetween(before, training);
+        if (cue) workoutRuntime.cue(cueNotice(cue));
+        if (cue || session?.status !== before.session?.status) {
+            const ahead = followsMilestones(session) ? cuesAhead(session) : [];
             workoutRuntime.planCues(
                 ahead.map((next) => ({
-                    ...noticeOf(next.cue),
+                    ...cueNotice(next.cue),
                     at: new Date(now + next.inMs + GRACE),
                 })),
             );
         }
-        before = session;
+        before = training;
     });
     return () => {
         unsubscribe();
-        if (before) workoutRuntime.planCues([]);
+        if (before.session) workoutRuntime.planCues([]);
     };
 }
 
 function needsRadio(training: Training): boolean {
     const { link } = training;
-    return isUnderWay(training) && link !== null && link.confirmed && link.fault !== 'denied';
+    return isRecording(training) && link !== null && link.confirmed && link.fault !== 'denied';
 }
 
 /** Keeps a session going, and the patient told, while they are not looking at the phone. */
@@ -65,7 +76,7 @@ export function driveWorkoutRuntime(
     workoutRuntime: WorkoutRuntime,
 ): Unsubscribe[] {
     return [
-        holdWhile(state, isUnderWay, () => workoutRuntime.keepScreenOn()),
+        holdWhile(state, isRecording, () => workoutRuntime.keepScreenOn()),
         holdWhile(state, needsRadio, () => workoutRuntime.keepRunning(noticeOf('running'))),
         giveCues(state, workoutRuntime),
     ];

@@ -1,4 +1,4 @@
-import { isUnderWay } from 'domain/training/machine';
+import { isRecording } from 'domain/training/machine';
 import type { Monitor } from 'domain/training/monitor';
 import type { MonitorSource } from 'src/services/monitor/monitorSource';
 import type { DeviceValues } from 'src/store/deviceValues';
@@ -52,7 +52,7 @@ export function createPairing(
 
     function followWatchers(change: number): void {
         watchers += change;
-        if (!isUnderWay(state.current())) send({ type: watchers ? 'connect' : 'disconnect' });
+        if (!isRecording(state.current())) send({ type: watchers ? 'connect' : 'disconnect' });
     }
 
     return {

@@ -9,7 +9,12 @@ export interface Machine {
 }
 
 export function createMachine(): Machine {
-    const state = createObservable<Training>({ now: Date.now(), link: null, session: null });
+    const state = createObservable<Training>({
+        now: Date.now(),
+        link: null,
+        session: null,
+        recovery: null,
+    });
     return { state, send: (event) => state.set(advance(state.current(), event, Date.now())) };
 }
 

@@ -1,15 +1,23 @@
-import { sessionWrites, summariseSession } from 'domain/training/finish';
+import { summariseSession } from 'domain/training/finish';
 import type { Training } from 'domain/training/machine';
-import { taskCompletion } from 'src/features/agenda/taskCompletion';
 import type { Device } from 'src/services/device';
 import type { Store } from 'src/store/store';
 import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
 
 import { openCheckpoints } from './checkpoints';
-import { followLink } from './followLink';
 import { driveWorkoutRuntime } from './driveWorkoutRuntime';
+import { followLink } from './followLink';
 import { createPairing, type Pairing } from './pairing';
 import { createMachine, keepTicking, type Machine } from './runMachine';
+import { addSession, updateSession } from './sessionStore';
+
+export interface Ending {
+    feltUnwell: boolean;
+    /** Keeps the strap on for a minute more, and adds that reading to the saved session. */
+    measureRecovery?: boolean;
+    /** For a session that was left running. */
+    realMinutes?: number;
+}
 
 /** The training machine, joined to this device's radio, storage and notifications. */
 export interface Trainer extends Machine {
@@ -20,7 +28,9 @@ export interface Trainer extends Machine {
     atRisk: Observable<boolean>;
     run: () => Unsubscribe;
     /** Stops the session and saves it. If that fails, the session is held for another try. */
-    finish: (ending: { timeZone: string; feltUnwell: boolean }) => Promise<void>;
+    finish: (ending: Ending & { timeZone: string }) => Promise<void>;
+    /** Drops a session that was started by mistake. */
+    discard: () => void;
 }
 
 export function createTrainer(
@@ -41,6 +51,19 @@ export function createTrainer(
             () => atRisk.set(false),
             () => atRisk.set(true),
         );
+    }
+
+    function saveRecoveries(): Unsubscribe {
+        let saved: Training['recovery'] = null;
+        return state.subscribe(({ recovery }) => {
+            if (recovery?.status !== 'measured' || recovery === saved) return;
+            saved = recovery;
+            const { sessionId, atStop, after } = recovery;
+            // The summary shows the reading only once it is stored.
+            updateSession(records, sessionId, { recovery: { atStop, after } }).catch(() =>
+                send({ type: 'missRecovery' }),
+            );
+        });
     }
 
     async function recover(): Promise<void> {
@@ -64,23 +87,23 @@ export function createTrainer(
                 keepTicking(machine),
                 followLink(machine, monitors),
                 state.subscribe(checkpoint),
+                saveRecoveries(),
                 ...driveWorkoutRuntime(state, workoutRuntime),
             ];
             void Promise.allSettled([pairing.recall(), recover()]).then(() => ready.set(true));
             return () => running.forEach((stop) => stop());
         },
-        finish: async ({ timeZone, feltUnwell }) => {
-            send({ type: 'stop', feltUnwell });
+        finish: async ({ timeZone, feltUnwell, measureRecovery, realMinutes }) => {
+            send({ type: 'stop', feltUnwell, measureRecovery });
             const { session } = state.current();
             if (!session) return;
-
-            const summary = summariseSession(session);
-            const completion = await taskCompletion(
+            await addSession(
                 { records, zone: timeZone },
-                { recordId: session.id, at: summary.startedAt, what: 'training', ...session.task },
+                session,
+                summariseSession(session, realMinutes),
             );
-            await records.save(...sessionWrites(session.id, summary), ...completion);
             send({ type: 'clear' });
         },
+        discard: () => send({ type: 'clear' }),
     };
 }

@@ -1,32 +1,32 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { DEFAULT_PHASE_MINUTES } from 'domain/clinical/training';
-import type { PhaseLengths } from 'domain/training/phases';
-import type { TrainingPlan } from 'domain/training/records';
+import { planWrites } from 'domain/training/plan';
+import type { PlanFields, TrainingPlan } from 'domain/training/planFields';
 import { type TargetZone, targetZone } from 'domain/training/zone';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import { useToday } from 'src/features/records/useToday';
+import type { FolderReader } from 'src/store/folderReader';
 
 /** The care team's plan, or `null` while there is none. */
-export function usePlan(): UseQueryResult<TrainingPlan | null> {
-    return useFolderQuery(['training-plan'], ['training-plans'], async (records) => {
-        const [latest = null] = await records.list('training-plans', {
-            newestFirst: true,
-            limit: 1,
-        });
-        return latest;
-    });
+export async function readPlan(records: FolderReader): Promise<TrainingPlan | null> {
+    const [latest = null] = await records.list('training-plans', { newestFirst: true, limit: 1 });
+    return latest;
 }
 
-/** What a session started now would follow, with or without a plan. */
-export function useTargets(plan: TrainingPlan | null): {
-    zone: TargetZone;
-    phaseMinutes: PhaseLengths;
-} {
-    const { profile } = useFolder();
-    return {
-        zone: targetZone(plan, profile, useToday()),
-        phaseMinutes: plan?.phaseMinutes ?? DEFAULT_PHASE_MINUTES,
+export function usePlan(): UseQueryResult<TrainingPlan | null> {
+    return useFolderQuery(['training-plan'], ['training-plans'], readPlan);
+}
+
+/** The zone of a session started now, with or without a plan. */
+export function useTargetZone(plan: TrainingPlan | null): TargetZone {
+    return targetZone(plan, useFolder().profile, useToday());
+}
+
+export function useSavePlan(): (plan: PlanFields) => Promise<void> {
+    const { patientId, zone, records } = useFolder();
+    return async (plan) => {
+        const tasks = await records.list('tasks');
+        await records.save(...planWrites(plan, { patientId, zone, now: new Date(), tasks }));
     };
 }

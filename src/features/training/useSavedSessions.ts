@@ -1,11 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
-import { instantAt } from 'domain/time/zone';
-import { recentMondays, type TrainingWeek, weeklyMinutes } from 'domain/training/progress';
-import type { TrainingSession } from 'domain/training/records';
+import type { Measurement } from 'domain/measurements/records';
+import { HOUR } from 'domain/time/units';
+import { localDate } from 'domain/time/zone';
+import { planTaskId } from 'domain/training/plan';
+import type { SessionFields, TrainingSession } from 'domain/training/records';
+import { trackFor, workoutMinutes, workoutOn } from 'domain/training/workouts';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
-import { useToday } from 'src/features/records/useToday';
+
+import { addSession, deleteSession, updateSession } from './sessionStore';
+import { readPlan } from './usePlan';
 
 const TYPE = 'training-sessions';
 
@@ -22,12 +29,71 @@ export function useLatestSessions(limit: number): UseQueryResult<TrainingSession
     );
 }
 
-export function useTrainingWeeks(count: number): UseQueryResult<TrainingWeek[]> {
-    const { zone } = useFolder();
-    const today = useToday();
-    const mondays = recentMondays(today, count);
-    return useFolderQuery(['training-weeks', mondays, zone], [TYPE], async (records) => {
-        const from = instantAt(mondays[0] ?? today, '00:00', zone).toISOString();
-        return weeklyMinutes(await records.list(TYPE, { from }), mondays, zone);
-    });
+/** How near a session a blood pressure has to be to belong with it. */
+export const PRESSURE_WITHIN = HOUR;
+
+export function useSessionPressures({ startedAt, endedAt }: SessionFields): Measurement[] {
+    const slice = {
+        groupKey: 'bp',
+        from: new Date(Date.parse(startedAt) - PRESSURE_WITHIN).toISOString(),
+        to: new Date(Date.parse(endedAt ?? startedAt) + PRESSURE_WITHIN).toISOString(),
+    };
+    const query = useFolderQuery(['session-pressures', slice], ['measurements'], (records) =>
+        records.list('measurements', slice),
+    );
+    return query.data ?? [];
+}
+
+/** For a session that was done elsewhere. It resolves to the new id. */
+export function useAddSession(): (session: SessionFields) => Promise<string> {
+    const folder = useFolder();
+    return async (session) => {
+        const id = randomUUID();
+        const date = localDate(session.startedAt, folder.zone);
+        const plan = await readPlan(folder.records);
+        const track = plan ? trackFor(plan, date, session.activity) : 'main';
+        const taskId = plan?.secondActivity ? planTaskId(folder.patientId, track) : undefined;
+        const plannedMinutes = plan && workoutMinutes(workoutOn(plan, track, date));
+        await addSession(folder, { id, task: { taskId } }, { ...session, plannedMinutes });
+        return id;
+    };
+}
+
+export function useUpdateSession(id: string): (changes: Partial<SessionFields>) => Promise<void> {
+    const { records } = useFolder();
+    return (changes) => updateSession(records, id, changes);
+}
+
+export function useDeleteSession(): (session: TrainingSession) => Promise<void> {
+    const { records } = useFolder();
+    return (session) => deleteSession(records, session);
+}
+
+interface SavedAnswer<Value> {
+    value: Value;
+    onChange: (value: Value) => void;
+    /** The last answer could not be saved, and `value` is back at the stored one. */
+    failed: boolean;
+}
+
+/** An answer that is saved as it is given: someone who feels ill may never reach a button. */
+export function useSavedAnswer<Field extends 'effort' | 'symptoms'>(
+    session: TrainingSession,
+    field: Field,
+): SavedAnswer<TrainingSession[Field]> {
+    const update = useUpdateSession(session.id);
+    const [given, setGiven] = useState<TrainingSession[Field]>();
+    const [failed, setFailed] = useState(false);
+    return {
+        value: given ?? session[field],
+        failed,
+        onChange: (value) => {
+            setGiven(value);
+            setFailed(false);
+            update({ [field]: value }).catch(() => {
+                setGiven(undefined);
+                setFailed(true);
+            });
+        },
+    };
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SYMPTOMS } from 'domain/clinical/training';
-import { ACTIVITIES, type Activity, type Symptom } from 'domain/training/records';
+import { ACTIVITIES, type Activity } from 'domain/training/fields';
+import type { Symptom } from 'domain/training/records';
 import { formatFacts } from 'src/locales/format';
 
 /** Every other step of the scale, each tied to how easy it was to talk. */

@@ -1,26 +1,38 @@
 import * as Notifications from 'expo-notifications';
-import { AppState, Vibration } from 'react-native';
+import { AppState, Platform, Vibration } from 'react-native';
 
+import type { CueSignal } from 'domain/training/cues';
 import { i18n } from 'src/locales/i18n';
 import { createQueue } from 'src/utils/queue';
 
 import { keepRunning } from './keepRunning';
-import type { Notice, WorkoutRuntime } from './workoutRuntime';
 import { keepScreenOn } from './screenOn';
+import { buzzDelays, buzzesAndGaps } from './vibrations';
+import type { CueNotice, WorkoutRuntime } from './workoutRuntime';
 
-const channelId = 'training-cues';
 const PLANNED = 'training-planned-';
 
-/** A wait, then a buzz, twice. A haptic tap is too faint to feel through a coat. */
-const TWO_BUZZES = [0, 500, 250, 500];
+/** iOS keeps only so many waiting notifications, and a cue must never push out a dose reminder. */
+const MOST_WAITING = Platform.OS === 'ios' ? 64 : Infinity;
 
 const inTurn = createQueue();
 
-async function notify(identifier: string, { title, body }: Notice, date?: Date): Promise<void> {
+const androidPattern = (signal: CueSignal): number[] => [0, ...buzzesAndGaps(signal)];
+
+function vibrate(signal: CueSignal): void {
+    // iOS ignores a pattern while another is playing, and "stop" cannot wait.
+    Vibration.cancel();
+    Vibration.vibrate(Platform.OS === 'ios' ? buzzDelays(signal) : androidPattern(signal));
+}
+
+async function notify(identifier: string, cue: CueNotice, date?: Date): Promise<void> {
+    const { title, body, signal } = cue;
+    // On Android the vibration belongs to the channel.
+    const channelId = `training-${signal}`;
     await Notifications.setNotificationChannelAsync(channelId, {
-        name: i18n.t('training:cues.channel'),
+        name: i18n.t(`training:signals.${signal}.channel`),
         importance: Notifications.AndroidImportance.HIGH,
-        vibrationPattern: TWO_BUZZES,
+        vibrationPattern: androidPattern(signal),
     });
     await Notifications.scheduleNotificationAsync({
         identifier,
@@ -31,12 +43,18 @@ async function notify(identifier: string, { title, body }: Notice, date?: Date):
     });
 }
 
-/** Asks the system which there are, since a run of the app that was killed may have left some. */
-async function cancelPlanned(): Promise<void> {
+/** Asks the system what is waiting, since a run of the app that was killed may have left cues. */
+async function replacePlanned(cues: (CueNotice & { at: Date })[]): Promise<void> {
+    let room = MOST_WAITING;
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
         if (identifier.startsWith(PLANNED)) {
             await Notifications.cancelScheduledNotificationAsync(identifier);
+        } else {
+            room -= 1;
         }
+    }
+    for (const [index, cue] of cues.slice(0, Math.max(0, room)).entries()) {
+        await notify(PLANNED + index, cue, cue.at);
     }
 }
 
@@ -48,13 +66,12 @@ function attempt(work: () => Promise<void>): void {
 export const platformWorkoutRuntime: WorkoutRuntime = {
     keepScreenOn,
     keepRunning,
-    cue: (notice) => {
-        if (AppState.currentState === 'active') Vibration.vibrate(TWO_BUZZES);
-        else attempt(() => notify('training-cue', notice));
+    vibrate,
+    cue: (cue) => {
+        const inSight = AppState.currentState === 'active';
+        // Every notification feels the same on an iPhone, so the pattern is played beside it.
+        if (inSight || Platform.OS === 'ios') vibrate(cue.signal);
+        if (!inSight) attempt(() => notify(`training-cue-${cue.signal}`, cue));
     },
-    planCues: (cues) =>
-        attempt(async () => {
-            await cancelPlanned();
-            for (const [index, cue] of cues.entries()) await notify(PLANNED + index, cue, cue.at);
-        }),
+    planCues: (cues) => attempt(() => replacePlanned(cues)),
 };

@@ -1,8 +1,10 @@
 import { keepRunning } from './keepRunning';
-import type { Notice, WorkoutRuntime } from './workoutRuntime';
 import { keepScreenOn } from './screenOn';
+import { buzzesAndGaps } from './vibrations';
+import type { Notice, WorkoutRuntime } from './workoutRuntime';
 
-const TWO_BUZZES = [500, 250, 500];
+const vibrate: WorkoutRuntime['vibrate'] = (signal) =>
+    void navigator.vibrate?.(buzzesAndGaps(signal));
 
 function notify({ title, body }: Notice): void {
     try {
@@ -15,7 +17,8 @@ function notify({ title, body }: Notice): void {
 export const platformWorkoutRuntime: WorkoutRuntime = {
     keepScreenOn,
     keepRunning,
-    cue: (notice) => (document.hidden ? notify(notice) : void navigator.vibrate?.(TWO_BUZZES)),
+    vibrate,
+    cue: (cue) => (document.hidden ? notify(cue) : vibrate(cue.signal)),
     // A page can leave nothing with the system. Its own timers go on, if slowly, while it is hidden.
     planCues: () => undefined,
 };

@@ -1,13 +1,10 @@
 import { outcomeOf } from 'domain/questionnaires/outcome';
-import { sessionConcerns } from 'domain/training/concerns';
-import { sessionMinutes } from 'domain/training/duration';
 import { printedPage } from 'src/components/print/printedPage';
 import { remark, table } from 'src/components/print/blocks';
 import { type Html, html } from 'src/components/print/html';
 import { allergiesInFull } from 'src/features/allergies/allergyWords';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
-import type { SessionWords } from 'src/features/training/useSessionWords';
 import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
@@ -15,6 +12,7 @@ import { section, t } from './section';
 import { diarySection } from './diarySection';
 import { medicinesSection } from './medicinesSection';
 import { readingsSection } from './readingsSection';
+import { trainingSection } from './trainingSection';
 
 function heading({ profile, range, madeAt, allergies }: Summary): Html {
     const { displayName, birthYear, eventDate, timeZone: zone } = profile;
@@ -26,33 +24,6 @@ function heading({ profile, range, madeAt, allergies }: Summary): Html {
         ${remark(t('made', { when: formatDateTime(madeAt, zone), zone }))}
         <p class="boxed">${allergiesInFull(allergies)}</p>
     </header>`;
-}
-
-function trainingSection({ sessions, profile }: Summary, words: SessionWords): Html {
-    const minutes = sessions.reduce((sum, session) => sum + sessionMinutes(session), 0);
-    const rows = sessions.map((session) => [
-        formatDateTime(session.startedAt, profile.timeZone),
-        words.title(session),
-        [
-            words.detail(session),
-            sessionConcerns(session).map((one) => html`<p><b>${words.concern(one)}</b></p>`),
-            remark(session.note),
-        ],
-    ]);
-    return section(
-        t('training.title'),
-        rows.length > 0 && [
-            html`<p>${t('training.total', { count: rows.length, minutes })}</p>`,
-            table(
-                [
-                    [t('when'), 20],
-                    [t('training.session'), 22],
-                    [t('training.how'), 58],
-                ],
-                rows,
-            ),
-        ],
-    );
 }
 
 function questionnairesSection({ answers, profile }: Summary): Html {
@@ -80,15 +51,12 @@ function questionnairesSection({ answers, profile }: Summary): Html {
     return section(t('questionnaires.title'), articles.length > 0 && articles);
 }
 
-export function summaryPage(
-    summary: Summary,
-    words: { readings: ReadingWords; sessions: SessionWords },
-): string {
+export function summaryPage(summary: Summary, words: { readings: ReadingWords }): string {
     const sections = [
         heading(summary),
         medicinesSection(summary),
         readingsSection(summary, words.readings),
-        trainingSection(summary, words.sessions),
+        trainingSection(summary),
         questionnairesSection(summary),
         diarySection(summary, words.readings),
     ];

@@ -70,9 +70,9 @@ export async function enterGym() {
                 await new Promise(setImmediate);
             }
         },
-        async finish(feltUnwell = false) {
+        async finish(feltUnwell = false, ending = {}) {
             const { id } = gym.session();
-            await trainer.finish({ timeZone: 'Europe/Madrid', feltUnwell });
+            await trainer.finish({ timeZone: 'Europe/Madrid', feltUnwell, ...ending });
             return records.get('training-sessions', id);
         },
     };

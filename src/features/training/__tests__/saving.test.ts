@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { put } from 'domain/records/writes';
-import { sessionConcerns } from 'domain/training/concerns';
+import { sessionConcerns } from 'domain/safety/training';
 
 import { enterGym, NOW, sleep, startWithStrap, wait } from './gym';
 

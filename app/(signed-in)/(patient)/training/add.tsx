@@ -1,0 +1,1 @@
+export { AddSessionScreen as default } from 'src/components/training/AddSessionScreen';
