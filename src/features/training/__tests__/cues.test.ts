@@ -15,7 +15,7 @@ test('each change of phase is cued once, and being below the zone never is', asy
 test('15 s above the zone says to slow down, and then each minute', async () => {
     const gym = await startWithStrap();
     await gym.beat(121, 14);
-    await gym.beat(120);
+    await gym.beat(120, 4);
     await gym.beat(121, 14);
     expect(gym.workoutRuntime.cues).toEqual([]);
     await gym.beat(121);
