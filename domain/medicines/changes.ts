@@ -3,17 +3,20 @@ import { dequal } from 'dequal';
 import { derivedId } from 'domain/records/derivedId';
 import type { Actor } from 'domain/records/recordType';
 import { put, type Write } from 'domain/records/writes';
+import { localDate } from 'domain/time/zone';
 
 import { changedGaps, type Gap } from './gaps';
-import { pausesOnlyIn } from './pauses';
+import { covers, pausesOf, pausesOnlyIn } from './pauses';
 import { currentRegimen, type MedicinePlan, type Period } from './plan';
 import type { Recommendation, RegimenChange, RegimenCheck } from './records';
+import type { Pause } from './regimen';
+import { scheduleIn, seenOn } from './schedule';
 
 type ChangeKind =
     'added' | 'changed' | 'moved' | 'paused' | 'resumed' | 'stopped' | 'restarted' | 'deleted';
 
 /** What a change's author set out to do. `moved` is a move to another time zone. */
-export function changeKind({ regimen, replaces, renamed, deletedName }: RegimenChange): ChangeKind {
+export function changeKind({ regimen, replaces, deletedName }: RegimenChange): ChangeKind {
     if (deletedName) return 'deleted';
     if (!replaces) return 'added';
     if (regimen.stops.length > replaces.stops.length) return 'stopped';
@@ -21,17 +24,36 @@ export function changeKind({ regimen, replaces, renamed, deletedName }: RegimenC
     if (replaces.endDate && regimen.startDate > replaces.endDate) return 'restarted';
     if (pausesOnlyIn(regimen, replaces).length) return 'paused';
     if (pausesOnlyIn(replaces, regimen).length) return 'resumed';
-    return !renamed && dequal(regimen, { ...replaces, zone: regimen.zone }) ? 'moved' : 'changed';
+    const { zone } = regimen;
+    return zone !== replaces.zone && dequal(regimen, { ...replaces, zone }) ? 'moved' : 'changed';
 }
 
-/** The stop or the pause that stands, if there is one. */
+/** The change that made a pause, which has its author and reason. */
+export function originOf({ periods }: MedicinePlan, pause: Pause): RegimenChange | undefined {
+    const made = ({ regimen, replaces }: RegimenChange): boolean =>
+        pausesOnlyIn(regimen, replaces ?? { pause: null }).some((one) => dequal(one, pause));
+    return periods.findLast(({ change }) => made(change))?.change;
+}
+
+/** The changes that made the stops that stand. */
+export function stopsOf({ periods }: MedicinePlan): RegimenChange[] {
+    return (periods.at(-1)?.regimen.stops ?? []).flatMap(
+        (stop) => periods.find(({ change }) => change.regimen.stops.includes(stop))?.change ?? [],
+    );
+}
+
+/** The change that made the stop that stands, or else the pause that is running. */
 export function interruptionOf(plan: MedicinePlan, now: Date): RegimenChange | undefined {
-    const { stops, pause } = currentRegimen(plan, now);
-    const isInterruption = (change: RegimenChange): boolean =>
-        stops[0]
-            ? changeKind(change) === 'stopped' && change.regimen.stops.includes(stops[0])
-            : changeKind(change) === 'paused' && pause !== null;
-    return plan.periods.findLast(({ change }) => isInterruption(change))?.change;
+    const regimen = currentRegimen(plan, now);
+    const pause = pausesOf(regimen).find((one) => covers(one, localDate(now, regimen.zone)));
+    return stopsOf(plan)[0] ?? (pause && originOf(plan, pause));
+}
+
+/** Whether the schedule that a change asked for is the one that applies. */
+export function isInForce(change: RegimenChange, plan: MedicinePlan, now: Date): boolean {
+    const current = currentRegimen(plan, now);
+    const wanted = seenOn(change.regimen, localDate(now, current.zone));
+    return dequal(scheduleIn(wanted), scheduleIn(current));
 }
 
 /** Changes to one medicine that someone has yet to look at. */

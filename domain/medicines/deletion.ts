@@ -1,30 +1,28 @@
 import type { Actor } from 'domain/records/recordType';
 import { remove, type Write } from 'domain/records/writes';
 
-import { stopped } from './stopOrPause';
 import { currentRegimen, type MedicinePlan } from './plan';
-import type { Recommendation } from './records';
+import type { Reason, Recommendation, RegimenChange } from './records';
+import type { Regimen } from './regimen';
 import { revise } from './revise';
-
-/** Tells the patient of a deletion. A medicine that just vanished would be taken out of habit. */
-function deletionNotice(plan: MedicinePlan, now: Date): Write {
-    const last = stopped(currentRegimen(plan, now), now);
-    return revise(plan, last, now, { deletedName: plan.medicine.name }).write;
-}
+import { stopped } from './stopOrPause';
 
 /**
- * Removes an entry made by mistake, with its schedule, supply, photo and those of its
- * recommendations that the person may delete. Confirmations stay.
+ * Removes an entry made by mistake, with its history, supply, photo and those of its recommendations
+ * that the person may delete. Confirmations stay, and so does one notice of what was deleted: a
+ * medicine that just vanished would be taken out of habit, or be missed by the care team.
  */
 export function deleteMedicine(
     plan: MedicinePlan,
     recommendations: Recommendation[],
     by: Actor,
     now: Date,
+    why: Reason = {},
 ): Write[] {
-    const { id: medicineId } = plan.medicine;
+    const { id: medicineId, name } = plan.medicine;
+    const last = stopped(currentRegimen(plan, now), now);
     return [
-        ...(by.role === 'patient' ? [] : [deletionNotice(plan, now)]),
+        revise(plan, last, now, { ...why, deletedName: name }).write,
         remove('medicines', medicineId),
         remove('supplies', medicineId),
         remove('medicine-photos', medicineId),
@@ -33,4 +31,26 @@ export function deleteMedicine(
             .filter(({ authorId }) => by.role === 'patient' || authorId === by.id)
             .map(({ id }) => remove('recommendations', id)),
     ];
+}
+
+/** What is left of a deleted medicine. */
+export interface DeletedMedicine {
+    id: string;
+    name: string;
+    /** As it stood just before. */
+    regimen: Regimen;
+    notice: RegimenChange;
+    /** The last change made by someone who had not heard of the deletion. */
+    crossedWith: RegimenChange | undefined;
+}
+
+/** A deletion takes away every change that its author knew of, so any `leftOver` crossed it. */
+export function deletedMedicine(notice: RegimenChange, leftOver: RegimenChange[]): DeletedMedicine {
+    return {
+        id: notice.medicineId,
+        name: notice.deletedName ?? '',
+        regimen: notice.replaces ?? notice.regimen,
+        notice,
+        crossedWith: leftOver.at(-1),
+    };
 }

@@ -28,6 +28,32 @@ export function isForm(form: string): form is Form {
     return Object.hasOwn(UNITS_BY_FORM, form);
 }
 
+/** The words for each form on a pack, in English. */
+const FORM_WORDS: Record<Exclude<Form, 'other'>, RegExp> = {
+    tablet: /\btab(let)?s?\b/i,
+    capsule: /\bcap(sule)?s?\b/i,
+    spray: /\bsprays?\b/i,
+    inhaler: /\binhalers?\b/i,
+    liquid: /\b(liquid|syrup|oral (solution|suspension))\b/i,
+    drops: /\bdrops\b/i,
+    injection: /\b(injection|syringe)s?\b/i,
+    patch: /\bpatch(es)?\b/i,
+    cream: /\b(cream|ointment)\b/i,
+    gel: /\bgel\b/i,
+    powder: /\b(powder|sachets?)\b/i,
+    gum: /\bgum\b/i,
+    lozenge: /\blozenges?\b/i,
+    suppository: /\bsuppositor(y|ies)\b/i,
+};
+
+/** The form that typed words name, if they name just one. */
+export function formNamedIn(typed: string): Form | null {
+    const [form = null, ...others] = FORMS.filter(
+        (one) => one !== 'other' && FORM_WORDS[one].test(typed),
+    );
+    return others.length ? null : form;
+}
+
 export function isUnit(unit: string): unit is Unit {
     return UNITS.some((known) => known === unit);
 }

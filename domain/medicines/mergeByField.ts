@@ -4,6 +4,11 @@ import type { Dosing, Regimen } from './regimen';
 import { dosingOn, realSteps } from './schedule';
 import { withMovedTimes } from './slots';
 
+/*
+ * How release 1.0.0 settled crossed changes. Doses are worked out afresh from every change ever
+ * made, so this stays as it is for the changes made then. `crossedChanges.ts` has today's rule.
+ */
+
 /** All of a dosing but its times of day. */
 function quantityOf({ slots, ...rest }: Dosing): object {
     return { ...rest, amounts: Object.fromEntries(slots.map(({ id, amount }) => [id, amount])) };
@@ -24,7 +29,7 @@ function mergeDosing(inForce: Dosing, seen: Dosing, wanted: Dosing): Dosing {
  * Applies what an author changed, from `seen` to `wanted`, to a regimen that someone else changed
  * meanwhile. The author wins whatever both changed, except that an unseen stop stands.
  */
-export function mergeRegimens(inForce: Regimen, seen: Regimen, wanted: Regimen): Regimen {
+export function mergeByField(inForce: Regimen, seen: Regimen, wanted: Regimen): Regimen {
     const merged = <Field extends keyof Regimen>(field: Field): Regimen[Field] =>
         (dequal(seen[field], wanted[field]) ? inForce : wanted)[field];
 

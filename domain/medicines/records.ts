@@ -14,6 +14,11 @@ export const medicineFields = z.object({
     reason: text(500).default(''),
 });
 
+const storedMedicine = medicineFields.extend({
+    /** When the name was set, if that was before this version was written. */
+    namedAt: instant.optional(),
+});
+
 export const REASON_CODES = [
     'advised',
     'side-effects',
@@ -31,6 +36,8 @@ const regimenFields = z.object({
     from: instant,
     regimen,
     replaces: regimen.nullable(),
+    /** How many of the medicine's changes its author knew of. Release 1.0.0 did not say. */
+    knownChanges: z.int().min(0).optional(),
     /** Changes that the author had seen although another clock dated them later, oldest first. */
     follows: z.array(id).max(1000).default([]),
     /** A dose that the replaced regimen did not have is planned only if due at or after this. */
@@ -48,7 +55,9 @@ const regimenFields = z.object({
         .object({ before: text(200), after: text(200) })
         .nullable()
         .default(null),
-    /** Set on the one change that outlasts a medicine which the care team deleted. */
+    /** An edit of what the medicine is for. */
+    purpose: z.object({ before: text(500), after: text(500) }).optional(),
+    /** Set on the one change that outlasts a deleted medicine. */
     deletedName: text(200).nullable().default(null),
 });
 
@@ -87,7 +96,7 @@ const photoFields = z.object({
         .regex(/^\/9j\/[A-Za-z\d+/]+={0,2}$/, medicineError('notJpeg')),
 });
 
-export type Medicine = Stored<z.output<typeof medicineFields>>;
+export type Medicine = Stored<z.output<typeof storedMedicine>>;
 export type RegimenChange = Stored<z.output<typeof regimenFields>>;
 export type Reason = Partial<Pick<RegimenChange, 'reasonCode' | 'reason'>>;
 export type RegimenCheck = Stored<z.output<typeof checkFields>>;
@@ -99,13 +108,26 @@ function deletionAmong<Fields>(...versions: Version<Fields>[]): Version<Fields> 
     return versions.find(({ deleted }) => deleted);
 }
 
+/** Someone who edits only what a medicine is for does not undo a new name that they had not seen. */
+function withNewestName(latest: Medicine, other: Medicine): Medicine {
+    const namedAt = other.namedAt ?? other.updatedAt;
+    const isNewer = other.name !== latest.name && namedAt > (latest.namedAt ?? latest.updatedAt);
+    return isNewer
+        ? { ...latest, name: other.name, labelSetId: other.labelSetId, namedAt }
+        : latest;
+}
+
 const EVERYONE = ['patient', 'professional'] as const;
 
 export const medicineRecords = {
     medicines: defineRecordType({
-        fields: medicineFields,
+        fields: storedMedicine,
         writers: EVERYONE,
-        merge: (existing, incoming, latest) => deletionAmong(existing, incoming) ?? latest,
+        merge: (existing, incoming, latest) => {
+            const other = latest === existing ? incoming : existing;
+            if (latest.deleted || other.deleted) return existing.deleted ? existing : incoming;
+            return withNewestName(latest, other);
+        },
     }),
     /** Append-only, so that a medicine's past cannot be rewritten. */
     regimens: defineRecordType({

@@ -16,7 +16,7 @@ export interface Revision {
 }
 
 export interface RevisionOptions extends Partial<
-    Pick<RegimenChange, 'reasonCode' | 'reason' | 'renamed' | 'deletedName'>
+    Pick<RegimenChange, 'reasonCode' | 'reason' | 'renamed' | 'purpose' | 'deletedName'>
 > {
     /** The regimen that the author began from, if another may have arrived since. */
     seen?: Regimen;
@@ -43,6 +43,7 @@ export function revise(
         from: now.toISOString(),
         regimen: wanted,
         replaces: periods.length ? seen : null,
+        knownChanges: known.length,
         follows: known
             .filter(({ from }) => Date.parse(from) > now.getTime() - SECOND)
             .map(({ id }) => id),
@@ -51,6 +52,7 @@ export function revise(
         ...(options.reasonCode && { reasonCode: options.reasonCode }),
         reason: options.reason ?? '',
         renamed: options.renamed ?? null,
+        ...(options.purpose && { purpose: options.purpose }),
         deletedName: options.deletedName ?? null,
     };
     const id = derivedId('regimens', JSON.stringify(fields));

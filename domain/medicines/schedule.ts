@@ -9,7 +9,13 @@ export { daysInRound } from './repeat';
 
 export type MedicineState = 'upcoming' | 'taking' | 'asNeeded' | 'paused' | 'finished' | 'stopped';
 
-export function scheduleIn({ dosing, steps, instructions, startDate, endDate }: Regimen): Schedule {
+export function scheduleIn({
+    dosing,
+    steps,
+    instructions,
+    startDate,
+    endDate,
+}: Schedule): Schedule {
     return { dosing, steps, instructions, startDate, endDate };
 }
 
@@ -20,7 +26,10 @@ export function dosingOn(
     return steps.findLast((step) => step.from <= date)?.dosing ?? dosing;
 }
 
-export function instructionsOn({ instructions, steps }: Schedule, date: string): string {
+export function instructionsOn(
+    { instructions, steps }: Pick<Schedule, 'instructions' | 'steps'>,
+    date: string,
+): string {
     const step = steps.findLast((one) => one.from <= date && one.instructions !== undefined);
     return step?.instructions ?? instructions;
 }

@@ -5,26 +5,29 @@ import { calendarDate, text } from 'domain/input/fields';
 
 import { optionalDate } from './editor/dosingForm';
 import { medicineError } from './errors';
+import { REASON_CODES } from './records';
 
-export const INTERRUPTION_REASONS = {
-    pause: ['advised', 'sideEffects', 'procedure', 'ranOut', 'other'],
-    stop: ['advised', 'sideEffects', 'notNeeded', 'ranOut', 'other'],
+/** The reasons that are offered for each way of taking less. */
+export const REASONS_FOR = {
+    pause: ['advised', 'side-effects', 'procedure', 'ran-out', 'other'],
+    stop: ['advised', 'side-effects', 'not-needed', 'ran-out', 'other'],
+    cutBack: ['advised', 'side-effects', 'ran-out', 'mistake', 'other'],
+    delete: ['mistake', 'advised', 'side-effects', 'ran-out', 'other'],
 } as const;
 
-const answers = z.object({
-    from: calendarDate,
-    resumeOn: optionalDate,
-    why: z.enum(
-        [...INTERRUPTION_REASONS.pause, ...INTERRUPTION_REASONS.stop],
-        inputError('reason'),
-    ),
-    note: text(400),
-});
+export const reasonForm = z
+    .object({ reasonCode: z.enum(REASON_CODES, inputError('reason')), reason: text(400) })
+    .refine(({ reasonCode, reason }) => reasonCode !== 'other' || reason, {
+        path: ['reason'],
+        error: medicineError('ownReason'),
+    });
 
-/** Pausing and stopping share it. A stop leaves the dates as they are, and takes effect at once. */
-export function stopOrPauseForm(today: string): typeof answers {
-    return answers
-        .refine(({ from }) => from >= today, {
+const pauseAnswers = reasonForm.safeExtend({ from: calendarDate, resumeOn: optionalDate });
+
+/** `earliest` is today, or the first day of a running pause whose end is being changed. */
+export function pauseForm(today: string, earliest = today): typeof pauseAnswers {
+    return pauseAnswers
+        .refine(({ from }) => from >= earliest, {
             path: ['from'],
             error: inputError('todayOrLater'),
         })
@@ -32,8 +35,8 @@ export function stopOrPauseForm(today: string): typeof answers {
             path: ['resumeOn'],
             error: medicineError('resumeDay'),
         })
-        .refine(({ why, note }) => why !== 'other' || note, {
-            path: ['note'],
-            error: medicineError('ownReason'),
+        .refine(({ resumeOn }) => !resumeOn || resumeOn > today, {
+            path: ['resumeOn'],
+            error: medicineError('stepDay'),
         });
 }

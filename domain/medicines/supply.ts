@@ -10,6 +10,7 @@ import { DAY } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
 import { plannedDoses } from './doses';
+import { optionalDate } from './editor/dosingForm';
 import { medicineError } from './errors';
 import { withoutUnit } from './forms';
 import { currentRegimen, type MedicinePlan } from './plan';
@@ -77,7 +78,9 @@ export function supplyOutlook(
         }
     }
     const { asNeeded } = regimen.dosing;
-    const oneDayOfUse = asNeeded ? total([asNeeded]) * (asNeeded.dailyMax ?? 1) : 0;
+    const oneDayOfUse = asNeeded
+        ? (asNeeded.upTo ?? total([asNeeded])) * (asNeeded.dailyMax ?? 1)
+        : 0;
     return { left, runsOut: null, refillDue: left < oneDayOfUse };
 }
 
@@ -112,17 +115,29 @@ function isSamePack(one: Dosing, other: Dosing): boolean {
     return one.strength === other.strength && one.unit === other.unit;
 }
 
-export function supplyForm(unit: string): z.ZodType<{ count: number }, { count: string }> {
+export interface SupplyAnswers {
+    count: number;
+    expiresOn: string | null;
+}
+
+export function supplyForm(
+    unit: string,
+): z.ZodType<SupplyAnswers, Record<keyof SupplyAnswers, string>> {
     const count = z
         .string()
         .transform((typed) => withoutUnit(typed, unit))
         .pipe(typedNumber())
         .pipe(z.number().max(MOST_SUPPLY, medicineError('supplyRange', { max: MOST_SUPPLY })));
-    return z.object({ count });
+    return z.object({ count, expiresOn: optionalDate });
 }
 
-export function countSupply(medicineId: string, count: number, now: Date): Write {
-    return put('supplies', medicineId, { count, countedAt: now.toISOString() });
+export function countSupply(
+    medicineId: string,
+    count: number,
+    now: Date,
+    expiresOn: string | null = null,
+): Write {
+    return put('supplies', medicineId, { count, countedAt: now.toISOString(), expiresOn });
 }
 
 /** A confirmation this recent may still be undone, or arrive from another device. */

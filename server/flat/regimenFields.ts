@@ -14,6 +14,7 @@ import {
     MOST_TIMES,
     type Regimen,
 } from 'domain/medicines/regimen';
+import { daysOf } from 'domain/medicines/repeat';
 
 /** A regimen as the few plain fields that a simple client of the API reads and writes. */
 export const flatFields = z
@@ -36,10 +37,15 @@ type FlatFields = z.output<typeof flatFields>;
 /** Joins amounts that differ from time to time. */
 const AND = ' + ';
 
-function doseText({ slots, asNeeded, unit }: Dosing): string {
-    const amounts = (asNeeded ? [asNeeded] : slots).map(({ amount }) =>
-        amount === null ? unit : `${amount} ${amount > 1 ? pluralOf(unit) : unit}`.trim(),
-    );
+/** Joins amounts that differ from day to day. */
+const THEN = ' / ';
+
+function doseText({ slots, repeat, asNeeded, unit }: Dosing): string {
+    const spelt = (amount: number | null): string =>
+        amount === null ? unit : `${amount} ${amount > 1 ? pluralOf(unit) : unit}`.trim();
+    if (asNeeded?.upTo) return `${asNeeded.amount}-${spelt(asNeeded.upTo)}`;
+    if ('amounts' in repeat) return repeat.amounts.map(spelt).join(THEN);
+    const amounts = (asNeeded ? [asNeeded] : slots).map(({ amount }) => spelt(amount));
     return new Set(amounts).size > 1 ? amounts.join(AND) : (amounts[0] ?? '');
 }
 
@@ -79,23 +85,33 @@ function isRestart(current: Regimen, sent: FlatFields): boolean {
     );
 }
 
+/** Amounts by day and a range are kept for as long as their wording comes back as it was given. */
+function withDoses(current: Dosing, words: string, times: string[]): Dosing {
+    const { repeat, asNeeded } = current;
+    const isRicher = times.length ? 'amounts' in repeat : asNeeded?.upTo !== undefined;
+    if (isRicher && words === doseText(current)) {
+        return { ...current, slots: times.map((time, id) => ({ id, time, amount: null })) };
+    }
+    const { amounts, unit } = readDose(words, times.length);
+    const amountAt = (index: number): number | null => amounts[index] ?? amounts[0] ?? null;
+    const { dailyMax = null, minGapMinutes = null } = asNeeded ?? {};
+    return {
+        ...current,
+        unit,
+        slots: times.map((time, id) => ({ id, time, amount: amountAt(id) })),
+        repeat: daysOf(repeat),
+        asNeeded: times.length ? null : { amount: amountAt(0), dailyMax, minGapMinutes },
+    };
+}
+
 /** Whatever the fields leave out or cannot say, such as weekdays and later steps, is kept. */
 export function withFlatFields(current: Regimen, sent: FlatFields, now: Date): Regimen {
     const { dosePerIntake, times, active, startDate, endDate, ...pack } = {
         ...flatten(current),
         ...sent,
     };
-    const { amounts, unit } = readDose(dosePerIntake, times.length);
-    const amountAt = (index: number): number | null => amounts[index] ?? amounts[0] ?? null;
-    const limits = current.dosing.asNeeded ?? { dailyMax: null, minGapMinutes: null };
     const draft = {
-        dosing: {
-            ...current.dosing,
-            ...pack,
-            unit,
-            slots: times.map((time, id) => ({ id, time, amount: amountAt(id) })),
-            asNeeded: times.length ? null : { ...limits, amount: amountAt(0) },
-        },
+        dosing: { ...withDoses(current.dosing, dosePerIntake, times), ...pack },
         steps: current.steps.map((step) => draftStep(step, current.dosing.slots)),
     };
     const schedule = scheduleOf(

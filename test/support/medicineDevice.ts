@@ -10,9 +10,11 @@ import {
     type MedicineValues,
     restartValues,
 } from 'domain/medicines/editor/medicineForm';
-import { saveDraft, type SaveQuestions } from 'domain/medicines/editor/saveDraft';
+import { saveDraft } from 'domain/medicines/editor/saveDraft';
+import type { SaveQuestions, Saving } from 'domain/medicines/editor/saving';
 import { draftStep, stepForm } from 'domain/medicines/editor/stepForm';
-import { setPause, stopMedicine } from 'domain/medicines/stopOrPause';
+import { covers, pausesOf } from 'domain/medicines/pauses';
+import { changePauses, stopMedicine } from 'domain/medicines/stopOrPause';
 import { currentRegimen, currentState, plansOf, unsavedPlan } from 'domain/medicines/plan';
 import type { Pause } from 'domain/medicines/regimen';
 import { isActive } from 'domain/medicines/schedule';
@@ -24,6 +26,8 @@ import { planReminders } from 'domain/reminders/plan';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
 
 export const MEDICINE_ID = '5b0f6a0e-3c1d-4f6b-9a57-0d8e2c4b7a19';
+
+const PATIENT_ID = '0c6f2f0b-8a53-4c0e-8f0d-6a1b7d9e3c42';
 
 type Answers = {
     [Question in keyof SaveQuestions]?: Awaited<ReturnType<SaveQuestions[Question]>>;
@@ -42,12 +46,17 @@ export function step(from: string, typed: Partial<MedicineValues>) {
 export class MedicineDevice {
     readonly actor: Actor;
     readonly existing = new Map<string, Change>();
+    /** Set to ask, as the patient's editor does, before a heart medicine is cut back. */
+    cutBacks: Saving['cutBacks'];
     zone = 'Europe/Madrid';
     now = instantAt('2027-01-11', '06:00', this.zone);
     /** The questions that the last save put, with what each was about. */
     asked: { [Question in keyof SaveQuestions]?: Parameters<SaveQuestions[Question]> } = {};
 
-    constructor(role: Role = 'patient', id: string = randomUUID()) {
+    constructor(
+        role: Role = 'patient',
+        id: string = role === 'patient' ? PATIENT_ID : randomUUID(),
+    ) {
         this.actor = { id, role };
     }
 
@@ -88,7 +97,14 @@ export class MedicineDevice {
             const body = fields
                 ? recordType(type).fields.parse(fields)
                 : { deleted: true as const };
-            const envelope = { id, patientId: '', createdAt, createdBy, updatedAt, updatedBy };
+            const envelope = {
+                id,
+                patientId: PATIENT_ID,
+                createdAt,
+                createdBy,
+                updatedAt,
+                updatedBy,
+            };
             this.existing.set(type + id, { type, record: { ...body, ...envelope } });
         }
     }
@@ -127,9 +143,9 @@ export class MedicineDevice {
 
         return async (typed: Partial<MedicineValues> = {}, answers: Answers = {}) => {
             const ask = this.asking(answers);
-            const { now, zone, plan = unsavedPlan(MEDICINE_ID, now) } = this;
+            const { now, zone, cutBacks, plan = unsavedPlan(MEDICINE_ID, now) } = this;
             const draft = medicineForm(today, mode === 'edit').parse({ ...shown, ...typed });
-            const writes = await saveDraft(draft, { mode, plan, opened, zone, now, ask });
+            const writes = await saveDraft(draft, { mode, plan, opened, zone, now, ask, cutBacks });
             this.save(...(writes ?? []));
             return writes;
         };
@@ -141,9 +157,12 @@ export class MedicineDevice {
 
     /** `null` resumes. */
     async pause(pause: Pause | null, answers: Answers = {}) {
-        const write = await setPause(
+        const today = localDate(this.now, this.zone);
+        const running = pausesOf(this.regimen).filter((one) => covers(one, today));
+        const change = pause ? { add: pause } : { end: running };
+        const write = await changePauses(
             this.plan,
-            { pause },
+            change,
             this.now,
             this.asking(answers).shorterGap,
         );
@@ -151,7 +170,7 @@ export class MedicineDevice {
     }
 
     stop() {
-        this.save(stopMedicine(this.plan, 'Side effects', this.now));
+        this.save(stopMedicine(this.plan, { reasonCode: 'side-effects' }, this.now));
     }
 
     occurrences(first: string, last = first) {

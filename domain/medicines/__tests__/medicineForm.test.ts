@@ -2,7 +2,7 @@ import { decodeError } from 'domain/input/fieldError';
 import { at, MedicineDevice, step } from 'test/support/medicineDevice';
 
 import { blankValues, medicineForm } from '../editor/medicineForm';
-import { stopOrPauseForm } from '../stopOrPauseForm';
+import { pauseForm } from '../stopOrPauseForm';
 
 const TODAY = '2027-01-11';
 const FILLED = { ...blankValues(TODAY), name: 'Aspirin', amount: '1', ...at('08:00') };
@@ -85,10 +85,10 @@ test('what was typed in a field that is now hidden does not hold up the save', (
 });
 
 test('a pause needs a reason, and an end after its start', () => {
-    const pause = { from: TODAY, resumeOn: '', note: '' };
+    const pause = { from: TODAY, resumeOn: '', reason: '' };
     const refused = (typed: object) =>
-        Object.keys(messages(stopOrPauseForm(TODAY).safeParse({ ...pause, ...typed })));
-    expect(refused({})).toEqual(['why']);
-    expect(refused({ why: 'other', resumeOn: TODAY })).toEqual(['resumeOn', 'note']);
-    expect(refused({ why: 'advised' })).toEqual([]);
+        Object.keys(messages(pauseForm(TODAY).safeParse({ ...pause, ...typed })));
+    expect(refused({})).toEqual(['reasonCode']);
+    expect(refused({ reasonCode: 'other', resumeOn: TODAY })).toEqual(['reason', 'resumeOn']);
+    expect(refused({ reasonCode: 'advised' })).toEqual([]);
 });

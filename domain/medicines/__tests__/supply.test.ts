@@ -107,6 +107,9 @@ test('a count of one strength is not taken for a count of the next', async () =>
 });
 
 test('a count may be typed with its unit, but not in packs', () => {
-    expect(supplyForm('tablet').parse({ count: '28 Tablets' })).toEqual({ count: 28 });
-    expect(supplyForm('tablet').safeParse({ count: '2 packs' }).success).toBe(false);
+    expect(supplyForm('tablet').parse({ count: '28 Tablets', expiresOn: '' })).toEqual({
+        count: 28,
+        expiresOn: null,
+    });
+    expect(supplyForm('tablet').safeParse({ count: '2 packs', expiresOn: '' }).success).toBe(false);
 });

@@ -8,14 +8,21 @@ export interface DosingValues {
     form: string;
     unit: string;
     amount: string;
+    /** The upper end of a range, for a medicine taken when needed. */
+    upTo: string;
     amountsDiffer: boolean;
     times: { time: string; amount: string }[];
     whenNeeded: boolean;
     dailyMax: string;
     minGap: string;
     minGapUnit: 'minutes' | 'hours';
-    repeat: Repeat['kind'];
+    /** `null` while it is known only that the days differ. */
+    repeat: Repeat['kind'] | 'weeks' | null;
     weekdays: number[];
+    /** Monday first. */
+    weekdayAmounts: string[];
+    alternatingAmounts: string[];
+    /** Days, weeks or months, as `repeat` says. */
     every: string;
     daysOn: string;
     daysOff: string;
@@ -36,6 +43,13 @@ function typed(value: number | null | undefined): string {
     return String(value ?? '').replace(/^[1-9]\d*\.\d{3}$/, '$&0');
 }
 
+function repeatValues(repeat: Repeat): Pick<DosingValues, 'repeat' | 'every'> {
+    if (repeat.kind === 'interval' && repeat.every % 7 === 0) {
+        return { repeat: 'weeks', every: typed(repeat.every / 7) };
+    }
+    return { repeat: repeat.kind, every: 'every' in repeat ? typed(repeat.every) : '' };
+}
+
 export function dosingValues(dosing: Dosing, kind: Medicine['kind']): DosingValues {
     const { strength, form, unit, slots, repeat, asNeeded } = dosing;
     const amountsDiffer = new Set(slots.map(({ amount }) => amount)).size > 1;
@@ -47,26 +61,50 @@ export function dosingValues(dosing: Dosing, kind: Medicine['kind']): DosingValu
         form,
         unit,
         amount: amountsDiffer ? '' : typed((asNeeded ?? slots[0])?.amount),
+        upTo: typed(asNeeded?.upTo),
         amountsDiffer,
         times: slots.map(({ time, amount }) => ({ time, amount: typed(amount) })),
         whenNeeded: asNeeded !== null,
         dailyMax: typed(asNeeded?.dailyMax),
         minGap: typed(inMinutes ? gap : gap && gap / 60),
         minGapUnit: inMinutes ? 'minutes' : 'hours',
-        repeat: repeat.kind,
+        ...repeatValues(repeat),
         weekdays: repeat.kind === 'weekdays' ? repeat.days : [],
-        every: repeat.kind === 'interval' ? typed(repeat.every) : '',
+        weekdayAmounts:
+            repeat.kind === 'weekdayAmounts'
+                ? repeat.amounts.map(typed)
+                : Array<string>(7).fill(''),
+        alternatingAmounts: repeat.kind === 'alternating' ? repeat.amounts.map(typed) : ['', ''],
         daysOn: repeat.kind === 'cycle' ? typed(repeat.on) : '',
         daysOff: repeat.kind === 'cycle' ? typed(repeat.off) : '',
         firstDay: 'firstDay' in repeat ? repeat.firstDay : '',
     };
 }
 
+/** The ways in which days can differ. Only a medicine has amounts. */
+export const REPEATS = {
+    drug: ['weekdays', 'weekdayAmounts', 'alternating', 'interval', 'weeks', 'months', 'cycle'],
+    otherTreatment: ['weekdays', 'interval', 'weeks', 'months', 'cycle'],
+} as const;
+
+/** Whether its days are counted from a first one, rather than named. */
+export function hasFirstDay(repeat: DosingValues['repeat']): boolean {
+    return ![null, 'daily', 'weekdays', 'weekdayAmounts'].includes(repeat);
+}
+
+export function hasAmountPerDay({
+    whenNeeded,
+    repeat,
+}: Pick<DosingValues, 'whenNeeded' | 'repeat'>): boolean {
+    return !whenNeeded && (repeat === 'weekdayAmounts' || repeat === 'alternating');
+}
+
 export function hasAmountPerTime(
-    values: Pick<DosingValues, 'kind' | 'whenNeeded' | 'amountsDiffer' | 'times'>,
+    values: Pick<DosingValues, 'kind' | 'whenNeeded' | 'repeat' | 'amountsDiffer' | 'times'>,
 ): boolean {
     const { kind, whenNeeded, amountsDiffer, times } = values;
-    return kind === 'drug' && !whenNeeded && amountsDiffer && times.length > 1;
+    if (kind !== 'drug' || whenNeeded || hasAmountPerDay(values)) return false;
+    return amountsDiffer && times.length > 1;
 }
 
 /** Where the quick picks put their times, until the person moves them. */

@@ -3,9 +3,11 @@ import { z } from 'zod';
 import { inputError } from 'domain/input/errors';
 import { calendarDate } from 'domain/input/fields';
 
+import type { DeletedMedicine } from '../deletion';
 import { medicineError } from '../errors';
-import { type Medicine, medicineFields } from '../records';
-import { type Dosing, regimen, type Regimen } from '../regimen';
+import { medicineFields } from '../records';
+import { type Dosing, regimen, type Regimen, type Schedule } from '../regimen';
+import { seenOn } from '../schedule';
 import { namesStrength, splitStrength } from '../strength';
 import { dosingAnswers, dosingOf, optionalDate, withoutHiddenFields } from './dosingForm';
 import { BLANK_DOSING, dosingValues, type DosingValues } from './dosingValues';
@@ -47,7 +49,7 @@ export function blankValues(today: string): MedicineValues {
     };
 }
 
-export function editValues(medicine: Medicine, current: Regimen): MedicineValues {
+export function editValues(medicine: Details, current: Schedule): MedicineValues {
     return {
         ...blankValues(current.startDate),
         ...dosingValues(current.dosing, medicine.kind),
@@ -58,9 +60,19 @@ export function editValues(medicine: Medicine, current: Regimen): MedicineValues
     };
 }
 
-export function restartValues(medicine: Medicine, last: Regimen, today: string): MedicineValues {
+export function restartValues(medicine: Details, last: Schedule, today: string): MedicineValues {
     const afresh = { ...last, steps: [], startDate: today, endDate: null };
     return { ...editValues(medicine, afresh), firstDay: '' };
+}
+
+/** A deleted entry, to add afresh. Its notice doesn't say its kind, but a treatment has no form. */
+export function againValues(
+    { name, regimen: last }: DeletedMedicine,
+    today: string,
+): MedicineValues {
+    const { form, unit } = last.dosing;
+    const details = medicineFields.parse({ name, kind: form || unit ? 'drug' : 'otherTreatment' });
+    return editValues(details, { ...seenOn(last, today), startDate: today });
 }
 
 const medicineAnswers = dosingAnswers.safeExtend({

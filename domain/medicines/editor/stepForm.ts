@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { calendarDate } from 'domain/input/fields';
 
 import { medicineError } from '../errors';
-import type { Step } from '../regimen';
+import { regimen, type Step } from '../regimen';
 import { dosingAnswers, dosingOf, withoutHiddenFields } from './dosingForm';
 import type { DosingValues } from './dosingValues';
 
 export interface StepValues extends DosingValues {
     from: string;
+    instructions: string;
 }
 
 /** A step as the editor holds it. */
@@ -25,7 +26,16 @@ export function draftStep(step: Step, firstTimes: { time: string }[]): DraftStep
     return { ...step, sharesTimes };
 }
 
-export function stepForm(today: string, others: Step[]): z.ZodType<Step, StepValues> {
+export function plainStep({ from, dosing, instructions }: DraftStep): Step {
+    return { from, dosing, ...(instructions !== undefined && { instructions }) };
+}
+
+/** A step has instructions of its own only if they differ from those that it would inherit. */
+export function stepForm(
+    today: string,
+    others: Step[],
+    inherited = '',
+): z.ZodType<Step, StepValues> {
     const from = calendarDate
         .refine((date) => date > today, medicineError('stepDay'))
         .refine(
@@ -35,6 +45,10 @@ export function stepForm(today: string, others: Step[]): z.ZodType<Step, StepVal
     return z
         .custom<StepValues>()
         .transform(withoutHiddenFields)
-        .pipe(dosingAnswers.safeExtend({ from }))
-        .transform((answers) => ({ from: answers.from, dosing: dosingOf(answers, answers.from) }));
+        .pipe(dosingAnswers.safeExtend({ from, instructions: regimen.shape.instructions }))
+        .transform((answers) => ({
+            from: answers.from,
+            dosing: dosingOf(answers, answers.from),
+            ...(answers.instructions !== inherited && { instructions: answers.instructions }),
+        }));
 }

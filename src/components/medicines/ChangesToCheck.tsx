@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, useCommand } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
 import { AdviceToCheck } from './updates/AdviceToCheck';
@@ -12,17 +11,16 @@ import { DeletionToCheck } from './updates/DeletionToCheck';
 /** What the care team changed, and any changes that crossed, until the reader says they saw it. */
 export function ChangesToCheck(): ReactNode {
     const { t } = useTranslation('medicines');
-    const { records } = useFolder();
-    const { changed, deleted, advised, writes } = useChangesToCheck();
-    const check = useCommand(() => records.save(...writes));
+    const { changed, deleted, advised, markSeen } = useChangesToCheck();
+    const check = useCommand(markSeen);
     const count = changed.length + deleted.length + advised.length;
     if (!count) return null;
 
     return (
         <Card tab={{ label: t('check.title', { count }), tone: 'info', icon: 'swap-horizontal' }}>
             <Column gap="xl">
-                {deleted.map((change) => (
-                    <DeletionToCheck key={change.id} change={change} />
+                {deleted.map((medicine) => (
+                    <DeletionToCheck key={medicine.id} {...medicine} />
                 ))}
                 {changed.map((changes) => (
                     <ChangeToCheck key={changes.plan.medicine.id} {...changes} />

@@ -31,6 +31,7 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
     return (
         <Screen
             wide
+            help
             title={medicineTitle(medicine.name, strength)}
             pageTitle={t(`kind.${medicine.kind}`)}
             onBack={() => router.back('/treatment')}

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { MedicinePlan } from 'domain/medicines/plan';
 import { Loaded, NotFoundScreen, Screen } from 'src/components/ui';
+import { useDeletedMedicines } from 'src/features/medicines/useDeletedMedicines';
 import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+
+import { DeletedMedicineScreen } from './DeletedMedicineScreen';
 
 interface Props {
     children: (plan: MedicinePlan) => ReactNode;
@@ -18,12 +21,16 @@ export function RoutedMedicine({ children }: Props): ReactNode {
     const { medicineId } = useLocalSearchParams();
     const plans = useMedicinePlans();
     const plan = plans.data?.find(({ medicine }) => medicine.id === medicineId);
+    const deletions = useDeletedMedicines();
+    const deleted = deletions.data?.find(({ id }) => id === medicineId);
 
     if (plan) return children(plan);
-    if (plans.data && !plans.isFetching) return <NotFoundScreen />;
+    if (deleted) return <DeletedMedicineScreen {...deleted} />;
+    if ([plans, deletions].every(({ data, isFetching }) => data && !isFetching))
+        return <NotFoundScreen />;
     return (
         <Screen title={t('kind.drug')} onBack={() => router.back('/treatment')}>
-            <Loaded query={plans}>{() => null}</Loaded>
+            <Loaded<unknown> query={plans.data ? deletions : plans}>{() => null}</Loaded>
         </Screen>
     );
 }

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PlannedDose } from 'domain/medicines/doses';
-import type { SaveQuestions } from 'domain/medicines/editor/saveDraft';
+import type { SaveQuestions } from 'domain/medicines/editor/saving';
 import type { Medicine } from 'domain/medicines/records';
 import { useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { formatWhen } from 'src/features/agenda/words';
-import { gapWords } from 'src/features/medicines/changeWords';
+import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { differencesBetween, gapWords } from 'src/features/medicines/changeWords';
 import { amountWords, unitWords } from 'src/features/medicines/doseWords';
 import { stepsWords } from 'src/features/medicines/scheduleWords';
 import { useToday } from 'src/features/records/useToday';
@@ -18,6 +19,7 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
     const dialog = useDialog();
     const { zone, viewer } = useFolder();
     const today = useToday();
+    const authorName = useAuthorName();
     const isPatient = viewer.role === 'patient';
     const cancel = t('ask.goBack');
     const whenToStart: ['now' | 'tomorrow', string][] = [
@@ -69,6 +71,27 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
                 ['drop', t('ask.steps.drop', { count })],
             ]);
         },
+        replacesStep: (planned, wanted) =>
+            dialog.confirm({
+                ...t('ask.replacesStep', {
+                    returnObjects: true,
+                    planned: stepsWords([planned], today),
+                    wanted: stepsWords([wanted], today),
+                }),
+                cancel,
+                danger: true,
+            }),
+        changedMeanwhile: ({ regimen, createdBy }, mine) =>
+            choose(
+                t('ask.meanwhile.title', { name: authorName(createdBy) }),
+                differencesBetween(regimen, { ...regimen, ...mine })
+                    .map((difference) => t('ask.meanwhile.difference', { ...difference }))
+                    .join('\n\n'),
+                [
+                    ['theirs', t('ask.meanwhile.theirs')],
+                    ['mine', t('ask.meanwhile.mine')],
+                ],
+            ),
         fewerTimes: (doses) => {
             const each = doses.map((dose) =>
                 t('schedule.atTimes', { amount: amountWords(dose), ...timesOf([dose]) }).trim(),

@@ -1,5 +1,6 @@
 import { changeKind } from 'domain/medicines/changes';
 import type { Gap } from 'domain/medicines/gaps';
+import { pausesOf } from 'domain/medicines/pauses';
 import type { Reason, RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 import { MINUTE } from 'domain/time/units';
@@ -40,34 +41,51 @@ export interface Difference {
     after: string;
 }
 
-type Words = (regimen: Regimen, today: string) => string | false | null;
-
 const ASPECTS = {
     dosing: ({ dosing }) => capitalised(strengthAndDosingWords(dosing)),
     form: ({ dosing }) => formWords(dosing.form),
     firstDay: ({ dosing: { repeat } }) => 'firstDay' in repeat && formatDate(repeat.firstDay),
-    steps: ({ steps }, today) => stepsWords(steps, today),
+    steps: ({ steps }) => stepsWords(steps),
     instructions: ({ instructions }) => instructions,
     startDate: ({ startDate }) => formatDate(startDate),
     endDate: ({ endDate }) => endDate && formatDate(endDate),
-    pause: ({ pause }, today) => pause && pauseWords(pause, today),
+    pause: (regimen) =>
+        pausesOf(regimen)
+            .map((pause) => pauseWords(pause))
+            .join('\n'),
     zone: ({ zone }) => zoneWords(zone),
-} satisfies Record<string, Words>;
+} satisfies Record<string, (regimen: Regimen) => string | false | null>;
 
-/** The name before the first of these changes, beside the name after the last. */
-export function nameDifferences(changes: RegimenChange[]): Difference[] {
-    const [first, ...rest] = changes.flatMap(({ renamed }) => renamed ?? []);
-    if (!first) return [];
-    const { after } = rest.at(-1) ?? first;
-    return [{ aspect: t('changes.aspect.name'), before: first.before, after }];
+/** Each part of a regimen in words. Dates are in full, so that they read the same on any day. */
+export function regimenFacts(regimen: Regimen): { label: string; value: string }[] {
+    return (Object.keys(ASPECTS) as (keyof typeof ASPECTS)[]).map((aspect) => ({
+        label: t(`changes.aspect.${aspect}`),
+        value: ASPECTS[aspect](regimen) || '',
+    }));
 }
 
-export function differencesBetween(before: Regimen, after: Regimen, today: string): Difference[] {
-    return (Object.keys(ASPECTS) as (keyof typeof ASPECTS)[])
-        .map((aspect) => ({
-            aspect: t(`changes.aspect.${aspect}`),
-            before: ASPECTS[aspect](before, today) || t('changes.none'),
-            after: ASPECTS[aspect](after, today) || t('changes.none'),
-        }))
-        .filter((difference) => difference.before !== difference.after);
+function difference(aspect: string, before = '', after = ''): Difference[] {
+    const none = t('changes.none');
+    return before === after ? [] : [{ aspect, before: before || none, after: after || none }];
+}
+
+/** The name and purpose before the first of these changes, beside those after the last. */
+export function detailDifferences(changes: RegimenChange[]): Difference[] {
+    return (['renamed', 'purpose'] as const).flatMap((detail) => {
+        const edits = changes.flatMap((change) => change[detail] ?? []);
+        return difference(t(`changes.aspect.${detail}`), edits[0]?.before, edits.at(-1)?.after);
+    });
+}
+
+export function differencesBetween(before: Regimen, after: Regimen): Difference[] {
+    const former = regimenFacts(before);
+    return regimenFacts(after).flatMap(({ label, value }, index) =>
+        difference(label, former[index]?.value, value),
+    );
+}
+
+/** What one change's author altered. */
+export function differencesIn(change: RegimenChange): Difference[] {
+    const { replaces, regimen } = change;
+    return [...detailDifferences([change]), ...differencesBetween(replaces ?? regimen, regimen)];
 }

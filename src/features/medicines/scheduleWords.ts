@@ -17,8 +17,12 @@ export function capitalised(words: string): string {
     return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-/** A date inside a sentence: today, tomorrow, 12 January, 12 January 2028 */
-export function dayWords(date: string, today: string): string {
+/**
+ * A date inside a sentence: today, tomorrow, 12 January, 12 January 2028. Without `today` it is in
+ * full, as a record of the past needs it.
+ */
+export function dayWords(date: string, today?: string): string {
+    if (!today) return formatDate(date);
     const near = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, date) + 1];
     if (near) return t(`schedule.${near}`);
     return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'full');
@@ -112,10 +116,21 @@ export function dosingWords(dosing: Dosing): string {
     return strengthAndDosingWords({ ...dosing, strength: '' });
 }
 
+function newInstructionsWords(instructions: Step['instructions']): string | false {
+    if (instructions === undefined) return false;
+    return instructions
+        ? t('schedule.instructions', { instructions })
+        : t('schedule.noInstructions');
+}
+
 /** A line for each: From 21 January, 1 capsule of 5 mg at 20:00, every day */
-export function stepsWords(steps: Step[], today: string): string {
-    const line = ({ from, dosing }: Step): string =>
-        clauses(t('steps.from', { day: dayWords(from, today) }), strengthAndDosingWords(dosing));
+export function stepsWords(steps: Step[], today?: string): string {
+    const line = ({ from, dosing, instructions }: Step): string =>
+        clauses(
+            t('steps.from', { day: dayWords(from, today) }),
+            strengthAndDosingWords(dosing),
+            newInstructionsWords(instructions),
+        );
     return steps.map(line).join('\n');
 }
 
@@ -124,10 +139,11 @@ export function regimenSentence(regimen: Schedule, today: string): string {
     const { dosing, steps, startDate, endDate } = regimen;
     const strengthChanges = steps.some((step) => step.dosing.strength !== dosing.strength);
     const words = strengthChanges ? strengthAndDosingWords : dosingWords;
-    const stages = [{ from: startDate, dosing }, ...steps].map((stage) =>
+    const stages = [{ from: startDate, dosing }, ...steps].map((stage: Step) =>
         clauses(
             words(stage.dosing),
             stage.from >= today && t('schedule.from', { day: dayWords(stage.from, today) }),
+            newInstructionsWords(stage.instructions),
         ),
     );
     const plan = capitalised(stages.join(t('schedule.then')));

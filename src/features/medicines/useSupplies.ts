@@ -2,8 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Supply } from 'domain/medicines/records';
-import type { CountedSupply } from 'domain/medicines/supply';
+import {
+    addToSupply,
+    type CountedSupply,
+    countSupply,
+    type SupplyAnswers,
+} from 'domain/medicines/supply';
+import { put, remove } from 'domain/records/writes';
 import { DAY, HOUR } from 'domain/time/units';
+import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import type { FolderReader } from 'src/store/folderReader';
 
@@ -34,4 +41,27 @@ export function useSupplies(): UseQueryResult<Map<string, CountedSupply>> {
 export function readLogSinceCount(records: FolderReader, supply: Supply): Promise<Occurrence[]> {
     const from = new Date(Date.parse(supply.countedAt) - LATEST_DOSE).toISOString();
     return records.list('occurrences', { groupKey: supply.id, from });
+}
+
+interface SupplyWrites {
+    count: (answers: SupplyAnswers) => Promise<void>;
+    add: (supply: Supply, answers: SupplyAnswers) => Promise<void>;
+    stopCounting: () => Promise<void>;
+    restore: (supply: Supply) => Promise<void>;
+}
+
+export function useSupplyWrites(medicineId: string): SupplyWrites {
+    const { records } = useFolder();
+    return {
+        count: ({ count, expiresOn }) =>
+            records.save(countSupply(medicineId, count, new Date(), expiresOn)),
+        add: async (supply, { count, expiresOn }) => {
+            const logEntries = await readLogSinceCount(records, supply);
+            await records.save(
+                addToSupply({ ...supply, expiresOn }, logEntries, count, new Date()),
+            );
+        },
+        stopCounting: () => records.save(remove('supplies', medicineId)),
+        restore: (supply) => records.save(put('supplies', medicineId, supply)),
+    };
 }

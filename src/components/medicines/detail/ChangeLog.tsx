@@ -2,15 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicinePlan, Period } from 'domain/medicines/plan';
-import { localDate } from 'domain/time/zone';
 import { Button, Card, Chip, Column, Section, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import {
-    changeWords,
-    differencesBetween,
-    nameDifferences,
-} from 'src/features/medicines/changeWords';
+import { changeWords, differencesIn, reasonWords } from 'src/features/medicines/changeWords';
 import {
     capitalised,
     stepsWords,
@@ -22,27 +17,39 @@ import { Differences } from '../Differences';
 
 const SHOWN_AT_FIRST = 3;
 
-function Entry({ period, now }: { period: Period; now: Date }): ReactNode {
+interface EntryProps {
+    period: Period;
+    /** It crossed another change, whose schedule stands. */
+    isSetAside: boolean;
+    now: Date;
+}
+
+function Entry({ period, isSetAside, now }: EntryProps): ReactNode {
     const { t } = useTranslation('medicines');
     const { zone } = useFolder();
     const authorName = useAuthorName();
-    const today = localDate(now, zone);
-    const { regimen, replaces, reason, from, createdBy } = period.change;
+    const { regimen, replaces, from, createdBy } = period.change;
+    const reason = reasonWords(period.change);
     return (
         <Card>
             <Column gap="none">
                 <Text variant="strong">{changeWords(period.change, authorName(createdBy))}</Text>
                 <Text variant="caption">{formatDateTime(from, zone, now)}</Text>
             </Column>
-            {period.conflict && <Chip tone="warning" icon="shuffle" label={t('changes.crossed')} />}
+            {(isSetAside || period.conflict) && (
+                <Chip
+                    tone="warning"
+                    icon="shuffle"
+                    label={t(isSetAside ? 'changes.setAside' : 'changes.crossed')}
+                />
+            )}
             {reason ? <Text>{reason}</Text> : null}
-            <Differences differences={nameDifferences([period.change])} />
             {replaces ? (
-                <Differences differences={differencesBetween(replaces, regimen, today)} />
+                <Differences differences={differencesIn(period.change)} />
             ) : (
                 <Column gap="xs">
                     <Text>{capitalised(strengthAndDosingWords(regimen.dosing))}</Text>
-                    {regimen.steps.length > 0 && <Text>{stepsWords(regimen.steps, today)}</Text>}
+                    {regimen.steps.length > 0 && <Text>{stepsWords(regimen.steps)}</Text>}
                 </Column>
             )}
         </Card>
@@ -54,13 +61,19 @@ export function ChangeLog({ plan, now }: { plan: MedicinePlan; now: Date }): Rea
     const { t } = useTranslation('medicines');
     const [shown, setShown] = useState(SHOWN_AT_FIRST);
     if (!plan.periods.length) return null;
+    const setAside = new Set(plan.periods.map((period) => period.setAside));
     return (
         <Section title={t('changes.title')}>
             {plan.periods
                 .slice(-shown)
                 .reverse()
                 .map((period) => (
-                    <Entry key={period.change.id} period={period} now={now} />
+                    <Entry
+                        key={period.change.id}
+                        period={period}
+                        isSetAside={setAside.has(period.change.id)}
+                        now={now}
+                    />
                 ))}
             {plan.periods.length > shown && (
                 <Button

@@ -1,44 +1,63 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteMedicine } from 'domain/medicines/deletion';
 import type { MedicinePlan } from 'domain/medicines/plan';
+import type { Reason } from 'domain/medicines/records';
+import { heartCutBack } from 'domain/safety/cutBacks';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
+import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
+import { readIdentify } from 'src/features/labels/useIdentify';
+import { useDeleteMedicine } from 'src/features/medicines/useDeletedMedicines';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
-interface Props {
-    plan: MedicinePlan;
-}
+import { ReasonSheet } from '../ReasonSheet';
 
-export function DeleteButton({ plan }: Props): ReactNode {
+export function DeleteButton({ plan }: { plan: MedicinePlan }): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
-    const { records, viewer } = useFolder();
+    const { store } = useSession();
+    const { role } = useFolder().viewer;
     const router = useFolderRouter();
     const dialog = useDialog();
     const toast = useToast();
-    const { id, name } = plan.medicine;
+    const deleteMedicine = useDeleteMedicine(plan);
+    const [isAskingWhy, setAskingWhy] = useState(false);
+    const { name } = plan.medicine;
+    const [title, message] = [t('delete.title', { name }), t(`delete.message.${role}`)];
+    const confirm = t('common:delete');
 
-    const erase = useCommand(async () => {
-        const agreed = await dialog.confirm({
-            title: t('delete.title', { name }),
-            message: t(`delete.message.${viewer.role}`),
-            confirm: t('common:delete'),
-            danger: true,
-        });
-        if (!agreed) return;
-        const advice = await records.list('recommendations', { groupKey: id });
-        await records.save(...deleteMedicine(plan, advice, viewer, new Date()));
+    async function erase(why: Reason): Promise<void> {
+        await deleteMedicine(why);
         toast(t('delete.done', { name }));
         router.back('/treatment');
+    }
+    const ask = useCommand(async () => {
+        const identify = await readIdentify(store);
+        if (role === 'patient' && heartCutBack(plan, { regimen: null }, identify, new Date())) {
+            setAskingWhy(true);
+        } else if (await dialog.confirm({ title, message, confirm, danger: true })) {
+            await erase({});
+        }
     });
+
     return (
-        <Button
-            compact
-            kind="danger"
-            icon="trash-outline"
-            label={t('delete.action')}
-            onPress={erase.run}
-        />
+        <>
+            <Button
+                compact
+                kind="danger"
+                icon="trash-outline"
+                label={t('delete.action')}
+                onPress={ask.run}
+            />
+            {isAskingWhy && (
+                <ReasonSheet
+                    {...{ plan, title, confirm }}
+                    action="delete"
+                    effect={message}
+                    onConfirm={erase}
+                    onClose={() => setAskingWhy(false)}
+                />
+            )}
+        </>
     );
 }

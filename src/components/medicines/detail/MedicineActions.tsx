@@ -1,18 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { interruptionOf } from 'domain/medicines/changes';
-import { setPause } from 'domain/medicines/stopOrPause';
+import { originOf, stopsOf } from 'domain/medicines/changes';
+import { covers, pausesOf } from 'domain/medicines/pauses';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
+import type { Reason } from 'domain/medicines/records';
 import { isActive } from 'domain/medicines/schedule';
-import { Button, Column, Grid, useCommand, useDialog, useToast } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
-import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { changeWords } from 'src/features/medicines/changeWords';
+import { localDate } from 'domain/time/zone';
+import { Button, Column, Grid, useCommand, useToast } from 'src/components/ui';
+import { useChangePauses, useStopMedicine } from 'src/features/medicines/useInterruptions';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
+import { ReasonSheet } from '../ReasonSheet';
+import { useOverrideQuestion } from '../useOverrideQuestion';
 import { useSaveQuestions } from '../useSaveQuestions';
-import { StopOrPauseSheet } from './StopOrPauseSheet';
+import { PauseSheet } from './PauseSheet';
 
 interface Props {
     plan: MedicinePlan;
@@ -21,77 +23,68 @@ interface Props {
 
 export function MedicineActions({ plan, now }: Props): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
-    const { records, viewer } = useFolder();
     const router = useFolderRouter();
-    const dialog = useDialog();
     const toast = useToast();
-    const authorName = useAuthorName();
-    const questionsFor = useSaveQuestions();
-    const [interrupting, setInterrupting] = useState<'pause' | 'stop'>();
+    const mayOverride = useOverrideQuestion();
     const { id, name, kind } = plan.medicine;
+    const stopMedicine = useStopMedicine(plan);
+    const changePauses = useChangePauses(plan, useSaveQuestions()(kind).shorterGap);
+    const [sheet, setSheet] = useState<'pause' | 'stop'>();
+    const regimen = currentRegimen(plan, now);
+    const pauses = pausesOf(regimen);
+    const running = pauses.filter((pause) => covers(pause, localDate(now, regimen.zone)));
 
-    /** A patient may undo the care team's pause or stop, but not by a slip of the thumb. */
-    async function mayGoOn(): Promise<boolean> {
-        const interruption = interruptionOf(plan, now);
-        if (viewer.role !== 'patient' || !interruption || interruption.createdBy === viewer.id)
-            return true;
-        return dialog.confirm({
-            title: changeWords(interruption, authorName(interruption.createdBy)),
-            message: t('actions.teamHalted'),
-            confirm: t('common:continue'),
-            danger: true,
-        });
-    }
+    const close = (): void => setSheet(undefined);
     const edit = (): void => router.push(`/medicines/${id}/edit`);
-    const restart = useCommand(async () => (await mayGoOn()) && edit());
+    const restart = useCommand(async () => (await mayOverride(...stopsOf(plan))) && edit());
     const resume = useCommand(async () => {
-        if (!(await mayGoOn())) return;
-        const write = await setPause(
-            plan,
-            { pause: null },
-            new Date(),
-            questionsFor(kind).shorterGap,
-        );
-        if (!write) return;
-        await records.save(write);
-        toast(t('actions.resumed', { name }));
+        if (!(await mayOverride(...running.map((pause) => originOf(plan, pause))))) return;
+        if (await changePauses({ end: running })) toast(t('actions.resumed', { name }));
     });
+    async function stop(why: Reason): Promise<void> {
+        await stopMedicine(why);
+        toast(t('stopOrPause.stop.done', { name }));
+        close();
+    }
 
-    const state = currentState(plan, now);
-    if (!isActive(state)) {
+    if (!isActive(currentState(plan, now))) {
         return <Button icon="refresh" label={t('actions.restart')} onPress={restart.run} />;
     }
-    const { pause } = currentRegimen(plan, now);
     return (
         <Column gap="sm">
             <Button icon="create-outline" label={t('common:edit')} onPress={edit} />
-            {pause && (
+            {running.length > 0 && (
                 <Button
                     kind="secondary"
                     icon="play"
-                    label={t(state === 'paused' ? 'actions.resume' : 'actions.cancelPause')}
+                    label={t('actions.resume')}
                     onPress={resume.run}
                 />
             )}
-            <Grid minWidth={pause ? 170 : 115} gap="sm">
+            <Grid minWidth={pauses.length ? 200 : 115} gap="sm">
                 <Button
                     kind="secondary"
                     icon="pause"
-                    label={t(pause ? 'actions.changePause' : 'actions.pause')}
-                    onPress={() => setInterrupting('pause')}
+                    label={t(pauses.length ? 'actions.anotherPause' : 'actions.pause')}
+                    onPress={() => setSheet('pause')}
                 />
                 <Button
                     kind="secondary"
                     icon="stop"
                     label={t('actions.stop')}
-                    onPress={() => setInterrupting('stop')}
+                    onPress={() => setSheet('stop')}
                 />
             </Grid>
-            {interrupting && (
-                <StopOrPauseSheet
-                    interruption={interrupting}
+            {sheet === 'pause' && <PauseSheet plan={plan} onClose={close} />}
+            {sheet === 'stop' && (
+                <ReasonSheet
                     plan={plan}
-                    onClose={() => setInterrupting(undefined)}
+                    action="stop"
+                    title={t('stopOrPause.stop.title', { name })}
+                    effect={t('stopOrPause.stop.effect')}
+                    confirm={t(`stopOrPause.stop.${kind}`)}
+                    onConfirm={stop}
+                    onClose={close}
                 />
             )}
         </Column>

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { Medicine } from 'domain/medicines/records';
-import { put, remove } from 'domain/records/writes';
 import { Button, Card, Grid, makeStyles, Text, useCommand, useDialog } from 'src/components/ui';
 import { useDevice } from 'src/context/device';
 import { useFolder } from 'src/context/folder';
-import { useMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
+import { useMedicinePhoto, useSetMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
 import type { PhotoSource } from 'src/services/photos/photos';
 
 interface Props {
@@ -19,14 +18,15 @@ export function PhotoCard({ medicine }: Props): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
     const styles = useStyles();
     const { photos } = useDevice();
-    const { records, viewer } = useFolder();
+    const { viewer } = useFolder();
     const dialog = useDialog();
     const photo = useMedicinePhoto(medicine.id);
+    const setPhoto = useSetMedicinePhoto(medicine.id);
 
     const choose = useCommand(async (source: PhotoSource) => {
         const chosen = await photos.choose(source);
         if (typeof chosen === 'object') {
-            await records.save(put('medicine-photos', medicine.id, chosen));
+            await setPhoto(chosen);
         } else if (chosen === 'unreadable') {
             await dialog.tell(t('photo.unreadable', { returnObjects: true }));
         } else if (chosen === 'denied') {
@@ -36,8 +36,7 @@ export function PhotoCard({ medicine }: Props): ReactNode {
     });
     const discard = useCommand(async () => {
         const question = { ...t('photo.discard', { returnObjects: true }), danger: true };
-        if (await dialog.confirm(question))
-            await records.save(remove('medicine-photos', medicine.id));
+        if (await dialog.confirm(question)) await setPhoto(null);
     });
 
     const isPatient = viewer.role === 'patient';

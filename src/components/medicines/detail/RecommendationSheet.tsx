@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Recommendation, recommendationFields } from 'domain/medicines/records';
-import { put, remove } from 'domain/records/writes';
 import {
     Button,
     InputField,
@@ -12,7 +11,7 @@ import {
     useSaveForm,
     useToast,
 } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
+import { useRecommendationWrites } from 'src/features/medicines/useRecommendations';
 
 const schema = recommendationFields.pick({ text: true });
 
@@ -22,18 +21,16 @@ interface Props extends Pick<Recommendation, 'id' | 'medicineId' | 'text'> {
 
 export function RecommendationSheet({ id, medicineId, text, onClose }: Props): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
-    const { records, viewer } = useFolder();
     const toast = useToast();
-    const save = (words: { text: string }): Promise<void> =>
-        records.save(put('recommendations', id, { ...words, medicineId, authorId: viewer.id }));
+    const write = useRecommendationWrites(id, medicineId);
     const form = useSaveForm({
         schema,
         defaultValues: { text },
-        onSave: (words) => save(words).then(onClose),
+        onSave: (words) => write.save(words.text).then(onClose),
     });
     const withdraw = useCommand(async () => {
-        await records.save(remove('recommendations', id));
-        toast(t('advice.deleted'), { undo: () => save({ text }) });
+        await write.withdraw();
+        toast(t('advice.deleted'), { undo: () => write.save(text) });
         onClose();
     });
 

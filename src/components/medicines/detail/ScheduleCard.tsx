@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAhead } from 'domain/agenda/status';
-import { interruptionOf } from 'domain/medicines/changes';
+import { stopsOf } from 'domain/medicines/changes';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
-import { daysInRound, isActive } from 'domain/medicines/schedule';
+import { daysInRound } from 'domain/medicines/repeat';
+import { isActive } from 'domain/medicines/schedule';
 import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { AsNeededLog } from 'src/components/agenda/AsNeededLog';
@@ -13,28 +14,21 @@ import { useLargeText } from 'src/components/ui/useWindow';
 import { useFolder } from 'src/context/folder';
 import { useOccurrences } from 'src/features/agenda/useOccurrences';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { changeWords } from 'src/features/medicines/changeWords';
+import { changeWords, reasonWords } from 'src/features/medicines/changeWords';
 import { capitalised, dosingWords, stepsWords } from 'src/features/medicines/scheduleWords';
-import { pauseWords, stateWords, zoneWords } from 'src/features/medicines/stateWords';
+import { stateWords, zoneWords } from 'src/features/medicines/stateWords';
 import { formatDate, formatDateTime } from 'src/locales/format';
 
+import { Fact } from '../Fact';
 import { MedicinePicture } from '../MedicinePicture';
 import { STATE_LOOKS } from '../stateLooks';
 import { MedicineActions } from './MedicineActions';
+import { PauseList } from './PauseList';
+import { WeekAhead } from './WeekAhead';
 
 interface Props {
     plan: MedicinePlan;
     now: Date;
-}
-
-function Fact({ label, value }: { label: string; value?: string | false | null }): ReactNode {
-    if (!value) return null;
-    return (
-        <Column gap="none">
-            <Text variant="caption">{label}</Text>
-            <Text color="ink">{value}</Text>
-        </Column>
-    );
 }
 
 export function ScheduleCard({ plan, now }: Props): ReactNode {
@@ -46,9 +40,8 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
     const today = localDate(now, zone);
     const regimen = currentRegimen(plan, now);
     const state = currentState(plan, now);
-    const { dosing, steps, pause, startDate, endDate } = regimen;
+    const { dosing, steps, startDate, endDate } = regimen;
     const schedule = capitalised(dosingWords(dosing));
-    const interruption = interruptionOf(plan, now);
     const round = useOccurrences(
         addDays(today, -1),
         addDays(today, daysInRound(dosing.repeat)),
@@ -73,19 +66,20 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
                 </Column>
             </Inline>
             <AsNeededLog plan={plan} />
-            {interruption && (
-                <Fact
-                    label={changeWords(interruption, authorName(interruption.createdBy))}
-                    value={interruption.reason}
-                />
+            {isActive(state) && 'amounts' in dosing.repeat && (
+                <WeekAhead regimen={regimen} today={today} />
             )}
+            {stopsOf(plan).map((stop) => (
+                <Fact
+                    key={stop.id}
+                    label={changeWords(stop, authorName(stop.createdBy))}
+                    value={reasonWords(stop)}
+                />
+            ))}
+            {isActive(state) && <PauseList plan={plan} now={now} />}
             <Fact label={t('editor.instructions')} value={regimen.instructions} />
             <Fact label={t('detail.next')} value={next && formatDateTime(next.dueAt, zone, now)} />
             <Fact label={t('changes.aspect.steps')} value={stepsWords(steps, today)} />
-            <Fact
-                label={t('detail.plannedPause')}
-                value={pause && pause.from > today && pauseWords(pause, today)}
-            />
             <Fact
                 label={t('changes.aspect.zone')}
                 value={regimen.zone !== zone && zoneWords(regimen.zone)}

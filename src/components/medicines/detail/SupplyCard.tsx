@@ -2,15 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
-import { isOfFormerPack, nextPack, supplyOutlook } from 'domain/medicines/supply';
+import { expiryOf, isOfFormerPack, nextPack, supplyOutlook } from 'domain/medicines/supply';
 import { Banner, Button, Card, Grid, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { amountWords } from 'src/features/medicines/doseWords';
-import { refillWords } from 'src/features/medicines/stateWords';
+import { expiryWords, refillWords } from 'src/features/medicines/stateWords';
 import { useSupplies } from 'src/features/medicines/useSupplies';
+import { useToday } from 'src/features/records/useToday';
 import { formatDate } from 'src/locales/format';
 
-import { SupplySheet } from './SupplySheet';
+import { SupplySheet, type SupplyTask } from './SupplySheet';
 
 interface Props {
     plan: MedicinePlan;
@@ -21,7 +22,8 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const isPatient = useFolder().viewer.role === 'patient';
     const supplies = useSupplies().data;
-    const [task, setTask] = useState<'count' | 'add'>();
+    const today = useToday();
+    const [task, setTask] = useState<SupplyTask>();
     const counted = supplies?.get(plan.medicine.id);
     if (!supplies || !(counted || isPatient)) return null;
 
@@ -29,6 +31,7 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
     const { unit } = regimen.dosing;
     const step = counted && nextPack(regimen);
     const outlook = counted && supplyOutlook(plan, counted, now);
+    const expiry = counted && expiryOf(counted.supply, today);
     return (
         <Card title={t('supply.title')}>
             {outlook ? (
@@ -53,6 +56,23 @@ export function SupplyCard({ plan, now }: Props): ReactNode {
                         date: formatDate(outlook.runsOut.refillOn, 'dayMonth'),
                     })}
                 </Text>
+            )}
+            {expiry && !expiry.replaceDue && <Text>{expiryWords(expiry, today)}</Text>}
+            {expiry?.replaceDue && (
+                <Banner
+                    tone="warning"
+                    icon="calendar-outline"
+                    title={expiryWords(expiry, today)}
+                    message={isPatient ? t('supply.replaceAdvice') : undefined}
+                    action={
+                        isPatient
+                            ? {
+                                  label: t('supply.replace.title'),
+                                  onPress: () => setTask('replace'),
+                              }
+                            : undefined
+                    }
+                />
             )}
             {counted && isOfFormerPack(plan, counted.supply, now) && (
                 <Banner tone="warning" message={t('supply.formerPack')} />

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Supply } from 'domain/medicines/records';
-import { addToSupply, type CountedSupply, countSupply, supplyForm } from 'domain/medicines/supply';
-import { put, remove } from 'domain/records/writes';
+import { type CountedSupply, supplyForm } from 'domain/medicines/supply';
 import {
     Button,
+    DateField,
     NumberField,
     SaveButton,
     Sheet,
@@ -13,12 +13,13 @@ import {
     useSaveForm,
     useToast,
 } from 'src/components/ui';
-import { useFolder } from 'src/context/folder';
 import { unitWords } from 'src/features/medicines/doseWords';
-import { readLogSinceCount } from 'src/features/medicines/useSupplies';
+import { useSupplyWrites } from 'src/features/medicines/useSupplies';
+
+export type SupplyTask = 'count' | 'add' | 'replace';
 
 interface Props {
-    task: 'count' | 'add';
+    task: SupplyTask;
     medicineId: string;
     unit: string;
     counted: CountedSupply | undefined;
@@ -27,30 +28,22 @@ interface Props {
 
 export function SupplySheet({ task, medicineId, unit, counted, onClose }: Props): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
-    const { records } = useFolder();
     const toast = useToast();
+    const write = useSupplyWrites(medicineId);
+    const expiresOn = task === 'replace' ? '' : (counted?.supply.expiresOn ?? '');
     const form = useSaveForm({
         schema: supplyForm(unit),
-        defaultValues: { count: '' },
-        onSave: async ({ count }) => {
-            await records.save(
-                task === 'add' && counted
-                    ? addToSupply(
-                          counted.supply,
-                          await readLogSinceCount(records, counted.supply),
-                          count,
-                          new Date(),
-                      )
-                    : countSupply(medicineId, count, new Date()),
-            );
+        defaultValues: { count: '', expiresOn },
+        onSave: async (answers) => {
+            await (task === 'add' && counted
+                ? write.add(counted.supply, answers)
+                : write.count(answers));
             onClose();
         },
     });
     const stopCounting = useCommand(async (supply: Supply) => {
-        await records.save(remove('supplies', medicineId));
-        toast(t('supply.stopped'), {
-            undo: () => records.save(put('supplies', medicineId, supply)),
-        });
+        await write.stopCounting();
+        toast(t('supply.stopped'), { undo: () => write.restore(supply) });
         onClose();
     });
 
@@ -68,6 +61,13 @@ export function SupplySheet({ task, medicineId, unit, counted, onClose }: Props)
                 hint={t(`supply.${task}.hint`)}
                 unit={unitWords(unit)}
                 onSubmitEditing={form.submit}
+            />
+            <DateField
+                optional
+                control={form.control}
+                name="expiresOn"
+                label={t('supply.expiry')}
+                hint={t('supply.expiryHint')}
             />
             {task === 'count' && counted && (
                 <Button

@@ -2,25 +2,40 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { DosingValues } from 'domain/medicines/editor/dosingValues';
-import { ChecksField, DateField, Grid, NumberField, SelectField } from 'src/components/ui';
+import { type DosingValues, hasFirstDay, REPEATS } from 'domain/medicines/editor/dosingValues';
+import { Card, ChecksField, DateField, Grid, NumberField, Select } from 'src/components/ui';
+import { useBinding } from 'src/components/ui/fields/control';
 import { formatWeekday } from 'src/locales/format';
 
-const REPEATS = ['daily', 'weekdays', 'interval', 'cycle'] as const;
+import { AlternatingAmounts, WeekdayAmounts } from './DayAmounts';
+import { useAnswer } from './useAnswer';
+
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** How the days differ, for a schedule that is not the same every day. */
 export function DaysFields(): ReactNode {
     const { t } = useTranslation('medicines');
     const { control } = useFormContext<DosingValues>();
-    const [whenNeeded, repeat] = useWatch({ control, name: ['whenNeeded', 'repeat'] });
-    if (whenNeeded) return null;
+    const answer = useAnswer<DosingValues>();
+    const which = useBinding({ control, name: 'repeat' });
+    const [kind, repeat] = useWatch({ control, name: ['kind', 'repeat'] });
+
+    function choose(chosen: DosingValues['repeat']): void {
+        which.onChange(chosen);
+        // The 2 of every 2 weeks must not live on as every 2 days.
+        answer('every', '');
+    }
+
     return (
-        <>
-            <SelectField
-                control={control}
-                name="repeat"
+        <Card>
+            <Select
+                {...which}
                 label={t('days.which')}
-                options={REPEATS.map((value) => ({ value, label: t(`days.repeat.${value}`) }))}
+                options={REPEATS[kind].map((value) => ({
+                    value,
+                    label: t(`days.repeat.${value}`),
+                }))}
+                onChange={choose}
             />
             {repeat === 'weekdays' && (
                 <ChecksField
@@ -31,13 +46,15 @@ export function DaysFields(): ReactNode {
                     options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
                 />
             )}
-            {repeat === 'interval' && (
+            {kind === 'drug' && repeat === 'weekdayAmounts' && <WeekdayAmounts />}
+            {kind === 'drug' && repeat === 'alternating' && <AlternatingAmounts />}
+            {(repeat === 'interval' || repeat === 'weeks' || repeat === 'months') && (
                 <NumberField
                     whole
                     control={control}
                     name="every"
-                    label={t('days.every')}
-                    hint={t('days.everyHint')}
+                    label={t(`days.every.${repeat}`)}
+                    hint={t(`days.everyHint.${repeat}`)}
                 />
             )}
             {repeat === 'cycle' && (
@@ -46,15 +63,15 @@ export function DaysFields(): ReactNode {
                     <NumberField whole control={control} name="daysOff" label={t('days.off')} />
                 </Grid>
             )}
-            {(repeat === 'interval' || repeat === 'cycle') && (
+            {hasFirstDay(repeat) && (
                 <DateField
                     optional
                     control={control}
                     name="firstDay"
                     label={t('days.firstDay')}
-                    hint={t('days.firstDayHint')}
+                    hint={t(repeat === 'alternating' ? 'days.dayOneHint' : 'days.firstDayHint')}
                 />
             )}
-        </>
+        </Card>
     );
 }

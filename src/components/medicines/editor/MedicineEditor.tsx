@@ -1,24 +1,22 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
-import type { Saving } from 'domain/medicines/editor/saveDraft';
-import { InputField, Row, SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
+import type { Saving } from 'domain/medicines/editor/saving';
+import { SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
+import { useLabelFacts } from 'src/features/labels/useLabelFacts';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
 import type { Path } from 'src/features/navigation/path';
 import { useToday } from 'src/features/records/useToday';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useSaveQuestions } from '../useSaveQuestions';
-import { DateFields } from './DateFields';
-import { DaysFields } from './DaysFields';
-import { NameFields } from './NameFields';
+import { MedicineFields } from './MedicineFields';
 import { ReadBack } from './ReadBack';
-import { StepsField } from './StepsField';
-import { StrengthFields } from './StrengthFields';
-import { TimesFields } from './TimesFields';
+import { useCutBackQuestion } from './useCutBackQuestion';
 import { useNameQuestions } from './useNameQuestions';
+import { useStrengthQuestion } from './useStrengthQuestion';
 
 interface Props extends Pick<Saving, 'mode' | 'plan' | 'opened'> {
     values: MedicineValues;
@@ -32,15 +30,18 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     const router = useFolderRouter();
     const toast = useToast();
     const today = useToday();
-    const saveDraft = useSaveDraft();
     const questionsFor = useSaveQuestions();
     const isNameMeant = useNameQuestions(editing);
+    const isStrengthMeant = useStrengthQuestion(opened);
+    const cutBack = useCutBackQuestion(plan);
+    const saveDraft = useSaveDraft(cutBack.ask);
     const schema = useMemo(() => medicineForm(today, mode === 'edit'), [today, mode]);
     const form = useSaveForm({
         schema,
         defaultValues: values,
-        onSave: async (draft) => {
+        onSave: async (draft): Promise<false | void> => {
             if (!(await isNameMeant(draft.details))) return false;
+            if (!(await isStrengthMeant(draft, label?.strengths ?? []))) return false;
             const ask = questionsFor(draft.details.kind);
             if (!(await saveDraft(draft, { ...editing, ask }))) return false;
             toast(t('editor.saved', { name: draft.details.name }));
@@ -49,19 +50,7 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     });
     const { control } = form;
     const [kind, labelSetId] = useWatch({ control, name: ['kind', 'labelSetId'] });
-    const [unfolded, setUnfolded] = useState(
-        values.repeat !== 'daily' || values.steps.length > 0 || values.instructions !== '',
-    );
-    const instructions = (
-        <InputField
-            optional
-            multiline
-            control={control}
-            name="instructions"
-            label={t('editor.instructions')}
-            hint={t(`editor.instructionsHint.${kind}`)}
-        />
-    );
+    const label = useLabelFacts(labelSetId);
 
     return (
         <FormProvider {...form}>
@@ -76,30 +65,8 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
                     </>
                 }
             >
-                <NameFields medicineId={plan.medicine.id} mode={mode} />
-                {kind === 'drug' ? <StrengthFields labelSetId={labelSetId} /> : instructions}
-                <TimesFields />
-                <DateFields isUnderWay={mode === 'edit'} today={today} />
-                <InputField
-                    optional
-                    control={control}
-                    name="reason"
-                    label={t('editor.reason')}
-                    hint={t('editor.reasonHint')}
-                />
-                {unfolded ? (
-                    <>
-                        <DaysFields />
-                        <StepsField today={today} />
-                        {kind === 'drug' && instructions}
-                    </>
-                ) : (
-                    <Row
-                        title={t('editor.more')}
-                        detail={t('editor.moreDetail')}
-                        onPress={() => setUnfolded(true)}
-                    />
-                )}
+                <MedicineFields medicineId={plan.medicine.id} mode={mode} today={today} />
+                {cutBack.sheet}
             </Screen>
         </FormProvider>
     );

@@ -1,9 +1,10 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicineValues } from 'domain/medicines/editor/medicineForm';
-import type { Saving } from 'domain/medicines/editor/saveDraft';
+import { packFrom } from 'domain/medicines/editor/packFrom';
+import type { Saving } from 'domain/medicines/editor/saving';
 import { unitsOf } from 'domain/medicines/forms';
 import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { MedicineNameField } from 'src/components/labels/MedicineNameField';
@@ -23,21 +24,24 @@ interface Props {
 /** What it is, and what it may clash with. */
 export function NameFields({ medicineId, mode }: Props): ReactNode {
     const { t } = useTranslation('medicines');
-    const { control, formState } = useFormContext<MedicineValues>();
+    const { control, formState, getValues } = useFormContext<MedicineValues>();
     const answer = useAnswer<MedicineValues>();
     const [kind, typed, labelSetId] = useWatch({ control, name: ['kind', 'name', 'labelSetId'] });
     const name = useDeferredValue(typed.trim());
     const checks = useMedicineChecks({ id: medicineId, name, labelSetId });
     const isNew = mode === 'add';
     const isRenamed = !isNew && name !== formState.defaultValues?.name;
+    // A tapped match replaces the name, and with it any strength or form that was typed.
+    const sought = useRef('');
 
     function choose(choice: LabelChoice | null): void {
+        if (!choice) sought.current = getValues('name');
+        const pack = packFrom(sought.current, choice, { isNew, hadLabel: labelSetId !== null });
         answer('labelSetId', choice?.labelSetId ?? null);
-        if (choice?.strength) answer('strength', choice.strength);
-        const form = choice?.forms[0];
-        if (!form || !isNew) return;
-        answer('form', form);
-        answer('unit', unitsOf(form)[0]);
+        if (pack.strength !== undefined) answer('strength', pack.strength);
+        if (!pack.form) return;
+        answer('form', pack.form);
+        answer('unit', unitsOf(pack.form)[0]);
     }
 
     return (

@@ -7,7 +7,8 @@ import type { z } from 'zod';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import type { MedicineDraft, MedicineValues } from 'domain/medicines/editor/medicineForm';
 import type { Regimen } from 'domain/medicines/regimen';
-import { Text, useTextScale } from 'src/components/ui';
+import { Column, Text, useTextScale } from 'src/components/ui';
+import { medicineTitle } from 'src/features/medicines/doseWords';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
 
 interface Props {
@@ -16,17 +17,28 @@ interface Props {
     today: string;
 }
 
-/** The schedule as the app has understood it, once the fields make one. */
+/** The medicine and its schedule as the app has understood them, once the fields make one. */
 export function ReadBack({ schema, seen, today }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { control } = useFormContext<MedicineValues>();
     const maxHeight = (useWindowDimensions().height / 6) * useTextScale();
+    const values = useWatch({ control });
+    const named = schema.safeParse(values).data;
     // The sentence has no need of the name, so it does not wait for one.
-    const draft = schema.safeParse({ ...useWatch({ control }), name: t('kind.drug') }).data;
+    const draft = named ?? schema.safeParse({ ...values, name: t('kind.drug') }).data;
     if (!draft) return null;
+
+    const schedule = scheduleOf(draft, seen);
     return (
         <ScrollView style={{ maxHeight }} tabIndex={Platform.select({ web: 0 as const })}>
-            <Text role="status">{regimenSentence(scheduleOf(draft, seen), today)}</Text>
+            <Column gap="none" role="status">
+                {named && (
+                    <Text variant="strong">
+                        {medicineTitle(named.details.name, schedule.dosing.strength)}
+                    </Text>
+                )}
+                <Text>{regimenSentence(schedule, today)}</Text>
+            </Column>
         </ScrollView>
     );
 }

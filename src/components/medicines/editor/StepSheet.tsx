@@ -7,7 +7,7 @@ import type { Step } from 'domain/medicines/regimen';
 import { addDays } from 'domain/time/calendar';
 import { DateField, SaveButton, Sheet, useSaveForm } from 'src/components/ui';
 
-import { DaysFields } from './DaysFields';
+import { InstructionsField } from './InstructionsField';
 import { StrengthFields } from './StrengthFields';
 import { TimesFields } from './TimesFields';
 
@@ -16,6 +16,8 @@ interface Props {
     labelSetId: string | null;
     today: string;
     others: Step[];
+    /** The instructions that apply just before it. */
+    inherited: string;
     onDone: (step: Step) => void;
     onClose: () => void;
 }
@@ -25,12 +27,13 @@ export function StepSheet({
     labelSetId,
     today,
     others,
+    inherited,
     onDone,
     onClose,
 }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const form = useSaveForm({
-        schema: stepForm(today, others),
+        schema: stepForm(today, others, inherited),
         defaultValues: values,
         onSave: (step) => Promise.resolve(onDone(step)),
     });
@@ -49,7 +52,7 @@ export function StepSheet({
                 />
                 {values.kind === 'drug' && <StrengthFields labelSetId={labelSetId} />}
                 <TimesFields />
-                <DaysFields />
+                <InstructionsField />
             </FormProvider>
         </Sheet>
     );

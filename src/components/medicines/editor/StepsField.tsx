@@ -6,6 +6,7 @@ import { dosingValues } from 'domain/medicines/editor/dosingValues';
 import type { MedicineValues } from 'domain/medicines/editor/medicineForm';
 import { draftStep, type StepValues } from 'domain/medicines/editor/stepForm';
 import { MOST_STEPS, type Step } from 'domain/medicines/regimen';
+import { instructionsOn } from 'domain/medicines/schedule';
 import { Button, Column, FieldError, IconButton, Row, Text } from 'src/components/ui';
 import { useBinding } from 'src/components/ui/fields/control';
 import {
@@ -13,6 +14,7 @@ import {
     dayWords,
     strengthAndDosingWords,
 } from 'src/features/medicines/scheduleWords';
+import { formatFacts } from 'src/locales/format';
 
 import { StepSheet } from './StepSheet';
 
@@ -32,8 +34,19 @@ export function StepsField({ today }: Props): ReactNode {
     const [open, setOpen] = useState<StepValues>();
     const without = (date?: string): Step[] => steps.filter(({ from }) => from !== date);
 
+    /** A new step has no date yet, and is taken to come last. */
+    function inherited(from: string): string {
+        const others = { instructions: getValues('instructions').trim(), steps: without(from) };
+        return instructionsOn(others, from || (steps.at(-1)?.from ?? today));
+    }
+
     function edit(from: string, model?: Step): void {
-        setOpen({ ...(model ? dosingValues(model.dosing, kind) : getValues()), from });
+        const instructions = model?.instructions ?? inherited(from);
+        setOpen({
+            ...(model ? dosingValues(model.dosing, kind) : getValues()),
+            from,
+            instructions,
+        });
     }
 
     function keep(step: Step): void {
@@ -50,7 +63,10 @@ export function StepsField({ today }: Props): ReactNode {
                 <Row
                     key={step.from}
                     title={t('steps.from', { day: dayWords(step.from, today) })}
-                    detail={capitalised(strengthAndDosingWords(step.dosing))}
+                    detail={formatFacts(
+                        capitalised(strengthAndDosingWords(step.dosing)),
+                        step.instructions,
+                    )}
                     onPress={() => edit(step.from, step)}
                     action={
                         <IconButton
@@ -77,6 +93,7 @@ export function StepsField({ today }: Props): ReactNode {
                     labelSetId={labelSetId}
                     today={today}
                     others={without(open.from)}
+                    inherited={inherited(open.from)}
                     onDone={keep}
                     onClose={() => setOpen(undefined)}
                 />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
     type DosingValues,
+    hasAmountPerDay,
     hasAmountPerTime,
     QUICK_TIMES,
 } from 'domain/medicines/editor/dosingValues';
@@ -16,11 +17,13 @@ import { unitWords } from 'src/features/medicines/doseWords';
 import { zoneWords } from 'src/features/medicines/stateWords';
 import { useNow } from 'src/features/records/useNow';
 
+import { DaysFields } from './DaysFields';
 import { LimitFields } from './LimitFields';
 import { TimeRow } from './TimeRow';
 import { useAnswer } from './useAnswer';
 
-const WHEN_NEEDED = 'whenNeeded';
+/** A number is so many times a day. */
+type Frequency = number | 'daysDiffer' | 'whenNeeded';
 
 /** How much, how often and at what times. */
 export function TimesFields(): ReactNode {
@@ -29,22 +32,31 @@ export function TimesFields(): ReactNode {
     const answer = useAnswer<DosingValues>();
     const rows = useFieldArray({ control, name: 'times' });
     const howOften = useBinding({ control, name: 'whenNeeded' });
-    const [kind, unit, whenNeeded, amountsDiffer] = useWatch({
+    const [kind, unit, whenNeeded, repeat, amountsDiffer] = useWatch({
         control,
-        name: ['kind', 'unit', 'whenNeeded', 'amountsDiffer'],
+        name: ['kind', 'unit', 'whenNeeded', 'repeat', 'amountsDiffer'],
     });
     const { zone } = useFolder();
     const isAway = useAwayZone(useNow()) !== null;
     const isDrug = kind === 'drug';
     const count = whenNeeded ? 0 : rows.fields.length;
-    const perTime = hasAmountPerTime({ kind, whenNeeded, amountsDiffer, times: rows.fields });
+    const daysDiffer = !whenNeeded && repeat !== 'daily';
+    const perDay = hasAmountPerDay({ whenNeeded, repeat });
+    const perTime = hasAmountPerTime({
+        kind,
+        whenNeeded,
+        repeat,
+        amountsDiffer,
+        times: rows.fields,
+    });
 
-    function choose(choice: number | typeof WHEN_NEEDED): void {
-        const times = choice !== WHEN_NEEDED && QUICK_TIMES[choice - 1];
-        if (times && times.length !== rows.fields.length) {
-            rows.replace(times.map((time) => ({ time, amount: '' })));
-        }
-        howOften.onChange(choice === WHEN_NEEDED);
+    function choose(choice: Frequency): void {
+        howOften.onChange(choice === 'whenNeeded');
+        if (choice === 'whenNeeded' || (choice === 'daysDiffer' && daysDiffer)) return;
+        answer('repeat', choice === 'daysDiffer' ? null : 'daily');
+        const wanted = choice === 'daysDiffer' ? rows.fields.length || 1 : choice;
+        const times = wanted !== rows.fields.length && QUICK_TIMES[wanted - 1];
+        if (times) rows.replace(times.map((time) => ({ time, amount: '' })));
     }
 
     function splitAmounts(differ: boolean): void {
@@ -55,7 +67,7 @@ export function TimesFields(): ReactNode {
 
     return (
         <>
-            {isDrug && !perTime && (
+            {isDrug && !perTime && !perDay && (
                 <NumberField
                     control={control}
                     name="amount"
@@ -64,7 +76,7 @@ export function TimesFields(): ReactNode {
                     unit={unitWords(unit)}
                 />
             )}
-            <Radios<number | typeof WHEN_NEEDED>
+            <Radios<Frequency>
                 {...howOften}
                 label={t('editor.howOften')}
                 options={[
@@ -74,12 +86,14 @@ export function TimesFields(): ReactNode {
                     ...(count > 3
                         ? [{ value: count, label: t('editor.moreTimes', { count }) }]
                         : []),
-                    { value: WHEN_NEEDED, label: t(`editor.whenNeeded.${kind}`) },
+                    { value: 'whenNeeded', label: t(`editor.whenNeeded.${kind}`) },
+                    { value: 'daysDiffer', label: t('editor.daysDiffer') },
                 ]}
-                value={whenNeeded ? WHEN_NEEDED : count}
+                value={whenNeeded ? 'whenNeeded' : daysDiffer ? 'daysDiffer' : count}
                 onChange={choose}
             />
             {whenNeeded && isDrug && <LimitFields />}
+            {daysDiffer && <DaysFields />}
             {count > 0 && isAway && (
                 <Banner
                     icon="globe-outline"
@@ -94,9 +108,10 @@ export function TimesFields(): ReactNode {
                     onRemove={() => rows.remove(index)}
                 />
             ))}
-            {!whenNeeded && count < MOST_TIMES && (
+            {(count > 0 || daysDiffer) && count < MOST_TIMES && (
                 <Button
-                    kind="secondary"
+                    compact
+                    kind="link"
                     icon="add"
                     label={t('editor.addTime')}
                     onPress={() => {
@@ -105,7 +120,7 @@ export function TimesFields(): ReactNode {
                     }}
                 />
             )}
-            {isDrug && count > 1 && (
+            {isDrug && !perDay && count > 1 && (
                 <Toggle
                     label={t('editor.amountsDiffer')}
                     value={amountsDiffer}

@@ -21,7 +21,7 @@ export function AdviceToCheck({ plan, recommendation }: Props): ReactNode {
         <Column gap="sm">
             <UpdateRow
                 plan={plan}
-                deed={t('check.advised', { name: authorName(authorId) })}
+                summary={t('check.advised', { name: authorName(authorId) })}
                 at={updatedAt}
             />
             <Banner icon="chatbubble-outline" message={text} />

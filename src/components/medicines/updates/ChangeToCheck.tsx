@@ -10,9 +10,10 @@ import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import {
     changeWords,
+    detailDifferences,
     differencesBetween,
     gapWords,
-    nameDifferences,
+    reasonWords,
 } from 'src/features/medicines/changeWords';
 import { regimenSentence } from 'src/features/medicines/scheduleWords';
 import { stateWords } from 'src/features/medicines/stateWords';
@@ -20,6 +21,7 @@ import { useNow } from 'src/features/records/useNow';
 
 import { Differences } from '../Differences';
 import { STATE_LOOKS } from '../stateLooks';
+import { CrossedVersions } from './CrossedVersions';
 import { UpdateRow } from './UpdateRow';
 
 /** One medicine as it was before the unchecked changes, beside how it stands now. */
@@ -33,46 +35,57 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
     const { kind } = plan.medicine;
     const today = localDate(now, zone);
     const [before, after] = [periods[0].change.replaces, currentRegimen(plan, now)];
-    const { change } = periods.at(-1) ?? periods[0];
+    const latest = periods.at(-1) ?? periods[0];
+    const change = (latest.setAside === latest.change.id && latest.crossedWith) || latest.change;
     const state = currentState(plan, now);
-    const crossed = periods.some(({ conflict }) => conflict);
+    const crossed =
+        periods.findLast(({ setAside }) => setAside) ??
+        periods.findLast(({ conflict }) => conflict);
     const isInterrupted = !isActive(state) || state === 'paused';
-    // A pause that has begun has a banner of its own.
-    const compared = before && (isInterrupted ? { ...before, pause: after.pause } : before);
+    const interruption = interruptionOf(plan, now);
+    // A lone pause that has begun has a banner of its own.
+    const isLonePause = isInterrupted && !after.laterPauses?.length;
+    const compared = before && (isLonePause ? { ...before, pause: after.pause } : before);
     const differences = [
-        ...nameDifferences(periods.map((one) => one.change)),
-        ...(compared && isActive(state) ? differencesBetween(compared, after, today) : []),
+        ...detailDifferences(periods.map((one) => one.change)),
+        ...(compared && isActive(state) ? differencesBetween(compared, after) : []),
     ];
+    // Old beside new would only repeat the two versions, unless there were further changes.
+    const versions = [crossed?.change.id, crossed?.crossedWith?.id];
+    const isAllShown =
+        crossed?.crossedWith && periods.every((one) => versions.includes(one.change.id));
     return (
         <Column gap="sm">
             <UpdateRow
                 plan={plan}
-                deed={changeWords(change, authorName(change.createdBy))}
+                summary={changeWords(change, authorName(change.createdBy))}
                 at={change.from}
             />
-            {!isInterrupted && (crossed || !differences.length) && (
-                <Banner
-                    icon="time-outline"
-                    title={regimenSentence(after, today)}
-                    message={after.instructions}
-                />
-            )}
+            {!isInterrupted &&
+                (crossed ? !(crossed.setAside && isAllShown) : !differences.length) && (
+                    <Banner
+                        icon="time-outline"
+                        title={regimenSentence(after, today)}
+                        message={after.instructions}
+                    />
+                )}
             {crossed && (
                 <Banner
                     tone="warning"
                     title={t('check.crossed')}
-                    message={t('check.crossedAdvice')}
+                    message={t(crossed.setAside ? 'check.oneStands' : 'check.bothStand')}
                 />
             )}
+            {crossed?.crossedWith && <CrossedVersions plan={plan} period={crossed} />}
             {isInterrupted && (
                 <Banner
                     tone="warning"
                     icon={STATE_LOOKS[state].icon}
                     title={stateWords(plan, now)}
-                    message={interruptionOf(plan, now)?.reason}
+                    message={interruption && reasonWords(interruption)}
                 />
             )}
-            <Differences differences={differences} />
+            {!isAllShown && <Differences differences={differences} />}
             {gap && (
                 <Banner
                     tone="warning"

@@ -13,12 +13,12 @@ import { MedicinePicture } from '../MedicinePicture';
 interface Props {
     plan: MedicinePlan;
     /** What was done, and by whom. */
-    deed: string;
+    summary: string;
     at: string;
 }
 
-/** Names the medicine that a piece of news is about, and opens it. */
-export function UpdateRow({ plan, deed, at }: Props): ReactNode {
+/** Names the medicine that an update is about, and opens it. */
+export function UpdateRow({ plan, summary, at }: Props): ReactNode {
     const { zone } = useFolder();
     const router = useFolderRouter();
     const now = useNow();
@@ -27,7 +27,7 @@ export function UpdateRow({ plan, deed, at }: Props): ReactNode {
     return (
         <Row
             title={medicineTitle(name, strength)}
-            detail={deed}
+            detail={summary}
             leading={<MedicinePicture medicineId={id} kind={kind} form={form} />}
             onPress={() => router.push(`/medicines/${id}`)}
         >

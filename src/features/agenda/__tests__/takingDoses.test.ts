@@ -110,7 +110,7 @@ it.each([
         'moved and raised',
         ({ plan }) => revise(plan, { dosing: tablets('180 mg', ['09:00'], 2) }, now()).write,
     ],
-    ['stopped', ({ plan }) => stopMedicine(plan, 'Bleeding', now())],
+    ['stopped', ({ plan }) => stopMedicine(plan, { reason: 'Bleeding' }, now())],
     ['deleted', ({ id }) => remove('medicines', id)],
 ])('keeps a dose as it was taken, and adds none, when its medicine is %s', async (_, change) => {
     const { agenda, save, medicine } = await taking('08:00');
@@ -129,7 +129,7 @@ it.each([
 
 it('does not call a dose missed when its medicine was stopped while it was due', async () => {
     const { save, medicine, statuses } = await taking('06:00', '08:00');
-    await save(stopMedicine(medicine.plan, 'Bleeding', at('08:30')));
+    await save(stopMedicine(medicine.plan, { reason: 'Bleeding' }, at('08:30')));
     jest.setSystemTime(at('12:00'));
     expect(await statuses()).toEqual(['06:00 missed', '08:00 withdrawn']);
 });

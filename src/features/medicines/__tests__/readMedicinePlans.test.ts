@@ -24,7 +24,7 @@ test('a later read gives what a first would, and works out only the medicine tha
 
     await records.save(
         put('medicines', renamed.medicine.id, { name: 'Adiro' }),
-        stopMedicine(stopped, 'Cough', now),
+        stopMedicine(stopped, { reason: 'Cough' }, now),
         ...deleteMedicine(deleted, [], store.owner, now),
     );
     const plans = await readMedicinePlans(records);

@@ -81,7 +81,7 @@ it('opens the 08:30 dose, confirms nothing and keeps 12:30 when its reminder is 
 it('confirms nothing unseen when one of a notification’s medicines has since been stopped', async () => {
     const [stopped, other] = [medicineAt('08:00'), medicineAt('08:00')];
     const { agenda, save } = await remindingPhone([...stopped.writes, ...other.writes]);
-    await save(stopMedicine(stopped.plan, 'Bleeding', at('08:10')));
+    await save(stopMedicine(stopped.plan, { reason: 'Bleeding' }, at('08:10')));
     const doses = await agenda();
     expect(confirmableUnseen(doses, doses, at('08:20'))).toEqual([]);
 });
