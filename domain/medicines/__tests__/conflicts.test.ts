@@ -24,13 +24,13 @@ describe.each([
         patient.on(`2027-01-11 ${patientsTime}`);
     });
 
-    test('a raised dose and a moved time give one dose with both, which both must check', async () => {
+    test('a professional’s raised dose stands over the patient’s moved time, and both must check', async () => {
         await nurse.enter({ amount: '2' });
         await patient.enter(at('09:00'));
         patient.syncWith(nurse);
 
         for (const device of [patient, nurse]) {
-            expect(device.doses(TOMORROW)).toEqual(['09:00 2 × 5 mg']);
+            expect(device.doses(TOMORROW)).toEqual(['08:00 2 × 5 mg']);
             expect(toCheck(device)[0].periods.at(-1)?.conflict).toBe(true);
         }
         patient.save(...toCheck(patient)[0].writes);
@@ -38,13 +38,13 @@ describe.each([
         expect([toCheck(patient).length, toCheck(nurse).length]).toEqual([0, 1]);
     });
 
-    test('a dose raised from a later date also comes at the moved time', async () => {
+    test('so does a dose raised from a later date', async () => {
         await nurse.enter({ steps: [step('2027-01-13', { strength: '10 mg' })] });
         await patient.enter(at('09:00'));
         patient.syncWith(nurse);
         expect(patient.doses(TOMORROW, '2027-01-13')).toEqual([
-            '09:00 1 × 5 mg',
-            '09:00 1 × 10 mg',
+            '08:00 1 × 5 mg',
+            '08:00 1 × 10 mg',
         ]);
     });
 
@@ -52,8 +52,7 @@ describe.each([
         await nurse.enter({ strength: '10 mg' });
         await patient.enter({ amount: '2' });
         patient.syncWith(nurse);
-        const later = nursesTime > patientsTime ? '08:00 1 × 10 mg' : '08:00 2 × 5 mg';
-        expect(patient.doses(TOMORROW)).toEqual([later]);
+        expect(patient.doses(TOMORROW)).toEqual(['08:00 1 × 10 mg']);
     });
 
     test('an evening dose added by each is one evening dose', async () => {
@@ -120,13 +119,21 @@ test('a confirmation made offline stays when a professional removes the medicine
     expect(patient.doses('2027-01-11')).toEqual(['08:00 1 × 5 mg']);
 });
 
-test('a change that arrives while the editor is open is not undone by saving', async () => {
-    const save = patient.on('2027-01-11 12:00').openEditor();
-    await nurse.on('2027-01-11 12:01').enter({ amount: '2' });
-    patient.on('2027-01-11 12:02').syncWith(nurse);
-    await save(at('09:00'));
-    expect(patient.doses(TOMORROW)).toEqual(['09:00 2 × 5 mg']);
-});
+test.each([
+    ['theirs', '08:00 2 × 5 mg'],
+    [undefined, '08:00 2 × 5 mg'],
+    ['mine', '09:00 1 × 5 mg'],
+] as const)(
+    'a change that arrives while the editor is open is shown, and the answer %s gives %s',
+    async (changedMeanwhile, dose) => {
+        const save = patient.on('2027-01-11 12:00').openEditor();
+        await nurse.on('2027-01-11 12:01').enter({ amount: '2' });
+        patient.on('2027-01-11 12:02').syncWith(nurse);
+        await save(at('09:00'), { changedMeanwhile });
+        expect(patient.asked.changedMeanwhile?.[0].createdBy).toBe(nurse.actor.id);
+        expect(patient.doses(TOMORROW)).toEqual([dose]);
+    },
+);
 
 test('a stop takes effect at once, although the change before it came from a clock a year fast', async () => {
     await patient.on('2028-01-11 12:00').enter({ amount: '2' });

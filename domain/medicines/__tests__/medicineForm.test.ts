@@ -50,7 +50,7 @@ describe('amounts', () => {
             expect(await phone.enter({ strength, amount }, { unusualAmount: true })).toHaveLength(
                 2,
             );
-            expect(await phone.enter({ reason: 'Not asked again' })).toHaveLength(1);
+            expect(await phone.enter({ reason: 'Not asked again' })).toHaveLength(2);
         },
     );
 });

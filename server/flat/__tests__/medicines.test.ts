@@ -148,12 +148,13 @@ test.each([
     expect([await list('medicines'), await list('regimens')]).toEqual([[], []]);
 });
 
-test('a deleted medicine takes its regimens with it, and a later write does not bring it back', async () => {
+test('a deleted medicine leaves only a notice, and a later write does not bring it back', async () => {
     const { put, remove, list } = await newFolder();
     await put(TICAGRELOR);
     await remove();
     expect((await put(TICAGRELOR)).data.deleted).toBe(true);
-    expect([await list('medicines'), await list('regimens')]).toEqual([[], []]);
+    expect(await list('medicines')).toEqual([]);
+    expect(await list('regimens')).toMatchObject([{ deletedName: 'Ticagrelor' }]);
 });
 
 test('a professional’s rename or deletion leaves the patient a notice, as it does in the app', async () => {
