@@ -67,9 +67,9 @@ function addition(finding: AddedMedicineFinding): Wording {
     };
 }
 
-function change(finding: MedicineChangeFinding, today: string): Wording {
+function change(finding: MedicineChangeFinding): Wording {
     const { kind, how, name, newName, before, after } = finding;
-    const differences = before && after ? differencesBetween(before, after, today) : [];
+    const differences = before && after ? differencesBetween(before, after) : [];
     return {
         label: t(`medicine.${how ?? kind}`, { name, newName }),
         facts: [
@@ -84,7 +84,7 @@ function change(finding: MedicineChangeFinding, today: string): Wording {
     };
 }
 
-export function medicineAlertWords(finding: MedicineFinding, today: string): Wording {
+export function medicineAlertWords(finding: MedicineFinding, _today?: string): Wording {
     switch (finding.kind) {
         case 'missed-doses':
             return missedDoses(finding);
@@ -98,6 +98,6 @@ export function medicineAlertWords(finding: MedicineFinding, today: string): Wor
         case 'medicine-added':
             return addition(finding);
         default:
-            return change(finding, today);
+            return change(finding);
     }
 }
