@@ -1,4 +1,4 @@
-import type { Label, LabelFacts, Sections } from './label';
+import type { Label, MedicineFacts, Sections } from './label';
 import { phraseOf, wordsOf } from './words';
 
 /** Not the stops of "e.g." or "St. John's wort". */
@@ -55,7 +55,7 @@ function warningOf(knownAs: string[], sentences: Sentence[]): string | undefined
 const alreadySplit = new WeakMap<Sections, Sentence[]>();
 
 /** The sentence in which an official label warns of another medicine, if it does. */
-export function findMention(label: Label, other: LabelFacts): string | undefined {
+export function findMention(label: Label, other: MedicineFacts): string | undefined {
     const { sections } = label;
     // Labels of medicines sold without a prescription name the others among their warnings.
     const paragraphs = sections.interactions.length ? sections.interactions : sections.precautions;

@@ -33,7 +33,7 @@ interface Strength {
     unit?: string;
 }
 
-function strengthsIn(text: string): Strength[] {
+export function strengthsIn(text: string): Strength[] {
     return [...simplify(text).matchAll(STRENGTH)].map(([, digits = '', unit]) => ({
         // Always decimals, as in carvedilol 3.125. Read so, a thousand fits no strength on offer.
         amounts: digits.split('/').map((amount) => Number(amount.replace(',', '.'))),
@@ -41,7 +41,7 @@ function strengthsIn(text: string): Strength[] {
     }));
 }
 
-const milligramsIn = (unit = ''): number => MILLIGRAMS[unit] ?? NaN;
+export const milligramsIn = (unit = ''): number => MILLIGRAMS[unit] ?? NaN;
 
 /** Without a unit, only the very numbers on the pack fit. */
 function fits(wanted: Strength, offered: Strength): boolean {

@@ -1,13 +1,13 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
-import type { LabelFacts } from './label';
-import { LOOKALIKES } from './lookalikes';
+import type { MedicineFacts } from './label';
 import { nameWords, queryWords } from './query';
-import { wordsOf } from './words';
 
 export const MOST_MATCHES = 8;
 
-export interface LabelMatch<Found extends LabelFacts = LabelFacts> {
+type Titled = Pick<MedicineFacts, 'title'>;
+
+export interface LabelMatch<Found extends Titled = MedicineFacts> {
     label: Found;
     /** Whichever of its names matched. */
     name: string;
@@ -15,79 +15,112 @@ export interface LabelMatch<Found extends LabelFacts = LabelFacts> {
     near: boolean;
 }
 
-export type LabelSearch<Found extends LabelFacts> = (typed: string) => LabelMatch<Found>[];
-
-/** Swapping two letters counts as two slips. */
-function slipsAllowed(word: string): number {
-    if (word.length < 4 || LOOKALIKES.has(word)) return 0;
-    return word.length < 6 ? 1 : 2;
+/** Each needs every word of the text to match: to share "acid" is no likeness. */
+export interface NameIndex<Found extends Titled> {
+    beginning: (text: string) => LabelMatch<Found>[];
+    alike: (text: string) => LabelMatch<Found>[];
 }
 
-/** Indexed too, so that a slip in the first letters is caught before the whole name is typed. */
-const startOf = (word: string): string => word.slice(0, 6);
+/** The names that hold a word, by their place in the list, with the slips that it took. */
+type Hits = Iterable<[places: number[], slips: number]>;
 
-/** Tried in turn, until one finds something. Only the first is sure of what was meant. */
-const ATTEMPTS: SearchOptions[] = [
-    { combineWith: 'AND', prefix: true },
-    { combineWith: 'AND', prefix: true, fuzzy: slipsAllowed },
-    {
-        combineWith: 'OR',
-        prefix: ({ length }) => length > 3,
-        fuzzy: slipsAllowed,
-        // The D of "Zyrtec-D" tells less than the brand does.
-        boostTerm: ({ length }) => (length > 2 ? 1 : 0.3),
-    },
-    { combineWith: 'AND', fields: ['start'], fuzzy: (word) => Math.min(slipsAllowed(word), 1) },
-];
+/** A slip within so many letters is caught before the whole name has been typed. */
+const START_LETTERS = 6;
 
-export function createLabelSearch<Found extends LabelFacts>(labels: Found[]): LabelSearch<Found> {
-    const entries = labels
-        .flatMap((label) => [label.title, ...label.names].map((name) => ({ label, name })))
-        .map((entry, id) => ({
-            ...entry,
-            id,
-            phrase: nameWords(entry.name).join(' '),
-            start: startOf(entry.name),
-        }));
-    const index = new MiniSearch({
-        fields: ['name', 'start'],
-        tokenize: nameWords,
-        searchOptions: { fields: ['name'] },
-    });
-    index.addAll(entries);
+/** Swapping two letters counts as two slips. */
+function slipsAllowed({ length }: string): number {
+    if (length < 4) return 0;
+    return length < 8 ? 1 : 2;
+}
 
-    function ranked(query: string, options: SearchOptions): typeof entries {
-        const hits = index.search(query, options).flatMap(({ id, score }) => {
-            const entry = entries[id as number];
-            if (!entry) return [];
-            const { phrase, name, label } = entry;
-            const weight = name === label.title ? 2 : 1;
-            // The whole name, then the start of a title, then the start of any other name.
-            const fit = phrase === query ? 3 : phrase.startsWith(query) ? weight : 0;
-            return [{ entry, fit, score: score * weight, size: wordsOf(name).length }];
-        });
-        hits.sort(
-            (one, other) => other.fit - one.fit || other.score - one.score || one.size - other.size,
-        );
-        return hits.map(({ entry }) => entry);
+/** The first match of each label. */
+export function onePerLabel<Found extends Titled>(all: LabelMatch<Found>[]): LabelMatch<Found>[] {
+    const best = new Map<Found, LabelMatch<Found>>();
+    for (const match of all) if (!best.has(match.label)) best.set(match.label, match);
+    return [...best.values()].slice(0, MOST_MATCHES);
+}
+
+/** Of equally good matches, those of the earlier labels come first. */
+export function indexNames<Found extends Titled>(
+    labels: Found[],
+    namesOf: (label: Found) => string[],
+): NameIndex<Found> {
+    const names = labels.flatMap((label) =>
+        [label.title, ...namesOf(label)].map((name) => ({ label, name, words: nameWords(name) })),
+    );
+    const tree = new SearchableMap<number[]>();
+    for (const [place, { words }] of names.entries()) {
+        for (const word of words) tree.fetch(word, () => []).push(place);
+    }
+    let starts: SearchableMap<number[]> | undefined;
+
+    const begunBy = (word: string): Hits => [[[...tree.atPrefix(word).values()].flat(), 0]];
+    const spelledLike = (word: string): Hits => [
+        ...begunBy(word),
+        ...tree.fuzzyGet(word, slipsAllowed(word)).values(),
+    ];
+
+    function begunLike(word: string): Hits {
+        if (!starts) {
+            starts = new SearchableMap();
+            for (const [whole, places] of tree) {
+                starts.fetch(whole.slice(0, START_LETTERS), () => []).push(...places);
+            }
+        }
+        return word.length === START_LETTERS ? starts.fuzzyGet(word, 1).values() : [];
     }
 
-    return (typed) => {
-        const query = queryWords(typed).join(' ');
-        const best = new Map<Found, LabelMatch<Found>>();
-        for (const options of ATTEMPTS) {
-            const near = options !== ATTEMPTS[0];
-            for (const { label, name } of ranked(query, options)) {
-                if (!best.has(label)) best.set(label, { label, name, near });
+    function lookUp(text: string, hitsOf: (word: string) => Hits): LabelMatch<Found>[] {
+        const query = queryWords(text);
+        const [first = [], ...others] = query.map((word) => {
+            const slipsAt = new Map<number, number>();
+            for (const [places, slips] of hitsOf(word)) {
+                for (const at of places) slipsAt.set(at, Math.min(slips, slipsAt.get(at) ?? slips));
             }
-            if (best.size) break;
-        }
-        return [...best.values()].slice(0, MOST_MATCHES);
+            return slipsAt;
+        });
+        const sought = query.join(' ');
+        const ranked = [...first].flatMap(([place, firstSlips]) => {
+            const slips = others.reduce((sum, hits) => sum + (hits.get(place) ?? NaN), firstSlips);
+            const entry = names[place];
+            if (!entry || Number.isNaN(slips)) return [];
+            const { label, name, words } = entry;
+            const phrase = words.join(' ');
+            // The whole name, then the start of a title, then the start of any other name.
+            const fit = phrase === sought ? 0 : phrase.startsWith(sought) ? 2 : 4;
+            const order = [fit + Number(name !== label.title), words.length, place];
+            return [{ label, name, order: [slips, ...order] }];
+        });
+        ranked.sort(
+            (one, other) =>
+                one.order.map((rank, at) => rank - (other.order[at] ?? 0)).find(Boolean) ?? 0,
+        );
+        const near = hitsOf !== begunBy;
+        return onePerLabel(ranked.map(({ label, name }) => ({ label, name, near })));
+    }
+
+    return {
+        beginning: (text) => lookUp(text, begunBy),
+        alike: (text) => {
+            const whole = lookUp(text, spelledLike);
+            return whole.length ? whole : lookUp(text, begunLike);
+        },
     };
+}
+
+/** Searches a few labels that are not in the vocabulary. */
+export function searchLabels<Found extends Pick<MedicineFacts, 'title' | 'names'>>(
+    labels: Found[],
+    typed: string,
+    tellingWords: string,
+): LabelMatch<Found>[] {
+    const index = indexNames(labels, ({ names }) => names);
+    const sure = index.beginning(typed);
+    return sure.length ? sure : index.alike(tellingWords);
 }
 
 /** Joins the matches of several searches. Near ones are offered only when there is no other. */
 export function bestMatches<Match extends LabelMatch>(...lists: Match[][]): Match[] {
     const sure = lists.flat().filter(({ near }) => !near);
-    return (sure.length ? sure : lists.flat()).slice(0, MOST_MATCHES);
+    return sure.length ? sure : lists.flat();
 }

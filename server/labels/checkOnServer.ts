@@ -1,10 +1,14 @@
 import {
     checkMedicines,
-    type LabelSource,
     type MedicineCheck,
     type NamedMedicine,
 } from 'domain/labels/checkMedicines';
-import { type DescribedMedicine, identifierFor, type Identify } from 'domain/labels/identify';
+import {
+    type DescribedMedicine,
+    identifierFor,
+    type Identify,
+    type LabelSource,
+} from 'domain/labels/identify';
 import type { Queries } from 'server/db/database';
 
 import { bundled } from './bundled/bundled';

@@ -1,6 +1,21 @@
+import { howUnderstood } from 'domain/labels/identify';
 import { distinct, phraseOf } from 'domain/labels/words';
 
-import { bundled } from './bundled/bundled';
+import { bundled, bundledData } from './bundled/bundled';
+
+/** Beyond this, the ways of spelling a combination are too many to list. */
+const MOST_RESPELLED = 3;
+
+const otherNames = new Map<string, string[]>();
+for (const { ingredients, names, onlyAs } of bundledData.vocabulary.entries) {
+    const own = ingredients.length === 1 && !onlyAs ? names : [];
+    for (const name of ingredients) otherNames.set(name, [...(otherNames.get(name) ?? []), ...own]);
+}
+
+export const isKnownIngredient = (name: string): boolean => otherNames.has(name);
+
+const spellingsOf = (name: string): string[] =>
+    distinct([name, ...[name, ...(otherNames.get(name) ?? [])].map(phraseOf)]);
 
 /** An active ingredient as an official source names it. */
 export interface Substance {
@@ -10,12 +25,16 @@ export interface Substance {
     base: string;
 }
 
-/** In the bundled labels' spelling wherever they know the substance, so that their rules apply. */
+/** In the vocabulary's spelling wherever it knows the substance, so that its rules apply. */
 export function ingredientsOf(substances: Substance[]): string[] {
     return distinct(
         substances.flatMap(({ name, base }) => {
-            const known = bundled.recognise(`${name}, ${base}`);
-            return known.length ? known.flatMap(({ ingredients }) => ingredients) : phraseOf(base);
+            const readings = [bundled.read(name), bundled.read(base)];
+            const known =
+                readings.find((reading) => howUnderstood(reading) === 'whole') ??
+                readings.find((reading) => howUnderstood(reading) === 'part');
+            const ingredients = known?.found.flatMap((found) => found.ingredients);
+            return ingredients?.length ? ingredients : phraseOf(base);
         }),
     );
 }
@@ -23,4 +42,14 @@ export function ingredientsOf(substances: Substance[]): string[] {
 /** Equal for medicines with just the same ingredients, so a combination's photo stays its own. */
 export function ingredientKey(ingredients: string[]): string {
     return [...ingredients].sort().join(' + ');
+}
+
+/** A photo that came before the vocabulary knew its ingredient is filed under the source's name for it. */
+export function ingredientKeys(ingredients: string[]): string[] {
+    if (ingredients.length > MOST_RESPELLED) return [ingredientKey(ingredients)];
+    const spellings = ingredients.reduce<string[][]>(
+        (lists, name) => spellingsOf(name).flatMap((one) => lists.map((list) => [...list, one])),
+        [[]],
+    );
+    return spellings.map(ingredientKey);
 }

@@ -5,7 +5,7 @@ import { prepared, type Queries } from 'server/db/database';
 
 import { pictureUrl } from './addresses';
 import { drawings } from './bundled/bundled';
-import { ingredientKey } from './ingredients';
+import { ingredientKeys } from './ingredients';
 import type { PictureFile } from './pictureFile';
 import { labelPictureFiles, labelPictures } from './tables';
 
@@ -60,17 +60,17 @@ const shown = ({ name, kind, caption }: PictureRow): LabelPicture => ({
 /** Puts the photos and pack pictures that the clinic has imported before each label's own. */
 export async function withPictures(database: Queries, labels: Label[]): Promise<Label[]> {
     const subjects = labels.flatMap((label) => [
-        ingredientKey(label.ingredients),
+        ...ingredientKeys(label.ingredients),
         label.labelSetId,
     ]);
     const rows = await picturesOf(database).execute({ subjects });
-    const of = (kind: LabelPicture['kind'], subject: string): LabelPicture[] =>
-        rows.filter((row) => row.kind === kind && row.subject === subject).map(shown);
+    const of = (kind: LabelPicture['kind'], own: string[]): LabelPicture[] =>
+        rows.filter((row) => row.kind === kind && own.includes(row.subject)).map(shown);
 
     return labels.map((label) => {
         const pictures = [
-            ...of('pack', label.labelSetId).slice(0, MOST_PACK_PICTURES),
-            ...of('pill', ingredientKey(label.ingredients)).slice(0, MOST_PHOTOS),
+            ...of('pack', [label.labelSetId]).slice(0, MOST_PACK_PICTURES),
+            ...of('pill', ingredientKeys(label.ingredients)).slice(0, MOST_PHOTOS),
             ...label.pictures,
         ];
         return { ...label, pictures, imageUrls: pictures.map(({ url }) => url) };

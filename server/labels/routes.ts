@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { text } from 'domain/input/fields';
 import type { Label, LabelFacts } from 'domain/labels/label';
 import { LONGEST_QUERY } from 'domain/labels/query';
-import { bestMatches } from 'domain/labels/search';
+import { bestMatches, MOST_MATCHES } from 'domain/labels/search';
+import { distinct } from 'domain/labels/words';
 import type { DataContext } from 'server/context';
 import type { Api } from 'server/http/api';
 import { notFound } from 'server/http/refusal';
 
-import { bundled } from './bundled/bundled';
+import { bundled, bundledData } from './bundled/bundled';
 import { readImported, searchImported } from './imported/readImported';
 import { findPicture, withPictures } from './pictures';
 
@@ -24,17 +25,25 @@ export function labelRoutes(api: Api, { database }: DataContext): void {
             querystring: z.object({ q: text(LONGEST_QUERY).default('') }),
         },
         handler: async ({ query: { q } }) => {
-            const matches = bestMatches(bundled.search(q), await searchImported(database, q));
-            return withPictures(
-                database,
-                matches.map(({ label }) => label),
+            const imported = await searchImported(database, q);
+            // A medicine that has no leaflet gives nothing here, but keeps its lookalikes away.
+            const labels = bestMatches(bundled.search(q), imported).flatMap(
+                (match) =>
+                    bundled.find(match.label.labelSetId ?? '') ??
+                    imported.find((one) => one === match)?.label ??
+                    [],
             );
+            return withPictures(database, distinct(labels).slice(0, MOST_MATCHES));
         },
     });
 
     api.get('/labels/catalogue', {
-        schema: { summary: 'What a device needs to search and check the bundled labels offline' },
-        handler: () => ({ labels: bundled.labels.map(factsOf) }),
+        schema: {
+            summary: 'The bundled labels without their text, or the vocabulary and its rules',
+            querystring: z.object({ shape: z.enum(['labels', 'vocabulary']).default('labels') }),
+        },
+        handler: ({ query: { shape } }) =>
+            shape === 'vocabulary' ? bundledData : { labels: bundled.labels.map(factsOf) },
     });
 
     api.get('/labels/:labelSetId', {

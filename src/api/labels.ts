@@ -1,9 +1,11 @@
-import type { Label, LabelFacts } from 'domain/labels/label';
+import type { CatalogueData } from 'domain/labels/catalogue';
+import type { Label } from 'domain/labels/label';
 
 import type { Api } from './client';
 
-export async function getCatalogue(api: Api): Promise<{ labels: LabelFacts[] }> {
-    return (await api.get<{ labels: LabelFacts[] }>('labels/catalogue')).data;
+export async function getCatalogue(api: Api): Promise<CatalogueData> {
+    return (await api.get<CatalogueData>('labels/catalogue', { params: { shape: 'vocabulary' } }))
+        .data;
 }
 
 export async function getLabel(api: Api, labelSetId: string): Promise<Label> {

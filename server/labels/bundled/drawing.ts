@@ -25,7 +25,7 @@ function pill({ shape, colors, imprint }: NonNullable<LabelFile['look']>): strin
 }
 
 /** An SVG of the pill on record, or a plain grey outline of the form where there is none. */
-export function draw({ look, forms: [form] }: LabelFile): string {
+export function draw({ look, forms: [form] }: Pick<LabelFile, 'look' | 'forms'>): string {
     return [
         '<svg xmlns="http://www.w3.org/2000/svg" width="660" height="480" viewBox="-110 -80 220 160">',
         ...(look ? pill(look) : [outlined(FORM_SHAPES[form], UNKNOWN_COLOR)]),

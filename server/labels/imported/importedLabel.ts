@@ -1,12 +1,12 @@
 import type { Label, Sections } from 'domain/labels/label';
+import { applyRules } from 'domain/labels/vocabulary';
 import { distinct } from 'domain/labels/words';
 
 import { officialUrl } from '../addresses';
 import { bundled } from '../bundled/bundled';
 import type { SplFacts } from '../import/splDocument';
-import { ingredientsOf } from '../ingredients';
-import { classesByName } from '../rules/classes';
-import { warningsFor } from '../rules/rules';
+import { ingredientsOf, isKnownIngredient } from '../ingredients';
+import { RULES } from '../rules/rules';
 
 interface ImportedRow {
     setId: string;
@@ -14,19 +14,13 @@ interface ImportedRow {
     sections: Sections;
 }
 
-/** An official label, with all that the bundled labels know of its ingredients. */
+/** An official label, with all that the vocabulary knows of its ingredients. */
 export function importedLabel({ setId, facts, sections }: ImportedRow): Label {
     const { maker, substances, ...shown } = facts;
     const ingredients = ingredientsOf(substances);
-    const contained = bundled.labels.filter((label) =>
-        label.ingredients.every((name) => ingredients.includes(name)),
-    );
-    const known = contained.flatMap((label) => label.ingredients);
-    const unbundled = ingredients.filter((name) => !known.includes(name));
-    const classes = distinct([
-        ...contained.flatMap((label) => label.classes),
-        ...unbundled.flatMap(classesByName),
-    ]);
+    const [form, ...otherForms] = facts.forms;
+    const { found } = bundled.read(ingredients.join(', '), otherForms.length ? '' : form);
+    const classes = distinct(found.flatMap((one) => one.classes));
     return {
         ...shown,
         labelSetId: setId,
@@ -34,9 +28,8 @@ export function importedLabel({ setId, facts, sections }: ImportedRow): Label {
         subtitle: `Official US label (${[...facts.forms, maker].filter(Boolean).join(', ')})`,
         ingredients,
         classes,
-        unbundled,
-        knownAs: distinct([...unbundled, ...contained.flatMap((label) => label.knownAs)]),
-        warnings: warningsFor([...ingredients, ...classes]),
+        unbundled: ingredients.filter((name) => !isKnownIngredient(name)),
+        ...applyRules({ ingredients, classes }, RULES),
         sections,
         imageUrls: [],
         pictures: [],

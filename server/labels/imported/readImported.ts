@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import type { Label } from 'domain/labels/label';
 import { queryWords } from 'domain/labels/query';
-import { createLabelSearch, type LabelMatch, MOST_MATCHES } from 'domain/labels/search';
+import { type LabelMatch, MOST_MATCHES, searchLabels } from 'domain/labels/search';
 import { prepared, type Queries } from 'server/db/database';
 
+import { bundled } from '../bundled/bundled';
 import { importedLabels, labelProducts } from '../tables';
 import { importedLabel } from './importedLabel';
 import { SHORTEST_KEY, slipKeys } from './searchKeys';
@@ -62,5 +63,5 @@ export async function searchImported(
     const rows = sure.length
         ? sure
         : await withAnyKey(database).execute({ keys: words.flatMap(slipKeys), start });
-    return createLabelSearch(rows.map(importedLabel))(typed);
+    return searchLabels(rows.map(importedLabel), typed, bundled.tellingWords(typed));
 }

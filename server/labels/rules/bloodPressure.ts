@@ -5,10 +5,25 @@ const SAME_KIND =
 
 export const bloodPressureRules: Rule[] = [
     avoid(
-        ['nitrate'],
+        ['nitrate', 'nitrite'],
         ['pde5-inhibitor'],
-        'Together they can make blood pressure collapse, which can kill. Take no erection medicine until you have asked. If you have chest pain after one, use no nitrate: call emergency services.',
+        'Together they can make blood pressure collapse, which can kill. If you have chest pain after an erection medicine, use no nitrate: call emergency services.',
+        {
+            advice: 'Take no erection medicine until you have asked. If it was prescribed for your lungs, call your care team now, before the next dose.',
+        },
     ),
+    avoid(['riociguat'], ['nitrate', 'nitrite'], 'Together they can make blood pressure collapse.'),
+    avoid(
+        ['guanylate-cyclase-stimulator'],
+        ['pde5-inhibitor', 'guanylate-cyclase-stimulator'],
+        'Together they can make blood pressure collapse.',
+    ),
+    avoid(
+        ['maoi'],
+        ['decongestant', 'stimulant', 'pressor', 'methyldopa'],
+        'Together they can send blood pressure dangerously high.',
+    ),
+    avoid(['ergot'], ['triptan', 'ergot'], 'Together they can narrow the arteries dangerously.'),
     avoid(
         ['pde5-inhibitor'],
         ['pde5-inhibitor'],
@@ -35,7 +50,7 @@ export const bloodPressureRules: Rule[] = [
         'Levels in the blood rise, so blood pressure or the pulse can fall too far.',
     ),
     caution(['dihydropyridine'], ['dihydropyridine'], SAME_KIND),
-    caution(['isosorbide mononitrate'], ['isosorbide dinitrate'], SAME_KIND),
+    caution(['long-acting-nitrate'], ['long-acting-nitrate'], SAME_KIND),
     caution(['alpha-blocker'], ['alpha-blocker'], 'Together they can make you faint on standing.'),
     caution(
         ['antihypertensive', 'nitrate'],
@@ -53,7 +68,7 @@ export const bloodPressureRules: Rule[] = [
         'Hawthorn may lower blood pressure further, and make you dizzy.',
     ),
     avoid(
-        ['carvedilol', 'propranolol', 'sotalol'],
+        ['nonselective-beta-blocker'],
         ['beta-agonist'],
         'This kind of beta-blocker can set off a severe asthma attack, and blocks the reliever. Still use the reliever if you wheeze, and get emergency help if it does not work.',
     ),
@@ -61,6 +76,36 @@ export const bloodPressureRules: Rule[] = [
         ['beta-blocker'],
         ['beta-agonist'],
         'A beta-blocker can tighten the airways and make the reliever work less well. Report any new wheezing.',
+    ),
+    caution(
+        ['beta-blocker'],
+        ['xanthine'],
+        'A beta-blocker can tighten the airways and raise the level of theophylline. Report wheezing, nausea or a racing pulse.',
+    ),
+    caution(
+        ['beta-blocker'],
+        ['epinephrine'],
+        'A beta-blocker can make adrenaline work less well. Still use it for a severe allergic reaction, and tell the ambulance crew.',
+    ),
+    caution(
+        ['beta-blocker', 'nitrate'],
+        ['ergot'],
+        'The migraine medicine narrows arteries, and can bring on angina or cold, painful hands and feet.',
+    ),
+    caution(
+        ['antihypertensive'],
+        ['stimulant', 'pressor'],
+        'One raises blood pressure, and works against the other. Measure it more often.',
+    ),
+    caution(
+        ['central-antihypertensive'],
+        ['tricyclic', 'mirtazapine'],
+        'The antidepressant can cancel the effect on blood pressure. Measure it more often.',
+    ),
+    caution(
+        ['antihypertensive', 'nitrate', 'alpha-blocker'],
+        ['pressure-lowering', 'nitrite'],
+        'Both lower blood pressure, so you may feel dizzy or faint on standing.',
     ),
     expected(
         ['alpha-blocker'],

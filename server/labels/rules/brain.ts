@@ -7,6 +7,22 @@ export const brainRules: Rule[] = [
         'Together they can cause deep sleepiness and can stop your breathing.',
     ),
     avoid(
+        ['maoi'],
+        ['serotonergic', 'bupropion', 'maoi', 'triptan'],
+        'Together, or within two weeks of each other, they can cause a fatal reaction, with fever, twitching and very high blood pressure.',
+        { gapHours: 14 * 24 },
+    ),
+    avoid(
+        ['naltrexone'],
+        ['opioid'],
+        'Naltrexone blocks the painkiller, and can bring on sudden withdrawal.',
+    ),
+    avoid(
+        ['tizanidine', 'agomelatine', 'ramelteon'],
+        ['cyp1a2-inhibitor'],
+        'One makes the other build up many times over, which can cause deep sleepiness or very low blood pressure.',
+    ),
+    avoid(
         ['ssri', 'snri'],
         ['ssri', 'snri', "St John's wort"],
         'Together they can cause a dangerous serotonin reaction, with agitation, fever and twitching.',
@@ -18,12 +34,12 @@ export const brainRules: Rule[] = [
     ),
     avoid(
         ['duloxetine'],
-        ['ciprofloxacin'],
+        ['cyp1a2-inhibitor'],
         'Duloxetine can build up to several times its usual level. Get help for agitation, fever or twitching.',
     ),
     caution(
         ['serotonergic'],
-        ['serotonergic'],
+        ['serotonergic', 'triptan'],
         'Both raise serotonin. Get help for agitation, sweating, fever or twitching.',
     ),
     caution(
@@ -48,7 +64,7 @@ export const brainRules: Rule[] = [
     ),
     caution(
         ['bupropion'],
-        ['tramadol', 'tricyclic', 'ssri', 'snri'],
+        ['tramadol', 'tricyclic', 'ssri', 'snri', 'antipsychotic', 'stimulant', 'xanthine'],
         'Together they make side effects, including seizures, more likely.',
     ),
     caution(

@@ -1,4 +1,7 @@
-import { avoid, caution, expected, type Rule } from './rule';
+import { avoid, caution, dailyLimit, expected, type Rule } from './rule';
+
+const DUAL_ANTIPLATELET =
+    'Low-strength aspirin and a second antiplatelet are the usual protection after a heart attack or a stent. Take no extra aspirin for pain. Report black stools or bleeding that will not stop.';
 
 export const clottingRules: Rule[] = [
     avoid(
@@ -48,17 +51,26 @@ export const clottingRules: Rule[] = [
     ),
     avoid(
         ['apixaban', 'rivaroxaban'],
-        ['itraconazole', 'ritonavir'],
+        ['itraconazole', 'ketoconazole', 'posaconazole', 'voriconazole', 'ritonavir', 'cobicistat'],
         'The blood thinner builds up in the body, which can cause serious bleeding.',
     ),
     avoid(
         ['dabigatran'],
-        ['itraconazole', 'dronedarone', 'cyclosporine'],
+        ['itraconazole', 'ketoconazole', 'dronedarone', 'cyclosporine', 'glecaprevir'],
         'Dabigatran builds up in the body, which can cause serious bleeding.',
     ),
     avoid(
         ['coumarin'],
-        ['miconazole', 'fluconazole', 'metronidazole', 'sulfamethoxazole'],
+        [
+            'miconazole',
+            'fluconazole',
+            'voriconazole',
+            'metronidazole',
+            'sulfamethoxazole',
+            'fluoropyrimidine',
+            'tamoxifen',
+            'benzbromarone',
+        ],
         'The blood thinner becomes much stronger within days, which can cause serious bleeding. Your INR clinic needs to know now.',
     ),
     caution(
@@ -103,8 +115,8 @@ export const clottingRules: Rule[] = [
     ),
     caution(
         ['anticoagulant', 'nsaid'],
-        ['diclofenac'],
-        'A little diclofenac reaches the blood even through the skin, and adds to the risk of bleeding.',
+        ['topical-nsaid'],
+        'A little of the painkiller reaches the blood even through the skin, and adds to the risk of bleeding.',
     ),
     caution(
         ['anticoagulant', 'antiplatelet'],
@@ -113,7 +125,7 @@ export const clottingRules: Rule[] = [
     ),
     caution(
         ['clopidogrel'],
-        ['cyp2c19-inhibitor', 'ritonavir'],
+        ['cyp2c19-inhibitor', 'ritonavir', 'cobicistat'],
         'Clopidogrel may protect less well against clots.',
     ),
     caution(
@@ -133,7 +145,7 @@ export const clottingRules: Rule[] = [
     ),
     caution(
         ['coumarin'],
-        ['vitamin K', 'coenzyme Q10', 'ginseng'],
+        ['vitamin K', 'coenzyme Q10', 'ginseng', 'green tea', 'multivitamin'],
         'The supplement can weaken the blood thinner, and leave you open to clots. Tell your INR clinic.',
     ),
     caution(
@@ -167,7 +179,26 @@ export const clottingRules: Rule[] = [
             'red yeast rice',
             'tramadol',
             'allopurinol',
-            'levothyroxine',
+            'thyroid-hormone',
+            'antithyroid',
+            'fluvastatin',
+            'lovastatin',
+            'propafenone',
+            'quinidine',
+            'quinine',
+            'cimetidine',
+            'sulfonamide',
+            'thiopurine',
+            'leflunomide',
+            'testosterone',
+            'estrogen',
+            'bicalutamide',
+            'disulfiram',
+            'orlistat',
+            'zafirlukast',
+            'cannabidiol',
+            'cranberry',
+            'glucosamine',
             'mirtazapine',
         ],
         'The effect of the blood thinner can change. Ask about an extra INR test when the other medicine starts or stops.',
@@ -177,6 +208,41 @@ export const clottingRules: Rule[] = [
         ['verapamil'],
         'A few people have bled for longer on both than on aspirin alone. Report unusual bruises.',
     ),
+    caution(
+        ['cilostazol', 'dipyridamole', 'triflusal', 'vorapaxar'],
+        ['antiplatelet', 'nsaid'],
+        'Together they raise the risk of bleeding. Check that the prescriber knows of both.',
+    ),
+    caution(
+        ['anticoagulant', 'antiplatelet'],
+        ['bleeding-risk'],
+        'The other medicine adds to the risk of bleeding. Report black stools, nosebleeds or unusual bruises.',
+    ),
+    caution(
+        ['anticoagulant'],
+        ['salicylate'],
+        'A relative of aspirin can add to the blood thinner’s effect. Report black stools or unusual bruises.',
+    ),
+    caution(
+        ['direct-anticoagulant', 'coumarin', 'ticagrelor'],
+        ['moderate-inducer'],
+        'The medicine against clots is cleared faster, and may protect you less well.',
+    ),
+    caution(
+        ['apixaban', 'rivaroxaban', 'vorapaxar'],
+        ['strong-cyp3a-inhibitor'],
+        'The level of the medicine against clots can rise. Watch for bleeding.',
+    ),
+    caution(
+        ['clopidogrel'],
+        ['pioglitazone', 'selexipag', 'bupropion'],
+        'Clopidogrel slows the clearing of the other medicine, so the prescriber may lower its dose.',
+    ),
+    caution(
+        ['aspirin'],
+        ['carbonic-anhydrase-inhibitor'],
+        'With the larger amounts of aspirin used for pain, acid can build up in the blood. Report fast breathing or confusion.',
+    ),
     expected(
         ['coumarin'],
         ['atorvastatin', 'amlodipine', 'propranolol', 'acid-reducer'],
@@ -184,12 +250,17 @@ export const clottingRules: Rule[] = [
     ),
     expected(
         ['clopidogrel'],
-        ['pantoprazole', 'lansoprazole'],
+        ['pantoprazole', 'lansoprazole', 'dexlansoprazole', 'rabeprazole'],
         'This protects the stomach, and affects clopidogrel far less than omeprazole does.',
     ),
-    expected(
-        ['aspirin'],
-        ['p2y12-inhibitor'],
-        'Low-strength aspirin and a second antiplatelet are the usual protection after a heart attack or a stent. Take no extra aspirin for pain. Report black stools or bleeding that will not stop.',
-    ),
+    expected(['aspirin'], ['ticagrelor'], DUAL_ANTIPLATELET, {
+        limit: dailyLimit(
+            'aspirin',
+            100,
+            'It makes ticagrelor protect less well, and adds to bleeding.',
+        ),
+    }),
+    expected(['aspirin'], ['p2y12-inhibitor'], DUAL_ANTIPLATELET, {
+        limit: dailyLimit('aspirin', 325, 'It can cause serious bleeding.'),
+    }),
 ];

@@ -1,5 +1,12 @@
 import { avoid, caution, expected, type Rule } from './rule';
 
+const SLOW_THE_HEART = [
+    'beta-blocker',
+    'rate-slowing-calcium-blocker',
+    'cardiac-glycoside',
+    'ivabradine',
+];
+
 export const heartRhythmRules: Rule[] = [
     avoid(
         ['beta-blocker'],
@@ -32,37 +39,79 @@ export const heartRhythmRules: Rule[] = [
         'Both affect the heart’s electrical timing. Together they can set off a dangerous rhythm.',
     ),
     avoid(
-        ['amiodarone', 'dronedarone', 'flecainide'],
+        [
+            'amiodarone',
+            'dronedarone',
+            'flecainide',
+            'propafenone',
+            'disopyramide',
+            'quinidine',
+            'dofetilide',
+        ],
         ['strong-cyp3a-inhibitor'],
         'The rhythm medicine can build up in the body, and set off a dangerous rhythm.',
     ),
+    avoid(
+        ['dofetilide'],
+        [
+            'verapamil',
+            'cimetidine',
+            'trimethoprim',
+            'thiazide',
+            'dolutegravir',
+            'prochlorperazine',
+            'megestrol',
+        ],
+        'Dofetilide builds up in the body, and can set off a dangerous rhythm.',
+    ),
+    avoid(['amiodarone'], ['sofosbuvir'], 'Together they can slow the heart until it stops.'),
+    avoid(
+        ['s1p-modulator'],
+        ['antiarrhythmic', ...SLOW_THE_HEART],
+        'Together they can slow the heart dangerously, above all in the first days.',
+    ),
+    avoid(
+        ['cardiac-glycoside'],
+        ['cardiac-glycoside'],
+        'Both are forms of digitalis, and one normally replaces the other. Together they can poison the heart.',
+    ),
+    avoid(
+        ['mavacamten'],
+        ['cyp2c19-inhibitor', 'disopyramide', 'ranolazine'],
+        'Together they can weaken the heartbeat, and bring on heart failure.',
+    ),
     caution(
         ['beta-blocker'],
-        ['diltiazem', 'amiodarone', 'dronedarone', 'flecainide', 'digoxin'],
+        ['clonidine', 'moxonidine'],
+        'Both slow the heart, and blood pressure can shoot up if one is stopped suddenly. The prescriber has to plan any stop.',
+    ),
+    caution(
+        ['beta-blocker'],
+        ['diltiazem', 'antiarrhythmic', 'cardiac-glycoside'],
         'They are sometimes paired on purpose, but both slow the heart. Report dizziness, faintness or a very slow pulse.',
     ),
     caution(
-        ['digoxin'],
+        ['cardiac-glycoside'],
         ['pgp-inhibitor', 'macrolide'],
-        'Digoxin can build up to a harmful level. Report nausea, confusion, changes in sight or a very slow pulse.',
+        'Digoxin and medicines like it can build up to a harmful level. Report nausea, confusion, changes in sight or a very slow pulse.',
     ),
     caution(
-        ['digoxin'],
+        ['cardiac-glycoside'],
         ['loop-diuretic', 'thiazide', 'corticosteroid', 'licorice', 'beta-agonist'],
         'Potassium can fall, and digoxin is then more likely to upset the heart’s rhythm. Blood tests check for this.',
     ),
     caution(
-        ['digoxin'],
-        ['calcium', 'vitamin D'],
+        ['cardiac-glycoside'],
+        ['calcium-raising'],
         'If calcium rises too high, digoxin is more likely to upset the heart’s rhythm.',
     ),
     caution(
-        ['digoxin', 'ivabradine', 'amiodarone', 'dronedarone', 'flecainide'],
-        ['rate-slowing-calcium-blocker', 'digoxin', 'ivabradine'],
+        ['cardiac-glycoside', 'ivabradine', 'antiarrhythmic'],
+        ['rate-slowing-calcium-blocker', 'cardiac-glycoside', 'ivabradine'],
         'Together they can slow the heart too far. Report dizziness, faintness or a very slow pulse.',
     ),
     caution(
-        ['digoxin'],
+        ['cardiac-glycoside'],
         [
             'nsaid',
             'atorvastatin',
@@ -75,15 +124,23 @@ export const heartRhythmRules: Rule[] = [
             'trimethoprim',
             'tetracycline',
             'metformin',
-            'levothyroxine',
+            'thyroid-hormone',
+            'antithyroid',
+            'captopril',
+            'alprazolam',
+            'hydroxychloroquine',
+            'mirabegron',
+            'vibegron',
+            'canagliflozin',
+            'tolvaptan',
             'hawthorn',
             'ginseng',
         ],
         'The effect of digoxin, or its blood test, can change. Its level may need checking when the other medicine starts or stops.',
     ),
     caution(
-        ['decongestant', 'beta-agonist'],
-        ['digoxin', 'antiarrhythmic', 'tricyclic', 'decongestant'],
+        ['decongestant', 'beta-agonist', 'stimulant', 'epinephrine', 'xanthine'],
+        ['cardiac-glycoside', 'antiarrhythmic', 'tricyclic', 'decongestant'],
         'Together they can make the heart race or beat unevenly.',
     ),
     caution(
@@ -92,8 +149,8 @@ export const heartRhythmRules: Rule[] = [
         'Both affect the heart’s electrical timing, which makes a dangerous rhythm more likely. Get help if you faint or your heart races.',
     ),
     caution(
-        ['sertraline', 'fluoxetine', 'venlafaxine', 'mirtazapine', 'metronidazole', 'itraconazole'],
-        ['antiarrhythmic', 'erythromycin'],
+        ['conditional-qt'],
+        ['antiarrhythmic', 'erythromycin', 'ivabradine', 'ranolazine'],
         'Together they can affect the heart’s electrical timing. Get help if you faint or your heart races.',
     ),
     caution(
@@ -102,7 +159,16 @@ export const heartRhythmRules: Rule[] = [
         'Potassium can fall, which makes a dangerous rhythm more likely. Blood tests check for this.',
     ),
     caution(
-        ['metoprolol', 'carvedilol', 'nebivolol', 'propranolol', 'flecainide'],
+        [
+            'metoprolol',
+            'carvedilol',
+            'nebivolol',
+            'propranolol',
+            'timolol',
+            'flecainide',
+            'propafenone',
+            'mexiletine',
+        ],
         ['cyp2d6-inhibitor'],
         'The heart medicine can build up, and slow the pulse or lower blood pressure too far.',
     ),
@@ -116,6 +182,11 @@ export const heartRhythmRules: Rule[] = [
         ['loratadine'],
         'Rhythm problems have been reported with these together. Get help if you faint or your heart races.',
     ),
+    caution(
+        ['pulse-slowing'],
+        ['antiarrhythmic', ...SLOW_THE_HEART],
+        'Each can slow the pulse, even as eye drops or a patch. Report dizziness, faintness or a very slow pulse.',
+    ),
     expected(
         ['beta-blocker'],
         ['ivabradine'],
@@ -127,7 +198,7 @@ export const heartRhythmRules: Rule[] = [
         'The level of the beta-blocker can rise a little. Report dizziness or a very slow pulse.',
     ),
     expected(
-        ['digoxin'],
+        ['cardiac-glycoside'],
         ['ace-inhibitor', 'arb', 'amlodipine'],
         'Your pulse and kidneys are checked now and then, since digoxin builds up when the kidneys slow down.',
     ),

@@ -1,19 +1,25 @@
 import { avoid, caution, expected, type Rule } from './rule';
 
+const RENIN_BLOCKERS = ['ace-inhibitor', 'arb', 'aliskiren'];
+
 export const kidneyRules: Rule[] = [
     avoid(
         ['neprilysin-inhibitor'],
         ['ace-inhibitor'],
-        'Together they can make the face and throat swell dangerously. One replaces the other, with a gap between them.',
+        'Together they can make the face and throat swell dangerously. At least 36 hours must pass between the last dose of one and the first of the other.',
+        {
+            gapHours: 36,
+            advice: 'Call your care team or a pharmacist before the next dose of either.',
+        },
     ),
     avoid(
-        ['ace-inhibitor', 'arb'],
-        ['ace-inhibitor', 'arb'],
+        RENIN_BLOCKERS,
+        RENIN_BLOCKERS,
         'These work in the same way, and one normally replaces the other. Together they can harm the kidneys and raise potassium.',
     ),
     avoid(
-        ['aldosterone-blocker'],
-        ['aldosterone-blocker', 'potassium-supplement'],
+        ['potassium-sparing'],
+        ['potassium-sparing', 'potassium-supplement'],
         'Potassium can rise high enough to upset the heart. They are combined only under close blood tests.',
     ),
     avoid(
@@ -31,23 +37,28 @@ export const kidneyRules: Rule[] = [
         ['trimethoprim'],
         'Together they can stop the bone marrow from making blood cells.',
     ),
+    avoid(
+        ['loop-diuretic'],
+        ['desmopressin'],
+        'Sodium can fall low enough to cause confusion or seizures.',
+    ),
     caution(
-        ['ace-inhibitor', 'arb'],
-        ['aldosterone-blocker'],
+        RENIN_BLOCKERS,
+        ['potassium-sparing'],
         'They are often prescribed together for a weak heart, but potassium can rise too far. Keep every blood test.',
     ),
     caution(
-        ['ace-inhibitor', 'arb', 'aldosterone-blocker'],
-        ['potassium-supplement', 'trimethoprim', 'cyclosporine', 'enoxaparin'],
+        [...RENIN_BLOCKERS, 'potassium-sparing'],
+        ['potassium-supplement', 'potassium-raising'],
         'Potassium can rise high enough to upset the heart. Ask whether you need a blood test.',
     ),
     caution(
         ['potassium-supplement'],
-        ['trimethoprim', 'cyclosporine', 'nsaid'],
+        ['potassium-raising', 'nsaid'],
         'The kidneys clear potassium less well, so it can rise too far.',
     ),
     caution(
-        ['ace-inhibitor', 'arb', 'diuretic', 'cyclosporine'],
+        [...RENIN_BLOCKERS, 'diuretic', 'cyclosporine'],
         ['nsaid'],
         'The anti-inflammatory painkiller can harm the kidneys with this, and can raise blood pressure and hold fluid in the body.',
     ),
@@ -56,7 +67,7 @@ export const kidneyRules: Rule[] = [
         [
             'ace-inhibitor',
             'arb',
-            'aldosterone-blocker',
+            'potassium-sparing',
             'nsaid',
             'metronidazole',
             'rate-slowing-calcium-blocker',
@@ -69,7 +80,10 @@ export const kidneyRules: Rule[] = [
             'nsaid',
             'aspirin',
             'metamizole',
-            'amoxicillin',
+            'penicillin',
+            'probenecid',
+            'leflunomide',
+            'thiazide',
             'ciprofloxacin',
             'proton-pump-inhibitor',
             'loop-diuretic',
@@ -103,13 +117,38 @@ export const kidneyRules: Rule[] = [
     ),
     caution(
         ['thiazide'],
-        ['calcium'],
+        ['calcium-supplement', 'calcitriol', 'alfacalcidol'],
         'The water tablet makes the body keep calcium, which can rise too far. Report thirst, nausea or confusion.',
     ),
     caution(
         ['diuretic'],
-        ['ssri', 'snri', 'carbamazepine'],
+        ['ssri', 'snri', 'carbamazepine', 'oxcarbazepine', 'desmopressin'],
         'Sodium can fall too low, above all in older people. Report confusion or unsteadiness.',
+    ),
+    caution(
+        ['eplerenone'],
+        ['amiodarone'],
+        'The level of eplerenone rises, and potassium with it, so the prescriber may limit it. Keep every blood test.',
+    ),
+    caution(
+        ['ace-inhibitor', 'neprilysin-inhibitor'],
+        ['mtor-inhibitor', 'racecadotril'],
+        'Together they make swelling of the face or throat more likely. Get emergency help if it happens.',
+    ),
+    caution(
+        ['loop-diuretic'],
+        ['aminoglycoside'],
+        'Together they can harm hearing and the kidneys.',
+    ),
+    caution(
+        ['tacrolimus', 'tenofovir', 'aminoglycoside'],
+        ['nsaid'],
+        'Together they can harm the kidneys.',
+    ),
+    caution(
+        ['potassium-supplement'],
+        ['anticholinergic'],
+        'The gut slows down, so potassium tablets can linger and cause an ulcer. Report stomach pain or black stools.',
     ),
     expected(
         ['ace-inhibitor'],

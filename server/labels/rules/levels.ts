@@ -1,5 +1,8 @@
 import { avoid, caution, expected, type Rule } from './rule';
 
+const BUILDS_UP =
+    'One slows the clearing of the other, so side effects are more likely. The prescriber may need to make a change.';
+
 export const levelRules: Rule[] = [
     avoid(
         ['colchicine'],
@@ -20,9 +23,27 @@ export const levelRules: Rule[] = [
             'omeprazole',
             'esomeprazole',
             'lansoprazole',
+            'cyp3a-sensitive',
+            'voriconazole',
         ],
         ['enzyme-inducer'],
         'One makes the body clear the other so fast that it may not work at all.',
+    ),
+    avoid(
+        ['cyp3a-sensitive'],
+        ['strong-cyp3a-inhibitor'],
+        'One stops the body from clearing the other, which can build up to a harmful level.',
+    ),
+    avoid(
+        ['thiopurine'],
+        ['allopurinol', 'febuxostat'],
+        'Together they can stop the bone marrow from making blood cells.',
+    ),
+    avoid(
+        ['brivudine'],
+        ['capecitabine', 'fluorouracil'],
+        'Together, or within four weeks of each other, they make the cancer medicine build up to a level that can kill.',
+        { gapHours: 28 * 24 },
     ),
     caution(
         ['colchicine'],
@@ -32,7 +53,7 @@ export const levelRules: Rule[] = [
     caution(
         ['clarithromycin', 'carbamazepine'],
         ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
-        'One slows the clearing of the other, so side effects are more likely. The prescriber may need to make a change.',
+        BUILDS_UP,
     ),
     caution(
         ['citalopram', 'escitalopram'],
@@ -40,7 +61,7 @@ export const levelRules: Rule[] = [
         'The antidepressant can build up and affect the heart’s rhythm, so the prescriber may limit it.',
     ),
     caution(
-        ['corticosteroid'],
+        ['corticosteroid', 'inhaled-steroid'],
         ['strong-cyp3a-inhibitor'],
         'The steroid can build up, and raise blood pressure and blood sugar.',
     ),
@@ -81,8 +102,11 @@ export const levelRules: Rule[] = [
             'calcium-blocker',
             'atorvastatin',
             'simvastatin',
-            'amiodarone',
-            'digoxin',
+            'lovastatin',
+            'antiarrhythmic',
+            'cardiac-glycoside',
+            'cyp3a-substrate',
+            'estrogen',
             'pde5-inhibitor',
             'proton-pump-inhibitor',
             'corticosteroid',
@@ -106,7 +130,16 @@ export const levelRules: Rule[] = [
         'Rifampin makes the body clear the other medicine faster, so that it may work less well.',
     ),
     caution(
-        ['quinolone', 'tetracycline', 'levothyroxine'],
+        [
+            'quinolone',
+            'tetracycline',
+            'thyroid-hormone',
+            'alendronate',
+            'risedronate',
+            'ibandronate',
+            'dolutegravir',
+            'bictegravir',
+        ],
         ['binding-mineral'],
         'Minerals and antacids block the medicine’s uptake. Ask a pharmacist how far apart to take them.',
     ),
@@ -124,6 +157,46 @@ export const levelRules: Rule[] = [
         ['levothyroxine'],
         ['amiodarone', 'semaglutide'],
         'Thyroid levels can change, and may need checking.',
+    ),
+    caution(
+        ['cyp3a-substrate'],
+        ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor', 'amiodarone'],
+        BUILDS_UP,
+    ),
+    caution(
+        ['xanthine', 'clozapine', 'olanzapine', 'ropinirole', 'mexiletine'],
+        ['cyp1a2-inhibitor', 'cimetidine'],
+        BUILDS_UP,
+    ),
+    caution(
+        ['xanthine'],
+        ['clarithromycin', 'erythromycin', 'rate-slowing-calcium-blocker', 'mexiletine'],
+        BUILDS_UP,
+    ),
+    caution(['cilostazol', 'phenytoin'], ['cyp2c19-inhibitor'], BUILDS_UP),
+    caution(
+        ['tricyclic', 'atomoxetine', 'aripiprazole', 'risperidone'],
+        ['cyp2d6-inhibitor'],
+        BUILDS_UP,
+    ),
+    caution(['tacrolimus', 'mtor-inhibitor'], ['pgp-inhibitor', 'dihydropyridine'], BUILDS_UP),
+    caution(['tamoxifen'], ['cyp2d6-inhibitor'], 'Tamoxifen may protect less well against cancer.'),
+    caution(
+        ['cyp3a-sensitive', 'ranolazine', 'ivabradine', 'dronedarone', 'estrogen'],
+        ['moderate-inducer'],
+        'One makes the body clear the other faster, so that it may work less well.',
+    ),
+    caution(
+        ['bile-acid-binder', 'sucralfate'],
+        [
+            'coumarin',
+            'cardiac-glycoside',
+            'amiodarone',
+            'loop-diuretic',
+            'thiazide',
+            'thyroid-hormone',
+        ],
+        'One binds the other in the gut, so that less is taken up. Ask a pharmacist how far apart to take them.',
     ),
     expected(
         ['levothyroxine'],

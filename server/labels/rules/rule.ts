@@ -1,22 +1,26 @@
-import type { LabelWarning } from 'domain/labels/label';
+import type { DoseLimit } from 'domain/labels/label';
+import type { PairRule } from 'domain/labels/vocabulary';
 
-/**
- * A warning, and the ingredients and classes whose labels carry it. It is shown on both medicines,
- * so its reason has to read well from either side.
- */
-export interface Rule extends Omit<LabelWarning, 'rank'> {
-    carriedBy: string[];
-}
+export type Rule = PairRule;
+
+type Extras = Pick<Rule, 'advice' | 'gapHours' | 'limit'>;
 
 const ruleOf =
     (level: Rule['level']) =>
-    (carriedBy: string[], about: string[], reason: string): Rule => ({
+    (carriedBy: string[], about: string[], reason: string, extras: Extras = {}): Rule => ({
         carriedBy,
         about,
         level,
         reason,
+        ...extras,
     });
 
 export const avoid = ruleOf('avoid');
 export const caution = ruleOf('caution');
 export const expected = ruleOf('expected');
+
+/** Makes a pair serious when more than `mostMg` of the ingredient is taken in a day. */
+export function dailyLimit(ingredient: string, mostMg: number, harm: string): DoseLimit {
+    const reason = `When these are taken together, the limit for ${ingredient} is ${mostMg} mg a day, and more than that is entered. ${harm}`;
+    return { ingredient, mostMg, over: { level: 'avoid', reason } };
+}

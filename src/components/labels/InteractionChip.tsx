@@ -10,16 +10,30 @@ interface Props {
     check: MedicineCheck | undefined;
 }
 
-/** The most serious of a medicine's interactions, in a few words. */
+/** What needs attention about a medicine, in a few words. A usual combination needs none. */
 export function InteractionChip({ check }: Props): ReactNode {
     const { t } = useTranslation('labels');
     if (!check) return null;
-    if (!check.checkedAs.length) return <Chip {...LEVEL_LOOKS.unchecked} label={t('unchecked')} />;
 
-    const [worst, ...rest] = check.clashes;
-    if (!worst) return null;
-    const { level, other } = worst;
-    const count = rest.filter((clash) => clash.level === level).length;
-    const name = count ? t('andMore', { name: other.name, count }) : other.name;
-    return <Chip {...LEVEL_LOOKS[level]} label={t(`chip.${level}`, { name })} />;
+    const { understood, warnings, clashes } = check;
+    const [own] = warnings;
+    const [worst, ...rest] = clashes.filter(({ level }) => level !== 'expected');
+    const count = rest.filter(({ level }) => level === worst?.level).length;
+    const name = worst?.other.name ?? '';
+    return (
+        <>
+            {own && <Chip {...LEVEL_LOOKS[own.level]} label={t(`own.${own.kind}.${own.level}`)} />}
+            {worst && (
+                <Chip
+                    {...LEVEL_LOOKS[worst.level]}
+                    label={t(`chip.${worst.level}`, {
+                        name: count ? t('andMore', { name, count }) : name,
+                    })}
+                />
+            )}
+            {understood !== 'whole' && (
+                <Chip {...LEVEL_LOOKS.unchecked} label={t(`unchecked.${understood}`)} />
+            )}
+        </>
+    );
 }

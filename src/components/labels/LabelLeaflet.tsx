@@ -2,13 +2,15 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SECTION_NAMES } from 'domain/labels/label';
+import { groupsOf } from 'domain/labels/groups';
 import { RequestFailure } from 'src/api/requestFailure';
 import { Banner, Button, Section, Spinner, Text, useCommand } from 'src/components/ui';
 import { useMedicineInfo } from 'src/features/labels/useMedicineInfo';
 
 import { LabelPictures } from './LabelPictures';
 import { LeafletSection } from './LeafletSection';
+
+const SECTIONS = ['uses', 'missedDose', 'precautions', 'sideEffects', 'interactions'] as const;
 
 interface Props {
     labelSetId: string;
@@ -31,17 +33,18 @@ export function LabelLeaflet({ labelSetId, strength }: Props): ReactNode {
     }
 
     const { title, subtitle, origin, sections, pictures, officialUrl } = label;
+    const isForErections = groupsOf(label.classes).includes('erection');
     return (
         <Section title={t('leaflet.title', { title })}>
             <Text variant="caption">
-                {t(`leaflet.${origin}`, { subtitle })} {t('doNotStop')}
+                {t(`leaflet.${origin}`, { subtitle })} {isForErections ? '' : t('doNotStop')}
             </Text>
             {pictures.length > 0 && <LabelPictures {...{ title, pictures, strength }} />}
-            {SECTION_NAMES.filter((name) => sections[name].length).map((name) => (
+            {SECTIONS.filter((name) => sections[name]?.length).map((name) => (
                 <LeafletSection
                     key={name}
                     title={t(`section.${name}`)}
-                    paragraphs={sections[name]}
+                    paragraphs={sections[name] ?? []}
                 />
             ))}
             {officialUrl ? (

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NamedMedicine } from 'domain/labels/checkMedicines';
+import { type DescribedMedicine, leafletsFor } from 'domain/labels/identify';
 import { Banner, Column } from 'src/components/ui';
 import { useCatalogue } from 'src/features/labels/useCatalogue';
 
 import { LabelLeaflet } from './LabelLeaflet';
 
 interface Props {
-    medicine: Omit<NamedMedicine, 'id'>;
+    medicine: DescribedMedicine;
     /** Pictures of this strength come first. */
     strength?: string;
 }
@@ -16,8 +16,9 @@ interface Props {
 /** Pictures and text of the label that was chosen for a medicine, or of those its name gives. */
 export function Leaflet({ medicine, strength }: Props): ReactNode {
     const { t } = useTranslation('labels');
-    const named = useCatalogue()?.recognise(medicine.name);
-    const ids = medicine.labelSetId ? [medicine.labelSetId] : named?.map((one) => one.labelSetId);
+    const catalogue = useCatalogue();
+    const { labelSetId, name } = medicine;
+    const ids = labelSetId ? [labelSetId] : catalogue && leafletsFor(name, catalogue);
     if (!ids) return null;
     if (!ids.length) {
         return <Banner tone="neutral" title={t('unavailable')} message={t('leaflet.none')} />;

@@ -57,7 +57,7 @@ export function MedicineNameField<Values extends FieldValues, Output>({
                     </Text>
                     {choices.map((choice) => (
                         <Row
-                            key={choice.labelSetId}
+                            key={`${choice.labelSetId} ${choice.name}`}
                             title={[choice.name, choice.strength].join(' ').trim()}
                             detail={choice.subtitle}
                             onPress={() => choose(choice)}

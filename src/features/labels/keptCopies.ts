@@ -1,5 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import type { CatalogueData } from 'domain/labels/catalogue';
 import type { Label, LabelFacts } from 'domain/labels/label';
 import { HOUR, SECOND } from 'domain/time/units';
 import { getCatalogue, getLabel } from 'src/api/labels';
@@ -46,10 +47,14 @@ function keptCopy<Value>(
     };
 }
 
+/** A device that has not been online since version 1.0.0 has a list of labels. */
+type StoredCatalogue = CatalogueData | { labels: LabelFacts[] };
+export type KeptCatalogue = Kept<StoredCatalogue>;
+
 export const CATALOGUE_KEY = 'label-catalogue';
 
-export function catalogueCopy(session: Session): UseQueryOptions<Kept<{ labels: LabelFacts[] }>> {
-    return keptCopy(session, CATALOGUE_KEY, () => getCatalogue(session.api));
+export function catalogueCopy(session: Session): UseQueryOptions<KeptCatalogue> {
+    return keptCopy<StoredCatalogue>(session, CATALOGUE_KEY, () => getCatalogue(session.api));
 }
 
 export function labelCopy(session: Session, labelSetId: string): UseQueryOptions<MedicineInfo> {

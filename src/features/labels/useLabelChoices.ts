@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { LONGEST_QUERY, typedStrength } from 'domain/labels/query';
-import { bestMatches, createLabelSearch, type LabelMatch } from 'domain/labels/search';
+import { bestMatches, type LabelMatch, MOST_MATCHES, searchLabels } from 'domain/labels/search';
 import { simplify } from 'domain/labels/words';
 import { getLabelsLike } from 'src/api/labels';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -12,7 +12,8 @@ import { useCatalogue } from './useCatalogue';
 export interface LabelChoice {
     name: string;
     subtitle: string;
-    labelSetId: string;
+    /** `null` for a medicine that is known, but has no leaflet. */
+    labelSetId: string | null;
     strengths: string[];
     forms: string[];
     /** Only if it was typed with the name. */
@@ -34,7 +35,7 @@ function choiceOf({ label, name, near }: LabelMatch, typed: string): LabelChoice
         subtitle,
         labelSetId,
         strengths,
-        forms,
+        forms: forms.map((form) => (form === 'eye drops' ? 'drops' : form)),
         near,
     };
 }
@@ -56,8 +57,8 @@ export function useLabelChoices(typed: string): LabelChoice[] {
         // Searched again, since the server's last answer may be to fewer letters than there are now.
         const matches = bestMatches(
             catalogue?.search(query) ?? [],
-            createLabelSearch(others)(query),
+            searchLabels(others, query, catalogue?.tellingWords(query) ?? query),
         );
-        return matches.map((match) => choiceOf(match, query));
+        return matches.slice(0, MOST_MATCHES).map((match) => choiceOf(match, query));
     }, [catalogue, fromServer, query]);
 }

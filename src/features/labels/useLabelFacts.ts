@@ -1,8 +1,8 @@
-import type { LabelFacts } from 'domain/labels/label';
+import type { MedicineFacts } from 'domain/labels/label';
 
 import { useLabelSource } from './useLabelSource';
 
-export function useLabelFacts(labelSetId: string | null | undefined): LabelFacts | undefined {
+export function useLabelFacts(labelSetId: string | null | undefined): MedicineFacts | undefined {
     const source = useLabelSource([labelSetId]);
     return labelSetId ? source?.find(labelSetId) : undefined;
 }

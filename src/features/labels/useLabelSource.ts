@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
-import type { LabelSource } from 'domain/labels/checkMedicines';
+import type { LabelSource } from 'domain/labels/identify';
 import { distinct } from 'domain/labels/words';
 import { useSession } from 'src/context/account/AccountProvider';
 
@@ -19,7 +19,7 @@ export function useLabelSource(
     const imported = useQueries({ queries: importedIds.map((id) => labelCopy(session, id)) });
     return (
         catalogue && {
-            recognise: catalogue.recognise,
+            ...catalogue,
             find: (id) => catalogue.find(id) ?? imported[importedIds.indexOf(id)]?.data,
         }
     );

@@ -1,0 +1,120 @@
+import { type Entry, MINERALS, type Stem, type Vocabulary } from '../vocabulary';
+import { distinct, simplify } from '../words';
+import type { Lexicon } from './lexicon';
+import { type Part, partsOf } from './parts';
+import { levelled } from './spelling';
+import { unexplainedWords } from './unexplained';
+
+/** "April" is no ACE inhibitor. */
+const FEWEST_LETTERS_BEFORE_STEM = 3;
+
+export interface NameReading<Found = Entry> {
+    /** What it holds for certain. */
+    found: Found[];
+    /** Whatever might stand for something more, as it was typed. */
+    unknownWords: string[];
+    /** The titles of all that it can mean, when a name in it has several meanings. */
+    couldBe: string[];
+}
+
+/** `form` is that of the stored medicine. A form in the name itself comes first. */
+export type ReadName = (text: string, form?: string) => NameReading;
+
+function unlisted(title: string, ingredients: string[], classes: string[]): Entry {
+    return { title, subtitle: '', labelSetId: null, ingredients, classes, names: [], brands: [] };
+}
+
+/** An unknown word that ends as a class's names do is a member of that class. */
+function byStem(part: Part, stems: Stem[]): Part[] {
+    if (part.kind !== 'unknown') return [part];
+    const word = simplify(part.text);
+    const tail = levelled(word).slice(FEWEST_LETTERS_BEFORE_STEM);
+    const stem = stems.find(({ ending }) => tail.endsWith(ending));
+    if (!stem) return [part];
+    const entries = [unlisted(part.text, [word], stem.classes)];
+    const member: Part = { ...part, kind: 'medicine', entries };
+    // "Co" before a name marks a combination.
+    return stem.isEnough && !word.startsWith('co') ? [member] : [member, part];
+}
+
+/** "Insulin glargine" holds insulin, and "potassium citrate" potassium. */
+function holds(whole: Entry, piece: Entry): boolean {
+    return piece.ingredients.every((name) =>
+        whole.ingredients.some((own) => own === name || own.startsWith(`${name} `)),
+    );
+}
+
+/** "Nitro-Dur (Nitroglycerin)" names one thing twice, and the more exact name counts. */
+function withoutRepeats(entries: Entry[]): Entry[] {
+    const saysMore = (one: Entry, other: Entry): boolean =>
+        holds(one, other) && (!holds(other, one) || (!!one.onlyAs && !other.onlyAs));
+    return distinct(entries).filter((entry) => !entries.some((other) => saysMore(other, entry)));
+}
+
+function bareMineral(part: Part): string | undefined {
+    if (part.kind !== 'medicine') return undefined;
+    const [mineral] = MINERALS.filter((name) => part.entries[0]?.ingredients.join() === name);
+    const isBrand = part.entries[0]?.brands.some((brand) => simplify(brand) === part.words[0]);
+    return part.words.length === 1 && !isBrand ? mineral : undefined;
+}
+
+/**
+ * The potassium of "losartan potassium", but not of "losartan and potassium" or of "furosemide
+ * potassium". After an unknown word it is more likely a salt than a supplement.
+ */
+function withSaltsMarked(parts: Part[]): Part[] {
+    const salts = parts
+        .flatMap((part) => (part.kind === 'medicine' ? part.entries : []))
+        .flatMap(({ mineralSalts = [] }) => mineralSalts);
+    return parts.map((part, at) => {
+        const mineral = bareMineral(part);
+        const neighbour = parts[at === 0 ? 1 : at - 1];
+        if (!mineral || neighbour?.kind === 'joiner') return part;
+        const isSalt = salts.includes(mineral) || (at > 0 && neighbour?.kind === 'unknown');
+        return isSalt ? { ...part, kind: 'salt' } : part;
+    });
+}
+
+/** What a name with several meanings holds whichever is meant: any "isosorbide" is a nitrate. */
+function commonGround(title: string, entries: Entry[]): Entry[] {
+    const [ingredients = [], classes = []] = (['ingredients', 'classes'] as const).map((list) =>
+        entries[0]?.[list].filter((name) => entries.every((entry) => entry[list].includes(name))),
+    );
+    return ingredients.length || classes.length ? [unlisted(title, ingredients, classes)] : [];
+}
+
+export function createNameReader({ entries, stems }: Vocabulary, lexicon: Lexicon): ReadName {
+    const byForm = entries.filter(({ onlyAs }) => onlyAs);
+
+    /** With "tablets" anywhere in a name, "gel" or "eye" beside it makes nothing milder. */
+    function inForm(entry: Entry, named: string[], stored: string): Entry {
+        const forms = named.includes('tablet') ? ['tablet'] : [...named];
+        if (named.includes('sublingual')) forms.unshift('sublingual');
+        if (!forms.length && !entry.onlyAs) forms.push(stored);
+        const isIt = (other: Entry): boolean =>
+            forms.some((form) => other.onlyAs?.includes(form)) &&
+            holds(entry, other) &&
+            holds(other, entry);
+        return byForm.find(isIt) ?? entry;
+    }
+
+    return (text, form = '') => {
+        const parts = withSaltsMarked(partsOf(text, lexicon)).flatMap((part) =>
+            byStem(part, stems),
+        );
+        const names = parts.filter((part) => part.kind === 'medicine');
+        const sure = names.flatMap((name) => (name.entries.length === 1 ? name.entries : []));
+        // "Cartia (Diltiazem)" says which Cartia it is.
+        const open = names.filter((name) => !name.entries.some((entry) => sure.includes(entry)));
+        const forms = parts.flatMap((part) => ('form' in part && part.form ? part.form : []));
+        const found = [
+            ...distinct(withoutRepeats(sure).map((entry) => inForm(entry, forms, form))),
+            ...open.flatMap((name) => commonGround(name.text, name.entries)),
+        ];
+        return {
+            found,
+            unknownWords: unexplainedWords(text, parts, found),
+            couldBe: distinct(open.flatMap((name) => name.entries.map(({ title }) => title))),
+        };
+    };
+}

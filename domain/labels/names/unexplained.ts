@@ -1,0 +1,59 @@
+import type { Entry } from '../vocabulary';
+import { distinct } from '../words';
+import type { Part } from './parts';
+
+const AMOUNT = String.raw`[\d.,]{0,8}\d`;
+const UNIT = String.raw`(\s?(mg|mcg|[µμ]g))?`;
+const NOT_PER_VOLUME_OR_TIME = String.raw`(?![\d.,]*\s?(ml|g|h|hrs?|hours?|horas)\b)`;
+
+/** Such as "160/12.5 mg", but not "40 mg/5 ml". */
+const SEVERAL_STRENGTHS = new RegExp(
+    String.raw`${AMOUNT}${UNIT}(\s?/\s?${AMOUNT}${NOT_PER_VOLUME_OR_TIME}${UNIT})+`,
+    'i',
+);
+const FRACTION = /^[13]\/[24]$/;
+
+const entryOf = (part: Part | undefined): Entry | undefined =>
+    part?.kind === 'medicine' ? part.entries[0] : undefined;
+
+/** "Plus", "comp" and "and" promise a further medicine. One has to follow, before the next of them. */
+function isBrokenPromise(parts: Part[], at: number): boolean {
+    const after = parts.slice(at + 1).find(({ kind }) => kind === 'medicine' || kind === 'joiner');
+    const isLeftToUnknown = parts[at + 1]?.kind === 'unknown';
+    const before = parts.slice(0, at).findLast(entryOf);
+    return !isLeftToUnknown && (!entryOf(after) || entryOf(after) === entryOf(before));
+}
+
+/** So does a stroke after a name: "Ramipril/water tablet". */
+function followsStroke(text: string, parts: Part[], at: number): boolean {
+    const [before, part] = [parts[at - 1], parts[at]];
+    if (before?.kind !== 'medicine' || part?.kind !== 'plain') return false;
+    return text.slice(before.start + before.text.length, part.start).trim() === '/';
+}
+
+/** Only blood pressure medicines are sold with HCT. Beside another, it may be a slip for HCl. */
+function isStrayHct(part: Part, found: Entry[]): boolean {
+    return (
+        /^hct$/i.test(part.text) &&
+        found.some(({ classes }) => !classes.includes('antihypertensive'))
+    );
+}
+
+/** Two strengths mean two ingredients, except in a mixed insulin. */
+function spareStrengths(text: string, found: Entry[]): string[] {
+    const [strengths] = SEVERAL_STRENGTHS.exec(text) ?? [];
+    if (!strengths || FRACTION.test(strengths)) return [];
+    if (found.some(({ classes }) => classes.includes('insulins'))) return [];
+    const ingredients = distinct(found.flatMap((entry) => entry.ingredients));
+    return strengths.split('/').length > ingredients.length ? [strengths] : [];
+}
+
+/** Whatever in a name could stand for an ingredient other than those found, as it was typed. */
+export function unexplainedWords(text: string, parts: Part[], found: Entry[]): string[] {
+    const unexplained = parts.filter((part, at) => {
+        if (part.kind === 'unknown' || part.kind === 'misleading') return true;
+        if (part.kind === 'joiner') return isBrokenPromise(parts, at);
+        return isStrayHct(part, found) || followsStroke(text, parts, at);
+    });
+    return distinct([...unexplained.map((part) => part.text), ...spareStrengths(text, found)]);
+}

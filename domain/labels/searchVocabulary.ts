@@ -1,0 +1,58 @@
+import type { Lexicon } from './names/lexicon';
+import { partsOf } from './names/parts';
+import type { ReadName } from './names/readName';
+import { LONGEST_QUERY } from './query';
+import { indexNames, type LabelMatch, onePerLabel } from './search';
+import type { Entry } from './vocabulary';
+import { phraseOf } from './words';
+
+function namesOf({ names, brands, sharedNames = [] }: Entry): string[] {
+    return [...names, ...brands, ...sharedNames];
+}
+
+/** The common medicines are those with a leaflet and many brands. */
+const fameOf = (entry: Entry): number => namesOf(entry).length + (entry.leaflet ? 100 : 0);
+
+/** A text without its salts, forms, makers and other words that tell no medicine from another. */
+export function tellingWords(text: string, lexicon: Lexicon): string {
+    return partsOf(text.slice(0, LONGEST_QUERY), lexicon)
+        .filter(({ kind }) => kind === 'medicine' || kind === 'unknown' || kind === 'misleading')
+        .map((part) => part.text)
+        .join(' ');
+}
+
+export function createVocabularySearch(
+    entries: Entry[],
+    lexicon: Lexicon,
+    read: ReadName,
+): (typed: string) => LabelMatch<Entry>[] {
+    const index = indexNames(
+        [...entries].sort((one, other) => fameOf(other) - fameOf(one)),
+        namesOf,
+    );
+
+    /** The one medicine that a text names, under the name that was typed for it. */
+    function named(typed: string): LabelMatch<Entry>[] {
+        const { found, unknownWords, couldBe } = read(typed);
+        const [label] = found;
+        if (!label || found.length > 1 || couldBe.length || !entries.includes(label)) return [];
+        const phrase = ` ${phraseOf(typed)} `;
+        const [name = label.title] = [label.title, ...namesOf(label)]
+            .filter((one) => phrase.includes(` ${phraseOf(one)} `))
+            .sort((one, other) => other.length - one.length);
+        return [{ label, name, near: unknownWords.length > 0 }];
+    }
+
+    return (text) => {
+        const typed = text.slice(0, LONGEST_QUERY);
+        const own = named(typed);
+        const sure = [...own.filter(({ near }) => !near), ...index.beginning(typed)];
+        if (sure.length) return onePerLabel(sure);
+
+        // Someone who typed "Ramipril comp" must not be led to tap plain ramipril.
+        const isCombined = partsOf(typed, lexicon).some(({ kind }) => kind === 'joiner');
+        return onePerLabel([...index.alike(tellingWords(typed, lexicon)), ...own]).filter(
+            ({ label }) => !isCombined || label.ingredients.length > 1,
+        );
+    };
+}
