@@ -31,6 +31,8 @@ const MEMBERS = {
 export type MedicineGroup = keyof typeof MEMBERS;
 
 export function groupsOf(ingredientsAndClasses: string[]): MedicineGroup[] {
+    // A headache powder holds aspirin, but to stop it puts no stent at risk.
+    if (ingredientsAndClasses.includes('pain-strength-aspirin')) return [];
     return (Object.keys(MEMBERS) as MedicineGroup[]).filter((group) =>
         MEMBERS[group].some((member) => ingredientsAndClasses.includes(member)),
     );
