@@ -1,7 +1,10 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
 
+import { openCatalogue } from 'domain/labels/catalogue';
+import { checkMedicines } from 'domain/labels/checkMedicines';
 import { findInteractions } from 'domain/labels/interactions';
 import { newPatient, type TestAccount } from 'test/support/accounts';
 import { importFiles, inFolder, jpegLike, section, splXml } from 'test/support/labelFiles';
@@ -10,6 +13,8 @@ import { startTestServer, type TestServer } from 'test/support/server';
 import { checkOnServer } from '../checkOnServer';
 import { importPhotos } from '../import/importPhotos';
 import { importSpl } from '../import/importSpl';
+import { pictureFile } from '../pictureFile';
+import { storePicture } from '../pictures';
 
 let server: TestServer;
 let patient: TestAccount;
@@ -30,6 +35,28 @@ describe('with no set-up', () => {
         const [[spray], [viagra]] = [await search('GTN'), await search('viagra')];
         expect(spray).toEqual(await label('nitroglycerin'));
         expect(findInteractions([spray, viagra])).toMatchObject([{ level: 'avoid' }]);
+    });
+
+    test('a known medicine without a leaflet brings no lookalike', async () => {
+        for (const typed of ['Norvir', 'folic acid']) expect(await search(typed)).toEqual([]);
+        expect(await search('Ozempic')).toMatchObject([{ labelSetId: 'semaglutide' }]);
+    });
+
+    test('a device’s catalogue is under 100 kB compressed, and checks as the server does', async () => {
+        const { data } = await patient.api.get('labels/catalogue?shape=vocabulary');
+        expect(gzipSync(JSON.stringify(data)).length).toBeLessThan(100_000);
+        const medicines = ['Lotrel', 'Entresto', 'Ibuprofeno Cinfa', 'Ramipril comp', 'Cartia'].map(
+            (name) => ({ id: name, name }),
+        );
+        expect(checkMedicines(medicines, openCatalogue(data))).toEqual(
+            await checkOnServer(server.database, medicines),
+        );
+    });
+
+    test('the catalogue’s labels can be checked against each other', async () => {
+        const { labels } = (await patient.api.get('labels/catalogue')).data;
+        const pair = labels.filter(({ title }) => ['Captopril', 'Losartan'].includes(title));
+        expect(findInteractions(pair)).toMatchObject([{ level: 'avoid' }]);
     });
 
     test('a picture needs a sign-in', async () => {
@@ -163,6 +190,26 @@ describe('importing photos', () => {
         ]);
         expect(await captions('omeprazole')).toEqual([]);
         expect(await captions('potassium-chloride')).toEqual([]);
+    });
+
+    test('a photo filed before the vocabulary knew its ingredient is still shown', async () => {
+        const setId = randomUUID();
+        const photo = {
+            subject: 'alendronic acid',
+            kind: 'pill',
+            caption: '70 mg tablet',
+        } as const;
+        await storePicture(server.database, pictureFile(jpegLike('old'), 'jpg'), photo);
+        await documents({
+            'l.xml': splXml({
+                setId,
+                name: 'BONES',
+                substance: 'ALENDRONATE SODIUM',
+                base: 'ALENDRONIC ACID',
+            }),
+        });
+        expect((await label(setId)).ingredients).toEqual(['alendronate']);
+        expect(await captions(setId)).toEqual(['70 mg tablet']);
     });
 
     test('an index saved from a spreadsheet reads the same', async () => {

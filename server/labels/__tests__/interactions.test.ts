@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { checkMedicines } from 'domain/labels/checkMedicines';
+import { checkMedicines, haveSameIngredients } from 'domain/labels/checkMedicines';
 import { findInteractions } from 'domain/labels/interactions';
 
 import { bundled } from '../bundled/bundled';
@@ -99,11 +99,11 @@ describe('medicines typed as free text', () => {
         ['Vitamin D3 with calcium', ['Vitamin D', 'Calcium carbonate']],
         ['st. john’s wort', ["St John's wort"]],
         ['Voltaren gel', ['Diclofenac gel']],
-        ['Penicillin V potassium', []],
+        ['Penicillin V potassium', ['Penicillin V']],
         ['asprin', []],
         ['tylenol 3', ['Acetaminophen/codeine']],
         ['Tylenol 325', ['Acetaminophen']],
-        ['5-ASA', []],
+        ['5-ASA', ['Mesalamine']],
         ['non-aspirin pain reliever', []],
         ['calcium channel blocker', []],
         ['Beechams Powders', []],
@@ -116,22 +116,22 @@ describe('medicines typed as free text', () => {
     });
 
     test('a combination that is known only in part can warn, but never reassures', () => {
-        expect(checkTyped('amlodipine/benazepril', 'Zocor').clashes).toMatchObject([
+        expect(checkTyped('amlodipine/exemplarine', 'Zocor').clashes).toMatchObject([
             { level: 'caution' },
         ]);
-        expect(checkTyped('amlodipine/benazepril', 'Entresto')).toMatchObject({
+        expect(checkTyped('amlodipine/exemplarine', 'Entresto')).toMatchObject({
             checkedAs: [],
             clashes: [],
         });
-        expect(checkTyped('Entresto 49/51 tablets', 'amlodipine/benazepril')).toEqual({
+        expect(checkTyped('Entresto 49/51 tablets', 'amlodipine/exemplarine')).toMatchObject({
             checkedAs: ['Sacubitril/valsartan'],
-            notCheckedWith: ['amlodipine/benazepril'],
+            notCheckedWith: ['amlodipine/exemplarine'],
             clashes: [],
         });
     });
 
     test('a brand with something added can warn, but is otherwise not checked', () => {
-        for (const name of ['Zyrtec-D', 'Co-Diovan', 'Micardis Plus', 'Tylenol PM']) {
+        for (const name of ['Xyzal-D', 'Co-Tritace', 'Edarbi Plus', 'Tylenol Sinus']) {
             expect(checkTyped(name, 'Concor')).toMatchObject({ checkedAs: [], clashes: [] });
         }
         expect(checkTyped('Advil Cold & Sinus', 'Eliquis').clashes).toMatchObject([
@@ -153,4 +153,23 @@ describe('medicines typed as free text', () => {
             { level: 'avoid' },
         ]);
     });
+});
+
+const named = (name: string) => ({ id: name, name });
+
+test('equal clashes come in one order, however the medicines were read', () => {
+    const medicines = ['Ramipril', 'Tritace', 'Altace'].map(named);
+    for (const read of [medicines, [...medicines].reverse()]) {
+        const { clashes } = checkMedicines(read, bundled).get('Ramipril');
+        expect(clashes.map(({ other }) => other.name)).toEqual(['Altace', 'Tritace']);
+    }
+});
+
+test.each([
+    ['Tritace', true],
+    ['Warfarin', false],
+    ['Ramipril and warfarin', false],
+    ['Heart pill', undefined],
+])('whether %s has the ingredients of ramipril is %s', (name, answer) => {
+    expect(haveSameIngredients(named('Ramipril'), named(name), bundled)).toBe(answer);
 });

@@ -46,7 +46,10 @@ function officialLabels() {
             passages: [...sections.interactions, ...sections.precautions],
         }));
     return [...fromJson, ...fromSpl].flatMap((official) =>
-        bundled.recognise(official.name).map((label) => ({ ...official, label })),
+        bundled
+            .read(official.name)
+            .found.flatMap(({ labelSetId }) => bundled.find(labelSetId) ?? [])
+            .map((label) => ({ ...official, label })),
     );
 }
 

@@ -22,28 +22,53 @@ test.each([
     ['eloquis', 'apixaban', true],
     ['metropolol', 'metoprolol', true],
     ['st johns wart', 'st-johns-wort', true],
-    ['Aleve-D', 'naproxen', true],
-    ['vitamin d tablets', 'vitamin-d', true],
-    ['ibuprofeno', 'ibuprofen', true],
+    ['Aleve-Q', 'naproxen', true],
+    ['vitamin d tablets', 'vitamin-d', false],
+    ['ibuprofeno', 'ibuprofen', false],
     ['clopidgorel', 'clopidogrel', true],
     ['atorba', 'atorvastatin', true],
-    ['GTN spray', 'nitroglycerin', true],
-    ['losartan potassium', 'losartan', true],
+    ['GTN spray', 'nitroglycerin', false],
+    ['losartan potassium', 'losartan', false],
+    ['Ácido acetilsalicílico', 'aspirin', false],
+    ['Lisnopril', 'lisinopril', true],
+    ['sildenfil tablets', 'sildenafil', true],
 ])('"%s" finds %s first', (typed, labelSetId, near) => {
     const [first] = bundled.search(typed);
     expect([first?.label.labelSetId, first?.near]).toEqual([labelSetId, near]);
 });
 
-test.each(['', '   ', '75', '%_\\', 'zzzzqqq'])('"%s" finds nothing', (typed) => {
-    expect(bundled.search(typed)).toEqual([]);
-});
-
-test.each(['felodipine', 'Clonazepam', 'digitoxin', 'nadolol', 'Prograf', 'Calpol'])(
-    '%s is not taken for a slip of another medicine',
+test.each(['', '   ', '75', '%_\\', 'zzzzqqq', 'Herbal sleep tea', 'malic acid', 'heart pill'])(
+    '"%s" finds nothing',
     (typed) => {
         expect(bundled.search(typed)).toEqual([]);
     },
 );
+
+test.each([
+    'felodipine',
+    'Clonazepam',
+    'digitoxin',
+    'nadolol',
+    'Prograf',
+    'Calpol',
+    'Norvir',
+    'folic acid',
+])('%s is not taken for a slip of another medicine', (typed) => {
+    const names = bundled.search(typed).map(({ name, near }) => [name.toLowerCase(), near]);
+    expect(names[0]).toEqual([typed.toLowerCase(), false]);
+    for (const [name] of names) expect(name).toContain(typed.toLowerCase());
+});
+
+const titles = (typed: string) => bundled.search(typed).map(({ label }) => label.title);
+
+test('a name with several meanings offers each of them', () => {
+    expect(titles('Cartia').sort()).toEqual(['Aspirin', 'Diltiazem']);
+});
+
+test('a name that promises a second ingredient offers only combinations', () => {
+    expect(titles('Ramipril comp')).toContain('Ramipril/hydrochlorothiazide');
+    expect(titles('Ramipril comp')).not.toContain('Ramipril');
+});
 
 test('a slip offers the generic name before a brand that is spelled much like it', () => {
     expect(bundled.search('asprin')[0].name).toBe('Aspirin');

@@ -147,5 +147,5 @@ test('a calm rule gives way to the text only where an ingredient is not bundled'
             labelOf({ substance: base, base, sections }),
             bundled.find('bisoprolol'),
         ])[0].level;
-    expect([levelOf('AMLODIPINE'), levelOf('FELODIPINE')]).toEqual(['expected', 'mentioned']);
+    expect([levelOf('AMLODIPINE'), levelOf('CILNIDIPINE')]).toEqual(['expected', 'mentioned']);
 });
