@@ -42,7 +42,11 @@ const FAMILIES = [
     family('calcium (channel|blocker|antagonist)|ccb', 'calcium-blocker'),
     family('e?statin', 'statin'),
     family('fibrat', 'fibrate'),
-    family('nsaid|nsar|aine|anti ?inflamm?ator(y|i)', 'nsaid aspirin', 'metamizole diclofenac'),
+    family(
+        'nsaid|nsar|aine|anti ?inflamm?ator(y|i)',
+        'nsaid topical-nsaid aspirin',
+        'metamizole salicylate',
+    ),
     family('salic[yi]lat', 'aspirin salicylate'),
     family('thienopyridin', 'clopidogrel prasugrel ticlopidine'),
     family('heparin', 'heparins'),

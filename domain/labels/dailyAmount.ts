@@ -22,11 +22,11 @@ const PER_VOLUME = /\/\s*(\d*)\s*ml\b/i;
 function mgInStrength(text: string, ingredient: string, found: MedicineFacts[]): number {
     const [only, ...others] = found;
     if (!only || others.length) return NaN;
+    const typed = text.replace(PER_VOLUME, '').replace(/\s*mg\s*\/\s*/gi, '/');
     const isCombined = only.ingredients.length > 1;
-    const strength = isCombined ? (typedStrength(text, only.strengths) ?? '') : text;
-    const all = strengthsIn(strength.replace(PER_VOLUME, ''));
-    const [stated] = all.filter(({ unit }) => unit).concat(all.length === 1 ? all : []);
-    if (stated?.amounts.length !== only.ingredients.length) return NaN;
+    const all = strengthsIn(isCombined ? (typedStrength(typed, only.strengths) ?? '') : typed);
+    const [stated, ...rivals] = all.length > 1 ? all.filter(({ unit }) => unit) : all;
+    if (rivals.length || stated?.amounts.length !== only.ingredients.length) return NaN;
     const amount = stated.amounts[only.ingredients.indexOf(ingredient)] ?? NaN;
     return amount * milligramsIn(stated.unit ?? 'mg');
 }

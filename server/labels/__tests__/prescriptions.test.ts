@@ -1,3 +1,4 @@
+import { checkMedicines } from 'domain/labels/checkMedicines';
 import { findInteractions } from 'domain/labels/interactions';
 
 import { bundled } from '../bundled/bundled';
@@ -95,4 +96,14 @@ test('ordinary prescriptions give only the cautions that need a test, a limit or
         'aspirin nicorandil',
         'rosuvastatin ticagrelor',
     ]);
+});
+
+test('no medicine of an ordinary prescription warns by itself, or is less than wholly checked', () => {
+    for (const ids of PRESCRIPTIONS) {
+        const medicines = ids.map((id) => ({ id, name: bundled.find(id).title }));
+        for (const check of checkMedicines(medicines, bundled).values()) {
+            expect(check).toMatchObject({ understood: 'whole', warnings: [] });
+            expect(check.clashes.map(({ level }) => level)).not.toContain('avoid');
+        }
+    }
 });
