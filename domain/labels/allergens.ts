@@ -1,4 +1,5 @@
 import type { DescribedMedicine, Identify } from './identify';
+import { subjectsOf } from './vocabulary';
 import { phraseOf } from './words';
 
 /**
@@ -63,17 +64,12 @@ const FAMILIES = [
     family('(cortico)?steroid|corticoid|[ck]ortison', 'corticosteroid'),
 ];
 
-function subjectsOf(medicine: DescribedMedicine, identify: Identify): string[] {
-    const { ingredients, classes } = identify(medicine);
-    return [...ingredients, ...classes];
-}
-
 function familiesOf(allergen: string, identify: Identify): Family[] {
-    const subjects = subjectsOf({ name: allergen }, identify);
-    return FAMILIES.filter(
-        ({ called, members }) =>
-            called.test(phraseOf(allergen)) || members.some((one) => subjects.includes(one)),
+    const named = FAMILIES.filter(({ called }) => called.test(phraseOf(allergen)));
+    const nearest = subjectsOf(identify({ name: allergen })).flatMap(
+        (subject) => FAMILIES.find(({ members }) => members.includes(subject)) ?? [],
     );
+    return [...named, ...nearest];
 }
 
 /** False for "latex" or a misspelling, which can be compared with a medicine's name only. */
@@ -88,7 +84,7 @@ export function matchAllergy(
     medicine: DescribedMedicine,
     identify: Identify,
 ): AllergyMatch | null {
-    const subjects = subjectsOf(medicine, identify);
+    const subjects = subjectsOf(identify(medicine));
     const holdsAny = (wanted: string[]): boolean => wanted.some((one) => subjects.includes(one));
     const phrase = phraseOf(allergen);
     const isNamed = phrase !== '' && ` ${phraseOf(medicine.name)} `.includes(` ${phrase} `);

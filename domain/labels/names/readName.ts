@@ -84,18 +84,20 @@ function commonGround(title: string, entries: Entry[]): Entry[] {
 }
 
 export function createNameReader({ entries, stems }: Vocabulary, lexicon: Lexicon): ReadName {
-    const byForm = entries.filter(({ onlyAs }) => onlyAs);
+    const alike = new Map<string, Entry[]>();
+    const keyOf = ({ ingredients }: Entry): string => ingredients.join();
+    for (const entry of entries)
+        alike.set(keyOf(entry), [...(alike.get(keyOf(entry)) ?? []), entry]);
 
     /** With "tablets" anywhere in a name, "gel" or "eye" beside it makes nothing milder. */
     function inForm(entry: Entry, named: string[], stored: string): Entry {
-        const forms = named.includes('tablet') ? ['tablet'] : [...named];
-        if (named.includes('sublingual')) forms.unshift('sublingual');
-        if (!forms.length && !entry.onlyAs) forms.push(stored);
-        const isIt = (other: Entry): boolean =>
-            forms.some((form) => other.onlyAs?.includes(form)) &&
-            holds(entry, other) &&
-            holds(other, entry);
-        return byForm.find(isIt) ?? entry;
+        const all = alike.get(keyOf(entry)) ?? [];
+        const madeAs = (forms: string[]): Entry | undefined =>
+            all.find(({ onlyAs }) => forms.some((form) => onlyAs?.includes(form)));
+        if (named.includes('tablet') && !named.includes('sublingual')) {
+            return madeAs(['tablet']) ?? all.find(({ onlyAs }) => !onlyAs) ?? entry;
+        }
+        return madeAs(named.length || entry.onlyAs ? named : [stored]) ?? entry;
     }
 
     return (text, form = '') => {

@@ -8,7 +8,7 @@ const LEVELLINGS: [RegExp, string][] = [
     [/[ao]e/g, 'e'],
     [/^es(?=[cpt])/, 's'],
     [/m(?=[bfp])/g, 'n'],
-    [/(.)\1/g, '$1'],
+    [/([^aeiou])\1/g, '$1'],
     [/(um|[aeo])$/, ''],
 ];
 

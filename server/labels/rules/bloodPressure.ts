@@ -49,6 +49,11 @@ export const bloodPressureRules: Rule[] = [
         ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor'],
         'Levels in the blood rise, so blood pressure or the pulse can fall too far.',
     ),
+    caution(
+        ['vericiguat'],
+        ['nitrate'],
+        'Both widen blood vessels, so blood pressure can fall too far. Sit down to use a nitrate under the tongue.',
+    ),
     caution(['dihydropyridine'], ['dihydropyridine'], SAME_KIND),
     caution(['long-acting-nitrate'], ['long-acting-nitrate'], SAME_KIND),
     caution(['alpha-blocker'], ['alpha-blocker'], 'Together they can make you faint on standing.'),

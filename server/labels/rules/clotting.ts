@@ -184,6 +184,7 @@ export const clottingRules: Rule[] = [
             'fluvastatin',
             'lovastatin',
             'propafenone',
+            'mexiletine',
             'quinidine',
             'quinine',
             'cimetidine',

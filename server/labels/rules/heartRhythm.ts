@@ -199,7 +199,7 @@ export const heartRhythmRules: Rule[] = [
     ),
     expected(
         ['cardiac-glycoside'],
-        ['ace-inhibitor', 'arb', 'amlodipine'],
+        ['ace-inhibitor', 'arb', 'dihydropyridine'],
         'Your pulse and kidneys are checked now and then, since digoxin builds up when the kidneys slow down.',
     ),
 ];

@@ -126,6 +126,11 @@ export const kidneyRules: Rule[] = [
         'Sodium can fall too low, above all in older people. Report confusion or unsteadiness.',
     ),
     caution(
+        ['spironolactone'],
+        ['cholestyramine'],
+        'Potassium and acid can build up in the blood. Keep every blood test.',
+    ),
+    caution(
         ['eplerenone'],
         ['amiodarone'],
         'The level of eplerenone rises, and potassium with it, so the prescriber may limit it. Keep every blood test.',

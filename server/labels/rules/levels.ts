@@ -194,6 +194,7 @@ export const levelRules: Rule[] = [
             'amiodarone',
             'loop-diuretic',
             'thiazide',
+            'naproxen',
             'thyroid-hormone',
         ],
         'One binds the other in the gut, so that less is taken up. Ask a pharmacist how far apart to take them.',

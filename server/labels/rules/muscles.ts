@@ -74,7 +74,7 @@ export const muscleRules: Rule[] = [
     ),
     caution(
         ['colchicine'],
-        ['digoxin'],
+        ['cardiac-glycoside'],
         'Muscle damage has been reported with these together. Report muscle pain, weakness or dark urine.',
     ),
     caution(['ezetimibe'], ['fibrate'], 'Together they make gallstones more likely.'),
