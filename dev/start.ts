@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
+import { MINUTE } from 'domain/time/units';
 import { createInvite } from 'server/account/invites';
 import { MODULES } from 'server/modules';
 import { buildServer } from 'server/buildServer';
@@ -11,7 +12,13 @@ import type { Mailer } from 'server/mailer';
 import { runProgram } from 'server/runProgram';
 
 import { databaseUrl, ensureDatabase } from './postgres';
-import { loadSampleClinic, NURSE, PATIENTS, SAMPLE_PASSWORD } from './sample/clinic';
+import {
+    loadSampleClinic,
+    NURSE,
+    PATIENTS,
+    SAMPLE_PASSWORD,
+    takeSampleDoses,
+} from './sample/clinic';
 
 const DATABASE = 'mendbeat_dev';
 
@@ -34,6 +41,8 @@ runProgram(async () => {
     };
     await migrateDatabase(context.database);
     await loadSampleClinic(context, Intl.DateTimeFormat().resolvedOptions().timeZone);
+    await takeSampleDoses(context);
+    setInterval(() => void takeSampleDoses(context).catch(console.error), 20 * MINUTE);
 
     const settings = {
         publicUrl,

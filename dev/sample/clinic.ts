@@ -1,20 +1,32 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 
+import { confirm } from 'domain/agenda/commands';
 import { put } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
 import { HOUR, MINUTE } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 import { hashPassword } from 'server/account/secrets';
 import { createUser, findUser } from 'server/account/users';
+import { openOccurrences } from 'server/agenda/tables';
 import { grantAccess } from 'server/care-links/consent';
 import type { DataContext } from 'server/context';
+import { checkBeforeReading } from 'server/patients/checkByClock';
 import { setReviewed } from 'server/patients/review';
 import { withFolder } from 'server/records/folder';
 import { storeChanges } from 'server/records/storeRows';
 import { folders } from 'server/records/tables';
 
+import { seededRandom } from '../seededRandom';
 import { storeHistory } from './history';
-import { addedIbuprofen, type Scenario, question, urgentPressure } from './scenarios';
+import {
+    addedIbuprofen,
+    highPotassium,
+    question,
+    ranOutOfTicagrelor,
+    type Scenario,
+    secondSpray,
+    urgentPressure,
+} from './scenarios';
 import { sampleChange } from './samplePatient';
 
 export const SAMPLE_PASSWORD = 'sample-clinic';
@@ -38,6 +50,9 @@ const STORIES: Story[] = [
     { letter: 'D', birthYear: 1952, days: 38, syncedAgo: 50 * MINUTE, scenario: addedIbuprofen },
     { letter: 'E', birthYear: 1944, days: 59, syncedAgo: 2 * HOUR },
     { letter: 'F', birthYear: 1967, days: 26, syncedAgo: 3 * HOUR },
+    { letter: 'G', birthYear: 1950, days: 21, syncedAgo: HOUR, scenario: ranOutOfTicagrelor },
+    { letter: 'H', birthYear: 1958, days: 8, syncedAgo: 12 * MINUTE, scenario: secondSpray },
+    { letter: 'I', birthYear: 1946, days: 31, syncedAgo: 90 * MINUTE, scenario: highPotassium },
 ];
 
 export const PATIENTS = STORIES.map(({ letter, ...story }, place) => ({
@@ -83,20 +98,53 @@ async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): P
     const who = { patientId, professionalId, zone, days: person.days };
     const history = await storeHistory(context, who);
     const lastWritten = Math.max(...history.map(({ record }) => Date.parse(record.updatedAt)));
+    await context.database
+        .update(folders)
+        .set({ lastSyncAt: new Date(Math.max(+at, lastWritten)), pulledUntil: folders.stamp })
+        .where(eq(folders.patientId, patientId));
+    await checkBeforeReading(context, [patientId]);
 
     await withFolder(context, patientId, async (folder) => {
         await setReviewed(folder, professionalId, true);
-
-        const scenario = person.scenario?.(who, at).map((write) => sampleChange(who, write, at));
-        await storeChanges(folder, scenario ?? []);
-        await folder.database
-            .update(folders)
-            .set({ lastSyncAt: new Date(Math.max(+at, lastWritten)), pulledUntil: folder.stamp })
-            .where(eq(folders.patientId, patientId));
+        const { now } = folder;
+        const patient = { ...who, now, today: localDate(now, zone), random: seededRandom(1) };
+        const news = person.scenario?.(patient, at) ?? [];
+        await storeChanges(
+            folder,
+            news.map((write) => sampleChange(who, write, at)),
+        );
     });
 }
 
-/** Fills a new database with a nurse and six patients. One that has them is left as it is. */
+/**
+ * Does what the sample patients' phones would: takes the doses that are due, and syncs. Otherwise
+ * they would all be flagged within hours. The first patient's doses are left for whoever signs in.
+ */
+export async function takeSampleDoses(context: DataContext): Promise<void> {
+    for (const { email } of PATIENTS.slice(1).filter(({ silent }) => !silent)) {
+        const user = await findUser(context.database, email);
+        if (!user) continue;
+        await withFolder(context, user.id, async (folder) => {
+            const { database, patientId, now } = folder;
+            const due = await database
+                .select()
+                .from(openOccurrences)
+                .where(
+                    and(eq(openOccurrences.patientId, patientId), lte(openOccurrences.dueAt, now)),
+                );
+            const taken = due
+                .filter(({ body }) => body.type === 'dose')
+                .map(({ body, dueAt }) => sampleChange(folder, confirm(body, dueAt), dueAt));
+            await storeChanges(folder, taken);
+            await database
+                .update(folders)
+                .set({ lastSyncAt: now })
+                .where(eq(folders.patientId, patientId));
+        });
+    }
+}
+
+/** Fills a new database with a nurse and nine patients. One that has them is left as it is. */
 export async function loadSampleClinic(context: DataContext, zone: string): Promise<void> {
     const { database, clock } = context;
     if (await findUser(database, NURSE.email)) return;

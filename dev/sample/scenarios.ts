@@ -1,17 +1,20 @@
-import { unsavedPlan } from 'domain/medicines/plan';
+import { recordUse } from 'domain/agenda/asNeeded';
+import { skip } from 'domain/agenda/commands';
+import { plannedOccurrences } from 'domain/agenda/expand';
+import { currentRegimen, type MedicinePlan, unsavedPlan } from 'domain/medicines/plan';
 import type { Dosing } from 'domain/medicines/regimen';
 import { revise } from 'domain/medicines/revise';
 import { derivedId } from 'domain/records/derivedId';
 import { put, type Write } from 'domain/records/writes';
+import { addDays } from 'domain/time/calendar';
+import { MINUTE } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
 
-import type { SamplePatient } from './samplePatient';
+import { samplePlans } from './medicines';
+import { sampleId, type SamplePatient } from './samplePatient';
 
 /** Something that a patient has just done, and that their nurse has yet to look at. */
-export type Scenario = (
-    who: Pick<SamplePatient, 'patientId' | 'professionalId' | 'zone'>,
-    at: Date,
-) => Write[];
+export type Scenario = (patient: SamplePatient, at: Date) => Write[];
 
 export const urgentPressure: Scenario = ({ patientId }, at) => [
     put('measurements', derivedId(patientId, 'urgent pressure'), {
@@ -46,3 +49,37 @@ export const addedIbuprofen: Scenario = ({ patientId, zone }, at) => {
         revise(unsavedPlan(id, at), { dosing, zone, startDate: localDate(at, zone) }, at).write,
     ];
 };
+
+const plansNamed = (patient: SamplePatient, name: string): MedicinePlan[] =>
+    samplePlans(patient).filter(({ medicine }) => medicine.name === name);
+
+export const ranOutOfTicagrelor: Scenario = (patient, at) => {
+    const { zone, today } = patient;
+    const plan = { medicines: plansNamed(patient, 'Ticagrelor'), tasks: [], zone };
+    return plannedOccurrences(plan, addDays(today, -2), today)
+        .filter(({ dueAt }) => new Date(dueAt) <= at)
+        .slice(-2)
+        .map((dose) => skip(dose, 'ran-out'));
+};
+
+export const secondSpray: Scenario = (patient, at) =>
+    plansNamed(patient, 'Nitroglycerin').flatMap((plan) =>
+        [6, 0].map((minutesAgo) => {
+            const [id, time] = [sampleId(patient, 'spray', minutesAgo), +at - minutesAgo * MINUTE];
+            return recordUse(
+                id,
+                plan.medicine,
+                currentRegimen(plan, at).dosing,
+                new Date(time),
+                patient.zone,
+            );
+        }),
+    );
+
+export const highPotassium: Scenario = (patient, at) => [
+    put('measurements', sampleId(patient, 'potassium'), {
+        kind: 'lab',
+        values: { test: 'Potassium', value: 5.7, unit: 'mmol/L' },
+        takenAt: at.toISOString(),
+    }),
+];

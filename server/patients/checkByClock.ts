@@ -14,14 +14,11 @@ const DUE = `
         LATERAL (SELECT EXISTS (${NEWLY_MISSED('$1')}) AS has_missed) AS news
     WHERE care_team <> '{}' AND ($2::uuid[] IS NULL OR patient_id = ANY ($2))
         AND (has_missed OR coalesce(checked_at, '-infinity') <= $1::timestamptz - interval '1 day')
-    ORDER BY has_missed DESC LIMIT $3`;
+    ORDER BY has_missed DESC`;
 
 const NOTE_CHECK = `
     INSERT INTO alert_checks SELECT patient_id, $2, last_sync_at FROM folders WHERE patient_id = $1
     ON CONFLICT (patient_id) DO UPDATE SET checked_at = $2, synced_at = excluded.synced_at`;
-
-/** Someone is waiting for the answer. The job checks the rest, and the socket tells of them. */
-const MOST_FOR_A_READER = 25;
 
 async function check(folder: LockedFolder): Promise<void> {
     const { database, patientId, now } = folder;
@@ -32,9 +29,9 @@ async function check(folder: LockedFolder): Promise<void> {
 }
 
 /** Gives what failed, so that one patient's fault holds up nobody else. */
-async function checkDue(context: DataContext, among?: string[], most?: number): Promise<unknown[]> {
+async function checkDue(context: DataContext, among?: string[]): Promise<unknown[]> {
     const { database, clock } = context;
-    const { rows } = await database.$client.query<{ id: string }>(DUE, [clock.now(), among, most]);
+    const { rows } = await database.$client.query<{ id: string }>(DUE, [clock.now(), among]);
     const failures: unknown[] = [];
     for (const { id } of rows) {
         await withFolder(context, id, check).catch((error: unknown) => failures.push(error));
@@ -56,5 +53,5 @@ export async function checkBeforeReading(
     // This finds work only when the clock has overtaken all that the agenda's job has generated.
     await extendOccurrences(context, AHEAD - DAY);
     // The job meets the same failures within a minute, and logs them.
-    await checkDue(context, patientIds, MOST_FOR_A_READER);
+    await checkDue(context, patientIds);
 }

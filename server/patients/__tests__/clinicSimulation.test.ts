@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
+import { sampleChange } from 'dev/sample/samplePatient';
 import { seededRandom } from 'dev/seededRandom';
 import { skip } from 'domain/agenda/commands';
 import { revise } from 'domain/medicines/revise';
 import { PHQ_9 } from 'domain/questionnaires/bundled/screeners';
 import { put } from 'domain/records/writes';
-import { bodyOf, newProfessional } from 'test/support/accounts';
-import { at, day, prescribe, tablets } from 'test/support/agenda';
+import { issueTokens } from 'server/account/signIns';
+import { createUser } from 'server/account/users';
+import { grantAccess } from 'server/care-links/consent';
+import { withFolder } from 'server/records/folder';
+import { storeChanges } from 'server/records/storeRows';
+import { apiOf, bodyOf, newProfessional } from 'test/support/accounts';
+import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 import { startTestServer } from 'test/support/server';
 
-import { linkedPatient } from './linkedPatient';
-import {
-    dosesFor,
-    made,
-    MEDICINES,
-    prescribeAll,
-    reading,
-    send,
-    taking,
-    use,
-    WHEN_NEEDED,
-} from './recovery';
+import { dosesFor, made, MEDICINES, reading, send, taking, use, WHEN_NEEDED } from './recovery';
 
 const [PATIENTS, DAYS, FORGOTTEN] = [150, 84, 0.05];
 
@@ -145,22 +140,56 @@ async function aFewAtATime(items, work) {
     return results;
 }
 
-function sync(person) {
+/** Without a password, since hashing 150 of them would take longer than all the rest. */
+async function enrol(nurse) {
+    const now = server.clock.now();
+    const person = {
+        role: 'patient',
+        email: `${randomUUID()}@example.org`,
+        displayName: '',
+        passwordHash: '',
+    };
+    const user = await createUser(server.database, person, now);
+    const profile = put('profiles', user.id, {
+        birthYear: 1955,
+        eventDate: day(-3),
+        timeZone: MADRID,
+    });
+    const prescribed = [...Object.values(MEDICINES), SILDENAFIL].flatMap(({ writes }) => writes);
+    await withFolder(server, user.id, async (folder) => {
+        await grantAccess(folder, nurse.user.id);
+        await storeChanges(folder, [
+            sampleChange(folder, profile, now),
+            ...[...prescribed, ASSIGNMENT].map((write) =>
+                sampleChange(folder, write, now, nurse.user.id),
+            ),
+        ]);
+    });
+    return user;
+}
+
+async function sync(person) {
+    const { user } = person;
     const now = server.clock.now();
     const due = person.unsent.filter(({ time }) => time <= now);
     person.unsent = person.unsent.filter(({ time }) => time > now);
-    return send(person, due);
+    const api = apiOf(server, (await issueTokens(server, user)).accessToken);
+    await send({ patient: { user, api } }, due);
 }
 
 test('in a clinic of 150, each planted danger is raised at once, and ordinary recoveries stay quiet', async () => {
     server.clock.set(at('00:00'));
     const nurse = await newProfessional(server);
-    const people = await aFewAtATime([...Array(PATIENTS).keys()], async (place) => {
-        const linked = await linkedPatient(server, {}, nurse);
-        await prescribeAll(linked);
-        if (DANGERS[place]) await linked.prescribe({ writes: [ASSIGNMENT, ...SILDENAFIL.writes] });
-        return { ...linked, ...recovery(place + 1, DANGERS[place]) };
-    });
+    const people = await aFewAtATime([...Array(PATIENTS).keys()], async (place) => ({
+        user: await enrol(nurse),
+        ...recovery(place + 1, DANGERS[place]),
+    }));
+    const alertsOf = async ({ user }) =>
+        bodyOf(await nurse.api.get(`patients/${user.id}/overview`)).alerts;
+    async function reviewWarnings(person) {
+        const alerts = (await alertsOf(person)).filter(({ severity }) => severity === 'warning');
+        bodyOf(await nurse.api.post(`patients/${person.user.id}/reviews`, { alerts }));
+    }
     const ordinary = people.filter(({ danger }) => !danger);
     const sharesWarned = [];
 
@@ -170,7 +199,7 @@ test('in a clinic of 150, each planted danger is raised at once, and ordinary re
         if (person) {
             const { kind, severity } = person.danger;
             await sync(person);
-            const ofToday = (await person.alerts()).filter(
+            const ofToday = (await alertsOf(person)).filter(
                 (alert) => alert.at >= at('00:00', count).toISOString(),
             );
             expect(ofToday).toContainEqual(expect.objectContaining({ kind, severity }));
@@ -179,17 +208,14 @@ test('in a clinic of 150, each planted danger is raised at once, and ordinary re
 
         await aFewAtATime(people, sync);
         const { patients } = bodyOf(await nurse.api.get('patients'));
-        const waiting = ({ patient }) => patients.find(({ id }) => id === patient.user.id).waiting;
+        const waiting = ({ user }) => patients.find(({ id }) => id === user.id).waiting;
         expect(ordinary.map((one) => waiting(one).urgent > 0)).toEqual(
             ordinary.map((one) => one.hasMissedTwoBy(count)),
         );
 
         const warned = ordinary.filter((one) => waiting(one).warning > 0);
         if (ROUNDS.includes(count - 1)) sharesWarned.push(warned.length / ordinary.length);
-        if (!ROUNDS.includes(count + 1)) continue;
-        await aFewAtATime(warned, async (one) =>
-            one.review((await one.alerts()).filter(({ severity }) => severity === 'warning')),
-        );
+        if (ROUNDS.includes(count + 1)) await aFewAtATime(warned, reviewWarnings);
     }
 
     const typical = sharesWarned.sort()[Math.floor(sharesWarned.length / 2)];

@@ -6,6 +6,7 @@ import { LOOK_BACK } from 'domain/clinical/safety';
 import { currentRegimen, planOf } from 'domain/medicines/plan';
 import type { Assessment } from 'domain/patients/reconcile';
 import { detectMissedDoses } from 'domain/safety/missedDoses';
+import { DAY } from 'domain/time/units';
 import { AHEAD, FURTHEST_BACK } from 'server/agenda/generate';
 import { identifyOnServer } from 'server/labels/checkOnServer';
 import type { LockedFolder, StoredChange } from 'server/records/folder';
@@ -63,11 +64,11 @@ async function assessFrom(
 ): Promise<Omit<Assessment, 'topic'>> {
     const { database, patientId, now } = folder;
     const first = dateAt(Math.min(Math.max(Date.parse(from), +now - FURTHEST_BACK), +now));
-    const last = dateAt(+now + AHEAD);
+    const span = logSpan(first, dateAt(+now + AHEAD));
     const [[medicine], regimens, logEntries, [synced]] = await Promise.all([
         readRecords(folder, 'medicines', { ids: [medicineId] }),
         readRecords(folder, 'regimens', { groupKey: medicineId }),
-        readRecords(folder, 'occurrences', { ...logSpan(first, last), groupKey: medicineId }),
+        readRecords(folder, 'occurrences', { ...span, groupKey: medicineId }),
         database
             .select({ at: folders.lastSyncAt })
             .from(folders)
@@ -79,6 +80,8 @@ async function assessFrom(
     const { dosing, zone } = currentRegimen(plan, now);
     const identify = await identifyOnServer(database, [medicine]);
     const { groups } = identify({ ...medicine, form: dosing.form });
+    // A dose can be skipped ahead of its time.
+    const last = dateAt(Math.max(+now, Date.parse(logEntries.at(-1)?.dueAt ?? first)) + DAY);
     const doses = occurrencesOf({ medicines: [plan], tasks: [], zone }, logEntries, first, last);
     return {
         detections: detectMissedDoses(doses, { groups, now, lastSyncAt: synced?.at ?? null }),
