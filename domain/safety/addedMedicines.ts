@@ -3,6 +3,7 @@ import type { AllergyRecord } from 'domain/allergies/records';
 import { UNSEEN_FOR } from 'domain/clinical/safety';
 import type { MedicineCheck } from 'domain/labels/checkMedicines';
 import type { Identify, MedicineIdentity } from 'domain/labels/identify';
+import type { OwnWarning } from 'domain/labels/vocabulary';
 import { changeKind } from 'domain/medicines/changes';
 import { currentState, type MedicinePlan, type Period } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
@@ -23,6 +24,10 @@ export interface AddedMedicineFinding {
     allergies?: string[];
     /** How much of its name could be checked. */
     understood?: MedicineIdentity['understood'];
+    /** The words of its name that could not be, as they were typed. */
+    unknownWords?: string[];
+    /** What speaks against it whatever else is taken. */
+    warnings?: OwnWarning['kind'][];
 }
 
 /** What a patient takes, and must not take. */
@@ -57,8 +62,9 @@ function listJoined(added: MedicinePlan, at: string, plans: MedicinePlan[]): Med
                 timeBetween(at, from) < UNSEEN_FOR &&
                 isListedAt(added, from),
         );
-        const moment = crossed?.change.from ?? at;
-        return isListedAt(plan, moment) ? asOf(plan, moment) : [];
+        // One that has just been stopped still counts where a gap is needed.
+        const then = asOf(plan, crossed?.change.from ?? at);
+        return then.periods.length ? then : [];
     });
 }
 
@@ -69,19 +75,22 @@ function detectAddition(
 ): Detection<AddedMedicineFinding> {
     const medicine = { ...plan.medicine, form: regimen.dosing.form };
     const checked = check(listJoined(plan, change.from, plans), new Date(change.from));
-    const clashes =
-        checked.get(medicine.id)?.clashes.filter(({ level }) => level !== 'expected') ?? [];
+    const { clashes: all = [], warnings = [], unknownWords } = checked.get(medicine.id) ?? {};
+    const clashes = all.filter(({ level }) => level !== 'expected');
+    const concerns = [...clashes, ...warnings];
     const toAvoid = clashes.filter(({ level }) => level === 'avoid');
     const conflicts = findAllergyConflicts(medicine, allergies, identify);
     const namesIn = (some: typeof clashes): string[] => [
         ...new Set(some.map(({ other }) => other.name)),
     ];
 
-    const isUrgent = toAvoid.length > 0 || conflicts.some(({ match }) => match !== 'related');
+    const isUrgent =
+        concerns.some(({ level }) => level === 'avoid') ||
+        conflicts.some(({ match }) => match !== 'related');
     const key = `${change.id}/medicine-added`;
     return {
         key,
-        severity: isUrgent ? 'urgent' : clashes.length || conflicts.length ? 'warning' : 'notice',
+        severity: isUrgent ? 'urgent' : concerns.length || conflicts.length ? 'warning' : 'notice',
         at: change.from,
         recordId: medicine.id,
         evidence: isUrgent
@@ -99,6 +108,8 @@ function detectAddition(
             avoidWith: namesIn(toAvoid),
             allergies: conflicts.map(({ allergy }) => allergy.substance),
             understood: medicine.kind === 'drug' ? identify(medicine).understood : undefined,
+            unknownWords,
+            warnings: warnings.map(({ kind }) => kind),
         },
     };
 }

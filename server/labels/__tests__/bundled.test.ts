@@ -1,3 +1,4 @@
+import { MISSED_DOSE_RULES } from 'domain/clinical/missedDoses';
 import { groupsOf } from 'domain/labels/groups';
 import { leafletsFor } from 'domain/labels/identify';
 import { SECTION_NAMES } from 'domain/labels/label';
@@ -99,6 +100,20 @@ test.each([
     ['nitroglycerin', 'precautions', /again every 5 minutes/],
 ])('%s has in %s: %s', (labelSetId, section, words) => {
     expect(text(labelSetId, section)).toMatch(words);
+});
+
+test('a leaflet gives the same advice on a missed dose as the dose’s own screen', () => {
+    const wordings = {
+        never: /leave it out,? and take the next/i,
+        'same-day': /on the same day/,
+        'with-next': /together with the next/,
+        'unless-nearly-due': /nearly due/,
+        'before-next': /remain before the next/,
+        'up-to': /\d (hours|days|months) late/,
+    };
+    for (const { ingredients, take } of MISSED_DOSE_RULES) {
+        for (const id of ingredients) expect(text(id, 'missedDose')).toMatch(wordings[take]);
+    }
 });
 
 test('every anti-inflammatory’s leaflet warns of bypass surgery', () => {

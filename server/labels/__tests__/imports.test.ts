@@ -10,9 +10,9 @@ import { newPatient, type TestAccount } from 'test/support/accounts';
 import { importFiles, inFolder, jpegLike, section, splXml } from 'test/support/labelFiles';
 import { startTestServer, type TestServer } from 'test/support/server';
 
-import { checkOnServer } from '../checkOnServer';
 import { importPhotos } from '../import/importPhotos';
 import { importSpl } from '../import/importSpl';
+import { labelSourceFor } from '../labelSource';
 import { pictureFile } from '../pictureFile';
 import { storePicture } from '../pictures';
 
@@ -27,6 +27,8 @@ afterAll(() => server.stop());
 
 const label = async (id: string) => (await patient.api.get(`labels/${id}`)).data;
 const search = async (q: string) => (await patient.api.get('labels', { params: { q } })).data;
+const checkOnServer = async (medicines) =>
+    checkMedicines(medicines, await labelSourceFor(server.database, medicines));
 const documents = (files) => importFiles(importSpl, server.database, files);
 const photos = (files) => importFiles(importPhotos, server.database, files);
 
@@ -49,7 +51,7 @@ describe('with no set-up', () => {
             (name) => ({ id: name, name }),
         );
         expect(checkMedicines(medicines, openCatalogue(data))).toEqual(
-            await checkOnServer(server.database, medicines),
+            await checkOnServer(medicines),
         );
     });
 
@@ -129,7 +131,7 @@ describe('importing documents', () => {
         const setId = randomUUID();
         const sections = section('34073-7', '', 'Avoid use together with warfarin.');
         await documents({ 'l.xml': splXml({ setId, name: 'OTHER', base: 'OTHERINE', sections }) });
-        const checks = await checkOnServer(server.database, [
+        const checks = await checkOnServer([
             { id: 'new', name: 'Other', labelSetId: setId },
             { id: 'old', name: 'Coumadin', labelSetId: null },
         ]);

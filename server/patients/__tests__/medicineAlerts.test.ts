@@ -112,3 +112,25 @@ test('stopping what clashed does not take back the alert for having added it', a
         { kind: 'medicine-stopped' },
     ]);
 });
+
+test.each([
+    ['Ramipril comp', { severity: 'notice', understood: 'part', unknownWords: ['comp'] }],
+    ['Methotrexate', { severity: 'urgent', warnings: ['tooOften'] }],
+    ['Ibuprofen', { severity: 'warning', warnings: ['heartAttack'] }],
+])('%s, added daily by the patient, is raised as %j', async (name, alert) => {
+    await add(name, linked.patient);
+    expect(await linked.alerts()).toMatchObject([{ kind: 'medicine-added', ...alert }]);
+});
+
+test.each([
+    ['2027-03-02T12:00:00+01:00', ['Ramipril']],
+    ['2027-03-03T12:00:00+01:00', []],
+])('Entresto added at %s, after ramipril was stopped, clashes with %j', async (at, avoidWith) => {
+    const ramipril = await add('Ramipril', linked.nurse);
+    server.clock.set('2027-03-01T12:00:00+01:00');
+    await linked.save('medicines', { ...ramipril, active: false }, linked.nurse);
+    server.clock.set(at);
+    await add('Entresto', linked.patient);
+    const added = (await linked.alerts()).filter(({ kind }) => kind === 'medicine-added');
+    expect(added).toMatchObject([{ name: 'Entresto', avoidWith }]);
+});

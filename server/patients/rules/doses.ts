@@ -8,7 +8,7 @@ import type { Assessment } from 'domain/patients/reconcile';
 import { detectMissedDoses } from 'domain/safety/missedDoses';
 import { DAY } from 'domain/time/units';
 import { AHEAD, FURTHEST_BACK } from 'server/agenda/generate';
-import { identifyOnServer } from 'server/labels/checkOnServer';
+import { identifyOnServer } from 'server/labels/labelSource';
 import type { LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 import { folders } from 'server/records/tables';

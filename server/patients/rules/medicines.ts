@@ -1,13 +1,14 @@
 import { UNSEEN_FOR } from 'domain/clinical/safety';
 import { checkMedicines } from 'domain/labels/checkMedicines';
 import { identifierFor } from 'domain/labels/identify';
+import { medicinesToCheck } from 'domain/labels/medicinesToCheck';
 import { currentState, plansOf } from 'domain/medicines/plan';
 import { DELETIONS, type Medicine } from 'domain/medicines/records';
 import { isActive } from 'domain/medicines/schedule';
 import type { Assessment } from 'domain/patients/reconcile';
 import { detectAdditions, type MedicineList } from 'domain/safety/addedMedicines';
 import { detectDeletion, detectMedicineChanges } from 'domain/safety/medicineChanges';
-import { identifyOnServer, labelSourceFor } from 'server/labels/checkOnServer';
+import { identifyOnServer, labelSourceFor } from 'server/labels/labelSource';
 import type { LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
@@ -60,11 +61,7 @@ async function readList(folder: LockedFolder): Promise<MedicineList> {
         plans: plansOf(medicines, regimens),
         allergies,
         identify: identifierFor(source),
-        check: (plans) =>
-            checkMedicines(
-                plans.map(({ medicine }) => medicine).filter(({ kind }) => kind === 'drug'),
-                source,
-            ),
+        check: (plans, at) => checkMedicines(medicinesToCheck(plans, at), source),
     };
 }
 

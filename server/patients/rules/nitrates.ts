@@ -8,7 +8,7 @@ import {
     type Taken,
     takenAmong,
 } from 'domain/safety/nitrates';
-import { identifyOnServer } from 'server/labels/checkOnServer';
+import { identifyOnServer } from 'server/labels/labelSource';
 import type { LockedFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 

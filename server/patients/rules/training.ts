@@ -8,7 +8,7 @@ import {
     type TrainingSetting,
 } from 'domain/safety/trainingPlan';
 import { rateLimitAt } from 'domain/training/zone';
-import { identifyOnServer } from 'server/labels/checkOnServer';
+import { identifyOnServer } from 'server/labels/labelSource';
 import type { LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 

@@ -48,12 +48,16 @@ function nitrateUse(finding: NitrateUseFinding): Wording {
 
 function addition(finding: AddedMedicineFinding): Wording {
     const { name, clashesWith, avoidWith = [], allergies = [], understood = 'whole' } = finding;
-    const listed = (key: 'allergies' | 'avoid' | 'clash', names: string[]): string | false =>
-        names.length > 0 && t(`medicine.${key}`, { names: formatList(names) });
+    const { unknownWords = [], warnings = [] } = finding;
+    const listed = (
+        key: 'allergies' | 'avoid' | 'clash' | 'unknownWords',
+        names: string[],
+    ): string | false => names.length > 0 && t(`medicine.${key}`, { names: formatList(names) });
     return {
         label: withReasons(t('medicine.medicine-added', { name }), [
             allergies.length > 0 && t('medicine.allergy'),
             clashesWith.length > 0 && t('medicine.interaction'),
+            ...warnings.map((kind) => t(`medicine.own.${kind}`)),
         ]),
         facts: [
             listed('allergies', allergies),
@@ -63,6 +67,7 @@ function addition(finding: AddedMedicineFinding): Wording {
                 clashesWith.filter((other) => !avoidWith.includes(other)),
             ),
             understood !== 'whole' && t(`medicine.understood.${understood}`),
+            understood === 'part' && listed('unknownWords', unknownWords),
         ],
     };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
 import type { Saving } from 'domain/medicines/editor/saving';
+import { useLabelQuestions } from 'src/components/labels/useLabelQuestions';
 import { SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
 import { useLabelFacts } from 'src/features/labels/useLabelFacts';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
@@ -31,6 +32,7 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     const toast = useToast();
     const today = useToday();
     const questionsFor = useSaveQuestions();
+    const exactName = useLabelQuestions();
     const isNameMeant = useNameQuestions(editing);
     const isStrengthMeant = useStrengthQuestion(opened);
     const cutBack = useCutBackQuestion(plan);
@@ -39,7 +41,11 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     const form = useSaveForm({
         schema,
         defaultValues: values,
-        onSave: async (draft): Promise<false | void> => {
+        onSave: async (typed): Promise<false | void> => {
+            const dosings = [typed, ...typed.steps].map(({ dosing }) => dosing);
+            const name = await exactName(typed.details, dosings);
+            if (name === null) return false;
+            const draft = { ...typed, details: { ...typed.details, name } };
             if (!(await isNameMeant(draft.details))) return false;
             if (!(await isStrengthMeant(draft, label?.strengths ?? []))) return false;
             const ask = questionsFor(draft.details.kind);

@@ -6,12 +6,11 @@ import type { MedicineValues } from 'domain/medicines/editor/medicineForm';
 import { packFrom } from 'domain/medicines/editor/packFrom';
 import type { Saving } from 'domain/medicines/editor/saving';
 import { unitsOf } from 'domain/medicines/forms';
-import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { MedicineNameField } from 'src/components/labels/MedicineNameField';
 import { Banner, InputField, Segments } from 'src/components/ui';
 import type { LabelChoice } from 'src/features/labels/useLabelChoices';
-import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
 
+import { DraftWarnings } from './DraftWarnings';
 import { useAnswer } from './useAnswer';
 
 const KINDS = ['drug', 'otherTreatment'] as const;
@@ -28,7 +27,6 @@ export function NameFields({ medicineId, mode }: Props): ReactNode {
     const answer = useAnswer<MedicineValues>();
     const [kind, typed, labelSetId] = useWatch({ control, name: ['kind', 'name', 'labelSetId'] });
     const name = useDeferredValue(typed.trim());
-    const checks = useMedicineChecks({ id: medicineId, name, labelSetId });
     const isNew = mode === 'add';
     const isRenamed = !isNew && name !== formState.defaultValues?.name;
     // A tapped match replaces the name, and with it any strength or form that was typed.
@@ -71,8 +69,11 @@ export function NameFields({ medicineId, mode }: Props): ReactNode {
                 />
             )}
             {isRenamed && <Banner message={t(`editor.renamed.${kind}`)} />}
-            {kind === 'drug' && (mode !== 'edit' || isRenamed) && (
-                <InteractionWarnings check={checks?.get(medicineId)} />
+            {kind === 'drug' && (
+                <DraftWarnings
+                    medicineId={medicineId}
+                    seriousOnly={mode === 'edit' && !isRenamed}
+                />
             )}
         </>
     );

@@ -1,9 +1,4 @@
 import {
-    checkMedicines,
-    type MedicineCheck,
-    type NamedMedicine,
-} from 'domain/labels/checkMedicines';
-import {
     type DescribedMedicine,
     identifierFor,
     type Identify,
@@ -25,14 +20,6 @@ export async function labelSourceFor(
         ...bundled,
         find: (id) => bundled.find(id) ?? imported.find(({ labelSetId }) => labelSetId === id),
     };
-}
-
-/** The same check that the app makes, for the care team's alerts. */
-export async function checkOnServer(
-    database: Queries,
-    medicines: NamedMedicine[],
-): Promise<Map<string, MedicineCheck>> {
-    return checkMedicines(medicines, await labelSourceFor(database, medicines));
 }
 
 /** Tells what is in any of `medicines`, as the app does. */
