@@ -57,6 +57,7 @@ const config: ExpoConfig = {
                 dark: { backgroundColor: PAGE.dark },
             },
         ],
+        'expo-background-task',
         ['expo-sqlite', { useSQLCipher: true }],
         ['expo-secure-store', { faceIDPermission: false }],
         ['expo-notifications', { icon: './assets/notification-icon.png', color: '#8F2A45' }],

@@ -2,6 +2,7 @@ import { accountModule } from './account/module';
 import { agendaModule } from './agenda/module';
 import { careLinksModule } from './care-links/module';
 import { clinicModule } from './clinic/module';
+import { deliveryRoutes } from './delivery/routes';
 import { recordRoutes } from './flat/routes';
 import { folderReadsModule } from './folder-reads/module';
 import { labelsModule } from './labels/module';
@@ -19,6 +20,7 @@ export const MODULES: ServerModule[] = [
     clinicModule,
     { routes: recordRoutes },
     { routes: syncRoute },
+    { routes: deliveryRoutes },
     folderReadsModule,
     messagesModule,
     medicinesModule,

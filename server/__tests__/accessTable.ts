@@ -41,6 +41,7 @@ export const ROUTES = {
     'GET patients': PROFESSIONALS,
     'GET inbox': PROFESSIONALS,
     'GET patients/:patientId/overview': CARE_TEAM,
+    'GET patients/:patientId/delivery': CARE_TEAM,
     'POST patients/:patientId/reviews': CARE_TEAM,
 
     'GET patients/:patientId/folder-reads': OWNER,

@@ -5,10 +5,10 @@ import { and, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { ACCOUNT_DELETED, type SignIn } from 'domain/account/user';
 import { type Clock, type DataContext, fromNow } from 'server/context';
 import { inTransaction, type Queries } from 'server/db/database';
+import { forgetPhone } from 'server/delivery/progress';
 import { Refusal, signedOut } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 import { publish } from 'server/live/events';
-import { forgetPhone } from 'server/sync/progress';
 
 import { digest, randomToken } from './secrets';
 import { orphanedTokens, tokens, type UserRow, users } from './tables';

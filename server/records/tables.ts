@@ -16,7 +16,7 @@ import type { Tombstone } from 'domain/records/recordType';
 import { type RecordOf, TYPE_NAMES, type TypeName } from 'domain/records/registry';
 import { users } from 'server/account/tables';
 import { moment } from 'server/db/columns';
-import type { Phone } from 'server/sync/phones';
+import type { Phone } from 'server/delivery/phones';
 
 /** The server's time in microseconds, made to rise strictly within one folder. */
 const stamp = () => bigint({ mode: 'number' }).notNull();
@@ -34,7 +34,7 @@ export const folders = pgTable(
         stamp: stamp().default(0),
         /** Of the care team's latest change to the plan. */
         planStamp: stamp().default(0),
-        /** Every change up to this has reached the patient: see `server/sync/phones.ts`. */
+        /** Every change up to this has reached the patient: see `server/delivery/phones.ts`. */
         pulledUntil: stamp().default(0),
         phones: jsonb().$type<Phone[]>().notNull().default([]),
         /** An app of the patient's cannot sync until it is updated. */

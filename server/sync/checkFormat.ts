@@ -3,9 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import { COOKIE_HEADER } from 'domain/account/user';
 import { type Outdated, RECORD_FORMAT, whichIsOutdated } from 'domain/records/format';
 import type { DataContext } from 'server/context';
+import { noteProgress } from 'server/delivery/progress';
 import { Refusal } from 'server/http/refusal';
-
-import { noteProgress } from './progress';
 
 const MESSAGES: Record<Outdated, string> = {
     'app-outdated':

@@ -6,6 +6,7 @@ import type { Change } from 'domain/records/registry';
 import { type Rejection, SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
+import { noteProgress } from 'server/delivery/progress';
 import { showChanges } from 'server/flat/show';
 import { submitFlat } from 'server/flat/submitFlat';
 import { noAccess } from 'server/http/refusal';
@@ -14,7 +15,6 @@ import { type Outcome, submit } from 'server/records/submit';
 import type { Submission } from 'server/records/validateChange';
 
 import { isFault, storeAroundFaults } from './aroundFaults';
-import { noteProgress } from './progress';
 import { type Page, pull, type Stamps } from './pull';
 
 interface Request extends Omit<SyncRequest, 'changes' | 'asStored'> {

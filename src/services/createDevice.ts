@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { platformBackgroundTask } from './background/platformBackgroundTask';
 import { savedCredentials } from './credentials/savedCredentials';
 import type { Device } from './device';
 import { platformDocuments } from './documents/platformDocuments';
@@ -28,6 +29,7 @@ export function createDevice(serverUrl: string): Device {
         photos: devicePhotos,
         pictures: pictureFiles,
         documents: platformDocuments,
+        backgroundTask: platformBackgroundTask,
         healthStore: platformHealthStore,
         ...(Platform.OS === 'web' && {
             idleWatch,

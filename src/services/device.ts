@@ -1,5 +1,6 @@
 import type { Subscribe } from 'src/utils/signal';
 
+import type { BackgroundTask } from './background/backgroundTask';
 import type { Credentials } from './credentials/credentials';
 import type { Documents } from './documents/documents';
 import type { HealthStore } from './health-store/healthStore';
@@ -28,6 +29,8 @@ export interface Device {
     documents: Documents;
     /** Only on a phone. */
     healthStore?: HealthStore;
+    /** Only on a phone. */
+    backgroundTask?: BackgroundTask;
     /** Only in a browser. */
     idleWatch?: IdleWatch;
     /** Only in a browser. */

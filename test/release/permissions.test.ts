@@ -54,7 +54,8 @@ it('asks iOS only for what the app uses, in its own words', () => {
         NSHealthUpdateUsageDescription: ours,
         NSPhotoLibraryUsageDescription: ours,
     });
-    expect(plist.UIBackgroundModes).toEqual(['bluetooth-central']);
+    // The background sync's two libraries ask for the first and the last.
+    expect(plist.UIBackgroundModes).toEqual(['fetch', 'bluetooth-central', 'processing']);
     expect(plist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
     expect(Object.keys(ios.entitlements).sort()).toEqual([
         'com.apple.developer.healthkit',

@@ -11,7 +11,7 @@ import { placeOf } from 'src/features/agenda/words';
 import { useNow } from 'src/features/records/useNow';
 
 export function PatientSettings(): ReactNode {
-    const { t } = useTranslation('account');
+    const { t } = useTranslation(['account', 'reminders']);
     const { patientId, profile, records, zone } = useFolder();
     const awayZone = useAwayZone(useNow());
     const [moving, setMoving] = useState(false);
@@ -50,6 +50,12 @@ export function PatientSettings(): ReactNode {
                     title={t('permissions.title')}
                     detail={t('permissions.detail')}
                     onPress={() => router.push('/account/permissions')}
+                />
+                <Row
+                    icon="help-circle-outline"
+                    title={t('reminders:help.title')}
+                    detail={t('reminders:help.detail')}
+                    onPress={() => router.push('/account/reminders')}
                 />
                 <Toggle
                     {...t('nameMedicines', { returnObjects: true })}

@@ -2,9 +2,14 @@ import { usePathname } from 'expo-router';
 import { type ReactNode, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Column } from 'src/components/ui';
+import type { Delivery } from 'domain/delivery/delivery';
+import { localDate } from 'domain/time/zone';
+import { Banner, Chip, Column } from 'src/components/ui';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
-import { useOverview } from 'src/features/patients/usePatients';
+import { useFolder } from 'src/context/folder';
+import { useDelivery } from 'src/features/delivery/useDelivery';
+import { useToday } from 'src/features/records/useToday';
+import { formatDate, formatTime } from 'src/locales/format';
 
 interface Props {
     children: ReactNode;
@@ -12,23 +17,50 @@ interface Props {
 
 /** Has each page inside say so while the patient is still following an older plan. */
 export function DeliveryNotice({ children }: Props): ReactNode {
-    const { t } = useTranslation('patients');
+    const { t } = useTranslation('sync', { keyPrefix: 'delivery' });
     const inherited = use(ScreenExtrasContext);
     // Above a conversation it would read as being about a message, and take the room of several.
     const inThread = usePathname().endsWith('/messages');
-    const undelivered = useOverview().data?.changeUndelivered && !inThread;
+    const delivery = useDelivery().data;
 
     const extras = useMemo(() => {
-        if (!undelivered) return inherited;
+        const { undelivered, appOutdated, affectedDose } = delivery ?? {};
+        if (inThread || !(undelivered || appOutdated)) return inherited;
         const notice = (
             <>
                 {inherited.notice}
-                <Column role="status">
-                    <Chip tone="warning" icon="phone-portrait-outline" label={t('undelivered')} />
-                </Column>
+                {affectedDose && <PhoneThePatient {...affectedDose} />}
+                {undelivered && !affectedDose && (
+                    <Column role="status">
+                        <Chip
+                            tone="warning"
+                            icon="phone-portrait-outline"
+                            label={t('undelivered')}
+                        />
+                    </Column>
+                )}
+                {appOutdated && (
+                    <Banner tone="warning" {...t('outdated', { returnObjects: true })} />
+                )}
             </>
         );
         return { ...inherited, notice };
-    }, [inherited, t, undelivered]);
+    }, [delivery, inherited, inThread, t]);
     return <ScreenExtrasContext value={extras}>{children}</ScreenExtrasContext>;
+}
+
+function PhoneThePatient({ name, dueAt }: NonNullable<Delivery['affectedDose']>): ReactNode {
+    const { t } = useTranslation('sync', { keyPrefix: 'delivery' });
+    const { zone } = useFolder();
+    const date = localDate(dueAt, zone);
+    const day = date === useToday() ? t('today') : t('onDate', { date: formatDate(date, 'day') });
+    return (
+        <Banner
+            tone="warning"
+            icon="phone-portrait-outline"
+            title={t('undelivered')}
+            message={t('phone', { name, day, time: formatTime(dueAt, zone) })}
+        >
+        </Banner>
+    );
 }

@@ -8,6 +8,7 @@ export async function wipeDevice(device: Device, user: User): Promise<void> {
         device.sqlite.erase(user.id),
         device.pictures.erase(user.id),
         device.notifier.cancelAll(),
+        device.backgroundTask?.disable(),
     ]);
     device.documents.erase();
 }

@@ -1,15 +1,17 @@
 import { CONFIRM_WITHIN, SNOOZE_FOR } from 'domain/clinical/agenda';
 import type { Snoozes } from 'domain/reminders/plan';
-import { HOUR } from 'domain/time/units';
+import { HOUR, SECOND } from 'domain/time/units';
 import type { Session } from 'src/context/account/session';
 import { requiredContext } from 'src/context/requiredContext';
 import { PLAN_TYPES } from 'src/features/medicines/useMedicinePlans';
 import { changesTo } from 'src/features/records/useStoreQuery';
+import { i18n } from 'src/locales/i18n';
 import type { Device } from 'src/services/device';
 import type { Notice, Notifier } from 'src/services/notifier/notifier';
 import { createQueue } from 'src/utils/queue';
 import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
 
+import { lostNotices } from './lostNotices';
 import { readNotices } from './readNotices';
 import { reconcile } from './reconcile';
 
@@ -17,12 +19,18 @@ import { reconcile } from './reconcile';
 type Obstacle = 'undecided' | 'denied' | 'blocked' | 'unavailable' | 'inexact' | 'failed';
 
 /** Keeps the device's reminders in step with the patient's records. */
-interface ReminderScheduler {
+export interface ReminderScheduler {
     obstacle: Observable<Obstacle | null>;
     /** Sets every reminder again. How that went is in `obstacle`. */
     renew: () => Promise<void>;
     /** Resolves to the time of the new reminder. */
     snooze: (occurrences: { id: string }[]) => Promise<string>;
+    /** For the background task: re-plans, tells of lost reminders, and reports to the server. */
+    catchUp: () => Promise<void>;
+    /** The patient has the app in view, so no reminder until now needs repeating. */
+    noteSeen: () => Promise<void>;
+    /** Sets a reminder about nothing, in the same way as any other. */
+    sendTest: () => Promise<void>;
     /** Follows changes until stopped. The reminders themselves stay set after that. */
     start: () => Unsubscribe;
 }
@@ -32,9 +40,10 @@ export const [ReminderSchedulerContext, useReminderScheduler] =
 
 const SOURCES = [...PLAN_TYPES, 'tasks', 'occurrences', 'supplies', 'profiles'] as const;
 const SNOOZES = 'snoozes';
+const SEEN_UNTIL = 'reminders-seen-until';
 
-/** Lets the screen show a change first, and is over before the phone can be put away. */
-const AFTER_CHANGE = 200;
+/** Leaves time to lock the phone. */
+const TEST_AFTER = 30 * SECOND;
 
 export function canRemind(obstacle: Obstacle | null): boolean {
     return obstacle === null || obstacle === 'inexact';
@@ -47,6 +56,12 @@ async function obstacleTo(notifier: Notifier): Promise<Obstacle | null> {
     return (await notifier.exactAlarms?.allowed()) === false ? 'inexact' : null;
 }
 
+function testNotice(): Notice {
+    const at = new Date(Date.now() + TEST_AFTER).toISOString();
+    const words = i18n.t('reminders:notice.test', { returnObjects: true });
+    return { id: `test/${at}`, at, ...words, confirmWith: null, subject: { about: 'app' } };
+}
+
 export function createReminderScheduler(
     { notifier, onWake }: Pick<Device, 'notifier' | 'onWake'>,
     { store, socket, sync }: Pick<Session, 'store' | 'socket' | 'sync'>,
@@ -56,19 +71,56 @@ export function createReminderScheduler(
     const armed = new Map<string, Notice>();
     const inTurn = createQueue();
     let running = false;
+    let wanted: Notice[] = [];
+    let tests: Notice[] = [];
+    let nextPass: Promise<void> | undefined;
+    let reported: Promise<void> | undefined;
     const readSnoozes = async (): Promise<Snoozes> => (await store.values.get(SNOOZES)) ?? {};
 
     async function pass(): Promise<Obstacle | null> {
         const found = await obstacleTo(notifier);
         const snoozes = await readSnoozes();
         // Without permission the old ones still go, or they would fire outdated once it is given.
-        const wanted = canRemind(found) ? await readNotices(folder, snoozes, new Date()) : [];
-        await reconcile(notifier, wanted, armed, () => running);
+        wanted = canRemind(found) ? await readNotices(folder, snoozes, new Date()) : [];
+        await reconcile(notifier, [...wanted, ...tests], armed, () => running);
         return found;
     }
 
-    const update = (): Promise<void> =>
-        inTurn(pass).then(obstacle.set, () => obstacle.set('failed'));
+    /** Waits for no timer, since Android runs none while the app is in the background. */
+    function update(): Promise<void> {
+        return (nextPass ??= inTurn(async () => {
+            nextPass = undefined;
+            const found = await pass().catch(() => 'failed' as const);
+            obstacle.set(found);
+            if (found !== 'failed' && !nextPass) reported = sync.setRemindersPlanned(true);
+        }));
+    }
+
+    const noteSeen = (): Promise<void> => store.values.set(SEEN_UNTIL, new Date().toISOString());
+
+    async function tellOfLost(): Promise<void> {
+        const profile = await folder.records.get('profiles', folder.patientId);
+        const lost = lostNotices(wanted, {
+            seenUntil: (await store.values.get<string>(SEEN_UNTIL)) ?? '',
+            onDevice: await notifier.ids(),
+            now: new Date(),
+            zone: profile?.timeZone ?? 'UTC',
+        });
+        if (!running || !lost.length) return;
+        await Promise.all(lost.map((notice) => notifier.schedule(notice)));
+        await noteSeen();
+    }
+
+    async function catchUp(): Promise<void> {
+        await update();
+        await inTurn(tellOfLost);
+        await reported;
+    }
+
+    function sendTest(): Promise<void> {
+        tests = [testNotice()];
+        return update();
+    }
 
     function renew(): Promise<void> {
         armed.clear();
@@ -88,19 +140,17 @@ export function createReminderScheduler(
 
     function start(): Unsubscribe {
         const matters = changesTo(folder.patientId, SOURCES);
-        let soon: ReturnType<typeof setTimeout> | undefined;
-        function updateSoon(): void {
-            clearTimeout(soon);
-            soon = setTimeout(() => void update(), AFTER_CHANGE);
+        function replan(): void {
+            void sync.setRemindersPlanned(false);
+            void update();
         }
         // An app that stays open would otherwise use up its reminders.
-        const hourly = setInterval(updateSoon, HOUR);
+        const hourly = setInterval(() => void update(), HOUR);
         const stops = [
-            store.onChange((event) => matters(event) && updateSoon()),
+            store.onChange((event) => matters(event) && replan()),
             // What the sync brings is a change to the store like any other.
             notifier.registerRemote(socket.onFrame, () => void sync.now()),
             onWake(() => void renew()),
-            () => clearTimeout(soon),
             () => clearInterval(hourly),
             () => (running = false),
         ];
@@ -109,5 +159,5 @@ export function createReminderScheduler(
         return () => stops.forEach((stop) => stop());
     }
 
-    return { obstacle, renew, snooze, start };
+    return { obstacle, renew, snooze, catchUp, noteSeen, sendTest, start };
 }

@@ -7,6 +7,7 @@ import type { Notifier } from './notifier';
 export function createNotifier(): Notifier {
     return {
         ...createExpoNotifier(),
+        openBatterySettings: () => notifyKit.openBatteryOptimizationSettings(),
         exactAlarms: {
             allowed: async () => {
                 const { android } = await notifyKit.getNotificationSettings();

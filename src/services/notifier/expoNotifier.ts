@@ -40,6 +40,12 @@ function subjectOf({ content }: Notifications.NotificationRequest): ReminderSubj
     return reminderSubject.safeParse(content.data).data;
 }
 
+function triggerAt(date: Date): Notifications.NotificationTriggerInput {
+    // A date that has passed would be dropped. Without one, the notification shows at once.
+    if (date <= new Date()) return { channelId: CHANNEL };
+    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL };
+}
+
 function requestFor(notice: Notice): Notifications.NotificationRequestInput {
     return {
         identifier: notice.id,
@@ -48,14 +54,10 @@ function requestFor(notice: Notice): Notifications.NotificationRequestInput {
             body: notice.body,
             data: notice.subject,
             sound: true,
-            interruptionLevel: notice.confirmWith ? 'timeSensitive' : 'active',
+            interruptionLevel: notice.subject.about === 'occurrences' ? 'timeSensitive' : 'active',
             ...(notice.confirmWith && { categoryIdentifier: notice.confirmWith }),
         },
-        trigger: {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: new Date(notice.at),
-            channelId: CHANNEL,
-        },
+        trigger: triggerAt(new Date(notice.at)),
     };
 }
 

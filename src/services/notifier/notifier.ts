@@ -21,7 +21,7 @@ export interface NoticeResponse {
 }
 
 export interface Notifier extends NeedsPermission {
-    /** Replaces any notice with the same id. */
+    /** Replaces any notice with the same id. One whose time has passed shows at once. */
     schedule(notice: Notice): Promise<void>;
     /** Whether it is still waiting or already shown. */
     cancel(id: string): Promise<void>;
@@ -36,4 +36,6 @@ export interface Notifier extends NeedsPermission {
     openSettings?(): Promise<void>;
     /** Only on Android, which may hold a reminder back for an hour unless they are allowed. */
     exactAlarms?: { allowed(): Promise<boolean>; openSettings(): Promise<void> };
+    /** Only on Android, which gives no alarms to an app whose battery use is restricted. */
+    openBatterySettings?: () => Promise<void>;
 }

@@ -13,7 +13,7 @@ export const settled = () => jest.advanceTimersByTimeAsync(500);
 export async function remindingPhone(writes, notifier = createFakeNotifier()) {
     const phone = await openPhone(...writes);
     const [wakes, frames] = [createSignal(), createSignal()];
-    const sync = { now: jest.fn() };
+    const sync = { now: jest.fn(), setRemindersPlanned: jest.fn() };
     async function launch() {
         const session = { store: phone.store, socket: { onFrame: frames.subscribe }, sync };
         const scheduler = createReminderScheduler({ notifier, onWake: wakes.subscribe }, session);

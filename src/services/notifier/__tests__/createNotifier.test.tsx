@@ -33,7 +33,7 @@ jest.mock('react-native-notify-kit', () => ({
 const { parseTrigger } = jest.requireActual('expo-notifications/build/scheduleNotificationAsync');
 
 const subject = { about: 'occurrences', date: '2027-01-11', ids: [] };
-const at = '2027-01-11T07:00:00.000Z';
+const at = new Date(Date.now() + 3_600_000).toISOString();
 const notice = { id: 'due', at, title: 'Time', body: '1 dose', confirmWith: 'taken', subject };
 const request = (identifier, data) => ({ identifier, content: { data } });
 
@@ -52,6 +52,13 @@ it('schedules for an instant, on its channel, with buttons that open the app', a
         { buttonTitle: 'Taken', options: { opensAppToForeground: true } },
         { buttonTitle: 'Snooze', options: { opensAppToForeground: true } },
     ]);
+});
+
+it('shows at once a notice whose time has passed', async () => {
+    await createNotifier().schedule({ ...notice, at: '2020-01-01T08:00:00.000Z' });
+    const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+    const now = Platform.OS === 'android' ? { type: 'channel', channelId: 'reminders' } : null;
+    expect(parseTrigger(trigger)).toEqual(now);
 });
 
 it('makes its channel before it asks for permission', async () => {

@@ -1,0 +1,1 @@
+export { ReminderHelpScreen as default } from 'src/components/reminders/ReminderHelpScreen';

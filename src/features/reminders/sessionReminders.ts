@@ -1,0 +1,19 @@
+import type { Session } from 'src/context/account/session';
+import type { Device } from 'src/services/device';
+
+import { createReminderScheduler, type ReminderScheduler } from './reminderScheduler';
+
+const schedulers = new WeakMap<Session, ReminderScheduler>();
+
+/** A patient's one scheduler. A screen or the background task starts it, and it outlives both. */
+export function remindersOf(device: Device, session: Session): ReminderScheduler {
+    const running = schedulers.get(session);
+    if (running) return running;
+
+    const scheduler = createReminderScheduler(device, session);
+    schedulers.set(session, scheduler);
+    session.onClose(scheduler.start());
+    // A phone may refuse. Changes then wait for the app to be opened, which the care team sees.
+    device.backgroundTask?.enable().catch(() => undefined);
+    return scheduler;
+}
