@@ -70,6 +70,7 @@ export const RECORD_TYPES = {
     measurements: { write: OWNER },
     'training-sessions': { write: OWNER },
     'training-plans': { write: CARE_TEAM },
+    'walk-tests': { write: CARE_TEAM },
     assignments: { write: CARE_TEAM },
     answers: { write: OWNER },
 };
