@@ -8,7 +8,7 @@ const cwd = join(__dirname, '../..');
 const node = (script: string, ...words: string[]) => ['--require', 'tsx/cjs', script, ...words];
 
 /** `npm start` in a process of its own, on a test server's database and inbox. Its clock is real. */
-export async function startServerProcess({ databaseUrl, inbox }: TestServer) {
+export async function startServerProcess({ databaseUrl, inbox }: TestServer, variables = {}) {
     const port = await freePort();
     const url = `http://127.0.0.1:${port}`;
     const env = {
@@ -21,6 +21,7 @@ export async function startServerProcess({ databaseUrl, inbox }: TestServer) {
         HOST: '127.0.0.1',
         PORT: String(port),
         LOG_LEVEL: 'info',
+        ...variables,
     };
     const child = spawn(process.execPath, node('server/main.ts'), { cwd, env });
     const exited = once(child, 'close') as Promise<[number | null]>;
