@@ -1,5 +1,6 @@
 import type { Medicine } from 'domain/medicines/records';
 import type { AsNeeded, Dosing } from 'domain/medicines/regimen';
+import { amountsOf } from 'domain/medicines/schedule';
 import type { Write } from 'domain/records/writes';
 import { DAY, MINUTE, SECOND } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
@@ -11,11 +12,13 @@ import { UNANSWERED, type Occurrence } from './occurrence';
 export function unplannedDose(
     id: string,
     { id: taskId, name, kind }: Medicine,
-    { asNeeded, unit, strength, form }: Dosing,
+    dosing: Dosing,
     at: Date,
     zone: string,
 ): Occurrence {
-    const dose = { amount: asNeeded?.amount ?? null, unit, strength, form, kind, asNeeded: true };
+    const { asNeeded, unit, strength, form } = dosing;
+    const [amount = null] = amountsOf(dosing);
+    const dose = { amount, unit, strength, form, kind, asNeeded: true };
     return {
         ...UNANSWERED,
         id,

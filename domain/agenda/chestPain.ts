@@ -41,11 +41,10 @@ export function isGuided(dose: Occurrence, nearby: Occurrence[], now: Date): boo
     return isWaiting || isFollowed(dose, now);
 }
 
+export type ChestPainConcern = 'repeated' | 'atRest' | 'overMaximum';
+
 /** The gravest thing that sets a use apart from ordinary angina, if anything does. */
-export function concernAbout(
-    use: Occurrence,
-    context: DoseContext,
-): 'repeated' | 'atRest' | 'overMaximum' | undefined {
+export function concernAbout(use: Occurrence, context: DoseContext): ChestPainConcern | undefined {
     const taken = takenIn(context);
     const episode = episodeOf(use.id, taken);
     if (episode && episode.uses > 1) return 'repeated';

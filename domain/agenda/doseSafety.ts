@@ -12,6 +12,8 @@ import {
 import { type ReasonToCall, reasonToCall } from 'domain/safety/missedDoses';
 import {
     bearsOnNitrates,
+    episodeOf,
+    isUrgentEpisode,
     type NitrateClash,
     nitrateClash,
     type Taken,
@@ -187,4 +189,13 @@ export function callsToday(context: DoseContext): CallToday[] {
             )
             .slice(-1);
     });
+}
+
+/** Whether this confirmation or skip is behind an urgent alert for the care team. */
+export function raisedUrgentAlert(dose: Occurrence, context: DoseContext): boolean {
+    if (!dose.doneAt)
+        return callsAbout([dose], context).some(({ reason }) => reason !== 'dose-skipped');
+    const episode = episodeOf(dose.id, takenIn(context));
+    if (episode && isUrgentEpisode(episode)) return true;
+    return clashAt(dose, new Date(dose.doneAt), context) !== undefined;
 }

@@ -26,6 +26,7 @@ import { useNow } from 'src/features/records/useNow';
 import { AgendaMonth } from './AgendaMonth';
 import { DayList } from './DayList';
 import { DayStepper } from './DayStepper';
+import { SafetyNotices } from './safety/SafetyNotices';
 import { TravelNotice } from './TravelNotice';
 
 const VIEWS = ['day', 'month'] as const;
@@ -76,6 +77,7 @@ export function AgendaScreen(): ReactNode {
                     onPress={() => router.push(`/tasks/new?date=${date}`)}
                 />
             </Inline>
+            {isPatient && <SafetyNotices today={today} now={now} />}
             {isPatient && <ReminderBanner />}
             <ChangesToCheck />
             <TravelNotice now={now} />

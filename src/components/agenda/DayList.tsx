@@ -19,7 +19,6 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { DayRow } from './DayRow';
 import { DoseCard, DoseRows } from './DoseCard';
 import { EmptyDay } from './EmptyDay';
-import { SafetyNotices } from './safety/SafetyNotices';
 import { TakeButton } from './TakeButton';
 
 interface Props {
@@ -36,7 +35,6 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
     const clock = useClock(now);
     const today = localDate(now, zone);
     const isPatient = viewer.role === 'patient';
-    const isToDo = isPatient && date === today;
 
     function entry(group: Group, context: DoseContext): ReactNode {
         const [first] = group;
@@ -85,9 +83,8 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
                 const groups = dayGroups(context.nearby, date, today, now);
                 return (
                     <Column gap="sm">
-                        {isToDo && <SafetyNotices context={context} />}
                         {groups.map((group) => entry(group, context))}
-                        {isToDo && leftFromYesterday(context)}
+                        {isPatient && date === today && leftFromYesterday(context)}
                         {groups.length === 0 && <EmptyDay />}
                     </Column>
                 );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Group } from 'domain/agenda/day';
 import { canConfirm } from 'domain/agenda/doseChecks';
-import { callsToday, cautionFor, type DoseContext } from 'domain/agenda/doseSafety';
+import { callsToday, cautionFor, type DoseContext, recentClash } from 'domain/agenda/doseSafety';
 import { isOpen, isUnanswered } from 'domain/agenda/status';
 import { Banner } from 'src/components/ui';
 import { wordedFor } from 'src/features/agenda/words';
@@ -34,12 +34,13 @@ export function DoseAdvice({ doses, context }: Props): ReactNode {
     const withdrawn = unanswered
         .filter((dose) => !isOpen(dose))
         .map((dose) => t('dose.withdrawn', { ...wordedFor([dose]), name: dose.title }));
+    const clash = recentClash(doses, context);
     const calls = callsToday(context).filter(({ dose }) =>
         doses.some(({ taskId }) => taskId === dose.taskId),
     );
     return (
         <>
-            <ClashBanner doses={doses} context={context} />
+            {clash && <ClashBanner pair={clash} />}
             {withdrawn.length > 0 && <Banner tone="warning" message={withdrawn.join('\n')} />}
             {doses.map((dose) => (
                 <CautionBanner

@@ -2,12 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canRecord } from 'domain/agenda/doseChecks';
-import type { DoseContext } from 'domain/agenda/doseSafety';
+import { type DoseContext, raisedUrgentAlert } from 'domain/agenda/doseSafety';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
 import { useReopenOccurrence } from 'src/features/agenda/useOccurrenceWrites';
 import { wordedFor } from 'src/features/agenda/words';
+import { useAlertStaysNote } from 'src/features/patients/useAlertStaysNote';
 
+import { useRetractionQuestion } from './safety/useRetractionQuestion';
 import { TakenSheet } from './TakenSheet';
 
 interface Props {
@@ -23,14 +25,23 @@ export function DoseCorrections({ dose, context, onGone }: Props): ReactNode {
     const reopen = useReopenOccurrence();
     const dialog = useDialog();
     const toast = useToast();
+    const alertStaysNote = useAlertStaysNote();
+    const mayRetract = useRetractionQuestion();
     const [retiming, setRetiming] = useState(false);
     const inReach = canRecord(dose, context.now);
+    const isUrgent = raisedUrgentAlert(dose, context);
 
-    const unskip = useCommand(() => reopen(dose));
+    const unskip = useCommand(async () => (await mayRetract(isUrgent)) && reopen(dose));
+    const retime = useCommand(async () => setRetiming(await mayRetract(isUrgent)));
     const unconfirm = useCommand(async () => {
         const agreed = await dialog.confirm({
             title: t('dose.undo.title'),
-            message: t(inReach ? 'dose.undo.message' : 'dose.undo.messageWhenOld'),
+            message: [
+                t(inReach ? 'dose.undo.message' : 'dose.undo.messageWhenOld'),
+                alertStaysNote(isUrgent, 'deleted'),
+            ]
+                .filter(Boolean)
+                .join(' '),
             confirm: t('dose.undo.confirm'),
             danger: true,
         });
@@ -51,7 +62,7 @@ export function DoseCorrections({ dose, context, onGone }: Props): ReactNode {
                     kind="secondary"
                     icon="time-outline"
                     label={t('dose.changeTime')}
-                    onPress={() => setRetiming(true)}
+                    onPress={retime.run}
                 />
             )}
             <Button

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { stageOf } from 'domain/agenda/chestPain';
-import type { DoseContext } from 'domain/agenda/doseSafety';
+import { concernAbout, stageOf } from 'domain/agenda/chestPain';
+import { type DoseContext, recentClash } from 'domain/agenda/doseSafety';
 import type { ChestPainAnswers, Occurrence } from 'domain/agenda/occurrence';
 import { CallButton } from 'src/components/help/CallButton';
 import { Button, Radios, Screen, Text, useCommand } from 'src/components/ui';
@@ -13,6 +13,7 @@ import { clockTime } from 'src/features/agenda/words';
 import { ChestPainStep } from './ChestPainStep';
 import { ClashBanner } from './ClashBanner';
 import { EpisodeWarning } from './EpisodeWarning';
+import { useRetractionQuestion } from './useRetractionQuestion';
 
 interface Props {
     use: Occurrence;
@@ -27,8 +28,22 @@ export function ChestPainScreen({ use, context, onClose, onCorrect }: Props): Re
     const { now } = context;
     const clock = useClock(now);
     const saveAnswers = useAnswerChestPain();
-    const answer = useCommand((answers: ChestPainAnswers) => saveAnswers(use, answers));
-    const isOver = stageOf(use, now) === 'gone';
+    const mayRetract = useRetractionQuestion();
+    const { atRest, gone } = use.chestPain ?? {};
+    const answer = useCommand(async (answers: ChestPainAnswers) => {
+        const retracts =
+            (atRest === true && answers.atRest === false) ||
+            (gone === false && answers.gone === true);
+        if (await mayRetract(retracts)) await saveAnswers(use, answers);
+    });
+
+    const clash = recentClash([use], context);
+    const stage = stageOf(use, now);
+    const isOver = stage === 'gone' && !clash;
+    const concern = concernAbout(use, context);
+    const warning = concern && <EpisodeWarning concern={concern} stage={stage} />;
+    // The reply to a question goes below it, so that nothing moves under the finger.
+    const isReply = concern === 'atRest' && !isOver;
 
     return (
         <Screen
@@ -45,23 +60,30 @@ export function ChestPainScreen({ use, context, onClose, onCorrect }: Props): Re
                 </>
             }
         >
-            <ClashBanner doses={[use]} context={context} />
-            <EpisodeWarning use={use} context={context} />
-            <ChestPainStep
-                use={use}
-                now={now}
-                clock={clock}
-                onAnswer={(gone) => answer.run({ gone })}
-            />
-            <Radios
-                label={t('chestPain.atRest.question')}
-                value={use.chestPain?.atRest}
-                onChange={(atRest) => answer.run({ atRest })}
-                options={[true, false].map((value) => ({
-                    value,
-                    label: t(`chestPain.atRest.${value}`),
-                }))}
-            />
+            {clash ? (
+                <ClashBanner pair={clash} />
+            ) : (
+                <>
+                    {!isReply && warning}
+                    <ChestPainStep
+                        use={use}
+                        now={now}
+                        clock={clock}
+                        mayWait={concern !== 'repeated'}
+                        onAnswer={(value) => answer.run({ gone: value })}
+                    />
+                    <Radios
+                        label={t('chestPain.atRest.question')}
+                        value={atRest}
+                        onChange={(value) => answer.run({ atRest: value })}
+                        options={[true, false].map((value) => ({
+                            value,
+                            label: t(`chestPain.atRest.${value}`),
+                        }))}
+                    />
+                    {isReply && warning}
+                </>
+            )}
             <Text variant="caption">{t('chestPain.unwatched')}</Text>
             <Button kind="link" label={t('chestPain.correct')} onPress={onCorrect} />
         </Screen>

@@ -12,11 +12,13 @@ interface Props {
     use: Occurrence;
     now: Date;
     clock: Clock;
+    /** False after a second use, when the advice to wait no longer holds. */
+    mayWait: boolean;
     onAnswer: (gone: boolean) => void;
 }
 
 /** The one thing to do at this point after using a nitrate. */
-export function ChestPainStep({ use, now, clock, onAnswer }: Props): ReactNode {
+export function ChestPainStep({ use, now, clock, mayWait, onAnswer }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const stage = stageOf(use, now);
     const { title, message } = t(`chestPain.${stage}`, {
@@ -44,7 +46,7 @@ export function ChestPainStep({ use, now, clock, onAnswer }: Props): ReactNode {
             <Text variant="heading" aria-live="assertive">
                 {title}
             </Text>
-            <Text color="ink">{message}</Text>
+            {(mayWait || stage === 'asking') && <Text color="ink">{message}</Text>}
             {stage === 'asking' && (
                 <Button
                     kind="secondary"

@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { concernAbout, stageOf } from 'domain/agenda/chestPain';
-import type { DoseContext } from 'domain/agenda/doseSafety';
-import type { Occurrence } from 'domain/agenda/occurrence';
+import type { ChestPainConcern, ChestPainStage } from 'domain/agenda/chestPain';
 import { CallClinicButton } from 'src/components/help/CallButton';
 import { Banner } from 'src/components/ui';
 
 interface Props {
-    use: Occurrence;
-    context: DoseContext;
+    concern: ChestPainConcern;
+    stage: ChestPainStage;
 }
 
 /** What makes this more than ordinary angina: a reason to call now or, once it has gone, today. */
-export function EpisodeWarning({ use, context }: Props): ReactNode {
+export function EpisodeWarning({ concern, stage }: Props): ReactNode {
     const { t } = useTranslation('agenda');
-    const concern = concernAbout(use, context);
-    const stage = stageOf(use, context.now);
-    if (!concern || stage === 'notGone') return null;
+    if (stage === 'notGone') return null;
 
     const { title, during, after } = t(`chestPain.concerns.${concern}`, { returnObjects: true });
     if (stage !== 'gone') {

@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { callsToday, type DoseContext } from 'domain/agenda/doseSafety';
+import { callsToday, recentClash } from 'domain/agenda/doseSafety';
+import { useDoseContext } from 'src/features/agenda/useDoseContext';
 
 import { CallTodayBanner } from './CallTodayBanner';
 import { ChestPainNotice } from './ChestPainNotice';
 import { ClashBanner } from './ClashBanner';
 
-/** What stands above today's list. On an ordinary day it is nothing. */
-export function SafetyNotices({ context }: { context: DoseContext }): ReactNode {
+/** What stands first on the patient's Agenda, whichever day it shows. Ordinarily it is nothing. */
+export function SafetyNotices({ today, now }: { today: string; now: Date }): ReactNode {
+    const context = useDoseContext(today, now).data;
+    if (!context) return null;
+    const clash = recentClash(context.nearby, context);
     return (
         <>
-            <ClashBanner doses={context.nearby} context={context} />
-            <ChestPainNotice occurrences={context.nearby} now={context.now} />
+            {clash ? (
+                <ClashBanner pair={clash} />
+            ) : (
+                <ChestPainNotice occurrences={context.nearby} now={now} />
+            )}
             <CallTodayBanner calls={callsToday(context)} />
         </>
     );
