@@ -1,3 +1,4 @@
+import type { LabelSource } from 'domain/labels/identify';
 import {
     type MedicineDraft,
     medicineForm,
@@ -6,7 +7,7 @@ import {
 
 import { type LineQuestion, questionOf } from './lineQuestions';
 import { lineValues } from './lineValues';
-import { type LookUpName, readLine, type ReadLine } from './readLine';
+import { readLine, type ReadLine } from './readLine';
 import { type ListEntry, splitList } from './splitList';
 
 /** One entry of a pasted list, while it is being checked. */
@@ -24,18 +25,18 @@ export interface ImportRow extends ListEntry {
 /** A row among `earlier` whose words have not changed keeps its answers. */
 export function importRows(
     text: string,
-    lookUp: LookUpName,
+    labels: LabelSource,
     newId: () => string,
     earlier: ImportRow[] = [],
 ): ImportRow[] {
     const unclaimed = new Set(earlier);
-    return splitList(text, (words) => lookUp(words).understood !== 'none').map((entry) => {
+    return splitList(text, (words) => labels.read(words).found.length > 0).map((entry) => {
         const same = [...unclaimed].find(
             (row) => row.typed === entry.typed && row.notTakenUnder === entry.notTakenUnder,
         );
         if (same && unclaimed.delete(same)) return same;
         const isLeftOut = entry.isHeading || entry.notTakenUnder !== null;
-        return { ...entry, id: newId(), line: readLine(entry.typed, lookUp), isLeftOut };
+        return { ...entry, id: newId(), line: readLine(entry.typed, labels), isLeftOut };
     });
 }
 

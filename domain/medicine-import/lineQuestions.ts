@@ -1,15 +1,13 @@
-import type { Form } from 'domain/medicines/forms';
 import { addDays } from 'domain/time/calendar';
 
 import type { StatedDirections } from './directions/readDirections';
-import { type ReadLine, SWALLOWED_FORMS } from './readLine';
+import { isMeasured, type ReadLine, SWALLOWED_FORMS } from './readLine';
 
-/** Each quick answer holds the line as it is once that answer is given. The editor has the rest. */
-export type LineQuestion =
-    | { about: 'directions'; answers: [] }
-    | { about: 'name'; answers: { line: ReadLine }[] }
-    | { about: 'amount' | 'form'; answers: { form: Form; line: ReadLine }[] }
-    | { about: 'firstDay'; answers: { date: string; line: ReadLine }[] };
+export interface LineQuestion {
+    about: 'directions' | 'name' | 'amount' | 'form' | 'firstDay';
+    /** The likely answers, each as the line that it makes. Any other is given in the editor. */
+    answers: ReadLine[];
+}
 
 function needsFirstDay({ everyDays, weekdays }: StatedDirections): boolean {
     return everyDays !== 1 && !weekdays;
@@ -19,8 +17,7 @@ function needsFirstDay({ everyDays, weekdays }: StatedDirections): boolean {
 export function questionOf(line: ReadLine, today: string): LineQuestion | null {
     const { directions, forms } = line;
     if (!directions) return { about: 'directions', answers: [] };
-    if (!line.isNameSure)
-        return { about: 'name', answers: [{ line: { ...line, isNameSure: true } }] };
+    if (!line.isNameSure) return { about: 'name', answers: [{ ...line, isNameSure: true }] };
 
     if (directions.amounts.includes(null)) {
         // "Ramipril 5 mg daily" is one tablet only if the pack holds tablets of 5 mg.
@@ -30,25 +27,17 @@ export function questionOf(line: ReadLine, today: string): LineQuestion | null {
         );
         return {
             about: 'amount',
-            answers: likely.map((form) => ({
-                form,
-                line: { ...line, forms: [form], directions: one },
-            })),
+            answers: likely.map((form) => ({ ...line, forms: [form], directions: one })),
         };
     }
     if (forms.length > 1) {
-        return {
-            about: 'form',
-            answers: forms.map((form) => ({ form, line: { ...line, forms: [form] } })),
-        };
+        const likely = forms.filter((form) => directions.unit ?? !isMeasured(form));
+        return { about: 'form', answers: likely.map((form) => ({ ...line, forms: [form] })) };
     }
     if (needsFirstDay(directions) && !line.firstDay) {
         return {
             about: 'firstDay',
-            answers: [today, addDays(today, 1)].map((date) => ({
-                date,
-                line: { ...line, firstDay: date },
-            })),
+            answers: [today, addDays(today, 1)].map((firstDay) => ({ ...line, firstDay })),
         };
     }
     return null;

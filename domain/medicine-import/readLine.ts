@@ -1,4 +1,4 @@
-import type { LabelFacts } from 'domain/labels/label';
+import { identifyMedicine, type LabelSource, medicineNamed } from 'domain/labels/identify';
 import { typedStrength } from 'domain/labels/query';
 import { type Form, FORMS, isForm, unitsOf } from 'domain/medicines/forms';
 
@@ -7,12 +7,6 @@ import { readDirections, type StatedDirections } from './directions/readDirectio
 import { fold } from './directions/terms';
 import { type LineParts, splitLine } from './splitLine';
 import { NOT_TAKEN } from './splitList';
-
-/** What is known of a name. Only one that is understood whole has a `label`. */
-export type LookUpName = (name: string) => {
-    understood: 'whole' | 'part' | 'none';
-    label?: Pick<LabelFacts, 'labelSetId' | 'forms' | 'strengths'>;
-};
 
 /** A line, as far as it is certain. Whatever is `null` has to be asked for. */
 export interface ReadLine {
@@ -31,6 +25,11 @@ export interface ReadLine {
 }
 
 export const SWALLOWED_FORMS: Form[] = ['tablet', 'capsule'];
+
+/** A bare number does not say how much of these is taken. */
+export function isMeasured(form: Form): boolean {
+    return unitsOf(form).length > 1 || form === 'liquid';
+}
 
 function possibleForms({ form }: LineParts, unit: string | null, ofLabel: string[]): Form[] {
     const fits = (one: Form): boolean => !unit || unitsOf(one).some((own) => own === unit);
@@ -53,7 +52,7 @@ function checkedDirections(
         // Tablets that are taken in puffs.
         !forms.length,
         // "10-0-8" of an injection may be units or millilitres.
-        isCounted && !unit && forms.every((form) => unitsOf(form).length > 1 || form === 'liquid'),
+        isCounted && !unit && forms.every(isMeasured),
         // In "80 mg (2 tablets)" the weight is the whole dose, and not each tablet's.
         /^\((?!1 |one )/i.test(parts.directions) &&
             isCounted &&
@@ -69,14 +68,17 @@ function checkedDirections(
     ];
     if (doubts.some(Boolean)) return null;
     if (!weight || !parts.strength) return stated;
-    return forms.every((form) => isCounted || SWALLOWED_FORMS.includes(form))
-        ? countDoses(stated, parts.strength)
-        : null;
+    const counted = countDoses(stated, parts.strength);
+    const isWhole = counted?.amounts.every(Number.isInteger);
+    // A weight can be counted out in tablets and their halves, or in whole capsules.
+    const isPossible = (form: Form): boolean =>
+        form === 'tablet' || (form === 'capsule' && isWhole === true);
+    return isCounted || forms.every(isPossible) ? counted : null;
 }
 
-export function readLine(typed: string, lookUp: LookUpName): ReadLine {
+export function readLine(typed: string, labels: LabelSource): ReadLine {
     const parts = splitLine(typed);
-    const { understood, label } = lookUp(parts.name);
+    const label = medicineNamed(parts.name, labels);
     const stated = readDirections(parts.directions);
     const forms = possibleForms(parts, stated?.unit ?? null, label?.forms ?? []);
     const directions = stated && checkedDirections(stated, parts, forms);
@@ -85,7 +87,7 @@ export function readLine(typed: string, lookUp: LookUpName): ReadLine {
     const ofLabel = label && typedStrength(strength, label.strengths);
     return {
         name: parts.name.charAt(0).toUpperCase() + parts.name.slice(1),
-        isNameSure: understood === 'whole',
+        isNameSure: identifyMedicine({ name: parts.name }, labels).understood === 'whole',
         labelSetId: label?.labelSetId ?? null,
         // The label's spelling would lose the "per 5 ml" of a liquid.
         strength: ofLabel && !/[a-z] ?(\/|per)/.test(strength + ofLabel) ? ofLabel : strength,

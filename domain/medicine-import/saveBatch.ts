@@ -9,7 +9,7 @@ export interface NewMedicine {
     draft: MedicineDraft;
 }
 
-interface BatchSaving extends Pick<Saving, 'zone' | 'now'> {
+export interface BatchQuestions {
     /** The questions about one medicine. */
     askAbout: (draft: MedicineDraft) => SaveQuestions;
     /** Asked once, about the doses of them all that have passed today. */
@@ -19,38 +19,34 @@ interface BatchSaving extends Pick<Saving, 'zone' | 'now'> {
 /** The writes that add every medicine, or nothing when the person backs out of any question. */
 export async function saveBatch(
     medicines: NewMedicine[],
-    { zone, now, askAbout, askPastDoses }: BatchSaving,
+    { zone, now, askAbout, askPastDoses }: BatchQuestions & Pick<Saving, 'zone' | 'now'>,
 ): Promise<Write[] | undefined> {
-    const past: PlannedDose[] = [];
-    let answerAll: (answer: Awaited<ReturnType<typeof askPastDoses>>) => void = () => undefined;
-    const sharedAnswer: ReturnType<typeof askPastDoses> = new Promise(
-        (resolve) => (answerAll = resolve),
-    );
-
-    // Each is saved in turn until it is done, or has to wait for the answer that all of them share.
-    const savings: Promise<Write[] | undefined>[] = [];
-    for (const { id, draft } of medicines) {
-        const goesOn = await new Promise<boolean>((resolve, reject) => {
-            const pastDoses: typeof askPastDoses = (doses) => {
-                past.push(...doses);
-                resolve(true);
-                return sharedAnswer;
-            };
-            const ask = { ...askAbout(draft), pastDoses };
-            const saving = saveDraft(draft, {
+    async function saveEach(answered: Partial<SaveQuestions>): Promise<Write[] | undefined> {
+        const all: Write[] = [];
+        for (const { id, draft } of medicines) {
+            const ask = { ...askAbout(draft), ...answered };
+            const writes = await saveDraft(draft, {
                 mode: 'add',
                 plan: unsavedPlan(id, now),
                 zone,
                 now,
                 ask,
             });
-            savings.push(saving);
-            saving.then((writes) => resolve(writes !== undefined), reject);
-        });
-        if (!goesOn) return undefined;
+            if (!writes) return undefined;
+            all.push(...writes);
+        }
+        return all;
     }
 
-    if (past.length) answerAll(await askPastDoses(past));
-    const writes = await Promise.all(savings);
-    return writes.every((own) => own !== undefined) ? writes.flat() : undefined;
+    // A first round puts each medicine's own questions, and gathers the doses that have passed.
+    const past: PlannedDose[] = [];
+    const writes = await saveEach({
+        pastDoses: (doses) => {
+            past.push(...doses);
+            return Promise.resolve('notTaken');
+        },
+    });
+    if (!writes || !past.length) return writes;
+    const answer = askPastDoses(past);
+    return saveEach({ unusualAmount: () => Promise.resolve(true), pastDoses: () => answer });
 }

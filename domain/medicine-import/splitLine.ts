@@ -44,14 +44,14 @@ const STRENGTH = patternOf(
 
 /** "ASS 100 1-0-0": a number is a strength, even without its unit, when an amount follows it. */
 const BARE_STRENGTH = patternOf(
-    `(?:${DECIMAL}/)?${DECIMAL}(?=[ ,:;]+(?:\\S+ ?- ?\\S+ ?-|\\d ${UNITS.pattern}))`,
+    `(?!\\d (?:[¼½¾]|\\d/))(?:${DECIMAL}/)?${DECIMAL}(?=[ ,:;]+(?:\\S+ ?- ?\\S+ ?-|\\d ${UNITS.pattern}))`,
 );
 
 /** These tell one product from another, so they stay with the name wherever they stand. */
 const VARIANT = patternOf(
     '(?:modified|prolonged|extended|delayed|slow|sustained)[ -]release|m/?r|[xsecd]r|xl|e/?c|retard',
     '(?:12|24) hr(?= tablet| capsule)|gastro-?r?resist[ae]nt(?:es)?|enteric[ -]coated|dispersible|chewable',
-    '(?:sublingual(?:es)?|s/?l|nasal|transdermal)(?= tab| spray| pump| patch)',
+    '(?:sublingual(?:es)?|s/?l|nasal|transdermal|pump|aerosol)(?= tab| spray| pump| patch| subl)',
 );
 
 const MEANINGLESS = patternOf(
@@ -61,9 +61,11 @@ const MEANINGLESS = patternOf(
 
 /** One word of a name, up to a strength that is joined to it. A few names hold a number. */
 const NAME_WORD = new RegExp(
-    `omega 3|1 ?a pharma|[a-z][^\\s\\d,;:|"]{3,}(?=${DECIMAL} ?${WEIGHT_UNIT})|(?!\\(?[\\d¼½¾.])[^\\s,;:|"“”]+`,
+    `omega 3|1 ?a pharma|[a-z][^\\s\\d,;:|"]{3,}(?=${DECIMAL} ?${WEIGHT_UNIT})|(?!\\(?[\\d¼½¾.]|(?:as|according|segun|nach|laut) )[^\\s,;:|"“”]+`,
     'y',
 );
+
+const LEAD_IN = patternOf('new|start|continue|take|tomar|neu');
 
 const LONGEST_NAME = 200;
 
@@ -110,6 +112,7 @@ export function splitLine(line: string): LineParts {
         }
     }
 
+    take(LEAD_IN);
     for (let before = -1; at > before && at < LONGEST_NAME; takeNext()) before = at;
     return {
         name: nameWords.filter(Boolean).join(' ').slice(0, LONGEST_NAME),

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import { readDirections } from './directions/readDirections';
 import { fold, tidy } from './directions/terms';
 import { importError } from './errors';
 import { splitLine } from './splitLine';
 
 const MOST_LINES = 60;
 const MOST_CHARACTERS = 12_000;
+
+type NamesMedicine = (words: string) => boolean;
 
 export interface ListEntry {
     /** Without its number or bullet, and with any lines that carry it on. */
@@ -20,16 +23,14 @@ function linesOf(text: string): string[] {
     return text.split(/[\n\r\u2028\u2029]+/).filter((line) => /[^\s!-/:-@[-`{-~•–—]/.test(line));
 }
 
-export const listForm = z.object({
-    text: z
-        .string()
-        .max(MOST_CHARACTERS, { error: importError('tooLong'), abort: true })
-        .refine((text) => linesOf(text).length > 0, importError('empty'))
-        .refine(
-            (text) => linesOf(text).length <= MOST_LINES,
-            importError('tooManyLines', { max: MOST_LINES }),
-        ),
-});
+export const listText = z
+    .string()
+    .max(MOST_CHARACTERS, { error: importError('tooLong'), abort: true })
+    .refine((text) => linesOf(text).length > 0, importError('empty'))
+    .refine(
+        (text) => linesOf(text).length <= MOST_LINES,
+        importError('tooManyLines', { max: MOST_LINES }),
+    );
 
 /** "1.", "2)", "(a)", a bullet or a box, but not the start of "2.5 mg". Word's bullets are private characters. */
 const MARKER =
@@ -39,12 +40,20 @@ const BARE_NUMBER = /^\s*(\d{1,2}) +(?=\D)/;
 const HEADING_WORD =
     /\b(medic|meds|drugs?|prescri|discharge|treatment|tto|tratamiento|farmaco|[a-z]*medika|arznei|wirkstoff|therapie|name\b)/;
 
-export const NOT_TAKEN =
-    /\b(stop|discontinu|ceased?\b|withh?[eo]ld|h[eo]ld\b|paus|avoid|not?\b|don.t|previous|allerg(y|ies|ic|ien?)\b(?! relief)|intoleran|suspen[ds](?!ion\b)|retira|evitar|alergi|abgesetzt|absetzen|nicht\b|unvertraglich)/;
+/** Words that say a medicine is not, or no longer, to be taken. "Do not stop" says the opposite. */
+export const NOT_TAKEN = new RegExp(
+    `\\b(${[
+        '(?<!(not|never|n.t) )(stop|discontinu)|ceased?\\b|withh?[eo]ld|h[eo]ld\\b|paus|avoid|no longer',
+        '(not?|don.t)( to)?( be)? (tak|us|tom)|previo|(pre)?admission|allerg(y|ies|ic|ien?)\\b(?! relief)|intoleran',
+        'suspen[ds](?!ion\\b)|retira|evitar|alergi|abgesetzt|absetzen|nicht\\b|unvertraglich|aufnahme|vormedikation',
+    ].join('|')})`,
+);
 
 /** How the second half of a wrapped instruction begins. */
 const GOES_ON =
-    /^\(?(then|and|or|but|after|until|except|unless|if|increas|reduc|decreas|taper|titrat|follow|thereafter|review|luego|despues|y|hasta|excepto|dann|danach|ab|bis|und|au(ß|ss)er)(e|ing|ed)?\b/;
+    /^\(?(then|and|or|but|after|until|except|unless|if|increas|reduc|decreas|taper|titrat|follow|thereafter|wean|from|next|(day|week|dia|semana|tag|woche)s? \d+|review|luego|despues|y|hasta|excepto|dann|danach|ab|bis|und|au(ß|ss)er)(e|ing|ed)?\b/;
+
+const startsSmall = (words = ''): boolean => /^[a-z(]/.test(words);
 
 /** A number with no mark after it is numbering only where the lines count 1, 2, 3. */
 function withoutMarkers(lines: string[]): { typed: string; isMarked: boolean }[] {
@@ -60,36 +69,60 @@ function withoutMarkers(lines: string[]): { typed: string; isMarked: boolean }[]
     });
 }
 
+/** "ASS 100 mg 1-0-0; Ramipril 5 mg 1-0-0". It is parted only if each part is a whole prescription. */
+function medicinesOnLine(line: string, namesMedicine: NamesMedicine): string[] {
+    const parts = line.split(/(?:[;,]| ·) (?=\S)/);
+    const isPrescription = (part: string): boolean => {
+        const { name, strength, directions } = splitLine(part.replace(MARKER, ''));
+        return strength !== '' && namesMedicine(name) && readDirections(directions) !== null;
+    };
+    return parts.length > 1 && !NOT_TAKEN.test(fold(line)) && parts.every(isPrescription)
+        ? parts
+        : [line];
+}
+
+/** `fragment` is directions without a medicine. `remark` is other words, or an unknown medicine. */
+function kindOf(
+    typed: string,
+    namesMedicine: NamesMedicine,
+): 'medicine' | 'heading' | 'fragment' | 'remark' {
+    const words = fold(tidy(typed));
+    const { name, strength } = splitLine(typed);
+    if (GOES_ON.test(words)) return 'fragment';
+    if (/^al+erg\w*:/.test(words)) return 'heading';
+    if (strength || namesMedicine(name || typed)) return 'medicine';
+    if (!name && /\d/.test(words)) return 'fragment';
+    const isTitle =
+        HEADING_WORD.test(words) || (NOT_TAKEN.test(words) && words.split(' ').length < 3);
+    if (isTitle || typed.endsWith(':')) return 'heading';
+    return name ? 'remark' : 'fragment';
+}
+
 /**
  * Parts a pasted list into medicines and headings. A line that only goes on from the one before is
  * joined to it, so that a taper over two lines cannot be read as its first.
  */
-export function splitList(text: string, namesMedicine: (words: string) => boolean): ListEntry[] {
+export function splitList(text: string, namesMedicine: NamesMedicine): ListEntry[] {
     const entries: ListEntry[] = [];
     let notTakenUnder: string | null = null;
     let lastWasMarked = false;
-    for (const { typed, isMarked } of withoutMarkers(linesOf(text)).filter((line) => line.typed)) {
-        const words = fold(tidy(typed));
-        const { name, strength } = splitLine(typed);
-        const isProduct = namesMedicine(name || typed) && !(GOES_ON.test(words) && !isMarked);
-        const isFragment = !isProduct && (!name || GOES_ON.test(words));
-        const isOther = !isProduct && !isFragment && !strength;
-        const isHeading =
-            isOther &&
-            (typed.endsWith(':') ||
-                HEADING_WORD.test(words) ||
-                (NOT_TAKEN.test(words) && !/\d/.test(words)));
+    const lines = linesOf(text).flatMap((line) => medicinesOnLine(line, namesMedicine));
+    for (const { typed, isMarked } of withoutMarkers(lines).filter((line) => line.typed)) {
+        const kind = kindOf(typed, namesMedicine);
+        const saysNotTaken = NOT_TAKEN.test(fold(tidy(typed)));
         const last = entries.at(-1);
-
-        // In a numbered list, or in mid-sentence, a line without a medicine belongs to the one above.
-        const isRemark = isOther && !isMarked && (lastWasMarked || NOT_TAKEN.test(words));
-        if (last && !last.isHeading && !isHeading && (isFragment || isRemark)) {
+        // Other words are about the line above, unless they begin as an entry of the list does.
+        const looksLikeEntry =
+            isMarked || (!lastWasMarked && (!startsSmall(typed) || startsSmall(last?.typed)));
+        const isAboutLast = kind === 'remark' && (!looksLikeEntry || saysNotTaken);
+        if (last && !last.isHeading && (kind === 'fragment' || isAboutLast)) {
             last.typed += ` ${typed}`;
             continue;
         }
+
+        const isHeading = kind === 'heading';
         // "Allergies: none" is complete in itself, and column names do not end the section above them.
-        const opensNotTaken = isHeading && NOT_TAKEN.test(words) && !/: *\S/.test(words);
-        if (opensNotTaken) notTakenUnder = typed;
+        if (isHeading && saysNotTaken && !/: *\S/.test(typed)) notTakenUnder = typed;
         else if (isHeading && !last?.isHeading) notTakenUnder = null;
         entries.push({ typed, isHeading, notTakenUnder: isHeading ? null : notTakenUnder });
         lastWasMarked = isMarked;

@@ -29,13 +29,17 @@ export const AMOUNT_PHRASES: Phrase[] = [
         `(${COUNT}) ${UNIT} (?:y medi[oa]|and a half)(?= (?:al dia|cada|daily|once|twice))`,
         ([count, unit]) => [amount(numberOf(count) + 0.5, unit)],
     ),
-    phrase(`(${FIGURE}(?: ?- ?${FIGURE}){2,3})(?: ${UNIT})?`, ([scheme = '', unit]) => [
-        {
-            kind: 'scheme',
-            amounts: scheme.split('-').map((part) => numberOf(part.trim())),
-            unit: UNITS.meaningOf(unit),
-        },
-    ]),
+    // Its dashes are all spaced alike, so the 2 of "1-0-1 - 2 at night" is no part of it.
+    phrase(
+        `(${FIGURE}( ?- ?)${FIGURE}(?:\\2${FIGURE}){1,2})(?: ${UNIT})?`,
+        ([scheme = '', , unit]) => [
+            {
+                kind: 'scheme',
+                amounts: scheme.split('-').map((part) => numberOf(part.trim())),
+                unit: UNITS.meaningOf(unit),
+            },
+        ],
+    ),
     // "2x1" is one twice a day in Germany, and two once a day elsewhere. "Täglich" settles it.
     phrase(
         `([1-4]) ?x ?(${FIGURE})(?: ${UNIT}\\.?)? (?:tae?glich|tgl)`,

@@ -8,7 +8,7 @@ export function wordList<Meaning extends string>(
         ([meaning, wording]) => [meaning, new RegExp(`^(?:${wording})$`)] as const,
     );
     return {
-        pattern: `(?:${Object.values(wordings).join('|')})(?![a-z])`,
+        pattern: `(?:(?:${Object.values(wordings).join('|')})(?![a-z]))`,
         meaningOf: (word = '') => entries.find(([, whole]) => whole.test(word))?.[0] ?? null,
     };
 }

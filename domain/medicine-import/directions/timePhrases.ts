@@ -37,7 +37,7 @@ const MEALS: [DayPart, string][] = [
     // "Con la comida" is left out: it means both with lunch and with food.
     [
         'lunch',
-        `(?:${AROUND} )?(?:lunch|(?:el )?almuerzo|mittagessen)|en la comida|comida(?= y cena)`,
+        `(?:${AROUND} )?(?:lunch|(?:el )?almuerzo|mittagessen)|en (?:la )?comida|comida(?= y cena)`,
     ],
     [
         'evening',
@@ -111,7 +111,7 @@ export const TIME_PHRASES: Phrase[] = [
     phrase('qid|qds', timesADay(4)),
 
     phrase(`${EVERY}${SPAN} ?${HOURS}`, everyHours),
-    phrase(`${SPAN}[ -](?:hourly|stundlich)`, everyHours),
+    phrase(`(?:every )?${SPAN}[ -]?(?:hourly|hrly|stundlich)`, everyHours),
     phrase(`every (\\d+) \\((${COUNT})\\) (hours|minutes)`, ([count, again, unit]) => {
         if (numberOf(count) !== numberOf(again)) return null;
         return unit === 'hours'

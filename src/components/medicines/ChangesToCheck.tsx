@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { withBatchesApart } from 'domain/medicine-import/batches';
+import { AddedTogether } from 'src/components/medicine-import/AddedTogether';
 import { Button, Card, Column, useCommand } from 'src/components/ui';
 import { useChangesToCheck } from 'src/features/medicines/useChangesToCheck';
 
@@ -16,14 +18,18 @@ export function ChangesToCheck(): ReactNode {
     const count = changed.length + deleted.length + advised.length;
     if (!count) return null;
 
+    const { batches, single } = withBatchesApart(changed);
     return (
         <Card tab={{ label: t('check.title', { count }), tone: 'info', icon: 'swap-horizontal' }}>
             <Column gap="xl">
                 {deleted.map((medicine) => (
                     <DeletionToCheck key={medicine.id} {...medicine} />
                 ))}
-                {changed.map((changes) => (
+                {single.map((changes) => (
                     <ChangeToCheck key={changes.plan.medicine.id} {...changes} />
+                ))}
+                {batches.map((batch) => (
+                    <AddedTogether key={batch.authorId + batch.at} {...batch} />
                 ))}
                 {advised.map((advice) => (
                     <AdviceToCheck key={advice.recommendation.id} {...advice} />

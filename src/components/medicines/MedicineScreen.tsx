@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { currentRegimen, currentState, type MedicinePlan } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
 import { DoseHistory } from 'src/components/agenda/DoseHistory';
+import { AllergyWarnings } from 'src/components/allergies/AllergyWarnings';
 import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { Leaflet } from 'src/components/labels/Leaflet';
 import { Column, Grid, Screen } from 'src/components/ui';
@@ -28,6 +29,7 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
     const { medicine } = plan;
     const { strength } = currentRegimen(plan, now).dosing;
     const isDrug = medicine.kind === 'drug';
+    const isListed = isActive(currentState(plan, now));
     return (
         <Screen
             wide
@@ -36,14 +38,13 @@ function MedicineDetail({ plan }: { plan: MedicinePlan }): ReactNode {
             pageTitle={t(`kind.${medicine.kind}`)}
             onBack={() => router.back('/treatment')}
         >
+            {isListed && <AllergyWarnings medicine={medicine} stage="listed" />}
             <Grid gap="lg" minWidth={380}>
                 <Column>
                     <ScheduleCard plan={plan} now={now} />
                     <InteractionWarnings check={checks?.get(medicine.id)} />
                     <Recommendations medicineId={medicine.id} />
-                    {isDrug && isActive(currentState(plan, now)) && (
-                        <SupplyCard plan={plan} now={now} />
-                    )}
+                    {isDrug && isListed && <SupplyCard plan={plan} now={now} />}
                     <PhotoCard medicine={medicine} />
                 </Column>
                 <Column>

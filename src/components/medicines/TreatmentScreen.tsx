@@ -10,6 +10,7 @@ import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { ChangesToCheck } from './ChangesToCheck';
+import { DeletedMedicines } from './DeletedMedicines';
 
 export function TreatmentScreen(): ReactNode {
     const { t } = useTranslation(['medicines', 'treatment']);
@@ -20,8 +21,29 @@ export function TreatmentScreen(): ReactNode {
     const add = (
         <Button icon="add" label={t('list.add')} onPress={() => router.push('/medicines/new')} />
     );
+    const addSeveral = (
+        <Button
+            kind="secondary"
+            icon="list"
+            label={t('treatment:addSeveral')}
+            onPress={() => router.push('/medicines/several')}
+        />
+    );
     return (
-        <Screen wide help title={t('list.title')} actions={isWide && add} footer={!isWide && add}>
+        <Screen
+            wide
+            help
+            title={t('list.title')}
+            actions={
+                isWide && (
+                    <>
+                        {addSeveral}
+                        {add}
+                    </>
+                )
+            }
+            footer={!isWide && add}
+        >
             <Loaded query={read}>
                 {(plans) => (
                     <>
@@ -40,6 +62,8 @@ export function TreatmentScreen(): ReactNode {
                             />
                         )}
                         {role === 'patient' && <ReviewNote />}
+                        {!isWide && addSeveral}
+                        <DeletedMedicines />
                     </>
                 )}
             </Loaded>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { distinct } from 'domain/labels/words';
 import type { PlannedDose } from 'domain/medicines/doses';
 import type { SaveQuestions } from 'domain/medicines/editor/saving';
 import type { Medicine } from 'domain/medicines/records';
@@ -13,8 +14,11 @@ import { stepsWords } from 'src/features/medicines/scheduleWords';
 import { useToday } from 'src/features/records/useToday';
 import { formatList, formatTime } from 'src/locales/format';
 
-/** Puts the questions that saving raises, each as a dialog. */
-export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
+/**
+ * Puts the questions that saving raises, each as a dialog. When several medicines are saved,
+ * `subject` says which of them a question is about.
+ */
+export function useSaveQuestions(): (kind: Medicine['kind'], subject?: string) => SaveQuestions {
     const { t } = useTranslation('medicines');
     const dialog = useDialog();
     const { zone, viewer } = useFolder();
@@ -26,10 +30,10 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
         ['tomorrow', t('ask.startTomorrow')],
         ['now', t('ask.startToday')],
     ];
-    const timesOf = (doses: PlannedDose[]): { times: string; count: number } => ({
-        times: formatList(doses.map(({ dueAt }) => formatTime(dueAt, zone))),
-        count: doses.length,
-    });
+    const timesOf = (doses: PlannedDose[]): { times: string; count: number } => {
+        const times = distinct(doses.map(({ dueAt }) => formatTime(dueAt, zone))).sort();
+        return { times: formatList(times), count: times.length };
+    };
 
     /** No answer is made to stand out, since only the person knows which is true. */
     function choose<const Value>(
@@ -43,12 +47,15 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
         return dialog.choose({ title, message, cancel, choices });
     }
 
-    return (kind) => ({
+    const about = (subject: string | undefined, message: string): string =>
+        subject ? `${subject}\n${message}` : message;
+
+    return (kind, subject) => ({
         unusualAmount: ({ unit }, amount) => {
             const words = { amount: amountWords({ amount, unit }), unit: unitWords(unit) };
             return dialog.confirm({
                 title: t('ask.unusual.title', words),
-                message: t('ask.unusual.message', words),
+                message: about(subject, t('ask.unusual.message', words)),
                 confirm: t('ask.unusual.confirm', words),
                 cancel,
                 danger: true,
@@ -57,7 +64,12 @@ export function useSaveQuestions(): (kind: Medicine['kind']) => SaveQuestions {
         pastDoses: (doses) =>
             choose(
                 t('ask.past.title', timesOf(doses)),
-                t(`ask.past.message.${isPatient ? kind : 'professional'}`),
+                about(
+                    subject,
+                    t(`ask.past.message.${isPatient ? kind : 'professional'}`, {
+                        count: distinct(doses.map(({ medicineId }) => medicineId)).length,
+                    }),
+                ),
                 [
                     ['taken', isPatient && t(`ask.past.taken.${kind}`)],
                     ['notTaken', t(`ask.past.notTaken.${isPatient ? kind : 'professional'}`)],

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { haveSameIngredients, type NamedMedicine } from 'domain/labels/checkMedicines';
-import { simplify } from 'domain/labels/words';
 import type { MedicineDraft } from 'domain/medicines/editor/medicineForm';
 import type { Saving } from 'domain/medicines/editor/saveDraft';
 import { currentRegimen, currentState } from 'domain/medicines/plan';
+import { haveSameName, isSameMedicine } from 'domain/medicines/sameMedicine';
 import { isActive } from 'domain/medicines/schedule';
-import { splitStrength } from 'domain/medicines/strength';
 import { useDialog } from 'src/components/ui';
 import { useCatalogue } from 'src/features/labels/useCatalogue';
 import { capitalised, strengthAndDosingWords } from 'src/features/medicines/scheduleWords';
@@ -14,8 +13,6 @@ import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 
 type Details = MedicineDraft['details'];
 type Entry = Details & NamedMedicine;
-
-const bareName = ({ name }: Entry): string => simplify(splitStrength(name).name);
 
 /**
  * Keeps one medicine from being listed twice, and another from taking over its schedule and
@@ -36,7 +33,7 @@ export function useNameQuestions({
         catalogue && one.kind === 'drug' ? haveSameIngredients(one, other, catalogue) : undefined;
 
     async function mayRename(before: Entry, after: Entry): Promise<boolean> {
-        if (bareName(before) === bareName(after)) return true;
+        if (haveSameName(before, after)) return true;
         const names = { returnObjects: true, before: before.name, after: after.name } as const;
         if (areAlike(before, after) !== false) {
             return dialog.confirm({ ...t('ask.renamed', names), cancel });
@@ -49,10 +46,7 @@ export function useNameQuestions({
         const now = new Date();
         const twin = plans
             .filter((one) => one.medicine.id !== id && isActive(currentState(one, now)))
-            .find(
-                ({ medicine }) =>
-                    bareName(medicine) === bareName(entry) || areAlike(medicine, entry),
-            );
+            .find(({ medicine }) => isSameMedicine(medicine, entry, catalogue));
         if (!twin) return true;
         const question = t('ask.listed', {
             returnObjects: true,

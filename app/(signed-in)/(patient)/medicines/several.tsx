@@ -1,0 +1,1 @@
+export { AddSeveralScreen as default } from 'src/components/medicine-import/AddSeveralScreen';
