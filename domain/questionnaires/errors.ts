@@ -2,6 +2,7 @@ import { defineErrors } from 'domain/input/fieldError';
 
 export const questionnaireError = defineErrors('questionnaires', {
     questionnaire: 'Choose a questionnaire',
+    lastWeek: 'Choose a day from one to {{weeks}} weeks after the due date',
     answer: 'Choose an answer',
     answersById: 'Give each answer under its question’s id',
     strayAnswer: 'One of the answers belongs to no question',

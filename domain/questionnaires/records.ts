@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { inputError } from 'domain/input/errors';
-import { calendarDate, instant, text } from 'domain/input/fields';
+import { calendarDate, id, instant, text } from 'domain/input/fields';
 import { defineRecordType, type Stored } from 'domain/records/recordType';
 
 import { findQuestionnaire, questionnaireOf } from './catalogue';
@@ -11,7 +10,7 @@ import type { AnswerValues, Question, Questionnaire } from './questionnaire';
 const CHOOSE_ONE = questionnaireError('answer');
 const UNKNOWN = questionnaireError('questionnaire');
 
-const questionnaireId = z.string(UNKNOWN).toLowerCase().refine(findQuestionnaire, UNKNOWN);
+export const questionnaireId = z.string(UNKNOWN).toLowerCase().refine(findQuestionnaire, UNKNOWN);
 
 const typedAnswer = text(2000);
 
@@ -22,12 +21,13 @@ export function answerTo(question: Question): z.ZodType<number | string | undefi
 }
 
 /** Whoever made the record is who assigned it. */
-const assignmentFields = z.object({ questionnaireId, dueDate: calendarDate });
-
-export function newAssignment(today: string): typeof assignmentFields {
-    const dueDate = calendarDate.refine((date) => date >= today, inputError('todayOrLater'));
-    return assignmentFields.extend({ dueDate });
-}
+const assignmentFields = z.object({
+    questionnaireId,
+    dueDate: calendarDate,
+    /** For a weekly repeat: the first day on which the patient is asked, and the id of the first week. */
+    opensOn: calendarDate.optional(),
+    seriesId: id.optional(),
+});
 
 /** An option that was given in its words is stored as its position, like any other. */
 function byPosition({ questions }: Questionnaire, answers: AnswerValues): AnswerValues {

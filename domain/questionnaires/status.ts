@@ -23,3 +23,8 @@ export function statusOf(
     if (answered) return 'completed';
     return hasExpired(assignment, now, zone) ? 'expired' : 'pending';
 }
+
+/** Whether the patient is asked for it yet. Only a later week of a repeat has to wait. */
+export function hasOpened({ opensOn }: Pick<Assignment, 'opensOn'>, today: string): boolean {
+    return (opensOn ?? today) <= today;
+}

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { outcomeOf } from 'domain/questionnaires/outcome';
 import type { Answers } from 'domain/questionnaires/records';
-import { Button, Card, Chip, Column, Screen, Text } from 'src/components/ui';
+import { warningReasons } from 'domain/safety/answers';
+import { CallClinicButton } from 'src/components/help/CallButton';
+import { Banner, Button, Card, Chip, Column, Screen, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { formatDateTime } from 'src/locales/format';
 
@@ -28,6 +30,11 @@ export function AnswersPage({ answers, onBack }: Props): ReactNode {
             footer={forPatient && <Button label={t('common:done')} onPress={onBack} />}
         >
             {forPatient && concern && <ConcernBanner concern={concern} />}
+            {forPatient && !concern && warningReasons(answers).length > 0 && (
+                <Banner {...t('help.talk', { returnObjects: true })}>
+                    <CallClinicButton />
+                </Banner>
+            )}
             {score && (
                 <Card title={t('score', { ...score })}>
                     <Text variant="caption">{t('scoreNote')}</Text>

@@ -1,14 +1,21 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { assignmentForm } from 'domain/questionnaires/assign';
 import { QUESTIONNAIRES } from 'domain/questionnaires/catalogue';
-import { newAssignment } from 'domain/questionnaires/records';
-import { put } from 'domain/records/writes';
 import { addDays } from 'domain/time/calendar';
-import { DateField, RadioField, SaveButton, Sheet, useSaveForm, useToast } from 'src/components/ui';
+import {
+    DateField,
+    RadioField,
+    SaveButton,
+    Sheet,
+    Toggle,
+    useSaveForm,
+    useToast,
+} from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { usePendingAssignments } from 'src/features/questionnaires/useAssignments';
+import { useAssign } from 'src/features/questionnaires/useAssignmentWrites';
 import { useToday } from 'src/features/records/useToday';
 import { formatFacts } from 'src/locales/format';
 
@@ -18,20 +25,27 @@ interface Props {
 
 export function AssignSheet({ onClose }: Props): ReactNode {
     const { t } = useTranslation('questionnaires');
-    const { records, profile } = useFolder();
+    const { profile } = useFolder();
+    const assign = useAssign();
     const toast = useToast();
     const today = useToday();
     const pending = usePendingAssignments().data?.map((one) => one.questionnaireId) ?? [];
     const form = useSaveForm({
-        schema: newAssignment(today),
-        defaultValues: { questionnaireId: '', dueDate: addDays(today, 7) },
+        schema: assignmentForm(today),
+        defaultValues: {
+            questionnaireId: '',
+            dueDate: addDays(today, 7),
+            weekly: false,
+            until: addDays(today, 12 * 7),
+        },
         guardLeaving: false,
         onSave: async (fields) => {
-            await records.save(put('assignments', randomUUID(), fields));
+            await assign(fields);
             toast(formatFacts(t('assign.done'), profile.displayName));
             onClose();
         },
     });
+    const weekly = form.watch('weekly');
 
     return (
         <Sheet
@@ -59,6 +73,19 @@ export function AssignSheet({ onClose }: Props): ReactNode {
                 hint={t('assign.dueHint')}
                 min={today}
             />
+            <Toggle
+                label={t('assign.weekly')}
+                value={weekly}
+                onChange={(on) => form.setValue('weekly', on)}
+            />
+            {weekly && (
+                <DateField
+                    control={form.control}
+                    name="until"
+                    label={t('assign.until')}
+                    min={today}
+                />
+            )}
         </Sheet>
     );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Concern } from 'domain/clinical/questionnaires';
-import { CallButton } from 'src/components/help/CallButton';
+import { CallButton, CallClinicButton } from 'src/components/help/CallButton';
 import { Banner } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 
@@ -22,6 +22,7 @@ export function ConcernBanner({ concern }: Props): ReactNode {
                 message={t(`help.${concern}.message`, { number })}
             />
             <CallButton />
+            <CallClinicButton kind="secondary" />
         </>
     );
 }

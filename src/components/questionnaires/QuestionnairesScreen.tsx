@@ -13,7 +13,13 @@ import { AssignSheet } from './AssignSheet';
 
 const PAGE = 10;
 
-function StatusList({ status, rows }: { status: AssignmentStatus; rows: ReactNode[] }): ReactNode {
+function StatusList({
+    status,
+    rows,
+}: {
+    status: AssignmentStatus | 'planned';
+    rows: ReactNode[];
+}): ReactNode {
     const title = useTranslation('questionnaires').t(`status.${status}`);
     if (!rows.length) return null;
     return (
@@ -47,9 +53,9 @@ export function QuestionnairesScreen(): ReactNode {
             }
         >
             <Loaded query={lists}>
-                {({ pending, completed, expired, hasEarlier }) => (
+                {({ pending, planned, completed, expired, hasEarlier }) => (
                     <>
-                        {pending.length + completed.length + expired.length === 0 && (
+                        {[pending, planned, completed, expired].flat().length === 0 && (
                             <EmptyState
                                 icon="clipboard-outline"
                                 title={t('empty.title')}
@@ -60,6 +66,12 @@ export function QuestionnairesScreen(): ReactNode {
                             status="pending"
                             rows={pending.map((one) => (
                                 <AssignmentRow key={one.id} assignment={one} />
+                            ))}
+                        />
+                        <StatusList
+                            status="planned"
+                            rows={planned.map(({ next, until }) => (
+                                <AssignmentRow key={next.id} assignment={next} until={until} />
                             ))}
                         />
                         <StatusList

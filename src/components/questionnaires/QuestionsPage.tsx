@@ -14,24 +14,25 @@ import {
     Screen,
     Text,
     useCommand,
-    useLeaveGuard,
     useToast,
 } from 'src/components/ui';
 import { useAnnouncement } from 'src/components/ui/useAnnouncement';
+import type { KeptDraft } from 'src/features/questionnaires/useAnswerDraft';
 import { useAnswering } from 'src/features/questionnaires/useAnswering';
 
 import { ConcernBanner } from './ConcernBanner';
 
 interface Props {
     assignment: Assignment;
+    kept: KeptDraft;
     onBack: () => void;
 }
 
-export function QuestionsPage({ assignment, onBack }: Props): ReactNode {
+export function QuestionsPage({ assignment, kept, onBack }: Props): ReactNode {
     const { t } = useTranslation(['questionnaires', 'common']);
     const toast = useToast();
     const { title, purpose, leadIn, questions, credit } = questionnaireOf(assignment);
-    const answering = useAnswering(assignment);
+    const answering = useAnswering(assignment, kept);
     const { step, question, answer, error } = answering;
     const concern = question && concernIn(question.id, answer);
     const next = useCommand(
@@ -40,7 +41,6 @@ export function QuestionsPage({ assignment, onBack }: Props): ReactNode {
 
     const scroll = useRef<ScrollView>(null);
     useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
-    useLeaveGuard(answering.started);
     useAnnouncement(question?.text);
 
     const header = { title, pageTitle: t('pageTitle'), onBack };

@@ -3,29 +3,39 @@ import { useTranslation } from 'react-i18next';
 
 import { questionnaireOf } from 'domain/questionnaires/catalogue';
 import type { Assignment } from 'domain/questionnaires/records';
-import { remove } from 'domain/records/writes';
 import { EmptyState, Screen, useCommand, useDialog } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
+import { useWithdraw } from 'src/features/questionnaires/useAssignmentWrites';
 import { formatDate } from 'src/locales/format';
 
 interface Props {
     assignment: Assignment;
-    expired: boolean;
     onBack: () => void;
 }
 
-export function UnansweredPage({ assignment, expired, onBack }: Props): ReactNode {
+export function UnansweredPage({ assignment, onBack }: Props): ReactNode {
     const { t } = useTranslation('questionnaires');
-    const { viewer, records } = useFolder();
+    const { viewer } = useFolder();
     const dialog = useDialog();
-    const author = useAuthorName()(assignment.createdBy);
-    const date = formatDate(assignment.dueDate);
+    const withdraw = useWithdraw();
+    const { createdBy, dueDate, opensOn, seriesId } = assignment;
+    const facts = { author: useAuthorName()(createdBy), date: formatDate(dueDate) };
 
-    const withdraw = useCommand(async () => {
-        const { action, ...question } = t('withdraw', { returnObjects: true });
-        if (!(await dialog.confirm({ ...question, confirm: action, danger: true }))) return;
-        await records.save(remove('assignments', assignment.id));
+    const withdrawal = useCommand(async () => {
+        const { title, message, action, ...labels } = t('withdraw', { returnObjects: true });
+        const scopes = seriesId ? (['one', 'series'] as const) : (['one'] as const);
+        const scope = await dialog.choose({
+            title,
+            message,
+            choices: scopes.map((value) => ({
+                value,
+                label: seriesId ? labels[value] : action,
+                kind: 'danger',
+            })),
+        });
+        if (!scope) return;
+        await withdraw(assignment, scope);
         onBack();
     });
 
@@ -35,20 +45,20 @@ export function UnansweredPage({ assignment, expired, onBack }: Props): ReactNod
             pageTitle={t('pageTitle')}
             onBack={onBack}
         >
-            {expired ? (
-                <EmptyState
-                    icon="time-outline"
-                    title={t('expired.title')}
-                    message={t(`expired.${viewer.role}`, { date })}
-                />
-            ) : (
-                <EmptyState
-                    icon="hourglass-outline"
-                    title={t('waiting.title')}
-                    message={t('waiting.message', { author, date })}
-                    action={{ label: t('withdraw.action'), onPress: withdraw.run }}
-                />
-            )}
+            <EmptyState
+                icon="hourglass-outline"
+                title={t('waiting.title')}
+                message={
+                    opensOn
+                        ? t('waiting.between', { ...facts, from: formatDate(opensOn) })
+                        : t('waiting.message', facts)
+                }
+                action={
+                    viewer.role === 'professional'
+                        ? { label: t('withdraw.action'), onPress: withdrawal.run }
+                        : undefined
+                }
+            />
         </Screen>
     );
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Answers, Assignment } from 'domain/questionnaires/records';
+import { hasOpened } from 'domain/questionnaires/status';
 import type { FolderReader, Slice } from 'src/store/folderReader';
 
 import { useFolderQuery } from '../records/useFolderQuery';
@@ -10,6 +11,8 @@ const TYPES = ['assignments', 'answers'] as const;
 
 interface AssignmentLists {
     pending: Assignment[];
+    /** The next week of each repeat, with the day on which its last week is due. */
+    planned: { next: Assignment; until: string }[];
     completed: Answers[];
     expired: Assignment[];
     hasEarlier: boolean;
@@ -22,7 +25,27 @@ async function unanswered(records: FolderReader, assignments: Assignment[]): Pro
 
 /** Assignments are listed by their due date, so a date slices them as an instant would. */
 async function readPending(records: FolderReader, today: string): Promise<Assignment[]> {
-    return unanswered(records, await records.list('assignments', { from: today }));
+    const ahead = await records.list('assignments', { from: today });
+    return unanswered(
+        records,
+        ahead.filter((assignment) => hasOpened(assignment, today)),
+    );
+}
+
+async function readPlanned(
+    records: FolderReader,
+    today: string,
+): Promise<AssignmentLists['planned']> {
+    const series = new Map<string | undefined, AssignmentLists['planned'][number]>();
+    for (const week of await records.list('assignments', { from: today })) {
+        if (hasOpened(week, today)) continue;
+        series.set(week.seriesId, {
+            next: week,
+            ...series.get(week.seriesId),
+            until: week.dueDate,
+        });
+    }
+    return [...series.values()];
 }
 
 /** Soonest due first. */
@@ -42,6 +65,7 @@ export function useAssignmentLists(limit: number): UseQueryResult<AssignmentList
         const pastDue = await records.list('assignments', { ...latest, to: today });
         return {
             pending: await readPending(records, today),
+            planned: await readPlanned(records, today),
             completed,
             expired: await unanswered(records, pastDue),
             hasEarlier: Math.max(completed.length, pastDue.length) === limit,

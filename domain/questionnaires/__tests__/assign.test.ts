@@ -1,0 +1,26 @@
+import { assign, assignmentForm } from '../assign';
+import { CHECK_IN } from '../bundled/checkIn';
+
+const request = { questionnaireId: CHECK_IN.id, dueDate: '2027-01-14', weekly: true };
+
+test('weekly assignments follow each other without a gap or an overlap', () => {
+    const weeks = assign(crypto.randomUUID(), { ...request, until: '2027-02-03' });
+    expect(weeks.map(({ fields }) => [fields.opensOn, fields.dueDate])).toEqual([
+        [undefined, '2027-01-14'],
+        ['2027-01-15', '2027-01-21'],
+        ['2027-01-22', '2027-01-28'],
+    ]);
+});
+
+test.each([
+    [{ until: '2027-01-20' }, false],
+    [{ until: '2027-01-21' }, true],
+    [{ until: '2028-01-19' }, true],
+    [{ until: '2028-01-20' }, false],
+    [{ until: '' }, false],
+    [{ until: '', weekly: false }, true],
+])('a repeat with %j is accepted: %s', (fields, accepted) => {
+    expect(assignmentForm('2027-01-07').safeParse({ ...request, ...fields }).success).toBe(
+        accepted,
+    );
+});
