@@ -35,6 +35,7 @@ export const MOST_NAMED = 50;
 export interface InboxThread {
     patientId: string;
     displayName: string;
+    birthYear: number | null;
     lastMessage: Pick<Message, 'senderId' | 'body' | 'sentAt'>;
     unread: number;
 }

@@ -10,6 +10,7 @@ export const UNREAD_BY_PATIENT = `
 
 const INBOX = `
     SELECT patient_id AS "patientId", display_name AS "displayName", coalesce(count, 0) AS unread,
+        (SELECT body->'birthYear' FROM profiles WHERE patient_id = folders.patient_id) AS "birthYear",
         json_build_object(
             'senderId', latest.created_by,
             'sentAt', latest.body->'sentAt',

@@ -53,6 +53,7 @@ const only = z
 const thread = z.object({
     patientId: id,
     displayName: z.string(),
+    birthYear: z.int().nullable(),
     lastMessage: z.object({ senderId: id, body: z.string(), sentAt: instant }),
     unread: z.int(),
 });

@@ -1,6 +1,9 @@
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
+import { messageWrite } from 'test/support/messages';
 import { cutOff } from 'test/support/portal';
+import { press } from 'test/support/screens';
+import { seed } from 'test/support/seed';
 
 const box = (page) => page.getByRole('textbox', { name: 'Message' });
 
@@ -47,4 +50,40 @@ test('a conversation counts what is unread, keeps drafts, and keeps what it cann
     await expect(phone.getByRole('log')).toContainText(/One more thing.*Not delivered/);
     await expect(box(phone)).toBeHidden();
     await expectAccessible(phone);
+});
+
+test('typing straight after Ctrl+Enter is kept, and a new message leaves a reader in place', async ({
+    server,
+    open,
+}) => {
+    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    await link(patient, nurse);
+    const [patientId, nurseId] = [patient.user.id, nurse.user.id];
+    const fromNurse = (...bodies) =>
+        seed(
+            nurse,
+            patientId,
+            ...bodies.map((body) => messageWrite(patientId, nurseId, patientId, body)),
+        );
+    await fromNurse(...Array.from({ length: 20 }, (_, number) => `Note ${number}.`));
+    const phone = await open(patient, { path: `/threads/${nurseId}` });
+    const log = phone.getByRole('log');
+
+    await box(phone).fill('I feel dizzy');
+    await phone.keyboard.press('Control+Enter');
+    await phone.keyboard.type('and my chest hurts');
+    await expect(log).toContainText(/I feel dizzy.*Sent/);
+    await expect(box(phone)).toHaveValue('and my chest hurts');
+
+    await log.hover();
+    await phone.mouse.wheel(0, -5000);
+    await expect(log.getByText('Note 0.')).toBeInViewport();
+    await fromNurse('Call 112 now');
+    await expect(phone.getByRole('button', { name: 'New message' })).toBeVisible();
+    await expect(log.getByText('Note 0.')).toBeInViewport();
+    await press(phone, 'New message');
+    await expect(log.getByText('Call 112 now')).toBeInViewport();
+
+    const portal = await open(nurse, { path: '/inbox' });
+    await expect(portal.getByRole('button', { name: /Sample Patient/ })).toContainText('1957');
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInputKeyPressEvent } from 'react-native';
 
 import { messageBody } from 'domain/messages/records';
 import { Column, IconButton, Inline, Input, useCommand } from 'src/components/ui';
@@ -14,16 +15,27 @@ interface Props {
 export function Composer({ professionalId }: Props): ReactNode {
     const { t } = useTranslation('messages');
     const sendMessage = useSend(professionalId);
-    const [draft, setDraft] = useDraft(professionalId);
+    const [draft, editDraft] = useDraft(professionalId);
     const [refused, setRefused] = useState(false);
     const problem = messageBody.safeParse(draft).error?.issues[0];
 
     const send = useCommand(async () => {
         setRefused(Boolean(problem));
         if (problem) return;
-        await sendMessage(draft);
-        setDraft('');
+        // The box empties at the tap, so that what is typed next is not wiped with it.
+        editDraft(() => '');
+        await sendMessage(draft).catch((error: unknown) => {
+            editDraft((typedSince) => [draft, typedSince].filter(Boolean).join('\n'));
+            throw error;
+        });
     });
+
+    function sendOnCtrlEnter(event: TextInputKeyPressEvent): void {
+        const { key, ctrlKey, metaKey } = event.nativeEvent as Partial<KeyboardEvent>;
+        if (key !== 'Enter' || !(ctrlKey || metaKey)) return;
+        event.preventDefault();
+        send.run();
+    }
 
     return (
         <Inline align="flex-start">
@@ -35,7 +47,8 @@ export function Composer({ professionalId }: Props): ReactNode {
                     multiline
                     short
                     value={draft}
-                    onChange={setDraft}
+                    onChange={(typed) => editDraft(() => typed)}
+                    onKeyPress={sendOnCtrlEnter}
                     error={refused && problem ? sentence(problem.message) : undefined}
                 />
             </Column>

@@ -49,7 +49,11 @@ export function Conversation({ professionalId, name }: Props): ReactNode {
     return (
         <Loaded query={page}>
             {({ bubbles, hasEarlier }) => (
-                <MessageLog label={t('conversation', { name })} lastId={bubbles.at(-1)?.message.id}>
+                <MessageLog
+                    label={t('conversation', { name })}
+                    lastId={bubbles.at(-1)?.message.id}
+                    lastIsOwn={bubbles.at(-1)?.message.senderId === viewer.id}
+                >
                     {hasEarlier ? (
                         <Button kind="link" label={t('earlier')} onPress={showEarlier} />
                     ) : (

@@ -5,7 +5,9 @@ import { useFolder } from 'src/context/folder';
 import { DRAFT } from 'src/store/deviceValues';
 
 /** The text being typed in a thread. It outlasts leaving the screen, a restart and an idle sign-out. */
-export function useDraft(professionalId: string): [string, (text: string) => void] {
+export function useDraft(
+    professionalId: string,
+): [string, (edit: (typed: string) => string) => void] {
     const { values } = useSession().store;
     const name = `${DRAFT}${useFolder().patientId}/${professionalId}`;
     const [draft, setDraft] = useState<string | null>(null);
@@ -18,9 +20,9 @@ export function useDraft(professionalId: string): [string, (text: string) => voi
             .catch(() => undefined);
     }, [name, values]);
 
-    function change(text: string): void {
-        setDraft(text);
-        values.set(name, text || null).catch(() => undefined);
-    }
-    return [draft ?? '', change];
+    useEffect(() => {
+        if (draft !== null) values.set(name, draft || null).catch(() => undefined);
+    }, [draft, name, values]);
+
+    return [draft ?? '', (edit) => setDraft((typed) => edit(typed ?? ''))];
 }
