@@ -4,11 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { formOf, readingFormSchema, type TimedReading } from 'domain/measurements/readingForm';
 import type { MeasurementKind } from 'domain/measurements/readings';
 import type { Measurement } from 'domain/measurements/records';
+import { readingConcern } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
+import { useAlertStaysNote } from 'src/features/patients/useAlertStaysNote';
 import { useNow } from 'src/features/records/useNow';
 
-import { Column, DateField, goBack, Grid, SaveButton, Screen, TimeField, useSaveForm } from '../ui';
+import {
+    Banner,
+    Column,
+    DateField,
+    goBack,
+    Grid,
+    SaveButton,
+    Screen,
+    TimeField,
+    useSaveForm,
+} from '../ui';
 import { OutOfRangeBanner } from './OutOfRangeBanner';
 import { ReadingNotice } from './ReadingNotice';
 import { useLabQuestion } from './useLabQuestion';
@@ -26,6 +38,8 @@ export function ReadingEditor({ kind, existing, onSave }: Props): ReactNode {
     const { zone, profile } = useFolder();
     const now = useNow();
     const checkLabResult = useLabQuestion();
+    const wasUrgent = existing !== undefined && readingConcern(existing)?.severity === 'urgent';
+    const alertStays = useAlertStaysNote()(wasUrgent, 'corrected');
     const isNew = !existing;
     const start = existing ?? { kind, takenAt: now.toISOString() };
     const defaultValues = formOf(start, zone);
@@ -70,6 +84,7 @@ export function ReadingEditor({ kind, existing, onSave }: Props): ReactNode {
                 </>
             }
         >
+            {alertStays && <Banner message={alertStays} />}
             {unsaved && <ReadingNotice reading={unsaved} />}
             <Column gap="lg">
                 <ValueFields kind={kind} form={form} />

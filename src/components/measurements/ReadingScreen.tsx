@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from 'domain/measurements/records';
-import { isFresh } from 'domain/safety/readings';
+import { isFresh, readingConcern } from 'domain/safety/readings';
 import { useFolder } from 'src/context/folder';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useDeleteReading } from 'src/features/measurements/useReadingWrites';
+import { useAlertStaysNote } from 'src/features/patients/useAlertStaysNote';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatDateTime } from 'src/locales/format';
@@ -29,12 +30,17 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
     const toast = useToast();
     const now = useNow();
     const deleteReading = useDeleteReading();
+    const alertStays = useAlertStaysNote()(
+        readingConcern(reading)?.severity === 'urgent',
+        'deleted',
+    );
     const trend = `/measurements/${reading.kind}` as const;
     const value = words.value(reading);
 
     const deletion = useCommand(async () => {
         const question = t('reading.deletion', { returnObjects: true, value });
-        if (!(await dialog.confirm({ ...question, danger: true }))) return;
+        const message = [question.message, alertStays].join(' ').trim();
+        if (!(await dialog.confirm({ ...question, message, danger: true }))) return;
         // Leaves first, or the screen would turn to "not found" on its way out.
         router.back(trend);
         await deleteReading(reading);
