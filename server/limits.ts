@@ -64,6 +64,8 @@ export const LIFETIMES = {
     /** For this long, another code can be asked for without registering again. */
     registration: 7 * DAY,
     invite: 14 * DAY,
+    /** How long a professional sees an invitation to a patient that has not been accepted. */
+    sentInvitation: 30 * DAY,
     /** After a restore, a patient's device can give back the care team's records for this long. */
     givingBack: 90 * DAY,
 } as const;

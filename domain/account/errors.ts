@@ -10,6 +10,7 @@ export const accountError = defineErrors('account', {
     birthYear: 'Enter the year you were born',
     notAYear: 'Enter the year you were born, such as 1955',
     tooYoung: 'Check the year you were born',
+    phone: 'Enter one phone number, such as 07700 900123',
     eventInFuture: 'This date is in the future',
     eventBeforeBirth: 'This date is before you were born',
     emailTaken: 'This address already has an account. Sign in instead',

@@ -11,6 +11,8 @@ const rate = z.int(RATE_RANGE).min(30, RATE_RANGE).max(220, RATE_RANGE).nullable
 
 const BIRTH_YEAR = accountError('notAYear');
 
+const PHONE_OR_NONE = /^(\(?\+?([ ()./-]*\d){5,17})?$/;
+
 const RATE_RANGES = [
     ['restingLow', 'restingHigh'],
     ['hrZoneLow', 'hrZoneHigh'],
@@ -21,6 +23,8 @@ export const profileFields = z
         displayName: text(100).default(''),
         birthYear: z.int(BIRTH_YEAR).min(1900, BIRTH_YEAR).max(2100, BIRTH_YEAR),
         eventDate: calendarDate,
+        /** For the care team to call. */
+        phone: text(30).regex(PHONE_OR_NONE, accountError('phone')).optional(),
         /** The target at rest. It is drawn on the heart-rate chart and never guides training. */
         restingLow: rate,
         restingHigh: rate,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { typedCode } from 'domain/account/requests';
+import { instant } from 'domain/input/fields';
 
 import { careLinkError } from './errors';
 
@@ -12,3 +13,7 @@ const CARE_CODE = careLinkError('careCode', { length: CARE_CODE_LENGTH });
 export const careCodeRequest = z.object({
     careCode: typedCode(CARE_CODE).length(CARE_CODE_LENGTH, CARE_CODE),
 });
+
+export const sentInvitation = z.object({ email: z.string(), sentAt: instant });
+
+export type SentInvitation = z.output<typeof sentInvitation>;

@@ -9,11 +9,20 @@ import type { Medicine, RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 import { isActive, type MedicineState } from 'domain/medicines/schedule';
 import { daysBetween } from 'domain/time/calendar';
+import { localDate } from 'domain/time/zone';
 
 import type { DateRange } from './dateRange';
 import { folderError } from './errors';
 
 const LONGEST_DAYS = 731;
+
+export const SUMMARY_SECTIONS = ['medicines', 'readings', 'training', 'checkIns', 'mood'] as const;
+
+export type SummarySection = (typeof SUMMARY_SECTIONS)[number];
+
+export interface SummaryRequest extends DateRange {
+    sections: SummarySection[];
+}
 
 export function summaryRange(today: string): z.ZodType<DateRange, DateRange> {
     return z.object({ first: calendarDate, last: calendarDate }).superRefine((range, context) => {
@@ -25,6 +34,11 @@ export function summaryRange(today: string): z.ZodType<DateRange, DateRange> {
         if (days < 0) refuse('last', folderError('lastBeforeFirst'));
         if (days > LONGEST_DAYS) refuse('first', folderError('tooLong'));
     });
+}
+
+export function summaryRequest(today: string): z.ZodType<SummaryRequest, SummaryRequest> {
+    const sections = z.array(z.enum(SUMMARY_SECTIONS)).min(1, folderError('noSection'));
+    return summaryRange(today).and(z.object({ sections }));
 }
 
 /** A medicine as it stood at the end of a period, and how it was taken during it. */
@@ -48,9 +62,14 @@ export function summariseMedicines(
 ): MedicineSummary[] {
     const end = new Date(Date.parse(period.to) - 1);
     const summaries = plans.flatMap(({ medicine, periods }) => {
-        const plan = { medicine, periods: periods.filter(({ change }) => change.from < period.to) };
+        const entered = periods.filter(({ change }) => change.from < period.to);
+        // One that was entered after the period may have been taken during it all the same.
+        const begun = periods
+            .slice(0, 1)
+            .filter(({ regimen }) => regimen.startDate <= localDate(end, regimen.zone));
+        const plan = { medicine, periods: entered.length ? entered : begun };
         const own = occurrences.filter(({ taskId }) => taskId === medicine.id);
-        const changes = plan.periods
+        const changes = entered
             .map(({ change }) => change)
             .filter(({ from }) => from >= period.from);
         const state = currentState(plan, end);

@@ -1,4 +1,6 @@
 import { isDrug, statusAt } from 'domain/agenda/status';
+import { historyOf } from 'domain/care-links/history';
+import type { CareLink } from 'domain/care-links/records';
 import { type Entry, indexOf, type TypeName } from 'domain/records/registry';
 
 export const SUBJECTS = [
@@ -51,6 +53,8 @@ export type TimelineItem = {
 
 /** A session makes a reading, and either can complete a task, but each event is listed once. */
 function isListed({ type, record }: Entry<TimelineType>): boolean {
+    // It has a line for each change, from `withAccessChanges`.
+    if (type === 'care-links') return false;
     if (type === 'measurements') return !record.sessionId;
     if (type !== 'occurrences') return true;
     return record.status === 'skipped' || (record.status === 'done' && !record.recordId);
@@ -75,4 +79,23 @@ export function timelineItemsIn(entries: Entry<TimelineType>[], cutShort: boolea
     const last = entries.at(-1);
     const cutAt = cutShort && last ? indexOf(last).at : null;
     return [...lines.values()].filter(({ at }) => at !== cutAt) as TimelineItem[];
+}
+
+/** Adds a line for each request, grant and end of access within `period`. Newest comes first. */
+export function withAccessChanges(
+    items: TimelineItem[],
+    links: CareLink[],
+    period: { from: string; to: string },
+): TimelineItem[] {
+    const changes = links.flatMap((link) =>
+        historyOf(link)
+            .filter(({ at }) => at >= period.from && at < period.to)
+            .map(({ status, at }): TimelineItem => ({
+                type: 'care-links',
+                record: { ...link, status },
+                at,
+                alongWith: [],
+            })),
+    );
+    return [...items, ...changes].sort((a, b) => Number(a.at < b.at) - Number(a.at > b.at));
 }

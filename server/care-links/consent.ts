@@ -10,6 +10,7 @@ import type { LockedFolder } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
 import { saveLink } from './links';
+import { closeInvitation } from './sentInvitations';
 
 const NO_LONGER_OPEN = 'This request is no longer open.';
 
@@ -31,6 +32,7 @@ export async function grantAccess(folder: LockedFolder, professionalId: string):
     if (folder.careTeam.filter((id) => id !== professionalId).length >= LIMITS.careTeam) {
         throw invalid('careCode', careLinkError('teamFull'));
     }
+    await closeInvitation(folder.database, professionalId, folder.patientId);
     const granted = { status: 'active', professionalName: professional.displayName } as const;
     return saveLink(folder, professionalId, granted, folder.patientId);
 }

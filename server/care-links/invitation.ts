@@ -5,6 +5,7 @@ import type { Mail } from 'server/mailer';
 import { withFolder } from 'server/records/folder';
 
 import { findLink, saveLink } from './links';
+import { recordInvitation } from './sentInvitations';
 
 /** It carries the care code, so that it also serves someone who has yet to register. */
 function invitationMail(to: string, { displayName, careCode }: User, publicUrl: string): Mail {
@@ -41,4 +42,5 @@ export async function invitePatient(
         context.mailer.send(invitationMail(email, professional, context.settings.publicUrl)),
         addPendingLink(context, professional, email),
     ]);
+    await recordInvitation(context, professional.id, email);
 }

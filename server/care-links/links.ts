@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { historyAfter } from 'domain/care-links/history';
 import type { CareLink } from 'domain/care-links/records';
 import { derivedId } from 'domain/records/derivedId';
 import type { DataContext } from 'server/context';
@@ -45,6 +46,7 @@ export async function saveLink(
     if (link.status === existing?.status && link.professionalName === existing.professionalName)
         return existing;
     if (link.status === 'active' && existing?.status !== 'active') link.grantedAt = now;
+    link.history = historyAfter(existing, link.status, now);
     await storeChanges(folder, [{ type: 'care-links', record: link }]);
     if (existing?.status === 'active' && link.status !== 'active') {
         await announceRevoked(folder, professionalId);

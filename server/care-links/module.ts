@@ -1,5 +1,6 @@
 import type { ServerModule } from 'server/module';
 
 import { careLinkRoutes } from './routes';
+import { forgetOldInvitations } from './sentInvitations';
 
-export const careLinksModule: ServerModule = { routes: careLinkRoutes };
+export const careLinksModule: ServerModule = { routes: careLinkRoutes, job: forgetOldInvitations };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { emailRequest } from 'domain/account/requests';
 import { careLinkRecords } from 'domain/care-links/records';
-import { careCodeRequest } from 'domain/care-links/requests';
+import { careCodeRequest, sentInvitation } from 'domain/care-links/requests';
 import { id } from 'domain/input/fields';
 import { countAttempt, limitGuesses } from 'server/account/attempts';
 import { MAIL_SENT, mailSentReply } from 'server/account/replies';
@@ -15,6 +15,7 @@ import { withFolder } from 'server/records/folder';
 
 import { acceptLink, grantAccess, holderOfCareCode, revokeLink } from './consent';
 import { invitePatient } from './invitation';
+import { listInvitations } from './sentInvitations';
 
 const config = { access: 'patient' } as const;
 const params = z.object({ linkId: id });
@@ -69,6 +70,17 @@ export function careLinkRoutes(api: Api, context: ServerContext): void {
             await invitePatient(context, shownUser(await userOf(database, caller)), body.email);
             return reply.code(202).send(MAIL_SENT);
         },
+    });
+
+    api.get('/care-links/invitations', {
+        config: { access: 'professional' },
+        schema: {
+            summary: 'The caller’s invitations of the last 30 days that have not been accepted',
+            response: { 200: z.object({ invitations: z.array(sentInvitation) }) },
+        },
+        handler: async ({ caller }) => ({
+            invitations: await listInvitations(database, caller.id),
+        }),
     });
 
     api.post('/care-links/:linkId/accept', {

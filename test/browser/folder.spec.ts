@@ -77,3 +77,18 @@ test('a summary holds the twelve weeks, shows typed HTML as text, and is printed
     await page.getByRole('button', { name: 'Print or save as PDF' }).click();
     expect(await printed).toContain(note);
 });
+
+test('a summary leaves out the parts that were not chosen', async ({ server, open }) => {
+    const page = await open((await twelveWeeks(server)).patient, {
+        path: '/summary',
+        untouched: true,
+    });
+    await page.getByRole('checkbox', { name: 'Answers about mood' }).click();
+    await page.getByRole('checkbox', { name: 'Medicines' }).click();
+    await page.getByRole('button', { name: 'Show the summary' }).click();
+
+    const summary = page.getByTitle('PDF summary').contentFrame().locator('body');
+    await expect(summary).toContainText('Weekly check-in');
+    await expect(summary).toContainText('Blood pressure');
+    await expect(summary).not.toContainText(/PHQ-9|GAD-7|Aspirin/);
+});

@@ -2,21 +2,22 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { put } from 'domain/records/writes';
 import { TravelSheet } from 'src/components/agenda/TravelSheet';
 import { Row, Section, Toggle, useCommand } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
+import { useSaveProfile } from 'src/features/account/useSaveProfile';
 import { useAwayZone } from 'src/features/agenda/useTravel';
 import { placeOf } from 'src/features/agenda/words';
 import { useNow } from 'src/features/records/useNow';
 
 export function PatientSettings(): ReactNode {
     const { t } = useTranslation(['account', 'reminders']);
-    const { patientId, profile, records, zone } = useFolder();
+    const { profile, zone } = useFolder();
+    const saveProfile = useSaveProfile();
     const awayZone = useAwayZone(useNow());
     const [moving, setMoving] = useState(false);
     const nameMedicines = useCommand((remindersNameMedicines: boolean) =>
-        records.save(put('profiles', patientId, { ...profile, remindersNameMedicines })),
+        saveProfile({ ...profile, remindersNameMedicines }),
     );
 
     return (

@@ -6,7 +6,7 @@ import { DateField, Grid, InputField, NumberField } from 'src/components/ui';
 import type { CheckedProfile, TypedProfile } from 'src/features/account/profileForm';
 
 export const PROFILE_PARTS = {
-    about: ['displayName', 'birthYear'],
+    about: ['displayName', 'birthYear', 'phone'],
     event: ['eventDate'],
     resting: ['restingLow', 'restingHigh'],
     zone: ['hrZoneLow', 'hrZoneHigh'],
@@ -37,6 +37,14 @@ export function ProfileFields({ control, part, today, onSubmit }: Props): ReactN
                     whole
                     onSubmitEditing={onSubmit}
                     hint={t('profile.birthYearHint')}
+                />
+                <InputField
+                    {...field('phone')}
+                    optional
+                    hint={t('profile.phoneHint')}
+                    inputMode="tel"
+                    autoComplete="tel"
+                    onSubmitEditing={onSubmit}
                 />
             </>
         );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { put } from 'domain/records/writes';
 import { useOwnZoneQuestion } from 'src/components/training/useOwnZoneQuestion';
 import {
     goBack,
@@ -14,6 +13,7 @@ import {
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { profileForm, typedProfile } from 'src/features/account/profileForm';
+import { useSaveProfile } from 'src/features/account/useSaveProfile';
 import { useToday } from 'src/features/records/useToday';
 
 import { ProfileFields } from './ProfileFields';
@@ -21,7 +21,8 @@ import { ProfileFields } from './ProfileFields';
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation('account');
     const toast = useToast();
-    const { patientId, profile, records } = useFolder();
+    const { profile } = useFolder();
+    const saveProfile = useSaveProfile();
     const today = useToday();
     const askAboutZone = useOwnZoneQuestion();
     const form = useSaveForm({
@@ -30,7 +31,7 @@ export function ProfileScreen(): ReactNode {
         onSave: async (typed) => {
             const fields = await askAboutZone(typed, today, profile);
             if (!fields) return false;
-            await records.save(put('profiles', patientId, fields));
+            await saveProfile(fields);
             toast(t('profile.saved'));
             goBack('/account');
         },

@@ -14,6 +14,8 @@ import {
 } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 
+import { SentInvitations } from './SentInvitations';
+
 interface Props {
     onClose: () => void;
 }
@@ -57,6 +59,7 @@ export function AddPatientSheet({ onClose }: Props): ReactNode {
                 autoCorrect={false}
                 onSubmitEditing={form.submit}
             />
+            <SentInvitations />
         </Sheet>
     );
 }

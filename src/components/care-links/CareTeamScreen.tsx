@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CareLink } from 'domain/care-links/records';
-import { Button, EmptyState, goBack, Loaded, Screen, Text } from 'src/components/ui';
+import { Button, EmptyState, goBack, Loaded, Row, Screen, Text } from 'src/components/ui';
 import { useCareLinks } from 'src/features/care-links/useCareLinks';
 
 import { GrantSheet } from './GrantSheet';
@@ -36,6 +37,11 @@ export function CareTeamScreen(): ReactNode {
         >
             <Invitations />
             <Loaded query={useCareLinks()}>{members}</Loaded>
+            <Row
+                icon="eye-outline"
+                title={t('reads.title')}
+                onPress={() => router.push('/folder-reads')}
+            />
             {adding && <GrantSheet onClose={() => setAdding(false)} />}
         </Screen>
     );

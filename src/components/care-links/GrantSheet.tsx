@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { careCodeRequest } from 'domain/care-links/requests';
-import { InputField, SaveButton, Sheet, useSaveForm } from 'src/components/ui';
-import { useLinkChanges } from 'src/features/care-links/useLinkChanges';
+import { SaveButton, Sheet } from 'src/components/ui';
 
-import { useConsent } from './useConsent';
+import { CareCodeField } from './CareCodeField';
+import { useGrantForm } from './useGrantForm';
 
 interface Props {
     onClose: () => void;
@@ -13,35 +12,14 @@ interface Props {
 
 export function GrantSheet({ onClose }: Props): ReactNode {
     const { t } = useTranslation(['care-links', 'common']);
-    const links = useLinkChanges();
-    const withConsent = useConsent();
-    const form = useSaveForm({
-        schema: careCodeRequest,
-        defaultValues: { careCode: '' },
-        onSave: async ({ careCode }) => {
-            const name = await links.nameOf(careCode);
-            const granted = await withConsent(name, () => links.grant(careCode));
-            if (granted) onClose();
-            return granted;
-        },
-    });
-
+    const form = useGrantForm(onClose);
     return (
         <Sheet
             title={t('add.open')}
             onClose={() => form.leave(onClose)}
             footer={<SaveButton form={form} label={t('common:continue')} />}
         >
-            <InputField
-                control={form.control}
-                name="careCode"
-                label={t('add.code')}
-                hint={t('add.hint')}
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                onSubmitEditing={form.submit}
-            />
+            <CareCodeField form={form} />
         </Sheet>
     );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { daysUpTo } from 'domain/folder/dateRange';
-import { summaryRange } from 'domain/folder/summary';
+import { SUMMARY_SECTIONS, summaryRequest } from 'domain/folder/summary';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useToday } from 'src/features/records/useToday';
 
-import { Bullets, Card, DateField, Grid, SaveButton, Screen, Text, useSaveForm } from '../ui';
+import { ChecksField, DateField, Grid, SaveButton, Screen, Text, useSaveForm } from '../ui';
 
 /** The length of a usual rehabilitation programme. */
 const TWELVE_WEEKS = 84;
@@ -16,11 +16,15 @@ export function SummaryRangeScreen(): ReactNode {
     const router = useFolderRouter();
     const today = useToday();
     const form = useSaveForm({
-        schema: summaryRange(today),
-        defaultValues: daysUpTo(today, TWELVE_WEEKS),
+        schema: summaryRequest(today),
+        defaultValues: { ...daysUpTo(today, TWELVE_WEEKS), sections: [...SUMMARY_SECTIONS] },
         guardLeaving: false,
-        onSave: ({ first, last }) =>
-            Promise.resolve(router.push(`/summary/preview?first=${first}&last=${last}`)),
+        onSave: ({ first, last, sections }) =>
+            Promise.resolve(
+                router.push(
+                    `/summary/preview?first=${first}&last=${last}&sections=${sections.join()}`,
+                ),
+            ),
     });
 
     return (
@@ -39,10 +43,16 @@ export function SummaryRangeScreen(): ReactNode {
                 />
                 <DateField control={form.control} name="last" label={t('range.last')} max={today} />
             </Grid>
-            <Card title={t('summary.holds')}>
-                <Bullets items={t('summary.contents', { returnObjects: true })} />
-                <Text variant="caption">{t('summary.privacy')}</Text>
-            </Card>
+            <ChecksField
+                control={form.control}
+                name="sections"
+                label={t('summary.holds')}
+                options={SUMMARY_SECTIONS.map((value) => ({
+                    value,
+                    label: t(`summary.sections.${value}`),
+                }))}
+            />
+            <Text variant="caption">{t('summary.privacy')}</Text>
         </Screen>
     );
 }

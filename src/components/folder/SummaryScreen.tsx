@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DateRange } from 'domain/folder/dateRange';
-import { summaryRange } from 'domain/folder/summary';
+import { SUMMARY_SECTIONS, type SummaryRequest, summaryRequest } from 'domain/folder/summary';
 import { useDevice } from 'src/context/device';
 import { useFolder } from 'src/context/folder';
 import { readSummary } from 'src/features/folder/readSummary';
@@ -19,23 +18,28 @@ import { summaryPage } from './summary/summaryPage';
 
 export function SummaryScreen(): ReactNode {
     const today = useToday();
-    const range = summaryRange(today).safeParse(useLocalSearchParams()).data;
-    return range ? <SummaryOf range={range} /> : <NotFoundScreen />;
+    const params = useLocalSearchParams();
+    const sections = String(params.sections ?? SUMMARY_SECTIONS).split(',');
+    const request = summaryRequest(today).safeParse({ ...params, sections }).data;
+    return request ? <SummaryOf {...request} /> : <NotFoundScreen />;
 }
 
-function SummaryOf({ range }: { range: DateRange }): ReactNode {
+function SummaryOf({ sections, ...range }: SummaryRequest): ReactNode {
     const { t } = useTranslation('folder');
     const { documents } = useDevice();
     const folder = useFolder();
     const router = useFolderRouter();
-    const words = { readings: useReadingWords() };
+    const words = useReadingWords();
 
     // Made once for each visit, so that what is shared is exactly what was looked at.
     const prepared = useQuery({
-        queryKey: ['folder', folder.patientId, 'summary', range],
+        queryKey: ['folder', folder.patientId, 'summary', range, sections],
         queryFn: async () => {
             const summary = await readSummary(folder, range, new Date());
-            return documents.prepare(summaryPage(summary, words), t('summary.name', { ...range }));
+            return documents.prepare(
+                summaryPage(summary, sections, words),
+                t('summary.name', { ...range }),
+            );
         },
         staleTime: Infinity,
         gcTime: 0,

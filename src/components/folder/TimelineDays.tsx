@@ -39,7 +39,7 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
         days.set(date, [
             ...(days.get(date) ?? []),
             <Row
-                key={type + record.id}
+                key={type + record.id + at}
                 {...row}
                 detail={formatFacts(timeOf(item), fact)}
                 trailing={

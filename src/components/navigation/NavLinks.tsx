@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useSession } from 'src/context/account/AccountProvider';
+import { usePendingInvitationCount } from 'src/features/care-links/useInvitations';
 import { useUnreadCount } from 'src/features/messages/useUnreadCount';
 
 import { DESTINATIONS } from './destinations';
@@ -8,7 +9,8 @@ import { NavLink } from './NavLink';
 
 export function NavLinks({ place }: Pick<ComponentProps<typeof NavLink>, 'place'>): ReactNode {
     const { user } = useSession();
-    const unread = useUnreadCount();
+    // A request for access waits on the Messages screen too.
+    const unread = useUnreadCount() + usePendingInvitationCount();
     return DESTINATIONS[user.role]
         .filter(({ sideBarOnly }) => place === 'side' || !sideBarOnly)
         .map((destination) => (

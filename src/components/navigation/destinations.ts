@@ -20,7 +20,11 @@ export const DESTINATIONS: Record<Role, readonly [Destination, ...Destination[]]
             roots: ['health', 'measurements', 'training', 'questionnaires'],
         },
         { name: 'messages', icon: 'chatbubbles', roots: ['messages', 'threads'] },
-        { name: 'folder', icon: 'folder', roots: ['folder', 'summary', 'care-team'] },
+        {
+            name: 'folder',
+            icon: 'folder',
+            roots: ['folder', 'summary', 'care-team', 'folder-reads'],
+        },
         { name: 'account', icon: 'person', roots: ['account', 'sync'], sideBarOnly: true },
     ],
     professional: [

@@ -2,7 +2,6 @@ import { useCalendars } from 'expo-localization';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { put } from 'domain/records/writes';
 import { localDate } from 'domain/time/zone';
 import {
     PROFILE_PARTS,
@@ -12,29 +11,30 @@ import {
 import { useOwnZoneQuestion } from 'src/components/training/useOwnZoneQuestion';
 import { Button, Text, useCommand, useSaveForm } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
-import { type CheckedProfile, profileForm, typedProfile } from 'src/features/account/profileForm';
+import { profileForm, typedProfile } from 'src/features/account/profileForm';
 import { PERMISSION_NAMES } from 'src/features/account/usePermission';
+import { useSaveProfile } from 'src/features/account/useSaveProfile';
 import { useNow } from 'src/features/records/useNow';
 
+import { CareTeamStep } from './CareTeamStep';
 import { Greeting } from './Greeting';
 import { PermissionStep } from './PermissionStep';
 import { StepScreen } from './StepScreen';
 
-const STEPS = ['about', 'event', 'resting', 'zone', ...PERMISSION_NAMES] as const;
+const STEPS = ['about', 'event', 'resting', 'zone', ...PERMISSION_NAMES, 'careTeam'] as const;
 
 const isQuestion = (step: string): step is ProfilePart => step in PROFILE_PARTS;
 
-/** Shows while a patient has no profile, so saving one is its last act. */
+/** Shows while a patient has no profile, so saving one comes last. */
 export function OnboardingScreen(): ReactNode {
     const { t } = useTranslation(['onboarding', 'common']);
-    const { user, store } = useSession();
+    const { user } = useSession();
     const timeZone = useCalendars()[0].timeZone ?? 'UTC';
     const today = localDate(useNow(), timeZone);
     const [number, setNumber] = useState(0);
     const step = STEPS[number - 1];
 
-    const onSave = (profile: CheckedProfile): Promise<void> =>
-        store.folder(user.id).save(put('profiles', user.id, profile));
+    const onSave = useSaveProfile();
     const schema = profileForm({ timeZone }, today);
     const form = useSaveForm({
         schema,
@@ -63,6 +63,7 @@ export function OnboardingScreen(): ReactNode {
 
     if (!step) return <Greeting onStart={next.run} />;
     const place = { number, total: STEPS.length, onBack: () => setNumber(number - 1) };
+    if (step === 'careTeam') return <CareTeamStep {...place} onNext={next.run} />;
     if (!isQuestion(step))
         return <PermissionStep key={step} {...place} name={step} onNext={next.run} />;
     return (

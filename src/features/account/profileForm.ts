@@ -9,6 +9,7 @@ import type { FieldsOf } from 'domain/records/registry';
 const ASKED = [
     'displayName',
     'birthYear',
+    'phone',
     'eventDate',
     'restingLow',
     'restingHigh',
@@ -40,6 +41,7 @@ export function profileForm(
             birthYear: typedNumber(accountError('birthYear'))
                 .pipe(profileFields.shape.birthYear)
                 .refine((year) => year <= yearOf(today) - YOUNGEST, accountError('tooYoung')),
+            phone: profileFields.shape.phone.unwrap(),
             eventDate: calendarDate.refine((date) => date <= today, accountError('eventInFuture')),
             restingLow: optionalTypedNumber,
             restingHigh: optionalTypedNumber,

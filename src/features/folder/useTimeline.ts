@@ -6,8 +6,10 @@ import {
     timelineItemsIn,
     type Subject,
     typesAbout,
+    withAccessChanges,
 } from 'domain/folder/timeline';
 import type { Medicine } from 'domain/medicines/records';
+import { indexOf } from 'domain/records/registry';
 import { useFolder } from 'src/context/folder';
 import type { FolderReader } from 'src/store/folderReader';
 
@@ -19,7 +21,7 @@ export interface TimelineFilter extends DateRange {
 
 export interface Timeline {
     items: TimelineItem[];
-    /** For the names of the medicines that the happenings speak of. */
+    /** For the names of the medicines that the items speak of. */
     medicines: Medicine[];
     more: boolean;
 }
@@ -45,13 +47,16 @@ export function useTimeline(filter: TimelineFilter, limit: number): UseQueryResu
         ['timeline', filter.subject, slice],
         [...types, 'medicines'],
         async (records) => {
-            const [entries, medicines] = await Promise.all([
+            const [entries, medicines, links] = await Promise.all([
                 records.entries(types, slice),
                 records.list('medicines'),
+                types.includes('care-links') ? records.list('care-links') : [],
             ]);
             const more = entries.length === limit;
             const items = await withoutAnswered(records, timelineItemsIn(entries, more));
-            return { items, medicines, more };
+            const oldest = more ? entries.at(-1) : undefined;
+            const covered = { from: (oldest && indexOf(oldest).at) ?? slice.from, to: slice.to };
+            return { items: withAccessChanges(items, links, covered), medicines, more };
         },
         { keepPrevious: true },
     );

@@ -45,10 +45,13 @@ function planCell(summary: MedicineSummary, zone: string): Content {
     const strengths = newStrengths.map(({ dose, date }) =>
         t('medicines.strength', { strength: dose?.strength, date: day(date) }),
     );
+    const start = state === 'upcoming' ? '' : t('medicines.started', { date: day(startDate) });
     return [
         !inUse && html`<b>${t(`medicines.${state}`, { date: day(startDate) })}</b> `,
         capitalised(dosingWords(dosing)),
-        [instructions, ...(isActive(state) ? ahead : []), ...history, ...strengths].map(remark),
+        [instructions, start, ...(isActive(state) ? ahead : []), ...history, ...strengths].map(
+            remark,
+        ),
     ];
 }
 

@@ -1,20 +1,21 @@
-import { outcomeOf } from 'domain/questionnaires/outcome';
+import type { SummarySection } from 'domain/folder/summary';
 import { printedPage } from 'src/components/print/printedPage';
-import { remark, table } from 'src/components/print/blocks';
+import { remark } from 'src/components/print/blocks';
 import { type Html, html } from 'src/components/print/html';
 import { allergiesInFull } from 'src/features/allergies/allergyWords';
 import type { Summary } from 'src/features/folder/readSummary';
 import type { ReadingWords } from 'src/features/measurements/useReadingWords';
-import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
+import { formatDate, formatDateTime } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
-import { section, t } from './section';
 import { diarySection } from './diarySection';
 import { medicinesSection } from './medicinesSection';
+import { questionnairesSection } from './questionnairesSection';
 import { readingsSection } from './readingsSection';
+import { t } from './section';
 import { trainingSection } from './trainingSection';
 
-function heading({ profile, range, madeAt, allergies }: Summary): Html {
+function heading({ profile, range, madeAt }: Summary): Html {
     const { displayName, birthYear, eventDate, timeZone: zone } = profile;
     return html`<header>
         <b class="brand">${t('brand')}</b>
@@ -22,43 +23,23 @@ function heading({ profile, range, madeAt, allergies }: Summary): Html {
         <p>${t('patient', { birthYear, event: formatDate(eventDate) })}</p>
         <b>${t('period', { first: formatDate(range.first), last: formatDate(range.last) })}</b>
         ${remark(t('made', { when: formatDateTime(madeAt, zone), zone }))}
-        <p class="boxed">${allergiesInFull(allergies)}</p>
     </header>`;
 }
 
-function questionnairesSection({ answers, profile }: Summary): Html {
-    const articles = answers.map((sheet) => {
-        const { title, leadIn, lines, score, credit } = outcomeOf(sheet);
-        const rows = lines.map(({ question, answer, urgent }) => [
-            question,
-            urgent
-                ? html`<b>${formatFacts(answer, i18n.t('questionnaires:urgentAnswer'))}</b>`
-                : (answer ?? i18n.t('questionnaires:noAnswer')),
-        ]);
-        return html`<article>
-            <h3>${formatFacts(title, formatDateTime(sheet.completedAt, profile.timeZone))}</h3>
-            <p>${score && i18n.t('questionnaires:score', { ...score })}</p>
-            ${table(
-                [
-                    [leadIn || t('questionnaires.question'), 68],
-                    [t('questionnaires.answer'), 32],
-                ],
-                rows,
-            )}
-            ${remark(credit)}
-        </article>`;
-    });
-    return section(t('questionnaires.title'), articles.length > 0 && articles);
-}
-
-export function summaryPage(summary: Summary, words: { readings: ReadingWords }): string {
+export function summaryPage(
+    summary: Summary,
+    chosen: SummarySection[],
+    words: ReadingWords,
+): string {
+    const has = (part: SummarySection): boolean => chosen.includes(part);
     const sections = [
         heading(summary),
-        medicinesSection(summary),
-        readingsSection(summary, words.readings),
-        trainingSection(summary),
-        questionnairesSection(summary),
-        diarySection(summary, words.readings),
+        has('medicines') && html`<p class="boxed">${allergiesInFull(summary.allergies)}</p>`,
+        has('medicines') && medicinesSection(summary),
+        has('readings') && readingsSection(summary, words),
+        has('training') && trainingSection(summary),
+        (has('checkIns') || has('mood')) && questionnairesSection(summary, chosen),
+        has('readings') && diarySection(summary, words),
     ];
     return printedPage(i18n.t('folder:summary.name', { ...summary.range }), sections);
 }

@@ -4,6 +4,7 @@ import { decodeError } from 'domain/input/fieldError';
 import { revise } from 'domain/medicines/revise';
 import { put } from 'domain/records/writes';
 import { readCarePlan, readOccurrences } from 'src/features/agenda/readOccurrences';
+import { prescribe } from 'test/support/agenda';
 import { openTestStore } from 'test/support/store';
 
 import { readSummary } from '../readSummary';
@@ -92,4 +93,18 @@ test.each([
 ])('asking for "%s" to %s gives the message %s', (first, last, message) => {
     const [issue] = summaryRange('2027-03-01').safeParse({ first, last }).error?.issues ?? [];
     expect(issue && decodeError(issue.message).message).toBe(message);
+});
+
+test('a medicine that was entered after the period is listed if it had begun by then', async () => {
+    const { writes } = prescribe('Aspirin', daily('100 mg'), { startDate: '2025-12-05' });
+    const [medicine, regimen] = writes;
+    const entered = '2026-01-07T10:00:00Z';
+    await records.save(medicine, {
+        ...regimen,
+        fields: { ...regimen.fields, from: entered, addsFrom: entered },
+    });
+    expect((await summary('2025-12-09', '2026-01-06')).medicines).toMatchObject([
+        { state: 'taking', regimen: { startDate: '2025-12-05' }, changes: [], doses: { due: 0 } },
+    ]);
+    expect((await summary('2025-11-01', '2025-12-04')).medicines).toEqual([]);
 });

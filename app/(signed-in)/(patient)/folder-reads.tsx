@@ -1,0 +1,1 @@
+export { FolderReadsScreen as default } from 'src/components/folder-reads/FolderReadsScreen';
