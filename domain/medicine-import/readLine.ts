@@ -31,10 +31,18 @@ export function isMeasured(form: Form): boolean {
     return unitsOf(form).length > 1 || form === 'liquid';
 }
 
-function possibleForms({ form }: LineParts, unit: string | null, ofLabel: string[]): Form[] {
+function possibleForms(
+    { form, strength }: LineParts,
+    unit: string | null,
+    ofLabel: string[],
+): Form[] {
     const fits = (one: Form): boolean => !unit || unitsOf(one).some((own) => own === unit);
     if (form) return [form].filter(fits);
-    const known = ofLabel.filter(isForm).filter(fits);
+    // A liquid's strength is given for a volume, and its doses in millilitres.
+    const mayBeLiquid = unit !== null || !strength || strength.includes('ml');
+    const known = ofLabel
+        .filter(isForm)
+        .filter((one) => fits(one) && (one !== 'liquid' || mayBeLiquid));
     if (known.length) return known;
     return unit ? FORMS.filter(fits) : SWALLOWED_FORMS;
 }

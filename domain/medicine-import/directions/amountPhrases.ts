@@ -29,9 +29,9 @@ export const AMOUNT_PHRASES: Phrase[] = [
         `(${COUNT}) ${UNIT} (?:y medi[oa]|and a half)(?= (?:al dia|cada|daily|once|twice))`,
         ([count, unit]) => [amount(numberOf(count) + 0.5, unit)],
     ),
-    // Its dashes are all spaced alike, so the 2 of "1-0-1 - 2 at night" is no part of it.
+    // It does not run on into a number after it: "1-0-1 - 2 at night", "1-0-1 ½ at noon".
     phrase(
-        `(${FIGURE}( ?- ?)${FIGURE}(?:\\2${FIGURE}){1,2})(?: ${UNIT})?`,
+        `(${FIGURE}( ?- ?)${FIGURE}(?:\\2${FIGURE}){1,2})(?<!\\d (?:[¼½¾]|\\d/\\d))(?: ${UNIT})?`,
         ([scheme = '', , unit]) => [
             {
                 kind: 'scheme',

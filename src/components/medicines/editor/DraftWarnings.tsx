@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { medicineToCheck } from 'domain/labels/medicinesToCheck';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
+import { AllergyWarnings } from 'src/components/allergies/AllergyWarnings';
 import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { useFolder } from 'src/context/folder';
 import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
@@ -32,5 +33,10 @@ export function DraftWarnings({ medicineId, seriousOnly }: Props): ReactNode {
     )?.get(medicineId);
 
     const isSerious = [check?.clashes[0], check?.warnings[0]].some((one) => one?.level === 'avoid');
-    return (isSerious || !seriousOnly) && <InteractionWarnings check={check} />;
+    return (
+        <>
+            <AllergyWarnings medicine={named} stage={seriousOnly ? 'listed' : 'new'} />
+            {(isSerious || !seriousOnly) && <InteractionWarnings check={check} />}
+        </>
+    );
 }
