@@ -6,6 +6,7 @@ import { deliveryRoutes } from './delivery/routes';
 import { recordRoutes } from './flat/routes';
 import { folderReadsModule } from './folder-reads/module';
 import { labelsModule } from './labels/module';
+import { mailModules } from './mail/module';
 import { medicinesModule } from './medicines/module';
 import { messagesModule } from './messages/module';
 import type { ServerModule } from './module';
@@ -28,4 +29,5 @@ export const MODULES: ServerModule[] = [
     agendaModule,
     questionnairesModule,
     patientsModule,
+    ...mailModules,
 ];

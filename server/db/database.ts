@@ -81,3 +81,22 @@ export async function inTransaction<Result>(
         client.release();
     }
 }
+
+/** Does `work`, unless a server process is already doing the work of this name. */
+export async function inOneProcess(
+    database: Database,
+    name: string,
+    work: () => Promise<void>,
+): Promise<void> {
+    const client = await database.$client.connect();
+    try {
+        const lock = 'SELECT pg_try_advisory_lock(hashtext($1)) AS locked';
+        const { rows } = await client.query<{ locked: boolean }>(lock, [name]);
+        if (rows[0]?.locked) await work();
+    } finally {
+        await client.query('SELECT pg_advisory_unlock_all()').then(
+            () => client.release(),
+            () => client.release(true),
+        );
+    }
+}
