@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import type { Identify } from 'domain/labels/identify';
 import { changeKind } from 'domain/medicines/changes';
 import { currentRegimen, type MedicinePlan, type Period } from 'domain/medicines/plan';
@@ -60,7 +62,8 @@ function patientsChange(plan: MedicinePlan, period: Period, identify: Identify):
     if (change.createdBy !== medicine.patientId) return [];
     if (done !== 'stopped' && done !== 'paused' && done !== 'changed') return [];
     const cutBack = cutBackIn(plan, period, identify);
-    if (done === 'changed' && !cutBack && !isPrescribed(medicine)) return [];
+    const altersPlan = change.renamed || !dequal(change.regimen, change.replaces);
+    if (done === 'changed' && !cutBack && !(altersPlan && isPrescribed(medicine))) return [];
 
     const finding: MedicineChangeFinding = {
         kind: `medicine-${done}`,

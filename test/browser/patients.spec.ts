@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { put } from 'domain/records/writes';
 import { MINUTE } from 'domain/time/units';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
+import { at } from 'test/support/agenda';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
 import { cutOff, setTime } from 'test/support/portal';
-import { seed } from 'test/support/seed';
+import { seed, seedHistory } from 'test/support/seed';
 
 test('an urgent reading rises to the top of an open list, leads to its record and is reviewed', async ({
     server,
@@ -39,6 +41,132 @@ test('an urgent reading rises to the top of an open list, leads to its record an
     await expect(portal.getByText('Nothing to review')).toBeVisible();
     await portal.getByRole('button', { name: 'Back to the list' }).click();
     await expect(portal.getByText('2 patients, no alerts')).toBeVisible();
+});
+
+test('on a slow connection, with patients writing all the time, an urgent reading still shows', async ({
+    server,
+    open,
+}) => {
+    const [nurse, busy, unwell] = await Promise.all([
+        newProfessional(server),
+        newPatient(server),
+        newPatient(server),
+    ]);
+    await Promise.all([link(busy, nurse), link(unwell, nurse)]);
+    const log = ({ api, user }, kind, values) => {
+        const takenAt = server.clock.now();
+        return api.put(`patients/${user.id}/measurements/${randomUUID()}`, {
+            kind,
+            values,
+            takenAt,
+            updatedAt: takenAt,
+        });
+    };
+    const portal = await open(nurse, {
+        width: 1280,
+        prepare: (page) =>
+            page.route(/api\/patients(\?|$)/, async (route) => {
+                await sleep(1100);
+                await route.continue();
+            }),
+    });
+
+    let isBusy = true;
+    const writing = (async () => {
+        while (isBusy) await Promise.all([log(busy, 'hr', { bpm: 43 }), sleep(200)]);
+    })();
+    try {
+        await expect(portal.getByText('Heart rate 43')).toBeVisible();
+        await log(unwell, 'bp', { systolic: 223, diastolic: 130 });
+        await expect(portal.getByRole('button', { name: 'Sample Patient' }).first()).toContainText(
+            '223/130',
+        );
+    } finally {
+        isBusy = false;
+        await writing;
+    }
+});
+
+test('a desktop 900 px high has 15 patients in view, each with an alert', async ({
+    server,
+    open,
+}) => {
+    const nurse = await newProfessional(server);
+    for (const name of ['Søren', ...'ABCDEFGHIJKLMN']) {
+        const patient = await newPatient(server, { displayName: `Sample Patient ${name}` });
+        await link(patient, nurse);
+        const reading = {
+            kind: 'hr',
+            values: { bpm: 130 },
+            takenAt: server.clock.now().toISOString(),
+        } as const;
+        await seed(patient, patient.user.id, put('measurements', randomUUID(), reading));
+    }
+    const portal = await open(nurse, {
+        prepare: (page) => page.setViewportSize({ width: 1280, height: 900 }),
+    });
+    const rows = portal.getByRole('button', { name: 'Sample Patient' });
+    await expect(rows.nth(14)).toBeInViewport({ ratio: 1 });
+    await portal.getByLabel('Search by name').fill('soren');
+    await expect(rows).toHaveText([/Søren/]);
+});
+
+test('a review shows to a colleague, and the alert can be brought back', async ({
+    server,
+    open,
+}) => {
+    const [patient, nurse, doctor] = await Promise.all([
+        newPatient(server),
+        newProfessional(server),
+        newProfessional(server, 'Sample Doctor'),
+    ]);
+    await link(patient, nurse);
+    await link(patient, doctor);
+    const takenAt = server.clock.now().toISOString();
+    await seed(
+        patient,
+        patient.user.id,
+        ...[130, 131].map((bpm) =>
+            put('measurements', randomUUID(), { kind: 'hr', values: { bpm }, takenAt }),
+        ),
+    );
+    const path = `/patients/${patient.user.id}`;
+    const [hers, his] = await Promise.all([
+        open(nurse, { path }),
+        open(doctor, { path, width: 1280 }),
+    ]);
+    const toReview = (page) => page.getByRole('button', { name: 'Mark reviewed:' });
+
+    await toReview(hers).first().click();
+    await expect(hers.getByText(/Reviewed by you · .*\d\d:\d\d/)).toBeVisible();
+    await expect(his.getByText(/Reviewed by Sample Nurse · .*\d\d:\d\d/)).toBeVisible();
+    await expect(toReview(hers)).toHaveCount(1);
+    await expect(toReview(his)).toHaveCount(2);
+    await expectAccessible(hers);
+
+    await hers.getByRole('button', { name: 'Bring back' }).click();
+    await expect(toReview(hers)).toHaveCount(2);
+    await expect(his.getByText('Reviewed by')).toBeHidden();
+});
+
+test('Overview has the figures that a call needs', async ({ server, open }) => {
+    server.clock.set(at('12:00', 2));
+    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    await link(patient, nurse);
+    await seedHistory(server, patient, nurse, 30);
+    const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
+    for (const name of [
+        /^Blood pressure .* \d+\/\d+/,
+        /^Heart rate .* \d+ ?bpm/,
+        /^Weight .* kg/,
+        /^Doses taken \d+ of \d+ in 7 days \d+%/,
+        /^Training .* \d+ of \d+/,
+        /^Last questionnaire .*(check-in|PHQ-9|GAD-7)/,
+        /^Next appointment Cardiology follow-up 18 January, 10:15/,
+    ]) {
+        await expect(portal.getByRole('button', { name })).toBeVisible();
+    }
+    await expectAccessible(portal);
 });
 
 test('an idle portal signs out, and its unsent change still reaches the patient', async ({

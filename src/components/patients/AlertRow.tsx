@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,6 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { formatDateTime, formatFacts } from 'src/locales/format';
 
 import { lookOf } from './alertLook';
-import { DeletedMedicineSheet } from './DeletedMedicineSheet';
 
 interface Props {
     alert: Alert;
@@ -31,7 +30,6 @@ export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
     const router = useFolderRouter();
     const wide = useIsWide();
     const nameOf = useAuthorName();
-    const [opened, setOpened] = useState(false);
 
     const today = localDate(now, zone);
     const { label, facts = [] } = useAlertWords()(alert, today);
@@ -42,8 +40,6 @@ export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
         firstDay < localDate(alert.at, zone) && t('since', { day: dayWords(firstDay, today) }),
     );
     const path = alertPath(alert);
-    const isDeletion = alert.kind === 'medicine-deleted';
-    const open = isDeletion ? () => setOpened(true) : path && (() => router.push(path));
     const { icon, tone } = lookOf(alert);
 
     const button = (
@@ -61,7 +57,7 @@ export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
                 tone={quiet ? 'neutral' : tone}
                 title={label}
                 action={wide && button}
-                onPress={open || undefined}
+                onPress={path ? () => router.push(path) : undefined}
             >
                 {facts.filter(Boolean).map((fact, place) => (
                     <Text key={place} variant="caption" color="ink">
@@ -82,13 +78,6 @@ export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
                 )}
             </Row>
             {!wide && <View style={styles.below}>{button}</View>}
-            {opened && isDeletion && (
-                <DeletedMedicineSheet
-                    deletion={alert}
-                    today={today}
-                    onClose={() => setOpened(false)}
-                />
-            )}
         </View>
     );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListedPatient } from 'domain/patients/patientList';
-import { Card, Section } from 'src/components/ui';
+import { Card, Column, Grid, Section, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useCareLinks } from 'src/features/care-links/useCareLinks';
 import { useNow } from 'src/features/records/useNow';
@@ -13,8 +13,6 @@ import {
     formatList,
     formatTime,
 } from 'src/locales/format';
-
-import { Facts } from './Facts';
 
 interface Props {
     patient: ListedPatient;
@@ -28,21 +26,23 @@ export function PatientFacts({ patient: { week, lastSyncAt } }: Props): ReactNod
 
     const event = formatFacts(formatDate(profile.eventDate, 'medium'), t('week', { week }));
     const synced = lastSyncAt ? formatDateTime(lastSyncAt, zone, now) : t('overview.never');
+    const facts = [
+        [t('overview.eventDate'), event],
+        [t('overview.lastSync'), synced],
+        [t('overview.localTime'), formatTime(now, zone)],
+        [t('overview.careTeam'), formatList(team.map((link) => link.professionalName))],
+    ];
     return (
         <Section title={t('overview.about')}>
             <Card>
-                <Facts
-                    columns={4}
-                    facts={[
-                        [t('overview.eventDate'), event],
-                        [t('overview.lastSync'), synced],
-                        [t('overview.localTime'), formatTime(now, zone)],
-                        [
-                            t('overview.careTeam'),
-                            formatList(team.map((link) => link.professionalName)),
-                        ],
-                    ]}
-                />
+                <Grid minWidth={140} gap="lg">
+                    {facts.map(([label, value]) => (
+                        <Column key={label} gap="none">
+                            <Text variant="caption">{label}</Text>
+                            <Text variant="strong">{value}</Text>
+                        </Column>
+                    ))}
+                </Grid>
             </Card>
         </Section>
     );

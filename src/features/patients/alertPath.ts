@@ -33,7 +33,8 @@ export function alertPath(alert: Alert): FolderPath | undefined {
         case 'unread-messages':
             return '/messages';
         case 'medicine-deleted':
-            return undefined;
+            // One that was deleted before its schedule was kept has no page.
+            return alert.before && `/medicines/${alert.medicineId}`;
         default:
             return `/medicines/${alert.medicineId}`;
     }
