@@ -58,6 +58,8 @@ const STORIES: Story[] = [
 export const PATIENTS = STORIES.map(({ letter, ...story }, place) => ({
     ...story,
     displayName: `Sample Patient ${letter}`,
+    // From the range that is kept for fiction in Britain.
+    phone: `07700 90010${place}`,
     email: `patient${place ? `-${letter.toLowerCase()}` : ''}@example.org`,
 }));
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { confirm, skip } from 'domain/agenda/commands';
+import { CHECK_IN } from 'domain/questionnaires/bundled/checkIn';
+import { PHQ_9 } from 'domain/questionnaires/bundled/screeners';
 import { put } from 'domain/records/writes';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { at, day, prescribe, tablets } from 'test/support/agenda';
@@ -134,7 +136,7 @@ test('6 kg in three days, potassium 6.8 and INR 9 are each told to both, and out
 test('a PHQ-9 of 24, and a check-in saying very unwell and run out, are warnings that say so', async ({
     meet,
 }) => {
-    const [mood, checkIn] = ['phq-9', 'check-in'].map((questionnaireId) =>
+    const [mood, checkIn] = [PHQ_9.id, CHECK_IN.id].map((questionnaireId) =>
         put('assignments', randomUUID(), { questionnaireId, dueDate: day(7) }),
     );
     const { phone, portal, listed } = await meet(

@@ -151,11 +151,13 @@ test('a review shows to a colleague, and the alert can be brought back', async (
 
 test('Overview has the figures that a call needs', async ({ server, open }) => {
     server.clock.set(at('12:00', 2));
-    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    const patient = await newPatient(server, { phone: '07700 900123' });
+    const nurse = await newProfessional(server);
     await link(patient, nurse);
     await seedHistory(server, patient, nurse, 30);
     const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
     for (const name of [
+        /^Call 07700 900123/,
         /^Blood pressure .* \d+\/\d+/,
         /^Heart rate .* \d+ ?bpm/,
         /^Weight .* kg/,

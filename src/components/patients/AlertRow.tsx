@@ -32,7 +32,7 @@ export function AlertRow({ alert, now, quiet, action }: Props): ReactNode {
     const nameOf = useAuthorName();
 
     const today = localDate(now, zone);
-    const { label, facts = [] } = useAlertWords()(alert, today);
+    const { label, facts = [] } = useAlertWords()(alert);
     const firstDay = localDate(alert.since, zone);
     const when = formatFacts(
         t(`severity.${alert.severity}`),

@@ -8,7 +8,7 @@ import { answersDetection } from 'domain/safety/answers';
 import { localDate } from 'domain/time/zone';
 import { positionOn } from 'domain/training/programme';
 import { KindCard } from 'src/components/measurements/KindCard';
-import { Grid, Section } from 'src/components/ui';
+import { Column, Grid, Section } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { occurrencePath } from 'src/features/agenda/paths';
 import { useOccurrences } from 'src/features/agenda/useOccurrences';
@@ -40,17 +40,19 @@ export function LatestFigures(): ReactNode {
     const vitalSigns = useVitalSigns(range).data ?? [];
     return (
         <Section title={t('figures.title')}>
-            <Grid minWidth={280}>
-                {vitalSigns.map((sign, place) => (
-                    <KindCard key={place} {...sign} {...range} />
-                ))}
-            </Grid>
-            <Grid minWidth={280} maxColumns={2}>
-                <DosesTaken />
-                <Training />
-                <LastQuestionnaire />
-                <NextAppointment />
-            </Grid>
+            <Column>
+                <Grid minWidth={280}>
+                    {vitalSigns.map((sign, place) => (
+                        <KindCard key={place} {...sign} {...range} />
+                    ))}
+                </Grid>
+                <Grid minWidth={280} maxColumns={2}>
+                    <DosesTaken />
+                    <Training />
+                    <LastQuestionnaire />
+                    <NextAppointment />
+                </Grid>
+            </Column>
         </Section>
     );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListedPatient } from 'domain/patients/patientList';
+import { DialButton } from 'src/components/help/CallButton';
 import { Card, Column, Grid, Section, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useCareLinks } from 'src/features/care-links/useCareLinks';
@@ -32,8 +33,13 @@ export function PatientFacts({ patient: { week, lastSyncAt } }: Props): ReactNod
         [t('overview.localTime'), formatTime(now, zone)],
         [t('overview.careTeam'), formatList(team.map((link) => link.professionalName))],
     ];
+    const phone = profile.phone ? (
+        <DialButton kind="pill" number={profile.phone} />
+    ) : (
+        <Text variant="caption">{t('overview.noPhone')}</Text>
+    );
     return (
-        <Section title={t('overview.about')}>
+        <Section title={t('overview.about')} aside={phone}>
             <Card>
                 <Grid minWidth={140} gap="lg">
                     {facts.map(([label, value]) => (

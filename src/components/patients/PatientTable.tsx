@@ -1,16 +1,22 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { tones } from 'designs/colors';
 import { typeScale } from 'designs/type';
 import type { ListedPatient } from 'domain/patients/patientList';
-import { Icon, makeStyles, Tappable, Text, useTheme } from 'src/components/ui';
+import { Icon, makeStyles, Tappable, Text, useTextScale, useTheme } from 'src/components/ui';
 import { formatAgo, formatFacts } from 'src/locales/format';
 
 import { useListing } from './useListing';
 
 const COLUMNS = ['name', 'alerts', 'waiting', 'born', 'week', 'synced'] as const;
+
+/** In a narrower window, or with larger text, a line would not hold one alert. */
+export function useTableFits(): boolean {
+    const textScale = useTextScale();
+    return useWindowDimensions().width >= 1180 && textScale < 1.15;
+}
 
 /** For the eye only. A screen reader is given each row as one sentence. */
 export function PatientTableHead(): ReactNode {
@@ -85,7 +91,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
         gap: space.md,
         paddingHorizontal: space.md,
     },
-    head: { paddingBottom: space.xs, backgroundColor: colors.page },
+    head: { paddingTop: space.md, paddingBottom: space.sm, backgroundColor: colors.page },
     row: { minHeight: size.target, backgroundColor: colors.row },
     name: { width: '21%' },
     alerts: { flex: 1 },

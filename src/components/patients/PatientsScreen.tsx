@@ -12,22 +12,20 @@ import {
     Loaded,
     Screen,
     useIsWide,
-    useTextScale,
 } from 'src/components/ui';
 import { useLargeText } from 'src/components/ui/useWindow';
 import { usePatients } from 'src/features/patients/usePatients';
 import { useNow } from 'src/features/records/useNow';
 
 import { PatientRow } from './PatientRow';
-import { PatientTableHead, PatientTableRow } from './PatientTable';
+import { PatientTableHead, PatientTableRow, useTableFits } from './PatientTable';
 import { PeopleList } from './PeopleList';
 
 export function PatientsScreen(): ReactNode {
     const { t } = useTranslation('patients');
     const wide = useIsWide();
     const cramped = useLargeText() && !wide;
-    // Larger text would not fit the table's lines.
-    const asTable = useTextScale() < 1.2 && wide;
+    const asTable = useTableFits();
     const Listed = asTable ? PatientTableRow : PatientRow;
     const now = useNow();
     const query = usePatients();

@@ -89,7 +89,7 @@ function change(finding: MedicineChangeFinding): Wording {
     };
 }
 
-export function medicineAlertWords(finding: MedicineFinding, _today?: string): Wording {
+export function medicineAlertWords(finding: MedicineFinding): Wording {
     switch (finding.kind) {
         case 'missed-doses':
             return missedDoses(finding);

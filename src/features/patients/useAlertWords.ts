@@ -10,8 +10,7 @@ import { trainingAlertWords } from '../training/alertWords';
 import { medicineAlertWords } from './medicineAlertWords';
 import { withReasons, type Wording } from './wording';
 
-/** `today` is the patient's. Only the facts depend on it. */
-export function useAlertWords(): (alert: Alert, today?: string) => Wording {
+export function useAlertWords(): (alert: Alert) => Wording {
     const { t } = useTranslation('alerts');
     const readings = useReadingWords();
 
@@ -54,7 +53,7 @@ export function useAlertWords(): (alert: Alert, today?: string) => Wording {
         };
     }
 
-    return (alert, today = alert.at.slice(0, 10)) => {
+    return (alert) => {
         switch (alert.kind) {
             case 'urgent-reading':
             case 'high-reading':
@@ -98,7 +97,7 @@ export function useAlertWords(): (alert: Alert, today?: string) => Wording {
             case 'unread-messages':
                 return { label: t('unread', { count: alert.count }) };
             default:
-                return medicineAlertWords(alert, today);
+                return medicineAlertWords(alert);
         }
     };
 }

@@ -3,29 +3,13 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { Alert } from 'domain/patients/alert';
-import {
-    type ListedPatient,
-    MOST_NAMED,
-    type PatientOverview,
-    withRenewed,
-} from 'domain/patients/patientList';
-import type { Api } from 'src/api/client';
-import { getOverview, getPatients, postReview } from 'src/api/patients';
+import type { ListedPatient, PatientOverview } from 'domain/patients/patientList';
+import { getOverview, getPatients, postReview, renewPatients } from 'src/api/patients';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
 
 import { changesTheList, patientIn } from './renewals';
 import { LIVE, useLiveQuery } from './useLiveQuery';
-
-async function updateList(
-    api: Api,
-    list: ListedPatient[],
-    ids: string[],
-): Promise<ListedPatient[]> {
-    return ids.length > MOST_NAMED
-        ? getPatients(api)
-        : withRenewed(list, ids, await getPatients(api, ids));
-}
 
 export function usePatients(): UseQueryResult<ListedPatient[]> {
     const { api } = useSession();
@@ -33,7 +17,7 @@ export function usePatients(): UseQueryResult<ListedPatient[]> {
         name: 'patients',
         read: () => getPatients(api),
         staleAfter: changesTheList,
-        update: updateList,
+        update: renewPatients,
     });
     const { refetch } = patients;
     useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
