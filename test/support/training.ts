@@ -38,3 +38,20 @@ export async function onHeldClock(page: Page, work: () => Promise<void>) {
     await work();
     await page.clock.resume();
 }
+
+/** Sends one rate each second, faster than real time, and then keeps sending it. */
+export function play(page: Page, strap, bpm: number, seconds: number) {
+    strap.stream(bpm);
+    return onHeldClock(page, async () => {
+        for (let second = 0; second < seconds; second += 1) {
+            await strap.beat(bpm);
+            await page.clock.runFor(1000);
+        }
+    });
+}
+
+export const showing = (page: Page, text: string | RegExp) =>
+    expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+export const sessionsOnServer = (patient) => async () =>
+    (await patient.api.get(`patients/${patient.user.id}/training-sessions`)).data.records;
