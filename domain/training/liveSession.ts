@@ -1,3 +1,4 @@
+import { URGENT_IN_TRAINING } from 'domain/clinical/training';
 import { HOUR, MINUTE, SECOND } from 'domain/time/units';
 
 import { NEW_WATCH, type RateWatch, watchUntil } from './episodes';
@@ -103,6 +104,11 @@ export function currentPhase(session: LiveSession): Phase {
 export function isFalseStart(session: LiveSession): boolean {
     const hasFinding = session.feltUnwell || session.watch.episodes.length > 0;
     return elapsedSeconds(session) < FALSE_START_SECONDS && !hasFinding;
+}
+
+/** After one of these the patient should end the session, however well they feel. */
+export function hadUrgentEpisode({ watch }: LiveSession): boolean {
+    return watch.episodes.some(({ kind }) => URGENT_IN_TRAINING.some((urgent) => urgent === kind));
 }
 
 export function hasOverrun({ activeMs, phaseSeconds }: LiveSession): boolean {

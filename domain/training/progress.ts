@@ -46,6 +46,13 @@ function mean(values: (number | null | undefined)[]): number | null {
     return known.length ? sum(known) / known.length : null;
 }
 
+/** One session that was cut short should not pass for a trend. */
+function median(values: (number | null)[]): number | null {
+    const known = values.filter((value) => value !== null).sort((a, b) => a - b);
+    const middle = (known.length - 1) / 2;
+    return mean([known[Math.floor(middle)], known[Math.ceil(middle)]]);
+}
+
 /** In km/h, over those that have a distance. */
 export function paceOf(sessions: SessionFields[]): number | null {
     const measured = sessions.filter(
@@ -126,8 +133,8 @@ export function compareSessions(oldestFirst: SessionFields[]): Comparison | null
     if (alike.length < 2 * PROGRESS.sessions) return null;
     const compare = (figure: (session: SessionFields) => number | null, least: number) =>
         changeBetween(
-            mean(alike.slice(0, PROGRESS.sessions).map(figure)),
-            mean(alike.slice(-PROGRESS.sessions).map(figure)),
+            median(alike.slice(0, PROGRESS.sessions).map(figure)),
+            median(alike.slice(-PROGRESS.sessions).map(figure)),
             least,
         );
     const minutes = compare(sessionMinutes, PROGRESS.minutes);

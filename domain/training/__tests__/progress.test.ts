@@ -69,11 +69,9 @@ test('effort, resting rate and pace come only from the sessions that have them',
     expect(empty).toMatchObject({ effort: null, restingBpm: null, pace: null });
 });
 
-test('the first three sessions of the usual activity are compared with the latest three', () => {
+test('the first three sessions of the usual activity are compared with the latest three, by their medians', () => {
     const at = '2027-01-06T10:00:00Z';
-    const walks = [10, 10, 10, 20, 30, 30, 30].map((minutes) =>
-        session(at, minutes, { effort: 4 }),
-    );
+    const walks = [10, 10, 10, 20, 30, 30, 2].map((minutes) => session(at, minutes, { effort: 4 }));
     expect(compareSessions(walks.slice(0, 5))).toBeNull();
     expect(
         compareSessions([...walks, session(at, 5, { activity: 'strength', effort: 8 })]),

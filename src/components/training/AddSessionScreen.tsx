@@ -28,13 +28,12 @@ export function AddSessionScreen(): ReactNode {
     const today = useToday();
     const addSession = useAddSession();
     const form = useSaveForm({
-        schema: addedSessionForm,
+        schema: addedSessionForm(zone),
         defaultValues: {
             activity: 'walk',
             minutes: '',
             date: today,
             time: localTime(useNow(), zone),
-            zone,
         },
         onSave: async (session) =>
             router.replace(`/training/sessions/${await addSession(session)}`),

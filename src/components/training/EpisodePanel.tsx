@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EpisodeKind } from 'domain/training/records';
 import { CallButton } from 'src/components/help/CallButton';
-import { Column, Icon, Text } from 'src/components/ui';
+import { Column, Icon, Inline, Text } from 'src/components/ui';
 import { useAnnouncement } from 'src/components/ui/useAnnouncement';
 
 import { LivePanel } from './LivePanel';
@@ -30,7 +30,11 @@ export function EpisodePanel({ kind, bpm }: Props): ReactNode {
                     {t(`episode.advice.${kind}`)}
                 </Text>
             </Column>
-            {kind !== 'fast' && <CallButton kind="pill" />}
+            {kind !== 'fast' && (
+                <Inline justify="center">
+                    <CallButton kind="pill" />
+                </Inline>
+            )}
             <Text variant="figure" color={ink} align="center">
                 {t('episode.now', { bpm: bpm ?? t('live.blank') })}
             </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, goBack, Screen, useTextScale } from 'src/components/ui';
 import { useObservable } from 'src/context/useObservable';
-import { useTrainer } from 'src/features/training/useTrainer';
+import { useHadUrgentEpisode, useTrainer } from 'src/features/training/useTrainer';
 
 import { Instruments } from './Instruments';
 import { SessionControls } from './SessionControls';
@@ -17,6 +17,7 @@ export function LiveScreen({
 }: ComponentProps<typeof SessionControls>): ReactNode {
     const { t } = useTranslation('training');
     const atRisk = useObservable(useTrainer().atRisk);
+    const shouldEnd = useHadUrgentEpisode() && status === 'paused';
     const controlsScroll = useTextScale() >= STACKING_TEXT_SCALE;
     const controls = <SessionControls status={status} onFinish={onFinish} />;
     return (
@@ -29,9 +30,9 @@ export function LiveScreen({
         >
             {status !== 'running' && (
                 <Banner
-                    tone={status === 'paused' ? 'info' : 'warning'}
+                    tone={status === 'paused' && !shouldEnd ? 'info' : 'warning'}
                     title={t(`live.status.${status}`)}
-                    message={t(`live.explain.${status}`)}
+                    message={t(shouldEnd ? 'episode.endToday' : `live.explain.${status}`)}
                 />
             )}
             {atRisk && <Banner tone="warning" {...t('live.atRisk', { returnObjects: true })} />}

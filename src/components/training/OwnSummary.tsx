@@ -92,13 +92,8 @@ export function OwnSummary({ session }: Props): ReactNode {
         goBack('/training');
     });
 
-    return (
-        <SummaryFrame
-            session={session}
-            lead={<RecoveryRow session={session} />}
-            footer={<SaveButton form={form} label={t('common:done')} />}
-        >
-            <HowItFelt session={session} />
+    const details = (
+        <>
             <Grid minWidth={150}>
                 <NumberField
                     control={control}
@@ -137,6 +132,16 @@ export function OwnSummary({ session }: Props): ReactNode {
                 label={t('summary.delete')}
                 onPress={remove.run}
             />
+        </>
+    );
+    return (
+        <SummaryFrame
+            session={session}
+            lead={<RecoveryRow session={session} />}
+            details={details}
+            footer={<SaveButton form={form} label={t('common:done')} />}
+        >
+            <HowItFelt session={session} />
         </SummaryFrame>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -68,7 +68,7 @@ function GuideSection({ control }: InPlanForm): ReactNode {
     );
 }
 
-function SessionsSection({ control }: InPlanForm): ReactNode {
+function SessionsSection({ control, setValue }: ComponentProps<typeof ProgrammeFields>): ReactNode {
     const { t } = useTranslation('training', { keyPrefix: 'plan' });
     const hasProgramme = useWatch({ control, name: 'hasProgramme' });
     return (
@@ -85,7 +85,7 @@ function SessionsSection({ control }: InPlanForm): ReactNode {
             />
             <TimeField control={control} name="time" label={t('time')} hint={t('timeHint')} />
             {hasProgramme ? (
-                <ProgrammeFields control={control} />
+                <ProgrammeFields control={control} setValue={setValue} />
             ) : (
                 <WorkoutFields control={control} prefix="" />
             )}
@@ -161,7 +161,7 @@ function PlanEditor({ plan, onClose }: Props): ReactNode {
             footer={<SaveButton form={form} label={t('plan.save')} />}
         >
             <GuideSection control={form.control} />
-            <SessionsSection control={form.control} />
+            <SessionsSection control={form.control} setValue={form.setValue} />
             <SecondActivitySection control={form.control} />
         </Screen>
     );

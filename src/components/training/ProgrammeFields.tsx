@@ -1,11 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useFieldArray, type UseFormSetValue, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MOST_STAGES } from 'domain/training/planFields';
 import type { DatedStage } from 'domain/training/programme';
-import { Button, Card, Column, DateField, Inline, NumberField, Text } from 'src/components/ui';
-import { previewStages } from 'src/features/training/planForm';
+import {
+    Button,
+    Card,
+    Column,
+    DateField,
+    Inline,
+    NumberField,
+    Text,
+    useToast,
+} from 'src/components/ui';
+import { previewStages, type TypedPlan } from 'src/features/training/planForm';
 import { trainingDayWords, workoutTitle } from 'src/features/training/planWords';
 import { formatDate, formatFacts } from 'src/locales/format';
 
@@ -33,10 +42,11 @@ interface StageProps extends InPlanForm {
     index: number;
     /** Absent while this stage or an earlier one has a mistake in it. */
     stage: DatedStage | undefined;
+    onCarryOn: (() => void) | undefined;
     onRemove: (() => void) | undefined;
 }
 
-function StageCard({ control, index, stage, onRemove }: StageProps): ReactNode {
+function StageCard({ control, index, stage, onCarryOn, onRemove }: StageProps): ReactNode {
     const { t } = useTranslation('training', { keyPrefix: 'plan.stage' });
     const prefix = `programme.stages.${index}.` as const;
     const byEffort = useWatch({ control, name: 'byEffort' });
@@ -81,6 +91,9 @@ function StageCard({ control, index, stage, onRemove }: StageProps): ReactNode {
                         <WorkoutFields control={control} prefix={prefix} />
                         {!byEffort && <ZoneFields control={control} prefix={prefix} />}
                         {!byEffort && <Text variant="caption">{t('zoneHint')}</Text>}
+                        {onCarryOn && (
+                            <Button kind="secondary" label={t('carryOn')} onPress={onCarryOn} />
+                        )}
                         {onRemove && (
                             <Button
                                 kind="link"
@@ -97,12 +110,26 @@ function StageCard({ control, index, stage, onRemove }: StageProps): ReactNode {
     );
 }
 
-export function ProgrammeFields({ control }: InPlanForm): ReactNode {
+interface Props extends InPlanForm {
+    setValue: UseFormSetValue<TypedPlan>;
+}
+
+export function ProgrammeFields({ control, setValue }: Props): ReactNode {
     const { t } = useTranslation('training', { keyPrefix: 'plan' });
     const { fields, append, remove } = useFieldArray({ control, name: 'programme.stages' });
     const [programme, byEffort] = useWatch({ control, name: ['programme', 'byEffort'] });
     const stages = previewStages(programme, byEffort);
     const last = programme.stages.at(-1);
+    const toast = useToast();
+
+    function carryOn(from: number): void {
+        const { activity, weekdays } = programme.stages[from]!;
+        for (let index = from + 1; index < fields.length; index += 1) {
+            setValue(`programme.stages.${index}.activity`, activity, { shouldDirty: true });
+            setValue(`programme.stages.${index}.weekdays`, weekdays, { shouldDirty: true });
+        }
+        toast(t('stage.carriedOn'));
+    }
     return (
         <>
             <DateField control={control} name="programme.startDate" label={t('startDate')} />
@@ -113,6 +140,7 @@ export function ProgrammeFields({ control }: InPlanForm): ReactNode {
                     control={control}
                     index={index}
                     stage={stages[index]}
+                    onCarryOn={index < fields.length - 1 ? () => carryOn(index) : undefined}
                     onRemove={fields.length > 1 ? () => remove(index) : undefined}
                 />
             ))}

@@ -37,6 +37,10 @@ function OwnProgress({ plan, weeks }: Props): ReactNode {
             <Column>
                 <ThisWeekCard week={weeks.at(-1)!} />
                 <PlanCard plan={plan} />
+                <TrendCard weeks={weeks} />
+                <WalkTestsCard />
+            </Column>
+            <Column>
                 <Row
                     icon="add-circle-outline"
                     title={t('add.title')}
@@ -49,10 +53,6 @@ function OwnProgress({ plan, weeks }: Props): ReactNode {
                     detail={t('monitor.manage')}
                     onPress={() => router.push('/training/monitor')}
                 />
-            </Column>
-            <Column>
-                <TrendCard weeks={weeks} />
-                <WalkTestsCard />
                 <SessionList />
             </Column>
         </Grid>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SessionStatus } from 'domain/training/liveSession';
 import { Button, Column, Grid, Text, useCommand } from 'src/components/ui';
 import type { Ending } from 'src/features/training/trainer';
-import { useTrainer, useTraining } from 'src/features/training/useTrainer';
+import { useHadUrgentEpisode, useTrainer, useTraining } from 'src/features/training/useTrainer';
 
 import { NextPhaseButton } from './NextPhaseButton';
 import { StopButton } from './StopButton';
@@ -17,7 +17,8 @@ interface Props {
 export function SessionControls({ status, onFinish }: Props): ReactNode {
     const { t } = useTranslation(['training', 'common']);
     const { send } = useTrainer();
-    const hadEpisode = useTraining(({ session }) => Boolean(session?.unanswered));
+    const awaitsAnswer = useTraining(({ session }) => Boolean(session?.unanswered));
+    const shouldEnd = useHadUrgentEpisode();
     const finish = useCommand(onFinish).run;
 
     const save = (
@@ -35,7 +36,12 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
         />
     );
     const resume = (
-        <Button icon="play" label={t('live.resume')} onPress={() => send({ type: 'resume' })} />
+        <Button
+            kind={shouldEnd ? 'secondary' : 'primary'}
+            icon="play"
+            label={t('live.resume')}
+            onPress={() => send({ type: 'resume' })}
+        />
     );
     const pause = (
         <Button
@@ -46,7 +52,7 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
         />
     );
 
-    if (hadEpisode && status !== 'stopped') {
+    if (awaitsAnswer && status !== 'stopped') {
         return (
             <Column gap="sm">
                 <Text variant="heading">{t('episode.question')}</Text>
@@ -96,7 +102,7 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
                     <NextPhaseButton />
                     {status === 'paused' ? resume : pause}
                     <StopButton
-                        kind={status === 'paused' ? 'secondary' : 'primary'}
+                        kind={status === 'paused' && !shouldEnd ? 'secondary' : 'primary'}
                         onStop={() => finish({ feltUnwell: false, measureRecovery: true })}
                     />
                 </Grid>

@@ -14,7 +14,7 @@ import { useTrainingWeeks, WEEKS_SHOWN } from 'src/features/training/useProgress
 import { useSessionFindings } from 'src/features/training/useSessionFindings';
 import { formatDate, formatDateTime, formatFacts } from 'src/locales/format';
 
-const SHARES = { when: 4, done: 5, inZone: 4, effort: 2.5, symptoms: 4.5, episodes: 5 };
+const SHARES = { when: 5, done: 5, inZone: 3.5, effort: 2.5, symptoms: 4, episodes: 5.5 };
 
 function SessionLine({ session }: { session: TrainingSession }): ReactNode {
     const { t } = useTranslation('training');
@@ -77,11 +77,11 @@ export function SessionTable({ sessions }: Props): ReactNode {
         );
     }
     // A week in which nothing was done has no session to bring it, and matters most.
-    const idle =
+    const withPlan =
         weeks?.filter(
             ({ monday, planned }) => planned.sessions && monday > (mondays.at(-1) ?? monday),
         ) ?? [];
-    const shownWeeks = [...new Set([...mondays, ...idle.map(({ monday }) => monday)])]
+    const shownWeeks = [...new Set([...mondays, ...withPlan.map(({ monday }) => monday)])]
         .sort()
         .reverse();
 

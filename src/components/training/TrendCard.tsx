@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrainingWeek } from 'domain/training/progress';
 import { Chart } from 'src/components/chart/Chart';
-import { Card, Radios, Text } from 'src/components/ui';
+import { Card, Segments, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { comparisonWords } from 'src/features/training/progressWords';
 import { useComparison } from 'src/features/training/useProgress';
 import { formatList, formatNumber } from 'src/locales/format';
 
-import { type Trend, trendChart, TRENDS } from './trendChart';
+import { sinceFirstExercise, type Trend, trendChart, TRENDS } from './trendChart';
 
 interface Props {
     weeks: TrainingWeek[];
@@ -21,7 +21,7 @@ export function TrendCard({ weeks }: Props): ReactNode {
     const { role } = useFolder().viewer;
     const comparison = useComparison().data;
     const [trend, setTrend] = useState<Trend>('minutes');
-    const chart = trendChart(weeks, trend);
+    const chart = trendChart(sinceFirstExercise(weeks), trend);
     const figures = weeks
         .flatMap((week) => week[trend] ?? [])
         .map((value) => formatNumber(value, 1));
@@ -33,11 +33,9 @@ export function TrendCard({ weeks }: Props): ReactNode {
             )}
             {weeks.some(({ minutes }) => minutes > 0) && (
                 <>
-                    <Radios
-                        compact
-                        hideLabel
+                    <Segments
                         label={t('choose')}
-                        options={TRENDS.map((value) => ({ value, label: t(`${value}.name`) }))}
+                        options={TRENDS.map((value) => ({ value, label: t(`${value}.short`) }))}
                         value={trend}
                         onChange={setTrend}
                     />

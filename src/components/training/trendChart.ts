@@ -10,6 +10,11 @@ const LABELS = 4;
 /** So that a small wobble does not look like progress, or its loss. */
 const MIN_SPREAD = { effort: 6, restingBpm: 20, pace: 2 };
 
+/** Empty weeks from before the patient began would look like weeks in which they did nothing. */
+export function sinceFirstExercise(weeks: TrainingWeek[]): TrainingWeek[] {
+    return weeks.slice(weeks.findIndex(({ minutes }) => minutes > 0));
+}
+
 /** `null` when no week has this figure. */
 export function trendChart(weeks: TrainingWeek[], trend: Trend): ChartData | null {
     const points = weeks.flatMap(({ [trend]: y }, x) => (y === null ? [] : { x, y }));

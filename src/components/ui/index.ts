@@ -24,7 +24,6 @@ export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';
 export { Stat } from './Stat';
 export { Tappable } from './Tappable';
-export { DOUBLE_TAP_MS } from './TapShield';
 export { Text } from './Text';
 export { Tile } from './Tile';
 export { goBack } from './goBack';

@@ -65,15 +65,18 @@ export function detailsForm(
         }));
 }
 
-export const addedSessionForm = z
-    .object({
-        activity: z.enum(ACTIVITIES),
-        minutes: typedMinutes,
-        date: calendarDate,
-        time: timeOfDay,
-        zone: z.string(),
-    })
-    .transform(({ activity, minutes, date, time, zone }, context) => {
+const typedSession = z.object({
+    activity: z.enum(ACTIVITIES),
+    minutes: typedMinutes,
+    date: calendarDate,
+    time: timeOfDay,
+});
+
+/** The date and time are those at which it ended. */
+export function addedSessionForm(
+    zone: string,
+): z.ZodType<SessionFields, z.input<typeof typedSession>> {
+    return typedSession.transform(({ activity, minutes, date, time }, context) => {
         const end = instantAt(date, time, zone);
         if (+end > Date.now()) {
             context.addIssue({ code: 'custom', path: ['time'], message: inputError('inFuture') });
@@ -82,6 +85,7 @@ export const addedSessionForm = z
         const startedAt = new Date(+end - minutes * MINUTE).toISOString();
         return completeSession({ activity, startedAt, endedAt: end.toISOString() });
     });
+}
 
 export function walkTestForm(
     today: string,

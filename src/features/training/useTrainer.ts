@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { currentPhase } from 'domain/training/liveSession';
+import { currentPhase, hadUrgentEpisode } from 'domain/training/liveSession';
 import type { Training } from 'domain/training/machine';
 import type { Phase } from 'domain/training/phases';
 import { requiredContext } from 'src/context/requiredContext';
@@ -18,6 +18,10 @@ export function useTraining<Part>(part: (training: Training) => Part): Part {
 
 export function usePhase(): Phase | null {
     return useTraining(({ session }) => session && currentPhase(session));
+}
+
+export function useHadUrgentEpisode(): boolean {
+    return useTraining(({ session }) => session !== null && hadUrgentEpisode(session));
 }
 
 /** Keeps the remembered monitor connected for a screen. `false` until the trainer is ready. */

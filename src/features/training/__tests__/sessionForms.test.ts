@@ -29,12 +29,13 @@ test('a changed length is a correction', () => {
 });
 
 test("a session done elsewhere ends at the time given, on the patient's clock and not in the future", () => {
-    const typed = { activity: 'class', minutes: '45', time: '00:30', zone: 'Europe/Madrid' };
-    expect(addedSessionForm.parse({ ...typed, date: '2020-01-07' })).toMatchObject({
+    const typed = { activity: 'class', minutes: '45', time: '00:30' };
+    const form = addedSessionForm('Europe/Madrid');
+    expect(form.parse({ ...typed, date: '2020-01-07' })).toMatchObject({
         startedAt: '2020-01-06T22:45:00.000Z',
         endedAt: '2020-01-06T23:30:00.000Z',
     });
-    expect(addedSessionForm.safeParse({ ...typed, date: '2099-01-07' }).success).toBe(false);
+    expect(form.safeParse({ ...typed, date: '2099-01-07' }).success).toBe(false);
 });
 
 test.each([
