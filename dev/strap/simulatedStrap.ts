@@ -9,7 +9,7 @@ import { workoutBpm } from './workoutCurve';
 const MONITOR = { sourceId: 'simulated', id: 'simulated', name: 'Simulated strap', rssi: -55 };
 const WORKOUT = { seconds: 10 * 60, plateau: 100 };
 
-/** What the strap sends in each second. `fast` is an episode for a zone that ends at 110 to 125. */
+/** What the strap sends in each second. `fast` is an episode for a zone that ends at 109 to 126. */
 const SCENARIOS = {
     workout: (second: number) =>
         workoutBpm(second % WORKOUT.seconds, WORKOUT.seconds, WORKOUT.plateau),

@@ -13,6 +13,7 @@ export const markOf = (record) =>
     record?.title ??
     record?.substance ??
     record?.medicines?.map(({ changes }) => `write ${changes}`).join() ??
+    record?.note ??
     record?.values.note ??
     'deleted';
 
@@ -22,6 +23,7 @@ const FIELDS = {
     'medicine-reviews': (mark) => ({
         medicines: [{ id: randomUUID(), changes: Number(mark.split(' ')[1]) }],
     }),
+    'walk-tests': (note) => ({ date: '2027-01-07', metres: 340, note }),
     measurements: (note, takenAt) => ({ kind: 'diet', values: { score: 3, note }, takenAt }),
 };
 
@@ -55,6 +57,8 @@ export const STEPS = {
     writeAllergy: (world, device) => write(world, device, 'allergies'),
 
     reviewMedicines: (world) => write(world, world.portal, 'medicine-reviews'),
+
+    enterWalkTest: (world) => write(world, world.portal, 'walk-tests'),
 
     async actOnDose(world, device) {
         const dose = await someOccurrence(world, device);

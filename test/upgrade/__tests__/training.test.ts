@@ -1,0 +1,78 @@
+import { taskFields } from 'domain/agenda/task';
+import { taskOccurrences } from 'domain/agenda/taskSeries';
+import { episodesOf } from 'domain/safety/training';
+import { datesFrom } from 'domain/time/calendar';
+import { planWrites } from 'domain/training/plan';
+import { trainingWeeks } from 'domain/training/progress';
+import { planForm, planFormValues } from 'src/features/training/planForm';
+import { taskTitle } from 'src/features/training/planWords';
+import { sessionDetail, sessionTitle } from 'src/features/training/sessionWords';
+import { createTrainer } from 'src/features/training/trainer';
+import { createFakeDevice } from 'test/fakes/device';
+
+import { expected, NOW, upgradeDevice } from '../released';
+
+const zone = 'Europe/Madrid';
+
+afterEach(() => jest.useRealTimers());
+
+async function openFolder() {
+    const { store } = await upgradeDevice('phone');
+    return { store, records: store.folder(expected.patient.id) };
+}
+
+test('sessions read as they did, and count against their plan', async () => {
+    const { records } = await openFolder();
+    const sessions = await records.list('training-sessions');
+    const [plan] = await records.list('training-plans');
+    expect(sessionTitle(sessions[0])).toBe('Walk, 40 minutes');
+    expect(sessionDetail(sessions[0])).toMatch(
+        /^Average \d+ bpm · Highest \d+ · \d+% in zone · Effort \d of 10$/,
+    );
+    expect(sessions.flatMap((session) => episodesOf(session))).toEqual([]);
+    expect(trainingWeeks({ plan, sessions, readings: [] }, ['2026-11-09'], zone)).toMatchObject([
+        { planned: { minutes: 80, sessions: 2 } },
+    ]);
+});
+
+test('a plan that is opened and saved again keeps its fields, and its Agenda reads the same', async () => {
+    const { records } = await openFolder();
+    const [plan] = await records.list('training-plans');
+    const tasks = await records.list('tasks');
+    const fields = planForm.parse(planFormValues(plan, '2026-11-12'));
+    const { zoneLow, zoneHigh, phaseMinutes, activity, weekdays, time } = plan;
+    expect(fields).toMatchObject({ zoneLow, zoneHigh, phaseMinutes, activity, weekdays, time });
+
+    const [, { id, fields: saved }] = planWrites(fields, {
+        patientId: plan.patientId,
+        zone,
+        now: NOW,
+        tasks,
+    });
+    const agendaOf = (task) =>
+        taskOccurrences(task, datesFrom('2026-11-01', '2026-12-31'), zone).map((day) => [
+            day.id,
+            day.dueAt,
+            taskTitle(day.title),
+        ]);
+    const before = agendaOf(tasks.find((task) => task.id === id));
+    expect(before.length).toBeGreaterThan(10);
+    expect(agendaOf({ ...taskFields.parse(saved), id })).toEqual(before);
+});
+
+test('a checkpoint from before episodes were looked for has its samples searched', async () => {
+    jest.useFakeTimers({ now: NOW });
+    const { store, records } = await openFolder();
+    const page = await store.values.get('training-samples-0');
+    await store.values.set(
+        'training-samples-0',
+        page.map(({ t }) => ({ t, bpm: 185 })),
+    );
+    const trainer = createTrainer(createFakeDevice(''), store);
+    const stop = trainer.run();
+    await jest.advanceTimersByTimeAsync(0);
+    await trainer.finish({ timeZone: zone, feltUnwell: false });
+    stop();
+    const { episodes } = await records.get('training-sessions', expected.checkpoint.id);
+    expect(episodes).toMatchObject([{ kind: 'very-fast', bpm: 185 }]);
+});
