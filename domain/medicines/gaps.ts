@@ -7,7 +7,8 @@ import { type PlannedDose, plannedDoses } from './doses';
 import { pausesOf } from './pauses';
 import { currentRegimen, type MedicinePlan } from './plan';
 import type { Regimen } from './regimen';
-import { daysInRound, dosingOn, shortestGapMinutes } from './schedule';
+import { daysInRound } from './repeat';
+import { dosingOn, shortestGapMinutes } from './schedule';
 
 /** The time between two doses that follow each other. */
 export interface Gap {

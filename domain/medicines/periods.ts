@@ -18,18 +18,10 @@ export interface Period {
     conflict: boolean;
     /** The earlier of those two changes. */
     crossedWith?: RegimenChange;
-    /** If both set a schedule, the id of the one whose schedule gave way. */
+    /** If two changes that crossed both set a schedule, the id of the one that gave way. */
     setAside?: string;
     /** Doses still ahead that this change or an earlier one left out. */
     leftOut: RegimenChange['leftOut'];
-}
-
-/** What a change meets. */
-interface History {
-    periods: Period[];
-    previous: Period;
-    /** The period of the change whose schedule is in force. */
-    chosen: Period;
 }
 
 /** A change's regimens and the one in force, each as it stood on the day of the change. */
@@ -59,11 +51,18 @@ function agree({ before, wanted }: Versions): boolean {
     return dequal(before, wanted) || (before.stops.length > 0 && wanted.stops.length > 0);
 }
 
+/** The period of the change whose schedule is in force after all of these. */
+export function scheduleOrigin(periods: Period[]): Period | undefined {
+    return periods.findLast(
+        ({ change, setAside }) => setsSchedule(change) && setAside !== change.id,
+    );
+}
+
 /** The last change by someone else since the two sides parted, or else just the last change. */
-function missedBy(change: RegimenChange, { periods, previous }: History): RegimenChange {
+function missedBy(change: RegimenChange, periods: Period[]): RegimenChange | undefined {
     const sinceParting = periods.slice(periods.findLastIndex(({ conflict }) => !conflict));
     const others = sinceParting.findLast((one) => one.change.createdBy !== change.createdBy);
-    return (others ?? previous).change;
+    return (others ?? periods.at(-1))?.change;
 }
 
 /** Release 1.0.0 merged crossed changes field by field. The doses that came of it must not shift. */
@@ -74,39 +73,56 @@ function outcomeInFirstRelease(versions: Versions): Outcome {
     return { regimen: mergeByField(before, seen, wanted), conflict: !agree(versions) };
 }
 
-function outcomeOf(change: RegimenChange, versions: Versions, history: History): Outcome {
+/** The period that set the schedule in force, if this change set one too without knowing of it. */
+function rivalOf(
+    change: RegimenChange,
+    { before, seen }: Versions,
+    periods: Period[],
+): Period | undefined {
+    const origin = setsSchedule(change) ? scheduleOrigin(periods) : undefined;
+    const knewOfIt = change.basedOn
+        ? change.basedOn === origin?.change.id
+        : dequal(scheduleIn(seen), scheduleIn(before));
+    return knewOfIt ? undefined : origin;
+}
+
+function outcomeOf(change: RegimenChange, versions: Versions, periods: Period[]): Outcome {
     const { today, before, seen, wanted } = versions;
-    const { periods, chosen } = history;
     const knewAll = (change.knownChanges ?? Infinity) >= periods.length;
     if (knewAll && dequal(before, seen)) return { regimen: wanted, conflict: false };
 
-    // A stop takes away the steps, which are wanted again if it turns out to be lifted.
-    const inForce = scheduleIn(seenOn(chosen.regimen, today));
-    const sawSchedule = dequal(scheduleIn(seen), {
-        ...inForce,
-        steps: seen.stops.length ? seen.steps : inForce.steps,
-    });
-    const isContested =
-        setsSchedule(change) && !sawSchedule && !dequal(inForce, scheduleIn(wanted));
-    const givesWay = isContested && prevailing(chosen.change, change) !== change;
-    const schedule = setsSchedule(change) ? (givesWay ? inForce : wanted) : before;
-    const regimen = crossedRegimen(scheduleIn(schedule), before, seen, wanted);
-    if (isContested) {
-        const setAside = (givesWay ? change : chosen.change).id;
-        return { regimen, conflict: true, crossedWith: chosen.change, setAside };
-    }
-
-    const crossedWith = missedBy(change, history);
-    const details = ({ renamed, purpose }: RegimenChange): unknown[] => [renamed, purpose];
-    return agree(versions) && dequal(details(change), details(crossedWith))
-        ? { regimen, conflict: false }
-        : { regimen, conflict: true, crossedWith };
+    const rival = rivalOf(change, versions, periods);
+    const givesWay = rival && prevailing(rival.change, change) !== change;
+    // The rival's own regimen still has its steps, even if a stop and a restart came in between.
+    const standing = givesWay
+        ? seenOn(rival.regimen, today)
+        : setsSchedule(change)
+          ? wanted
+          : before;
+    const crossedWith = rival?.change ?? missedBy(change, periods);
+    const details = (one?: RegimenChange): unknown[] => [one?.renamed, one?.purpose];
+    const conflict = !agree(versions) || !dequal(details(change), details(crossedWith));
+    return {
+        regimen: crossedRegimen(scheduleIn(standing), before, seen, wanted),
+        conflict,
+        ...(conflict && { crossedWith }),
+        ...(rival && { setAside: (givesWay ? change : rival.change).id }),
+    };
 }
 
 const isFromFirstRelease = ({ knownChanges }: RegimenChange): boolean => knownChanges === undefined;
 
-function periodAfter(history: History, change: RegimenChange): Period {
-    const { periods, previous } = history;
+function periodAfter(periods: Period[], change: RegimenChange): Period {
+    const previous = periods.at(-1);
+    if (!previous) {
+        return {
+            change,
+            before: null,
+            regimen: change.regimen,
+            conflict: false,
+            leftOut: change.leftOut,
+        };
+    }
     const today = localDate(change.from, previous.regimen.zone);
     const versions = {
         today,
@@ -117,7 +133,7 @@ function periodAfter(history: History, change: RegimenChange): Period {
     const outcome =
         isFromFirstRelease(change) && periods.every((one) => isFromFirstRelease(one.change))
             ? outcomeInFirstRelease(versions)
-            : outcomeOf(change, versions, history);
+            : outcomeOf(change, versions, periods);
 
     // What its author chose to add today or to leave out belonged to the schedule that gave way.
     const applied =
@@ -131,19 +147,7 @@ function periodAfter(history: History, change: RegimenChange): Period {
 
 /** The same changes give the same periods, in whatever order they arrived. */
 export function periodsOf(changes: RegimenChange[]): Period[] {
-    const [change, ...later] = inOrder(changes);
-    if (!change) return [];
-    const { regimen, leftOut } = change;
-    const first = { change, before: null, regimen, conflict: false, leftOut };
-    const history: History = { periods: [first], previous: first, chosen: first };
-    for (const next of later) {
-        const period = periodAfter(history, next);
-        history.periods.push(period);
-        history.previous = period;
-        // A patient who asks for what a professional has already set does not take it over.
-        const isNew =
-            !period.before || !dequal(scheduleIn(period.before), scheduleIn(period.regimen));
-        if (isNew && setsSchedule(next) && period.setAside !== next.id) history.chosen = period;
-    }
-    return history.periods;
+    const periods: Period[] = [];
+    for (const change of inOrder(changes)) periods.push(periodAfter(periods, change));
+    return periods;
 }

@@ -15,8 +15,8 @@ export const medicineFields = z.object({
 });
 
 const storedMedicine = medicineFields.extend({
-    /** When the name was set, if that was before this version was written. */
-    namedAt: instant.optional(),
+    /** When each of these was last set, if this version left it as it was. */
+    unchangedSince: z.object({ name: instant, reason: instant }).partial().optional(),
 });
 
 export const REASON_CODES = [
@@ -38,6 +38,8 @@ const regimenFields = z.object({
     replaces: regimen.nullable(),
     /** How many of the medicine's changes its author knew of. Release 1.0.0 did not say. */
     knownChanges: z.int().min(0).optional(),
+    /** The change whose schedule was in force, as far as its author knew. */
+    basedOn: id.optional(),
     /** Changes that the author had seen although another clock dated them later, oldest first. */
     follows: z.array(id).max(1000).default([]),
     /** A dose that the replaced regimen did not have is planned only if due at or after this. */
@@ -108,13 +110,28 @@ function deletionAmong<Fields>(...versions: Version<Fields>[]): Version<Fields> 
     return versions.find(({ deleted }) => deleted);
 }
 
-/** Someone who edits only what a medicine is for does not undo a new name that they had not seen. */
-function withNewestName(latest: Medicine, other: Medicine): Medicine {
-    const namedAt = other.namedAt ?? other.updatedAt;
-    const isNewer = other.name !== latest.name && namedAt > (latest.namedAt ?? latest.updatedAt);
-    return isNewer
-        ? { ...latest, name: other.name, labelSetId: other.labelSetId, namedAt }
-        : latest;
+export function detailSetAt(medicine: Medicine, detail: 'name' | 'reason'): string {
+    return medicine.unchangedSince?.[detail] ?? medicine.updatedAt;
+}
+
+/** A new name and an edit of what the medicine is for, made apart, do not undo each other. */
+function withNewestDetails(latest: Medicine, other: Medicine): Medicine {
+    const newest = (detail: 'name' | 'reason'): Medicine =>
+        other[detail] !== latest[detail] && detailSetAt(other, detail) > detailSetAt(latest, detail)
+            ? other
+            : latest;
+    const [named, explained] = [newest('name'), newest('reason')];
+    if (named === latest && explained === latest) return latest;
+    return {
+        ...latest,
+        name: named.name,
+        labelSetId: named.labelSetId,
+        reason: explained.reason,
+        unchangedSince: {
+            name: detailSetAt(named, 'name'),
+            reason: detailSetAt(explained, 'reason'),
+        },
+    };
 }
 
 const EVERYONE = ['patient', 'professional'] as const;
@@ -126,7 +143,7 @@ export const medicineRecords = {
         merge: (existing, incoming, latest) => {
             const other = latest === existing ? incoming : existing;
             if (latest.deleted || other.deleted) return existing.deleted ? existing : incoming;
-            return withNewestName(latest, other);
+            return withNewestDetails(latest, other);
         },
     }),
     /** Append-only, so that a medicine's past cannot be rewritten. */

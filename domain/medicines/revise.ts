@@ -5,6 +5,7 @@ import { SECOND } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 
 import type { PlannedDose } from './doses';
+import { scheduleOrigin } from './periods';
 import { currentRegimen, type MedicinePlan, planOf } from './plan';
 import type { RegimenChange } from './records';
 import type { Regimen } from './regimen';
@@ -44,6 +45,7 @@ export function revise(
         regimen: wanted,
         replaces: periods.length ? seen : null,
         knownChanges: known.length,
+        basedOn: scheduleOrigin(periods)?.change.id,
         follows: known
             .filter(({ from }) => Date.parse(from) > now.getTime() - SECOND)
             .map(({ id }) => id),

@@ -67,7 +67,11 @@ export const flatMedicines: FlatType = {
         });
     },
 
-    write: async (write) => [write.sent, ...(await regimenFor(write))],
+    async write(write) {
+        // A plain client sends back what it read, so it cannot say which details it left alone.
+        const record = { ...write.sent.record, unchangedSince: undefined };
+        return [{ ...write.sent, record }, ...(await regimenFor(write))];
+    },
 
     async remove({ folder, writer, sent, existing }) {
         if (!existing || existing.deleted) return [sent];

@@ -116,6 +116,15 @@ describe('pausing and stopping', () => {
         expect(phone.doses('2027-01-19', '2027-01-28')).toEqual(['08:00 1', '08:00 2']);
     });
 
+    test('planning a pause does not bring forward a time that was to start tomorrow', async () => {
+        await phone.enter();
+        await phone
+            .on('2027-01-11 12:00')
+            .enter(at('08:00', '20:00'), { addedToday: 'tomorrow', shorterGap: 'keep' });
+        await phone.pause({ from: '2027-01-20', resumeOn: null });
+        expect(phone.doses('2027-01-11')).toEqual(['08:00 1']);
+    });
+
     test('resuming at noon brings back the evening dose, and not the morning’s', async () => {
         await phone.enter(at('08:00', '20:00'));
         await phone.pause({ from: '2027-01-11', resumeOn: null });

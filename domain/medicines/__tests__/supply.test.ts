@@ -5,6 +5,7 @@ import { at, MEDICINE_ID, MedicineDevice, step } from 'test/support/medicineDevi
 import {
     addToSupply,
     countSupply,
+    expiryOf,
     isOfFormerPack,
     nextPack,
     supplyForm,
@@ -112,4 +113,11 @@ test('a count may be typed with its unit, but not in packs', () => {
         expiresOn: null,
     });
     expect(supplyForm('tablet').safeParse({ count: '2 packs', expiresOn: '' }).success).toBe(false);
+});
+
+test('a spray with 150 puffs left is to be replaced from four weeks before it expires', async () => {
+    const phone = await counted(0, { whenNeeded: true });
+    phone.save(countSupply(MEDICINE_ID, 150, phone.now, '2027-02-09'));
+    const due = (today: string) => expiryOf(phone.list('supplies')[0], today)?.replaceDue;
+    expect(['2027-01-11', '2027-01-12', '2027-03-01'].map(due)).toEqual([false, true, true]);
 });

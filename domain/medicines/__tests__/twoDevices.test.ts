@@ -1,126 +1,21 @@
+import { dequal } from 'dequal';
 import fc from 'fast-check';
 
-import { confirm } from 'domain/agenda/commands';
-import { isOpen, OVERDUE_FROM } from 'domain/agenda/status';
+import { OVERDUE_FROM } from 'domain/agenda/status';
 import type { Role } from 'domain/records/recordType';
 import { planReminders } from 'domain/reminders/plan';
 import { addDays } from 'domain/time/calendar';
 import { DAY, HOUR, MINUTE } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
-import { at, MedicineDevice, step } from 'test/support/medicineDevice';
+import { at } from 'test/support/medicineDevice';
+import { FIRST_DAY, Party, turn, type Turn } from 'test/support/medicineTurns';
 
 import { changesToCheck } from '../changes';
 import { type PlannedDose, plannedDoses } from '../doses';
 import { planOf } from '../plan';
-import { daysInRound, dosingOn, isActive, shortestGapMinutes } from '../schedule';
-import { moveToZone } from '../zoneMove';
-
-/** The clocks change in Madrid on 28 March. */
-const FIRST_DAY = '2027-03-24';
-const ZONES = [
-    'Europe/Madrid',
-    'America/New_York',
-    'Asia/Kathmandu',
-    'Pacific/Kiritimati',
-    'Pacific/Pago_Pago',
-];
-const TIMES = ['00:00', '00:30', '02:30', '08:00', '09:00', '14:00', '20:00', '23:30'];
-
-const days = fc.integer({ min: 1, max: 3 });
-const dosing = fc.record(
-    {
-        times: fc
-            .subarray(TIMES, { minLength: 1, maxLength: 3 })
-            .map((times) => at(...times).times),
-        amount: fc.constantFrom('½', '1', '2'),
-        strength: fc.constantFrom('5 mg', '10 mg'),
-        repeat: fc.constantFrom('daily', 'daily', 'interval', 'weekdays'),
-        every: fc.constantFrom('2', '3'),
-        weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
-    },
-    { requiredKeys: ['every', 'weekdays'] },
-);
-const turn = fc.record({
-    device: fc.constantFrom(0, 1),
-    minutesLater: fc.oneof(fc.integer({ min: 1, max: 90 }), fc.integer({ min: 1, max: 1500 })),
-    does: fc.constantFrom(
-        'edit',
-        'edit',
-        'step',
-        'pause',
-        'resume',
-        'stop',
-        'travel',
-        'take',
-        'take',
-        'sync',
-    ),
-    dosing,
-    days,
-    zone: fc.constantFrom(...ZONES),
-    answers: fc.record({
-        laterSteps: fc.constantFrom('keep', 'drop'),
-        fewerTimes: fc.constantFrom('now', 'tomorrow'),
-        addedToday: fc.constantFrom('now', 'tomorrow'),
-        shorterGap: fc.constantFrom('keep', 'leaveOut'),
-    }),
-});
-type Turn = typeof turn extends fc.Arbitrary<infer Value> ? Value : never;
-
-/** A device, with what its user knows: the test's own account of things, kept apart from the rules. */
-class Party extends MedicineDevice {
-    stops = new Set<number>();
-    lifted = new Set<number>();
-    confirmed = new Set<string>();
-
-    get today() {
-        return localDate(this.now, this.zone);
-    }
-
-    get range() {
-        return [FIRST_DAY, addDays(localDate(this.now, 'UTC'), 6)] as const;
-    }
-
-    planned() {
-        return plannedDoses(this.plan, ...this.range);
-    }
-
-    /** Resolves to whether the person was shown a shorter gap. */
-    async perform({ does, dosing, days, zone, answers }: Turn) {
-        const later = addDays(this.today, days);
-        this.asked = {};
-        if (does === 'take') {
-            const isNear = ({ dueAt }: { dueAt: string }) =>
-                Math.abs(Date.parse(dueAt) - +this.now) < DAY;
-            const dose = this.occurrences(...this.range)
-                .filter(isOpen)
-                .filter(isNear)
-                .at(-days);
-            if (dose) this.save(confirm(dose, this.now));
-            if (dose) this.confirmed.add(dose.id);
-        } else if (does === 'edit') {
-            this.stops.forEach((stop) => this.lifted.add(stop));
-            await this.enter(dosing, answers);
-        } else if (!isActive(this.state)) {
-            return false;
-        } else if (does === 'step') {
-            await this.enter({ steps: [step(addDays(later, 2), dosing)] }, answers);
-        } else if (does === 'pause') {
-            await this.pause({ from: this.today, resumeOn: days < 3 ? later : null }, answers);
-        } else if (does === 'resume' && this.regimen.pause) {
-            await this.pause(null, answers);
-        } else if (does === 'stop') {
-            this.stop();
-            this.stops.add(+this.now);
-        } else if (does === 'travel' && this.actor.role === 'patient') {
-            const move = moveToZone(this.plans, zone, this.now);
-            this.save(...(answers.shorterGap === 'keep' ? move.writes : move.writesLeavingOut));
-            this.zone = zone;
-            return move.gaps.some(({ shortened }) => shortened);
-        }
-        return 'shorterGap' in this.asked;
-    }
-}
+import type { Regimen } from '../regimen';
+import { daysInRound, daysOf } from '../repeat';
+import { dosingOn, isActive, scheduleIn, seenOn, shortestGapMinutes, slotsOn } from '../schedule';
 
 const waitsAfter = (doses: PlannedDose[]) =>
     new Map(
@@ -140,23 +35,47 @@ function someGapShrank(party: Party, before: PlannedDose[], onlyBelowSchedule: b
         const dosing = dosingOn(regimen, next.date);
         const shortest = shortestGapMinutes(dosing) * MINUTE - HOUR;
         const limit = onlyBelowSchedule ? shortest : daysInRound(dosing.repeat) * DAY;
-        const was = were.get(id) ?? [...were.values()].find((wait) => wait.next.id === next.id);
-        return new Date(next.dueAt) > now && ms < Math.min(was?.ms ?? shortest, limit);
+        return new Date(next.dueAt) > now && ms < Math.min(were.get(id)?.ms ?? shortest, limit);
     });
 }
 
-/** A dose that is still due keeps its place, and may only have its amount corrected. */
-function expectSamePast(party: Party, before: PlannedDose[], until: Date) {
-    const isStillDue = ({ dueAt }: PlannedDose) => +until - Date.parse(dueAt) < OVERDUE_FROM;
-    const past = (doses: PlannedDose[]) =>
+const content = ({ amount, strength }: { amount: number | null; strength: string }) =>
+    `${amount} × ${strength}`;
+
+/** What a regimen asks for in a dose's place, if anything. */
+function contentUnder(regimen: Regimen, { date, slot }: PlannedDose) {
+    const own = slotsOn(regimen, date).find(({ id }) => id === slot);
+    return own && content({ ...dosingOn(regimen, date), ...own });
+}
+
+/** The past stays as it was, except that a dose which is still due holds what `mayHold` gives. */
+function expectSamePast(
+    party: Party,
+    before: PlannedDose[],
+    until: Date,
+    mayHold: (dose: PlannedDose) => (string | undefined)[],
+) {
+    const past = (doses: PlannedDose[]) => doses.filter(({ dueAt }) => new Date(dueAt) <= until);
+    const [were, are] = [past(before), past(party.planned())];
+    const places = (doses: PlannedDose[]) =>
         JSON.stringify(
-            doses
-                .filter(({ dueAt }) => new Date(dueAt) <= until)
-                .map((dose) =>
-                    isStillDue(dose) ? dose.id + dose.dueAt : { ...dose, withdrawnAt: null },
-                ),
+            doses.map((dose) => ({ ...dose, amount: 0, strength: '', withdrawnAt: null })),
         );
-    expect(past(party.planned())).toBe(past(before));
+    expect(places(are)).toBe(places(were));
+
+    const wrong = were.filter((dose, index) => {
+        const isStillDue = +until - Date.parse(dose.dueAt) < OVERDUE_FROM;
+        return !(isStillDue ? mayHold(dose) : [content(dose)]).includes(content(are[index]));
+    });
+    expect(wrong).toEqual([]);
+}
+
+/** Today's due dose takes the new amount, unless the number of doses or the days changed too. */
+function dueAfter(was: Regimen, party: Party, dose: PlannedDose) {
+    const shape = ({ dosing }: Regimen) => [dosing.slots.length, daysOf(dosing.repeat)];
+    const follows =
+        dose.date === localDate(party.now, dose.zone) && dequal(shape(was), shape(party.regimen));
+    return (follows && contentUnder(party.regimen, dose)) || content(dose);
 }
 
 function expectSound(party: Party) {
@@ -183,12 +102,41 @@ function expectSound(party: Party) {
     const isStopped = [...party.stops].some((stop) => !party.lifted.has(stop));
     expect(party.state === 'stopped').toBe(isStopped);
     if (isStopped) expect(waiting).toEqual([]);
+    expect(open.filter(({ date }) => party.pausesOn(date).length)).toEqual([]);
 }
 
-function sync([phone, other]: Party[], lastSync: Date) {
+/** A schedule as someone saved it. */
+interface Choice {
+    role: Role;
+    regimen: Regimen;
+}
+
+/** `choices` begin with the one that both sides last agreed on. */
+function expectChosenWhole(party: Party, [agreed, ...since]: Choice[]) {
+    const { regimen } =
+        since.findLast(({ role }) => role === 'professional') ?? since.at(-1) ?? agreed;
+    // Two days on it is the same date or later in every zone.
+    const date = addDays(party.today, 2);
+    expect(scheduleIn(seenOn(party.regimen, date))).toEqual(scheduleIn(seenOn(regimen, date)));
+}
+
+interface Apart {
+    since: Date;
+    choices: Choice[];
+    /** Those who were shown a shorter gap as they saved. */
+    told: Set<Party>;
+}
+
+const parted = ({ now, regimen, actor }: Party): Apart => ({
+    since: now,
+    choices: [{ role: actor.role, regimen }],
+    told: new Set(),
+});
+
+function sync([phone, other]: Party[], { since, choices, told }: Apart) {
     const befores = [phone.planned(), other.planned()];
     phone.syncWith(other);
-    for (const known of ['stops', 'lifted', 'confirmed'] as const) {
+    for (const known of ['stops', 'lifted', 'confirmed', 'pauses', 'ended'] as const) {
         const all = [...phone[known], ...other[known]];
         for (const party of [phone, other]) Object.assign(party, { [known]: new Set(all) });
     }
@@ -198,44 +146,68 @@ function sync([phone, other]: Party[], lastSync: Date) {
     );
 
     const unchecked = changesToCheck(phone.plans, phone.list('regimen-checks'), phone.actor);
-    const seenElsewhere = other.actor.role === 'patient' && !someGapShrank(phone, befores[1], true);
+    const toldElsewhere = other.actor.role === 'patient' && told.has(other);
     if (someGapShrank(phone, befores[0], true))
-        expect(unchecked.length > 0 || seenElsewhere).toBe(true);
+        expect(unchecked.length > 0 || toldElsewhere).toBe(true);
     phone.save(...unchecked.flatMap(({ writes }) => writes));
 
     for (const [index, party] of [phone, other].entries()) {
-        expectSamePast(party, befores[index], lastSync);
+        expectSamePast(party, befores[index], since, (dose) => [
+            ...befores
+                .flat()
+                .filter(({ id }) => id === dose.id)
+                .map(content),
+            ...choices.map(({ regimen }) => contentUnder(regimen, dose)),
+        ]);
         expectSound(party);
         party.zone = party.regimen.zone;
+        if (party.state !== 'stopped') expectChosenWhole(party, choices);
+    }
+}
+
+async function playTurn(party: Party, one: Turn, { choices, told }: Apart) {
+    const [before, was, changes] = [party.planned(), party.regimen, party.plan.periods.length];
+    const endsAnInterruption = !isActive(party.state) || one.does === 'resume';
+    const wasTold = await party.perform(one);
+
+    if (someGapShrank(party, before, endsAnInterruption)) expect(wasTold).toBe(true);
+    const isChanged = party.plan.periods.length > changes;
+    expectSamePast(party, before, party.now, (dose) => [
+        isChanged ? dueAfter(was, party, dose) : content(dose),
+    ]);
+    expectSound(party);
+
+    const { regimen, actor } = party;
+    if (wasTold) told.add(party);
+    if (
+        ['edit', 'correct', 'step'].includes(one.does) &&
+        !dequal(scheduleIn(regimen), scheduleIn(was))
+    ) {
+        choices.push({ role: actor.role, regimen });
     }
 }
 
 async function play(secondRole: Role, turns: Turn[]) {
-    const phone = new Party('patient', 'patient').on(`${FIRST_DAY} 06:00`);
-    const parties = [phone, new Party(secondRole, secondRole)];
+    const phone = new Party('patient').on(`${FIRST_DAY} 06:00`);
+    const parties = [phone, new Party(secondRole)];
     await phone.enter({ ...at('08:00', '20:00'), strength: '5 mg' });
     phone.syncWith(parties[1]);
-    let lastSync = phone.now;
+    let apart = parted(phone);
 
     for (const one of [...turns, { ...turns[0], does: 'sync' as const }]) {
         const now = new Date(+phone.now + one.minutesLater * MINUTE);
         for (const party of parties) party.now = now;
         if (one.does === 'sync') {
-            sync(parties, lastSync);
-            lastSync = now;
-            continue;
+            sync(parties, apart);
+            apart = parted(phone);
+        } else {
+            await playTurn(parties[one.device], one, apart);
         }
-        const party = parties[one.device];
-        const before = party.planned();
-        const endsAnInterruption =
-            !isActive(party.state) || one.does === 'pause' || one.does === 'resume';
-        const wasTold = await party.perform(one);
-
-        if (someGapShrank(party, before, endsAnInterruption)) expect(wasTold).toBe(true);
-        expectSamePast(party, before, now);
-        expectSound(party);
     }
 }
+
+/** For a long run: `RUNS=2000 npx jest twoDevices`. */
+const numRuns = Number(process.env.RUNS ?? 40);
 
 test.each(['patient', 'professional'] as const)(
     'random edits, pauses, zone moves and confirmations on a phone and a %s’s device stay safe',
@@ -245,6 +217,7 @@ test.each(['patient', 'professional'] as const)(
                 fc.array(turn, { minLength: 1, maxLength: 24, size: 'max' }),
                 (turns) => play(role, turns),
             ),
-            { seed: 20270324, numRuns: 40 },
+            { seed: 20270324, numRuns },
         ),
+    numRuns * 3000,
 );

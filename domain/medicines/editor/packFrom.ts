@@ -14,11 +14,11 @@ interface Match {
 export function packFrom(
     words: string,
     match: Match | null,
-    { isNew, hadLabel }: { isNew: boolean; hadLabel: boolean },
+    { isNew, dropsPick }: { isNew: boolean; dropsPick: boolean },
 ): { strength?: string; form?: string } {
     const typed = readPack(words);
     const strength = match ? (match.strength ?? typed.strength) : '';
     if (!isNew) return strength ? { strength } : {};
-    if (!match && !hadLabel) return typed.form ? { form: typed.form } : {};
+    if (!match && !dropsPick) return typed.form ? { form: typed.form } : {};
     return { strength, form: typed.form ?? match?.forms[0] ?? BLANK_DOSING.form };
 }

@@ -5,9 +5,9 @@ import { heartCutBack } from 'domain/safety/cutBacks';
 import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 
-import { setsSchedule } from '../crossedChanges';
 import { changedGaps } from '../gaps';
 import { pauseFields } from '../pauses';
+import { scheduleOrigin } from '../periods';
 import { currentRegimen } from '../plan';
 import type { Regimen } from '../regimen';
 import { revise, type Revision, type RevisionOptions } from '../revise';
@@ -81,9 +81,7 @@ async function settleRegimen(
     const [shown, mine] = [opened, wanted].map((one) => scheduleIn(seenOn(one, today)));
     const current = currentRegimen(plan, now);
     const inForce = scheduleIn(current);
-    const theirs = plan.periods.findLast(
-        ({ change, setAside }) => setsSchedule(change) && setAside !== change.id,
-    )?.change;
+    const theirs = scheduleOrigin(plan.periods)?.change;
     if (!theirs || current.stops.length || dequal(inForce, shown)) return { seen: opened, wanted };
 
     const isContested = !dequal(mine, shown) && !dequal(mine, inForce);

@@ -5,7 +5,7 @@ import { doseOccurrence } from 'domain/agenda/expand';
 import { put, type Write } from 'domain/records/writes';
 
 import type { PlannedDose } from '../doses';
-import { type Medicine, medicineFields } from '../records';
+import { detailSetAt, type Medicine, medicineFields } from '../records';
 import { revise } from '../revise';
 import { scheduleOf } from './draftSchedule';
 import type { MedicineDraft } from './medicineForm';
@@ -47,11 +47,16 @@ async function firstRegimen(draft: MedicineDraft, saving: Saving): Promise<Write
 function editedDetails(typed: Details, opened: Details, current: Medicine): Write[] {
     if (dequal(typed, medicineFields.parse(opened))) return [];
     const keepsName = typed.name === opened.name && typed.labelSetId === opened.labelSetId;
-    const naming = keepsName
-        ? { ...medicineFields.parse(current), namedAt: current.namedAt ?? current.updatedAt }
-        : typed;
-    const { reason } = typed.reason === opened.reason ? current : typed;
-    return [put('medicines', current.id, { ...naming, reason })];
+    const keepsReason = typed.reason === opened.reason;
+    const fields = {
+        ...medicineFields.parse(keepsName ? current : typed),
+        reason: (keepsReason ? current : typed).reason,
+        unchangedSince: {
+            ...(keepsName && { name: detailSetAt(current, 'name') }),
+            ...(keepsReason && { reason: detailSetAt(current, 'reason') }),
+        },
+    };
+    return [put('medicines', current.id, fields)];
 }
 
 /** The writes that save a draft, or nothing when the person backs out of a question. */

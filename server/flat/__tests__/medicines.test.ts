@@ -216,3 +216,26 @@ test('a sync keeps no medicine whose schedule is refused, and takes two versions
     ]);
     expect(await list('medicines')).toMatchObject([{ id: edited, times: ['09:00'] }]);
 });
+
+test('amounts by day survive a moved time, and give way to a plain dose', async () => {
+    const { patient, put, list, doses } = await newFolder(MEDICINE_ID);
+    const typed = { repeat: 'alternating', alternatingAmounts: ['1', '2'] };
+    await seed(patient, patient.user.id, ...(await new MedicineDevice().enter(typed))!);
+    const [{ name, dosePerIntake }] = await list('medicines');
+    expect(dosePerIntake).toBe('1 tablet / 2 tablets');
+
+    await put({ name, dosePerIntake, times: ['09:00'] });
+    expect(await doses('2027-01-12', '2027-01-13')).toEqual(['12T08:00 2', '13T08:00 1']);
+    await put({ name, dosePerIntake: '3 tablets' });
+    expect(await doses('2027-01-12', '2027-01-13')).toEqual(['12T08:00 3', '13T08:00 3']);
+});
+
+test('a range survives a new strength', async () => {
+    const { patient, put } = await newFolder(MEDICINE_ID);
+    const typed = { whenNeeded: true, amount: '1-2', unit: 'puff' };
+    await seed(patient, patient.user.id, ...(await new MedicineDevice().enter(typed))!);
+    expect((await put({ name: 'Ramipril', strength: '400 mcg' })).data).toMatchObject({
+        dosePerIntake: '1-2 puffs',
+        regimen: { dosing: { strength: '400 mcg', asNeeded: { amount: 1, upTo: 2 } } },
+    });
+});

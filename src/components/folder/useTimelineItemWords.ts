@@ -12,7 +12,7 @@ import { occurrenceTitle, repeatWords, statusLabel } from 'src/features/agenda/w
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { readingPath } from 'src/features/measurements/readingPath';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
-import { changeWords } from 'src/features/medicines/changeWords';
+import { changeWords, deletedWords, reasonWords } from 'src/features/medicines/changeWords';
 import type { Path } from 'src/features/navigation/path';
 import { taskTitle } from 'src/features/training/planWords';
 import { walkTestWords } from 'src/features/training/progressWords';
@@ -89,9 +89,14 @@ export function useTimelineItemWords(
                 };
             case 'regimens': {
                 const change = changeWords(record, nameOf(record.createdBy));
-                const words = ofMedicine(record.medicineId, change, record.reason);
+                const words = ofMedicine(record.medicineId, change, reasonWords(record));
                 return record.deletedName
-                    ? { ...words, title: record.deletedName, path: undefined }
+                    ? {
+                          ...words,
+                          title: record.deletedName,
+                          text: formatFacts(words.text, deletedWords(record.regimen)),
+                          path: `/medicines/${record.medicineId}`,
+                      }
                     : words;
             }
             case 'recommendations':

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DeletedMedicine } from 'domain/medicines/deletion';
 import { Row, Text } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
-import { changeWords } from 'src/features/medicines/changeWords';
+import { changeWords, deletedWords } from 'src/features/medicines/changeWords';
 import { medicineTitle } from 'src/features/medicines/doseWords';
-import { dosingWords } from 'src/features/medicines/scheduleWords';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useNow } from 'src/features/records/useNow';
 import { formatDateTime, formatFacts } from 'src/locales/format';
 
 export function DeletedRow({ id, name, regimen, notice }: DeletedMedicine): ReactNode {
-    const { t } = useTranslation('medicines');
     const { zone } = useFolder();
     const router = useFolderRouter();
     const authorName = useAuthorName();
@@ -28,9 +25,7 @@ export function DeletedRow({ id, name, regimen, notice }: DeletedMedicine): Reac
             )}
             onPress={() => router.push(`/medicines/${id}`)}
         >
-            <Text variant="caption">
-                {t('deleted.was', { schedule: dosingWords(regimen.dosing) })}
-            </Text>
+            <Text variant="caption">{deletedWords(regimen)}</Text>
         </Row>
     );
 }

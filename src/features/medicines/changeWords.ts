@@ -26,6 +26,11 @@ export function reasonWords({ reasonCode, reason }: Reason): string {
     return formatFacts(isNamed && t(`reason.${reasonCode}`), reason);
 }
 
+/** It was: 1 tablet of 5 mg at 08:00, every day */
+export function deletedWords({ dosing }: Regimen): string {
+    return t('deleted.was', { schedule: strengthAndDosingWords(dosing) });
+}
+
 export function gapWords(gap: Gap, zone: string, now: Date): string {
     return t('ask.gap.message', {
         earlier: capitalised(formatWhen(gap.earlier.dueAt, zone, now)),

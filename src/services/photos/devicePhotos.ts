@@ -5,6 +5,7 @@ import {
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { discardCopy } from './discardCopy';
 import type { Photos } from './photos';
@@ -18,6 +19,8 @@ async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string 
     const side = Math.min(LONGEST_SIDE, Math.max(width, height));
     const context = ImageManipulator.manipulate(uri);
     try {
+        // A JPEG has no transparency, and would be black there. Only a browser can fill it in.
+        if (Platform.OS === 'web') context.extent({ width, height, backgroundColor: 'white' });
         context.resize(width > height ? { width: side } : { height: side });
         const image = await context.renderAsync();
         const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true };

@@ -61,7 +61,7 @@ export function ChangeLog({ plan, now }: { plan: MedicinePlan; now: Date }): Rea
     const { t } = useTranslation('medicines');
     const [shown, setShown] = useState(SHOWN_AT_FIRST);
     if (!plan.periods.length) return null;
-    const setAside = new Set(plan.periods.map((period) => period.setAside));
+    const setAside = new Set(plan.periods.map((period) => period.conflict && period.setAside));
     return (
         <Section title={t('changes.title')}>
             {plan.periods

@@ -47,7 +47,7 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
             if (name === null) return false;
             const draft = { ...typed, details: { ...typed.details, name } };
             if (!(await isNameMeant(draft.details))) return false;
-            if (!(await isStrengthMeant(draft, label?.strengths ?? []))) return false;
+            if (!(await isStrengthMeant(draft, label))) return false;
             const ask = questionsFor(draft.details.kind);
             if (!(await saveDraft(draft, { ...editing, ask }))) return false;
             toast(t('editor.saved', { name: draft.details.name }));

@@ -25,16 +25,19 @@ export function NameFields({ medicineId, mode }: Props): ReactNode {
     const { t } = useTranslation('medicines');
     const { control, formState, getValues } = useFormContext<MedicineValues>();
     const answer = useAnswer<MedicineValues>();
-    const [kind, typed, labelSetId] = useWatch({ control, name: ['kind', 'name', 'labelSetId'] });
+    const [kind, typed] = useWatch({ control, name: ['kind', 'name'] });
     const name = useDeferredValue(typed.trim());
     const isNew = mode === 'add';
     const isRenamed = !isNew && name !== formState.defaultValues?.name;
     // A tapped match replaces the name, and with it any strength or form that was typed.
     const sought = useRef('');
+    const picked = useRef('');
 
     function choose(choice: LabelChoice | null): void {
         if (!choice) sought.current = getValues('name');
-        const pack = packFrom(sought.current, choice, { isNew, hadLabel: labelSetId !== null });
+        const dropsPick = !sought.current.includes(picked.current);
+        const pack = packFrom(sought.current, choice, { isNew, dropsPick });
+        if (choice || dropsPick) picked.current = choice?.name ?? '';
         answer('labelSetId', choice?.labelSetId ?? null);
         if (pack.strength !== undefined) answer('strength', pack.strength);
         if (!pack.form) return;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { haveSameIngredients, type NamedMedicine } from 'domain/labels/checkMedicines';
 import type { MedicineDraft } from 'domain/medicines/editor/medicineForm';
-import type { Saving } from 'domain/medicines/editor/saveDraft';
+import type { Saving } from 'domain/medicines/editor/saving';
 import { currentRegimen, currentState } from 'domain/medicines/plan';
 import { haveSameName, isSameMedicine } from 'domain/medicines/sameMedicine';
 import { isActive } from 'domain/medicines/schedule';

@@ -38,9 +38,8 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
     const latest = periods.at(-1) ?? periods[0];
     const change = (latest.setAside === latest.change.id && latest.crossedWith) || latest.change;
     const state = currentState(plan, now);
-    const crossed =
-        periods.findLast(({ setAside }) => setAside) ??
-        periods.findLast(({ conflict }) => conflict);
+    const conflicts = periods.filter(({ conflict }) => conflict);
+    const crossed = conflicts.findLast(({ setAside }) => setAside) ?? conflicts.at(-1);
     const isInterrupted = !isActive(state) || state === 'paused';
     const interruption = interruptionOf(plan, now);
     // A lone pause that has begun has a banner of its own.

@@ -1,6 +1,6 @@
 import { at, MedicineDevice } from 'test/support/medicineDevice';
 
-import { changeWords, differencesBetween } from '../changeWords';
+import { changeWords, differencesBetween, differencesIn, reasonWords } from '../changeWords';
 import { amountWords } from '../doseWords';
 import { regimenSentence } from '../scheduleWords';
 
@@ -37,6 +37,31 @@ test.each([
         { repeat: 'cycle', daysOn: '21', daysOff: '7', endDate: '2028-01-10' },
         '1 tablet at 08:00, 21 days on and 7 off, from today until 10 January 2028.',
     ],
+    [
+        { repeat: 'weekdayAmounts', weekdayAmounts: ['1', '½', '1', '½', '1', '½', '½'] },
+        '1 tablet at 08:00 on Monday, Wednesday and Friday; ½ tablet at 08:00 on the other days, from today.',
+    ],
+    [
+        { repeat: 'weekdayAmounts', weekdayAmounts: ['1', '0', '0', '2', '0', '0', '0'] },
+        '1 tablet at 08:00 on Monday; 2 tablets at 08:00 on Thursday, from today.',
+    ],
+    [
+        { repeat: 'alternating', alternatingAmounts: ['1', '2'] },
+        '1 tablet at 08:00 one day, 2 tablets at 08:00 the next, in turn, from today.',
+    ],
+    [
+        { repeat: 'alternating', alternatingAmounts: ['2', '2'] },
+        '2 tablets at 08:00, every day, from today.',
+    ],
+    [
+        { repeat: 'weeks', every: '2', unit: 'injection' },
+        '1 injection at 08:00, every 2 weeks, from today.',
+    ],
+    [
+        { repeat: 'months', every: '1', unit: 'injection' },
+        '1 injection at 08:00, every month, from today.',
+    ],
+    [{ whenNeeded: true, upTo: '2', unit: 'puff' }, '1–2 puffs when needed, from today.'],
     [{ kind: 'otherTreatment', whenNeeded: true, startDate: '2026-12-01' }, 'When needed.'],
 ])('%j is read back as "%s"', async (typed, sentence) => {
     const phone = new MedicineDevice();
@@ -51,7 +76,7 @@ test('a change lists only what differs, old beside new', async () => {
 
     const { change, before, regimen } = phone.plan.periods[1];
     expect(changeWords(change, 'you')).toBe('Changed by you');
-    expect(differencesBetween(before!, regimen, TODAY)).toEqual([
+    expect(differencesBetween(before!, regimen)).toEqual([
         {
             aspect: 'Schedule',
             before: '1 tablet of 5\u00a0mg at 08:00, every day',
@@ -59,4 +84,25 @@ test('a change lists only what differs, old beside new', async () => {
         },
         { aspect: 'End date', before: 'None', after: '1 February 2027' },
     ]);
+});
+
+test('a history entry gives dates, which read the same on any later day', async () => {
+    const phone = new MedicineDevice();
+    await phone.enter();
+    await phone.pause({ from: TODAY, resumeOn: '2027-01-12' });
+    expect(differencesIn(phone.plan.periods[1].change)).toEqual([
+        {
+            aspect: 'Pause',
+            before: 'None',
+            after: 'From 11 January 2027, starts again 12 January 2027',
+        },
+    ]);
+});
+
+test.each([
+    [{ reasonCode: 'side-effects', reason: 'A cough' }, 'Side effects · A cough'],
+    [{ reasonCode: 'other', reason: 'Fasting' }, 'Fasting'],
+    [{ reason: 'Side effects · A cough' }, 'Side effects · A cough'],
+] as const)('the reason %j reads "%s"', (why, words) => {
+    expect(reasonWords(why).replaceAll('\u00a0', ' ')).toBe(words);
 });
