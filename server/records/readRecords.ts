@@ -1,11 +1,9 @@
-import { and, eq, gte, inArray, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
-
 import type { Actor, Stored } from 'domain/records/recordType';
 import type { RecordOf, TypeName } from 'domain/records/registry';
 import { LIMITS } from 'server/limits';
 
 import type { Folder } from './folder';
-import { type RecordTable, tableOf } from './tables';
+import { tableName } from './rows';
 
 export interface RecordFilter {
     ids?: string[];
@@ -28,18 +26,34 @@ export interface RecordPage {
     next: RecordFilter['after'];
 }
 
-function matching(table: RecordTable, patientId: string, filter: RecordFilter): SQL | undefined {
-    const { ids, groupKey, groupKeys, from, to, after } = filter;
-    return and(
-        eq(table.patientId, patientId),
-        eq(table.deleted, false),
-        ids && inArray(table.id, ids),
-        groupKey ? eq(table.groupKey, groupKey) : undefined,
-        groupKeys && inArray(table.groupKey, groupKeys),
-        from ? gte(table.at, new Date(from)) : undefined,
-        to ? lt(table.at, new Date(to)) : undefined,
-        after && sql`(${table.at}, ${table.id}) > (${after.at}, ${after.id})`,
+/** `$?` stands for the filter's value. */
+const CONDITIONS: Record<keyof RecordFilter | 'reader', string> = {
+    ids: 'id = ANY ($?)',
+    groupKey: 'group_key = $?',
+    groupKeys: 'group_key = ANY ($?)',
+    from: 'at >= $?',
+    to: 'at < $?',
+    after: `(at, id) > (($?::json->>'at')::timestamptz, ($?::json->>'id')::uuid)`,
+    reader: '(private_to IS NULL OR $? IN (patient_id, private_to))',
+};
+
+const FILTERS = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[];
+
+/** A statement from its `FROM` on, with a name for each shape, under which it can be prepared. */
+function matching(
+    patientId: string,
+    type: TypeName,
+    filter: RecordFilter & { reader?: string },
+): { name: string; source: string; values: unknown[] } {
+    const given = FILTERS.filter((name) => filter[name]);
+    const conditions = given.map((name, place) =>
+        CONDITIONS[name].replaceAll('?', String(place + 2)),
     );
+    return {
+        name: ['read', type, ...given].join(),
+        source: `${tableName(type)} WHERE ${['patient_id = $1', 'NOT deleted', ...conditions].join(' AND ')} ORDER BY at, id`,
+        values: [patientId, ...given.map((name) => filter[name])],
+    };
 }
 
 /** For the server's own use: every match, whoever may read it, oldest first. */
@@ -48,13 +62,10 @@ export async function readRecords<Name extends TypeName>(
     type: Name,
     filter: RecordFilter = {},
 ): Promise<RecordOf<Name>[]> {
-    const table = tableOf(type);
-    const rows = await database
-        .select({ body: table.body })
-        .from(table)
-        .where(matching(table, patientId, filter))
-        .orderBy(table.at, table.id);
-    return rows.map(({ body }) => body as RecordOf<Name>);
+    const { source, ...statement } = matching(patientId, type, filter);
+    const text = `SELECT body FROM ${source}`;
+    const { rows } = await database.$client.query<{ body: RecordOf<Name> }>({ ...statement, text });
+    return rows.map(({ body }) => body);
 }
 
 /** The zone whose clocks the patient's plan follows. */
@@ -70,25 +81,17 @@ export async function readPage(
     type: TypeName,
     { limit, ...filter }: PageQuery,
 ): Promise<RecordPage> {
-    const table = tableOf(type);
-    const { id, at, body, bytes, privateTo } = table;
-    const readable =
-        reader.role === 'patient' ? undefined : or(isNull(privateTo), eq(privateTo, reader.id));
-    const bytesBefore = sql`sum(${bytes}) OVER (ORDER BY ${at}, ${id}) - ${bytes}`;
-    const ifItFits = sql<
-        RecordOf<TypeName>
-    >`CASE WHEN ${bytesBefore} < ${LIMITS.listPage.bytes} THEN ${body} END`;
-    const rows = await database
-        .select({ id, at, record: ifItFits })
-        .from(table)
-        .where(and(matching(table, patientId, filter), readable))
-        .orderBy(at, id)
-        .limit(limit + 1);
+    const { source, values } = matching(patientId, type, { ...filter, reader: reader.id });
+    const fits = `sum(bytes) OVER (ORDER BY at, id) - bytes < ${LIMITS.listPage.bytes}`;
+    const { rows } = await database.$client.query<{ id: string; at: Date; record: Stored<object> }>(
+        `SELECT id, at, CASE WHEN ${fits} THEN body END AS record FROM ${source} LIMIT ${limit + 1}`,
+        values,
+    );
 
     const page = rows.slice(0, limit).filter(({ record }) => record);
     const last = page.length < rows.length ? page.at(-1) : undefined;
     return {
         records: page.map(({ record }) => record),
-        next: last?.at ? { at: last.at.toISOString(), id: last.id } : undefined,
+        next: last && { at: last.at.toISOString(), id: last.id },
     };
 }
