@@ -70,7 +70,7 @@ test('a dose confirmed out of reach survives a reload, and clears the flag on re
     const reconnect = await cutOff(page);
     await button(page, 'Confirm or skip').click();
     await expect(page.getByText('Don’t take two doses at once')).toBeVisible();
-    await expect(page.getByText('Ticagrelor: the next dose is due today at 20:00')).toBeVisible();
+    await expect(page.getByText('leave it out. The next dose is due today at 20:00')).toBeVisible();
     await button(page, 'I took them earlier').click();
     await page.getByLabel('Time').fill('13:00');
     await button(page, 'Save').click();
@@ -114,17 +114,17 @@ test('a professional sees the patient’s times, confirms nothing, and can hold 
 
 test('an as-needed use inside its gap warns and is still recorded', async ({ server, open }) => {
     const asNeeded = { amount: 1, dailyMax: 3, minGapMinutes: 5 };
-    const spray = prescribe('Nitroglycerin', { ...tablets('400 mcg', []), asNeeded });
-    const page = await open((await patientAt(server, '13:50', spray)).patient, {
+    const painkiller = prescribe('Paracetamol', { ...tablets('500 mg', []), asNeeded });
+    const page = await open((await patientAt(server, '13:50', painkiller)).patient, {
         path: '/treatment',
     });
     await expect(page.getByText('No use logged yet')).toBeVisible();
     await setTime(server, at('14:02'), page);
-    await button(page, 'Log a use of Nitroglycerin').click();
+    await button(page, 'Log a use of Paracetamol').click();
     await expect(page.getByText('Last used today at 14:02')).toBeVisible();
 
     await setTime(server, at('14:05'), page);
-    await button(page, 'Log a use of Nitroglycerin').click();
+    await button(page, 'Log a use of Paracetamol').click();
     await expect(page.getByText('That is sooner than the gap allows')).toBeVisible();
     await button(page, 'Close').click();
     await expect(page.getByText('2 in the last 24 hours')).toBeVisible();
@@ -138,9 +138,9 @@ test('a patient in New York keeps home time, then moves to local time', async ({
         zone: 'America/New_York',
     });
     await button(page, 'Choose a time zone').click();
-    await expect(page.getByText('Your 20:00 dose is at 14:00 in New York')).toBeVisible();
+    await expect(page.getByText('in New York: today at 14:00 and tomorrow at 02:00')).toBeVisible();
     await button(page, 'Keep Madrid time').click();
-    await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toContainText('(14:00 here)');
+    await expect(button(page, /^Ticagrelor 90 mg 20:00/)).toContainText('Madrid time (14:00 here)');
 
     await button(page, 'Change time zone').click();
     await page.getByRole('radio', { name: 'Move to New York time' }).click();
