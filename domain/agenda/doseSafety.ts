@@ -132,6 +132,7 @@ export function cautionFor(dose: Occurrence, context: DoseContext): Caution | un
     const at = isEarly(dose, context.now) ? new Date(dose.dueAt) : context.now;
     const clash = clashAt(dose, at, context);
     if (clash) return { kind: 'nitrate-clash', ...clash };
+    if (!takenTooClose(dose, at, context.nearby)) return undefined;
     const other = takenTooClose(dose, at, mustKeepFrom([dose], context));
     return other && { kind: 'just-taken', other };
 }

@@ -1,5 +1,5 @@
 import { checkTimeOf, latestNitrateUse } from 'domain/agenda/chestPain';
-import { takenTooClose } from 'domain/agenda/doseChecks';
+import { cautionFor, type DoseContext } from 'domain/agenda/doseSafety';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen } from 'domain/agenda/status';
 import { FOLLOW_UP_AFTER } from 'domain/clinical/agenda';
@@ -27,7 +27,7 @@ export interface SharedReminder {
     kind: 'due' | 'follow-up' | 'snoozed' | 'overdue';
     at: string;
     occurrences: [Occurrence, ...Occurrence[]];
-    /** Doses of the same medicines that were taken only a short while before. */
+    /** What was taken too shortly before: a late dose, or a medicine that clashes. */
     justTaken: Occurrence[];
 }
 
@@ -38,7 +38,7 @@ export type Reminder = { id: string } & (
     | { kind: 'open-app'; at: string }
 );
 
-interface ReminderSources {
+interface ReminderSources extends Pick<DoseContext, 'plans' | 'identify'> {
     occurrences: Occurrence[];
     snoozes: Snoozes;
     refills: Refill[];
@@ -69,14 +69,19 @@ function overdueTimes({ date, dueAt, timeZone, lateUntil }: Occurrence): Timing[
         .map((at) => ['overdue', at]);
 }
 
-function sharedReminders({ occurrences, snoozes }: ReminderSources, now: Date): Reminder[] {
+function sharedReminders(sources: ReminderSources, now: Date): Reminder[] {
+    const { occurrences, snoozes, plans, identify } = sources;
     const taken = occurrences.filter(({ status }) => status === 'done');
     const byId = new Map<string, SharedReminder & { id: string }>();
     for (const occurrence of occurrences.filter(isOpen)) {
         const dueAt = new Date(occurrence.dueAt);
-        const justTaken = takenTooClose(occurrence, dueAt, taken);
         const isNear = +dueAt + FOLLOW_UP_AFTER - +now <= FOLLOW_UPS_AHEAD;
-        // Nobody is pressed to take a dose on top of the last.
+        // Further out, only a weekly or rarer dose can still be too close to one already taken.
+        const justTaken =
+            isNear || occurrence.lateUntil
+                ? cautionFor(occurrence, { nearby: taken, plans, identify, now: dueAt })?.other
+                : undefined;
+        // Nobody is pressed to take a dose that the app warns against.
         const times = timesFor(occurrence, snoozes, isNear && !justTaken);
         for (const [kind, at] of [...times, ...overdueTimes(occurrence)]) {
             const id = `${kind}/${at}`;

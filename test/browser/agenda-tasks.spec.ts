@@ -1,6 +1,7 @@
 import { newPatient } from '../support/accounts';
-import { at, day } from '../support/agenda';
+import { at, day, planTask } from '../support/agenda';
 import { expect, expectAccessible, test } from '../support/fixtures';
+import { seed } from '../support/seed';
 
 test('tasks are added, logged, edited and deleted once or as a series', async ({
     server,
@@ -62,4 +63,55 @@ test('tasks are added, logged, edited and deleted once or as a series', async ({
 
     await page.goto('/agenda?date=2027-02-30');
     await expect(page.getByText('We can’t find that')).toBeVisible();
+});
+
+test('one day of a repeating task moves, and the days before it stay', async ({ server, open }) => {
+    server.clock.set(at('09:00'));
+    const patient = await newPatient(server);
+    await seed(
+        patient,
+        patient.user.id,
+        planTask('Wound check', at('11:00'), { repeatRule: 'daily' }),
+    );
+    const page = await open(patient, { path: `/agenda?date=${day(2)}` });
+    const button = (name) => page.getByRole('button', { name, exact: true });
+
+    await button(/^Wound check/).click();
+    await button('Edit task').click();
+    await expect(page.getByText('This one or all?')).toBeVisible();
+    await button('Change only this one').click();
+    await page.getByLabel('Date').fill(day(3));
+    await page.getByLabel('Time').fill('18:00');
+    await expectAccessible(page);
+    await button('Save task').click();
+    await expect(page.getByText('Nothing is planned for this day')).toBeVisible();
+
+    await button('Next day').click();
+    await button(/^Wound check 18:00/).click();
+    await expect(page.getByText('Thursday 14 January, 18:00')).toBeVisible();
+    await page.goto(`/agenda?date=${day(1)}`);
+    await expect(button(/^Wound check 11:00/)).toBeVisible();
+});
+
+test('an appointment at home is added from abroad on the clock of home', async ({
+    server,
+    open,
+}) => {
+    server.clock.set(at('15:00'));
+    const patient = await newPatient(server);
+    await seed(patient, patient.user.id, planTask('Wound check', at('11:00')));
+    const page = await open(patient, { path: `/agenda?date=${day(9)}`, zone: 'America/New_York' });
+    const button = (name) => page.getByRole('button', { name, exact: true });
+    await button('Choose a time zone').click();
+    await page.getByRole('radio', { name: 'Move to New York time' }).click();
+    await button('Move to New York time').click();
+
+    await button('Add a task').click();
+    await page.getByRole('combobox', { name: 'Type' }).selectOption({ label: 'Appointment' });
+    await page.getByLabel('Title').fill('Cardiology');
+    await page.getByLabel('Time', { exact: true }).fill('10:00');
+    await page.getByRole('radio', { name: 'Madrid time' }).click();
+    await expectAccessible(page);
+    await button('Save task').click();
+    await expect(button(/^Cardiology 04:00/)).toBeVisible();
 });

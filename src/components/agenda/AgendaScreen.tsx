@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -30,6 +30,24 @@ import { SafetyNotices } from './safety/SafetyNotices';
 import { TravelNotice } from './TravelNotice';
 
 const VIEWS = ['day', 'month'] as const;
+
+interface NoticesProps {
+    isPatient: boolean;
+    today: string;
+    now: Date;
+}
+
+/** These are the same for every day and view, so changing either leaves them alone. */
+const Notices = memo(function Notices({ isPatient, today, now }: NoticesProps): ReactNode {
+    return (
+        <>
+            {isPatient && <SafetyNotices today={today} now={now} />}
+            {isPatient && <ReminderBanner />}
+            <ChangesToCheck />
+            <TravelNotice now={now} />
+        </>
+    );
+});
 
 export function AgendaScreen(): ReactNode {
     const { t } = useTranslation('agenda');
@@ -77,10 +95,7 @@ export function AgendaScreen(): ReactNode {
                     onPress={() => router.push(`/tasks/new?date=${date}`)}
                 />
             </Inline>
-            {isPatient && <SafetyNotices today={today} now={now} />}
-            {isPatient && <ReminderBanner />}
-            <ChangesToCheck />
-            <TravelNotice now={now} />
+            <Notices isPatient={isPatient} today={today} now={now} />
             <Grid minWidth={280} gap="lg">
                 {view === 'day' && (
                     <Column gap="sm">

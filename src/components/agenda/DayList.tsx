@@ -17,7 +17,8 @@ import { doseDetail, dueWords } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { DayRow } from './DayRow';
-import { DoseCard, DoseRows } from './DoseCard';
+import { DoseCard } from './DoseCard';
+import { DoseRows } from './DoseRows';
 import { EmptyDay } from './EmptyDay';
 import { TakeButton } from './TakeButton';
 

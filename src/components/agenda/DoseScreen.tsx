@@ -19,7 +19,8 @@ import { formatRelativeDay } from 'src/locales/format';
 
 import { DoseActions } from './DoseActions';
 import { DoseAdvice } from './DoseAdvice';
-import { DoseCard, DoseRows } from './DoseCard';
+import { DoseCard } from './DoseCard';
+import { DoseRows } from './DoseRows';
 import { DoseCorrections } from './DoseCorrections';
 import { RemoveDoseButton } from './RemoveDoseButton';
 import { ChestPainScreen } from './safety/ChestPainScreen';

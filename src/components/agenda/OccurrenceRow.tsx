@@ -19,9 +19,17 @@ interface Props {
     status?: Status;
     path?: Path;
     action?: ReactNode;
+    children?: ReactNode;
 }
 
-export function OccurrenceRow({ occurrence, caution, status, path, ...row }: Props): ReactNode {
+export function OccurrenceRow({
+    occurrence,
+    caution,
+    status,
+    path,
+    children,
+    ...row
+}: Props): ReactNode {
     const router = useFolderRouter();
     return (
         <Row
@@ -31,6 +39,7 @@ export function OccurrenceRow({ occurrence, caution, status, path, ...row }: Pro
             trailing={status && <StatusChip occurrence={occurrence} status={status} />}
             onPress={path === undefined ? undefined : () => router.push(path)}
         >
+            {children}
             {caution !== undefined && (
                 <Inline gap="xs">
                     <Icon name="warning-outline" size="small" color="warning" />

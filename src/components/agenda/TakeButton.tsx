@@ -48,7 +48,6 @@ export function TakeButton({ doses, context }: Props): ReactNode {
                     kind={status === 'due' && isDrug(first) ? 'primary' : 'secondary'}
                     icon="checkmark"
                     label={label()}
-                    busy={take.busy}
                     onPress={() => take.run(plain, mustKeepFrom(plain, context))}
                 />
             </Column>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { canRecord, isEarly, takenTooClose } from 'domain/agenda/doseChecks';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { useDialog, useToast } from 'src/components/ui';
+import { useLogShown } from 'src/features/agenda/useLogEntries';
 import { useMoveLaterDoses } from 'src/features/agenda/useMoveLaterDoses';
 import { useConfirmDoses } from 'src/features/agenda/useOccurrenceWrites';
-import { localClock } from 'src/features/agenda/useTravel';
+import { localClock } from 'src/features/agenda/localClock';
 import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
 import { formatDate, formatDuration, formatList } from 'src/locales/format';
 
@@ -18,6 +19,7 @@ export function useConfirm(): Confirm {
     const { t } = useTranslation(['agenda', 'common']);
     const confirmDoses = useConfirmDoses();
     const offerMove = useMoveLaterDoses();
+    const logShown = useLogShown();
     const dialog = useDialog();
     const toast = useToast();
 
@@ -78,7 +80,9 @@ export function useConfirm(): Confirm {
 
         const moved = await askToMoveLater(doses, takenAt);
         const name = formatList(doses.map(occurrenceTitle));
-        toast(t('take.saved', { ...wordedFor(doses), name }), moved ? undefined : { undo });
+        const message = t('take.saved', { ...wordedFor(doses), name });
+        // The doses are what the patient is watching, so the toast waits its turn.
+        void logShown().then(() => toast(message, moved ? undefined : { undo }));
         return true;
     };
 }

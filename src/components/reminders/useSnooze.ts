@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { useToast } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { localClock } from 'src/features/agenda/useTravel';
+import { localClock } from 'src/features/agenda/localClock';
 import { clockTime } from 'src/features/agenda/words';
 import { useReminderScheduler } from 'src/features/reminders/reminderScheduler';
 

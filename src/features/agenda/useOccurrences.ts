@@ -11,6 +11,7 @@ import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
 import { daysAround, readLogEntries, roundSlices } from './readOccurrences';
+import { useLogEntries } from './useLogEntries';
 
 const NONE: Occurrence[] = [];
 
@@ -31,16 +32,11 @@ export function useOccurrences(
     first: string,
     last: string,
     medicineId?: string,
+    logDays = { first, last },
 ): Read<Occurrence[]> {
     const { zone } = useFolder();
-    const slice = { ...logSpan(first, last), groupKey: medicineId };
-    const reads = [
-        useMedicinePlans(),
-        useTasks(),
-        useFolderQuery(['logEntries', slice], ['occurrences'], (records) =>
-            records.list('occurrences', slice),
-        ),
-    ] as const;
+    const span = { ...logSpan(logDays.first, logDays.last), groupKey: medicineId };
+    const reads = [useMedicinePlans(), useTasks(), useLogEntries(span)] as const;
     const [{ data: medicines }, { data: tasks }, { data: logEntries }] = reads;
 
     const data = useMemo(() => {
@@ -66,7 +62,7 @@ export function useOccurrencesAround(date: string): Read<Occurrence[]> {
     const rare = useMemo(() => rareMedicines(plans ?? [], date), [date, plans]);
     const slices = roundSlices(rare, first);
     const rareLog = useFolderQuery(
-        ['logEntries', slices],
+        ['rare-log-entries', slices],
         slices.length ? ['occurrences'] : [],
         (records) => readLogEntries(records, slices),
     );
@@ -86,5 +82,7 @@ export function useOccurrencesAround(date: string): Read<Occurrence[]> {
 
 export function useOccurrencesInMonth(date: string, medicineId?: string): Read<Occurrence[]> {
     const { first, last } = monthOf(date);
-    return useOccurrences(first, last, medicineId);
+    // With the days around its ends, any day of the month can then be shown from this one read.
+    const logDays = { first: daysAround(first).first, last: daysAround(last).last };
+    return useOccurrences(first, last, medicineId, logDays);
 }

@@ -1,22 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 
 import type { MedicinePlan } from 'domain/medicines/plan';
 import { moveToZone } from 'domain/medicines/zoneMove';
 import { put } from 'domain/records/writes';
-import { isKnownZone, localTime } from 'domain/time/zone';
+import { localTime } from 'domain/time/zone';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
 import { useStoreQuery } from 'src/features/records/useStoreQuery';
 
+import { localClock } from './localClock';
 import type { Clock } from './words';
-
-/** The clock of the place where the device is. One that names no known zone goes by the plan's. */
-export function localClock(planZone: string): Clock {
-    const here = getCalendars()[0].timeZone;
-    return { zone: here && isKnownZone(here) ? here : planZone, isLocal: true };
-}
 
 /** The device's zone, when its clocks differ from those that the plan follows. */
 export function useAwayZone(now: Date): string | null {

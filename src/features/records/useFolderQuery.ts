@@ -14,7 +14,7 @@ export function useFolderQuery<Result>(
     key: readonly unknown[],
     types: readonly TypeName[],
     read: (records: FolderReader) => Promise<Result>,
-    options?: ReadOptions,
+    options?: ReadOptions<Result>,
 ): UseQueryResult<Result> {
     const { patientId, records } = useFolder();
     const staleAfter = changesTo(patientId, types);

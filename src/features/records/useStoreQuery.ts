@@ -3,9 +3,11 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import type { TypeName } from 'domain/records/registry';
 import type { StoreEvent } from 'src/store/storeParts';
 
-export interface ReadOptions {
+export interface ReadOptions<Result> {
     /** Goes on showing the last result while that of a new key loads, as for a list that grows. */
     keepPrevious?: boolean;
+    /** The result, if it can be had without reading. */
+    initialData?: () => Result | undefined;
 }
 
 export function changesTo(
@@ -23,12 +25,13 @@ export function useStoreQuery<Result>(
     key: readonly unknown[],
     staleAfter: (event: StoreEvent) => boolean,
     read: () => Promise<Result>,
-    { keepPrevious }: ReadOptions = {},
+    { keepPrevious, initialData }: ReadOptions<Result> = {},
 ): UseQueryResult<Result> {
     return useQuery({
         queryKey: key,
         queryFn: read,
         staleTime: Infinity,
+        initialData,
         meta: { staleAfter },
         placeholderData: keepPrevious ? keepPreviousData : undefined,
     });

@@ -1,8 +1,14 @@
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isDrug } from 'domain/agenda/status';
 import type { Reminder, SharedReminder } from 'domain/reminders/plan';
-import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
-import { formatList, formatTime } from 'src/locales/format';
+import {
+    type Clock,
+    clockTime,
+    formatWhen,
+    occurrenceTitle,
+    wordedFor,
+} from 'src/features/agenda/words';
+import { formatList } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 import type { Notice } from 'src/services/notifier/notifier';
 
@@ -18,7 +24,11 @@ function counted(occurrences: Occurrence[]): string[] {
 
 type Content = Omit<Notice, 'id' | 'at'>;
 
-function sharedContent({ kind, occurrences, justTaken }: SharedReminder, named: boolean): Content {
+function sharedContent(
+    { kind, occurrences, justTaken }: SharedReminder,
+    named: boolean,
+    clock?: Clock,
+): Content {
     const [{ date, dueAt, timeZone }] = occurrences;
     const subject = { about: 'occurrences' as const, date, ids: occurrences.map(({ id }) => id) };
     const what = formatList(named ? occurrences.map(occurrenceTitle) : counted(occurrences));
@@ -31,20 +41,20 @@ function sharedContent({ kind, occurrences, justTaken }: SharedReminder, named: 
     if (last?.doneAt) {
         const taken = {
             what: formatList(named ? justTaken.map(occurrenceTitle) : counted(justTaken)),
-            when: formatWhen(last.doneAt, timeZone, new Date(dueAt)),
+            when: formatWhen(last.doneAt, timeZone, new Date(dueAt), clock),
         };
         const words = { title: t('notice.justTaken'), body: t('notice.justTakenBody', taken) };
         return { ...words, confirmWith: null, subject };
     }
     return {
         title: t(kind === 'due' ? 'notice.due' : 'notice.again', wordedFor(occurrences)),
-        body: t('notice.body', { what, time: formatTime(dueAt, timeZone) }),
+        body: t('notice.body', { what, time: clockTime(dueAt, timeZone, clock) }),
         confirmWith: occurrences.some(isDrug) ? 'taken' : 'done',
         subject,
     };
 }
 
-function contentOf(reminder: Reminder, named: boolean): Content {
+function contentOf(reminder: Reminder, named: boolean, clock?: Clock): Content {
     switch (reminder.kind) {
         case 'open-app':
             return {
@@ -71,11 +81,11 @@ function contentOf(reminder: Reminder, named: boolean): Content {
                 subject: { about: 'occurrences', date: reminder.use.date, ids: [reminder.use.id] },
             };
         default:
-            return sharedContent(reminder, named);
+            return sharedContent(reminder, named, clock);
     }
 }
 
 /** Anyone can read a lock screen, so unless `named` it says nothing of what is due. */
-export function noticeFor(reminder: Reminder, named: boolean): Notice {
-    return { id: reminder.id, at: reminder.at, ...contentOf(reminder, named) };
+export function noticeFor(reminder: Reminder, named: boolean, clock?: Clock): Notice {
+    return { id: reminder.id, at: reminder.at, ...contentOf(reminder, named, clock) };
 }

@@ -1,8 +1,11 @@
 import { CONFIRM_WITHIN, SNOOZE_FOR } from 'domain/clinical/agenda';
+import type { Identify } from 'domain/labels/identify';
 import type { Snoozes } from 'domain/reminders/plan';
 import { HOUR, SECOND } from 'domain/time/units';
 import type { Session } from 'src/context/account/session';
 import { requiredContext } from 'src/context/requiredContext';
+import { rememberingIdentify } from 'src/features/agenda/rememberingIdentify';
+import { readCatalogue } from 'src/features/labels/useCatalogue';
 import { PLAN_TYPES } from 'src/features/medicines/useMedicinePlans';
 import { changesTo } from 'src/features/records/useStoreQuery';
 import { i18n } from 'src/locales/i18n';
@@ -12,7 +15,7 @@ import { createQueue } from 'src/utils/queue';
 import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
 
 import { lostNotices } from './lostNotices';
-import { readNotices } from './readNotices';
+import { type DeviceFacts, readNotices } from './readNotices';
 import { reconcile } from './reconcile';
 
 /** Why reminders will not come, or not on time. `blocked` is `denied` in a browser. */
@@ -65,6 +68,7 @@ function testNotice(): Notice {
 export function createReminderScheduler(
     { notifier, onWake }: Pick<Device, 'notifier' | 'onWake'>,
     { store, socket, sync }: Pick<Session, 'store' | 'socket' | 'sync'>,
+    localClock?: DeviceFacts['localClock'],
 ): ReminderScheduler {
     const folder = { patientId: store.owner.id, records: store.folder(store.owner.id) };
     const obstacle = createObservable<Obstacle | null>(null);
@@ -73,6 +77,8 @@ export function createReminderScheduler(
     let running = false;
     let wanted: Notice[] = [];
     let tests: Notice[] = [];
+    // The label catalogue is large, so it is read again only on renewing.
+    let identify: Identify | undefined;
     let nextPass: Promise<void> | undefined;
     let reported: Promise<void> | undefined;
     const readSnoozes = async (): Promise<Snoozes> => (await store.values.get(SNOOZES)) ?? {};
@@ -80,8 +86,10 @@ export function createReminderScheduler(
     async function pass(): Promise<Obstacle | null> {
         const found = await obstacleTo(notifier);
         const snoozes = await readSnoozes();
+        identify ??= rememberingIdentify(await readCatalogue(store));
+        const facts = { snoozes, identify, localClock };
         // Without permission the old ones still go, or they would fire outdated once it is given.
-        wanted = canRemind(found) ? await readNotices(folder, snoozes, new Date()) : [];
+        wanted = canRemind(found) ? await readNotices(folder, facts, new Date()) : [];
         await reconcile(notifier, [...wanted, ...tests], armed, () => running);
         return found;
     }
@@ -124,6 +132,7 @@ export function createReminderScheduler(
 
     function renew(): Promise<void> {
         armed.clear();
+        identify = undefined;
         return update();
     }
 

@@ -1,4 +1,5 @@
 import type { Session } from 'src/context/account/session';
+import { localClock } from 'src/features/agenda/localClock';
 import type { Device } from 'src/services/device';
 
 import { createReminderScheduler, type ReminderScheduler } from './reminderScheduler';
@@ -10,7 +11,7 @@ export function remindersOf(device: Device, session: Session): ReminderScheduler
     const running = schedulers.get(session);
     if (running) return running;
 
-    const scheduler = createReminderScheduler(device, session);
+    const scheduler = createReminderScheduler(device, session, localClock);
     schedulers.set(session, scheduler);
     session.onClose(scheduler.start());
     // A phone may refuse. Changes then wait for the app to be opened, which the care team sees.

@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -29,7 +30,9 @@ async function pressAt(time, button) {
                 <ReminderSchedulerContext value={phone.scheduler}>
                     <DialogProvider>
                         <ToastProvider>
-                            <ReminderTaps />
+                            <QueryClientProvider client={new QueryClient()}>
+                                <ReminderTaps />
+                            </QueryClientProvider>
                             <ToastOutlet />
                         </ToastProvider>
                     </DialogProvider>
