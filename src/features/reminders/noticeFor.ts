@@ -27,7 +27,7 @@ type Content = Omit<Notice, 'id' | 'at'>;
 function sharedContent(
     { kind, occurrences, justTaken }: SharedReminder,
     named: boolean,
-    clock?: Clock,
+    clock: Clock,
 ): Content {
     const [{ date, dueAt, timeZone }] = occurrences;
     const subject = { about: 'occurrences' as const, date, ids: occurrences.map(({ id }) => id) };
@@ -54,7 +54,7 @@ function sharedContent(
     };
 }
 
-function contentOf(reminder: Reminder, named: boolean, clock?: Clock): Content {
+function contentOf(reminder: Reminder, named: boolean, clock: Clock): Content {
     switch (reminder.kind) {
         case 'open-app':
             return {
@@ -86,6 +86,6 @@ function contentOf(reminder: Reminder, named: boolean, clock?: Clock): Content {
 }
 
 /** Anyone can read a lock screen, so unless `named` it says nothing of what is due. */
-export function noticeFor(reminder: Reminder, named: boolean, clock?: Clock): Notice {
+export function noticeFor(reminder: Reminder, named: boolean, clock: Clock): Notice {
     return { id: reminder.id, at: reminder.at, ...contentOf(reminder, named, clock) };
 }

@@ -20,8 +20,7 @@ const MID_MORNING = '10:30';
 export interface DeviceFacts {
     snoozes: Snoozes;
     identify: Identify;
-    /** Without it, times are given by the plan's clock alone. */
-    localClock?: (planZone: string) => Clock;
+    localClock: (planZone: string) => Clock;
 }
 
 /** The notices that the patient's records call for at this moment. */
@@ -48,7 +47,7 @@ export async function readNotices(
         ),
         knownUntil: plan.medicines.length || plan.tasks.length ? morningOf(last) : null,
     };
-    const clock = localClock?.(zone);
+    const clock = localClock(zone);
     return planReminders(sources, now).map((one) =>
         noticeFor(one, profile.remindersNameMedicines, clock),
     );

@@ -4,8 +4,6 @@ import type { Snoozes } from 'domain/reminders/plan';
 import { HOUR, SECOND } from 'domain/time/units';
 import type { Session } from 'src/context/account/session';
 import { requiredContext } from 'src/context/requiredContext';
-import { rememberingIdentify } from 'src/features/agenda/rememberingIdentify';
-import { readCatalogue } from 'src/features/labels/useCatalogue';
 import { PLAN_TYPES } from 'src/features/medicines/useMedicinePlans';
 import { changesTo } from 'src/features/records/useStoreQuery';
 import { i18n } from 'src/locales/i18n';
@@ -65,10 +63,14 @@ function testNotice(): Notice {
     return { id: `test/${at}`, at, ...words, confirmWith: null, subject: { about: 'app' } };
 }
 
+interface Surroundings extends Pick<DeviceFacts, 'localClock'> {
+    readIdentify: () => Promise<Identify>;
+}
+
 export function createReminderScheduler(
     { notifier, onWake }: Pick<Device, 'notifier' | 'onWake'>,
     { store, socket, sync }: Pick<Session, 'store' | 'socket' | 'sync'>,
-    localClock?: DeviceFacts['localClock'],
+    { localClock, readIdentify }: Surroundings,
 ): ReminderScheduler {
     const folder = { patientId: store.owner.id, records: store.folder(store.owner.id) };
     const obstacle = createObservable<Obstacle | null>(null);
@@ -86,7 +88,7 @@ export function createReminderScheduler(
     async function pass(): Promise<Obstacle | null> {
         const found = await obstacleTo(notifier);
         const snoozes = await readSnoozes();
-        identify ??= rememberingIdentify(await readCatalogue(store));
+        identify ??= await readIdentify();
         const facts = { snoozes, identify, localClock };
         // Without permission the old ones still go, or they would fire outdated once it is given.
         wanted = canRemind(found) ? await readNotices(folder, facts, new Date()) : [];

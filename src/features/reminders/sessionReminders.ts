@@ -1,5 +1,7 @@
 import type { Session } from 'src/context/account/session';
 import { localClock } from 'src/features/agenda/localClock';
+import { rememberingIdentify } from 'src/features/agenda/rememberingIdentify';
+import { readCatalogue } from 'src/features/labels/useCatalogue';
 import type { Device } from 'src/services/device';
 
 import { createReminderScheduler, type ReminderScheduler } from './reminderScheduler';
@@ -11,7 +13,10 @@ export function remindersOf(device: Device, session: Session): ReminderScheduler
     const running = schedulers.get(session);
     if (running) return running;
 
-    const scheduler = createReminderScheduler(device, session, localClock);
+    const scheduler = createReminderScheduler(device, session, {
+        localClock,
+        readIdentify: async () => rememberingIdentify(await readCatalogue(session.store)),
+    });
     schedulers.set(session, scheduler);
     session.onClose(scheduler.start());
     // A phone may refuse. Changes then wait for the app to be opened, which the care team sees.

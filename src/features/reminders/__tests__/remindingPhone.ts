@@ -1,5 +1,7 @@
+import { identifierFor } from 'domain/labels/identify';
 import { DAY } from 'domain/time/units';
 import { localTime } from 'domain/time/zone';
+import { bundled } from 'server/labels/bundled/bundled';
 import { openPhone } from 'src/features/agenda/__tests__/phone';
 import { createSignal } from 'src/utils/signal';
 import { createFakeNotifier } from 'test/fakes/notifier';
@@ -14,9 +16,13 @@ export async function remindingPhone(writes, notifier = createFakeNotifier()) {
     const phone = await openPhone(...writes);
     const [wakes, frames] = [createSignal(), createSignal()];
     const sync = { now: jest.fn(), setRemindersPlanned: jest.fn() };
+    const clock = { zone: MADRID, isLocal: true };
     async function launch() {
         const session = { store: phone.store, socket: { onFrame: frames.subscribe }, sync };
-        const scheduler = createReminderScheduler({ notifier, onWake: wakes.subscribe }, session);
+        const scheduler = createReminderScheduler({ notifier, onWake: wakes.subscribe }, session, {
+            localClock: () => clock,
+            readIdentify: () => Promise.resolve(identifierFor(bundled)),
+        });
         const quit = scheduler.start();
         await settled();
         return { scheduler, quit };
@@ -35,6 +41,7 @@ export async function remindingPhone(writes, notifier = createFakeNotifier()) {
         save: (...changes) => phone.save(...changes).then(settled),
         notifier,
         launch,
+        clock,
         wakes,
         frames,
         sync,

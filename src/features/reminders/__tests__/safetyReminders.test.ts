@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { unplannedDose } from 'domain/agenda/asNeeded';
+import { recordUse, unplannedDose } from 'domain/agenda/asNeeded';
 import { answerChestPain } from 'domain/agenda/chestPain';
 import { confirm } from 'domain/agenda/commands';
 import { revise } from 'domain/medicines/revise';
@@ -9,8 +9,8 @@ import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 
 import { remindingPhone } from './remindingPhone';
 
-const SPRAY = { ...tablets('', []), asNeeded: { amount: 1, dailyMax: 3, minGapMinutes: 5 } };
-const spray = prescribe('Nitroglycerin', SPRAY);
+const WHEN_NEEDED = { ...tablets('', []), asNeeded: { amount: 1, dailyMax: 3, minGapMinutes: 5 } };
+const spray = prescribe('Nitroglycerin', WHEN_NEEDED);
 
 it('says at 20:00 that a dose was just taken, and follows up only the other medicine', async () => {
     const ticagrelor = prescribe('Ticagrelor', tablets('90 mg', ['08:00', '20:00']));
@@ -35,7 +35,7 @@ it('says at 20:00 that a dose was just taken, and follows up only the other medi
 it('asks five minutes after a nitrate whether the pain has gone, unless that is answered', async () => {
     const { agenda, notifier, save, waitingOn } = await remindingPhone(spray.writes);
     jest.setSystemTime(at('14:02'));
-    const use = unplannedDose(randomUUID(), spray.plan.medicine, SPRAY, new Date(), MADRID);
+    const use = unplannedDose(randomUUID(), spray.plan.medicine, WHEN_NEEDED, new Date(), MADRID);
     await save(confirm({ ...use, chestPain: {} }, new Date()));
     await save(answerChestPain((await agenda())[0], { atRest: true }, new Date()));
     expect(notifier.waiting()[0]).toMatchObject({
@@ -79,4 +79,23 @@ it('reminds to replace a spray that expires in three weeks with 150 puffs left, 
 
     await save(revise(spray.plan, { stops: [new Date().toISOString()] }, new Date()).write);
     expect(times()).toEqual([]);
+});
+
+it('does not prompt a planned nitrate on the morning after sildenafil', async () => {
+    const sildenafil = prescribe('Sildenafil', WHEN_NEEDED);
+    const isosorbide = prescribe('Isosorbide mononitrate', tablets('30 mg', ['08:00']));
+    const { save, waitingOn } = await remindingPhone([...sildenafil.writes, ...isosorbide.writes]);
+    jest.setSystemTime(at('21:00'));
+    await save(recordUse(randomUUID(), sildenafil.plan.medicine, WHEN_NEEDED, new Date(), MADRID));
+    expect(waitingOn(1)).toEqual([
+        '08:00 You took 1 dose yesterday at 21:00. Open Mendbeat before you take any more.',
+    ]);
+    expect(waitingOn(2)[0]).toBe('08:00 1 dose, due at 08:00');
+});
+
+it('says whose clock a time is on, away from home', async () => {
+    const { clock, save, waitingOn } = await remindingPhone([]);
+    clock.zone = 'America/New_York';
+    await save(...prescribe('Aspirin', tablets('100 mg', ['20:00'])).writes);
+    expect(waitingOn()[0]).toBe('20:00 1 dose, due at 20:00 Madrid time (14:00 here)');
 });
