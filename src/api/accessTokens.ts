@@ -3,6 +3,7 @@ export interface AccessTokens {
     current: () => Promise<string>;
     /** The server has refused this token, so `current` has to fetch another. */
     expire: (refused: string) => void;
+    replace: (newer: string) => void;
 }
 
 export function createAccessTokens(renew: () => Promise<string>, token?: string): AccessTokens {
@@ -15,5 +16,6 @@ export function createAccessTokens(renew: () => Promise<string>, token?: string)
         expire: (refused) => {
             if (token === refused) token = undefined;
         },
+        replace: (newer) => void (token = newer),
     };
 }

@@ -11,3 +11,7 @@ export async function renewSignIn(guest: Api, refreshToken?: string): Promise<Si
 export async function endSignIn(guest: Api, refreshToken?: string): Promise<void> {
     await guest.post('auth/sign-out', { refreshToken });
 }
+
+export async function isAccountDeleted(guest: Api, userId: string): Promise<boolean> {
+    return (await guest.post<{ deleted: boolean }>('auth/check-deleted', { userId })).data.deleted;
+}

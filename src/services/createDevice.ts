@@ -13,7 +13,7 @@ import { pictureFiles } from './pictures/pictureFiles';
 import { portalUpdates } from './updates/portalUpdates';
 import { platformWorkoutRuntime } from './workout/platformWorkoutRuntime';
 import { sqliteFiles } from './sqlite/sqliteFiles';
-import { createTabLock } from './tab-lock/tabLock';
+import { createTabs } from './tabs/createTabs';
 import { onWake } from './wake';
 
 /** The real services of the platform that this bundle is for. */
@@ -31,10 +31,7 @@ export function createDevice(serverUrl: string): Device {
         documents: platformDocuments,
         backgroundTask: platformBackgroundTask,
         healthStore: platformHealthStore,
-        ...(Platform.OS === 'web' && {
-            idleWatch,
-            tabLock: createTabLock(),
-            updates: portalUpdates,
-        }),
+        tabs: createTabs(),
+        ...(Platform.OS === 'web' && { idleWatch, updates: portalUpdates }),
     };
 }

@@ -12,7 +12,7 @@ import type { PictureFiles } from './pictures/pictures';
 import type { PortalUpdates } from './updates/portalUpdates';
 import type { WorkoutRuntime } from './workout/workoutRuntime';
 import type { SqliteFiles } from './sqlite/sqlite';
-import type { TabLock } from './tab-lock/tabLock';
+import type { Tabs } from './tabs/tabs';
 
 /** What the app needs from the phone or browser. An entry point hands it in. */
 export interface Device {
@@ -34,7 +34,7 @@ export interface Device {
     /** Only in a browser. */
     idleWatch?: IdleWatch;
     /** Only in a browser. */
-    tabLock?: TabLock;
+    tabs?: Tabs;
     /** Only in a browser. */
     updates?: PortalUpdates;
 }

@@ -8,7 +8,7 @@ export interface DeviceValues {
     get: <Value>(name: string) => Promise<Value | null>;
     /** `null` removes it. */
     set: (name: string, value: unknown) => Promise<void>;
-    hasDrafts: () => Promise<boolean>;
+    namesFrom: (prefix: string) => Promise<string[]>;
 }
 
 export function deviceValues({ run }: Database): DeviceValues {
@@ -23,7 +23,9 @@ export function deviceValues({ run }: Database): DeviceValues {
                 ? run('DELETE FROM device_values WHERE name = ?', [name])
                 : run('REPLACE INTO device_values VALUES (?, ?)', [name, JSON.stringify(value)]));
         },
-        hasDrafts: async () =>
-            (await run('SELECT 1 FROM device_values WHERE name GLOB ?', [`${DRAFT}*`])).length > 0,
+        namesFrom: async (prefix) => {
+            const query = 'SELECT name FROM device_values WHERE name GLOB ?';
+            return (await run<{ name: string }>(query, [`${prefix}*`])).map(({ name }) => name);
+        },
     };
 }

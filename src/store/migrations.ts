@@ -26,6 +26,7 @@ const MIGRATIONS = [
     DROP INDEX records_by_topic;
     CREATE INDEX records_by_group ON records (patient, type, group_key, at)
         WHERE group_key IS NOT NULL;
+    ALTER TABLE outbox ADD COLUMN subject TEXT NOT NULL DEFAULT '{}';
     ALTER TABLE cursors ADD COLUMN stalled INTEGER NOT NULL DEFAULT 0;`,
 ];
 

@@ -7,9 +7,10 @@ import { resolveConflict } from 'domain/records/resolveConflict';
 import { isEditable } from 'domain/records/unknownParts';
 import type { Write } from 'domain/records/writes';
 
-import { insertRows } from './database';
+import { enqueue } from './outbox';
 import { existingVersions, putRecords, typesOf } from './recordRows';
 import type { StoreParts } from './storeParts';
+import { subjectsOf } from './writeSubjects';
 
 /** Settled as the server would, so that a tap on an outdated screen undoes nothing. */
 function changeFor(
@@ -61,12 +62,11 @@ export async function saveWrites(
                 existing.get(keyOf({ type: write.type, record: write })),
             ),
         );
+        const subjects = await subjectsOf(run, { ...parts, patientId }, changes, existing);
         await putRecords(run, changes);
-        // A replaced row takes a new position, so the reply to its older version leaves it queued.
-        await insertRows(
+        await enqueue(
             run,
-            'REPLACE INTO outbox (patient, type, id, body)',
-            changes.map(({ type, record }) => [patientId, type, record.id, JSON.stringify(record)]),
+            changes.map((change, index) => ({ ...change, subject: subjects[index] })),
         );
     });
     parts.changed.emit({ patientId, types: typesOf(writes), cause: 'queued' });

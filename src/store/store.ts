@@ -3,13 +3,12 @@ import type { Write } from 'domain/records/writes';
 import type { Sqlite } from 'src/services/sqlite/sqlite';
 import { createSignal, type Subscribe } from 'src/utils/signal';
 
-import { shareConnection } from './database';
+import { type Database, shareConnection } from './database';
 import { type DeviceValues, deviceValues } from './deviceValues';
 import { type FolderReader, folderReader } from './folderReader';
 import { type MessageQueue, messageQueue } from './messages/messageQueue';
 import { prepareTables } from './migrations';
-import { type Outbox, outbox, readOutbox } from './outbox';
-import { putRecords } from './recordRows';
+import { type Outbox, outbox, showWaiting } from './outbox';
 import { saveWrites } from './saveWrites';
 import { openServerClock } from './serverClock';
 import type { StoreEvent } from './storeParts';
@@ -27,6 +26,8 @@ export interface Store {
     folder: (patientId: string) => FolderRecords;
     values: DeviceValues;
     outbox: Outbox;
+    /** The writes that wiping the device would lose, those of a browser's other tabs included. */
+    countUnsent: () => Promise<number>;
     replica: Replica;
     messageQueue: MessageQueue;
     onChange: Subscribe<StoreEvent>;
@@ -40,11 +41,17 @@ export async function openStore(
 ): Promise<Store> {
     await prepareTables(sqlite, owner.role);
     const database = shareConnection(sqlite);
-    if (owner.role === 'professional') {
-        await putRecords(database.run, await readOutbox(database.run, 'TRUE'));
-    }
+    if (owner.role === 'professional') await database.transaction(showWaiting);
+    return storeOn(database, deviceValues(database), owner, deviceTime);
+}
 
-    const values = deviceValues(database);
+/** `database` has its tables already. */
+export async function storeOn(
+    database: Database,
+    values: DeviceValues,
+    owner: Actor,
+    deviceTime: () => number,
+): Promise<Store> {
     const serverClock = await openServerClock(values, deviceTime);
     const parts = { database, owner, serverClock, changed: createSignal<StoreEvent>() };
     return {
@@ -55,6 +62,7 @@ export async function openStore(
         }),
         values,
         outbox: outbox(parts),
+        countUnsent: async () => (await database.run('SELECT 1 FROM outbox')).length,
         replica: replica(parts),
         messageQueue: messageQueue(parts),
         onChange: parts.changed.subscribe,

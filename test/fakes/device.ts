@@ -10,6 +10,7 @@ export function createFakeDevice(serverUrl) {
     const woken = createSignal();
     const nothing = () => undefined;
     let saved = null;
+    let kept = [];
     return {
         serverUrl,
         databases,
@@ -24,6 +25,8 @@ export function createFakeDevice(serverUrl) {
             usesCookie: false,
             load: async () => saved,
             save: async (next) => void (saved = next),
+            loadKept: async () => kept,
+            saveKept: async (next) => void (kept = next),
         },
         onWake: woken.subscribe,
         wake: woken.emit,

@@ -18,8 +18,7 @@ export function SignOutButton({ kind }: Props): ReactNode {
 
     const signOut = useCommand(async () => {
         if ((await store.outbox.count()).waiting > 0) await sync.now();
-        const { waiting, refused } = await store.outbox.count();
-        const count = waiting + refused + Number(await holdsUnsavedSession(store.values));
+        const count = (await store.countUnsent()) + Number(await holdsUnsavedSession(store.values));
         const question =
             count > 0
                 ? {

@@ -7,6 +7,7 @@ import { EMAIL_UNVERIFIED } from 'domain/account/user';
 import type { Proofs } from 'src/api/auth';
 import { RequestFailure } from 'src/api/requestFailure';
 import { Brand } from 'src/components/navigation/Brand';
+import { KeptCopies } from 'src/components/sync/KeptCopies';
 import {
     Banner,
     Button,
@@ -79,6 +80,7 @@ export function SignInScreen(): ReactNode {
                 <SecretField {...fields.password} name="password" enterKeyHint="go" />
             </Column>
             <Button kind="link" compact label={t('signIn.forgot')} onPress={forgot} />
+            <KeptCopies />
         </Screen>
     );
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDialog } from 'src/components/ui';
 import { FolderContext } from 'src/context/folder';
 import { useFolderOpening } from 'src/features/records/useFolderOpening';
 
@@ -21,6 +22,13 @@ interface Props {
 export function OpenedFolder({ patientId, noProfile, meanwhile, children }: Props): ReactNode {
     const { t } = useTranslation();
     const opening = useFolderOpening(patientId);
+    const { questions } = useDialog();
+    const isOpen = opening.status === 'open';
+    // A question that was asked about the folder closes with it.
+    useEffect(() => {
+        if (isOpen) return () => questions.current().forEach(({ answer }) => answer());
+    }, [isOpen, questions]);
+
     switch (opening.status) {
         case 'loading':
             return <WaitPage />;

@@ -6,10 +6,9 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 
 import { Themed } from 'src/components/ui/Themed';
 import { useAccount, useAccountState } from 'src/context/account/AccountProvider';
-import { useDevice } from 'src/context/device';
 import { i18n } from 'src/locales/i18n';
 
-import { OneTabOnly } from './OneTabOnly';
+import { OtherTabPage } from './OtherTabPage';
 import { OutdatedPage } from './OutdatedPage';
 import { StopPage, WaitPage } from './StopPage';
 
@@ -24,11 +23,11 @@ interface Props {
  * shorten the browser's address, and a reload would then lose the page.
  */
 export function StartUp({ children }: Props): ReactNode {
-    const { tabLock } = useDevice();
-    const resumed = <OnceResumed>{children}</OnceResumed>;
     return (
         <I18nextProvider i18n={i18n}>
-            <Themed>{tabLock ? <OneTabOnly lock={tabLock}>{resumed}</OneTabOnly> : resumed}</Themed>
+            <Themed>
+                <OnceResumed>{children}</OnceResumed>
+            </Themed>
         </I18nextProvider>
     );
 }
@@ -48,6 +47,7 @@ function OnceResumed({ children }: Props): ReactNode {
     }, [known]);
 
     if (!known) return <WaitPage />;
+    if (status === 'other-tab') return <OtherTabPage />;
     if (status === 'outdated') return <OutdatedPage outdated="app-outdated" />;
     if (status !== 'unreadable') return children;
     return (

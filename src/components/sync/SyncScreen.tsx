@@ -16,10 +16,11 @@ import { useSession } from 'src/context/account/AccountProvider';
 import { useObservable } from 'src/context/useObservable';
 import { useNow } from 'src/features/records/useNow';
 import { useRefusedWrites } from 'src/features/records/useOutbox';
+import { refusedChanges } from 'src/features/sync/refusedChanges';
 import { formatAgo } from 'src/locales/format';
 
 import { OutdatedBanner } from './OutdatedBanner';
-import { RefusedWrite } from './RefusedWrite';
+import { RefusedCard } from './RefusedCard';
 import { useSyncWords } from './useSyncWords';
 
 export function SyncScreen(): ReactNode {
@@ -54,8 +55,10 @@ export function SyncScreen(): ReactNode {
             </Column>
             {isOutdated(kind) && <OutdatedBanner outdated={kind} />}
             <Loaded query={refused}>
-                {(writes) =>
-                    writes.map((write) => <RefusedWrite key={write.position} {...{ write, now }} />)
+                {(all) =>
+                    refusedChanges(all).map((writes) => (
+                        <RefusedCard key={writes[0].position} writes={writes} now={now} />
+                    ))
                 }
             </Loaded>
         </Screen>

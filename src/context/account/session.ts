@@ -9,11 +9,12 @@ import { postSync } from 'src/api/sync';
 import type { SavedSignIn } from 'src/services/credentials/credentials';
 import type { Device } from 'src/services/device';
 import { startMessageSender } from 'src/store/messages/messageSender';
-import { openStore, type Store } from 'src/store/store';
+import type { Store } from 'src/store/store';
 import { startSync, type Sync } from 'src/store/sync/scheduler';
 import type { SendSync } from 'src/store/sync/syncFolder';
 import { createSignal, type Observable, type Subscribe } from 'src/utils/signal';
 
+import { openCopy } from './deviceCopies';
 import { watchForNewRelease } from './newRelease';
 import { createStoreQueries } from './storeQueries';
 
@@ -47,12 +48,7 @@ export async function openSession(
     { user, clinic }: SavedSignIn,
     tokens: AccessTokens,
 ): Promise<Session> {
-    // Each account has a database of its own, named by its id.
-    const sqlite = await device.sqlite.open(user.id);
-    const store = await openStore(sqlite, user, () => Date.now()).catch(async (error: unknown) => {
-        await sqlite.close();
-        throw error;
-    });
+    const store = await openCopy(device, user);
     const phoneId = device.backgroundTask && (await phoneIdIn(store));
     const queries = createStoreQueries(store);
     const api = createApi(device, tokens);

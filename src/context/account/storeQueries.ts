@@ -24,9 +24,11 @@ export function createStoreQueries(store: Store): QueryClient {
         // Dropped, not marked stale, so that no screen ever opens on an outdated dose.
         queries.removeQueries({ predicate, type: 'inactive' });
         // Invalidating alone would let a first read that began before the change stand.
-        void queries
-            .cancelQueries({ predicate })
-            .then(() => queries.invalidateQueries({ predicate }));
+        void queries.cancelQueries({ predicate }).then(() => {
+            // SQLite answers in turn, so what a screen shows goes before counts and badges.
+            void queries.invalidateQueries({ predicate, queryKey: ['folder'] });
+            void queries.invalidateQueries({ predicate }, { cancelRefetch: false });
+        });
     });
     return queries;
 }

@@ -1,4 +1,5 @@
 import type { SignIn } from 'domain/account/user';
+import type { Actor } from 'domain/records/recordType';
 
 /** Stored as one value, so that a token can never end up beside another account's user. */
 export interface SavedSignIn extends Omit<SignIn, 'accessToken'> {
@@ -11,4 +12,7 @@ export interface Credentials {
     usesCookie: boolean;
     load: () => Promise<SavedSignIn | null>;
     save: (signIn: SavedSignIn | null) => Promise<void>;
+    /** The accounts whose sign-in has ended and whose records are still on this device. */
+    loadKept: () => Promise<Actor[]>;
+    saveKept: (owners: Actor[]) => Promise<void>;
 }

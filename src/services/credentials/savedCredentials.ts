@@ -1,9 +1,12 @@
 import { File, Paths } from 'expo-file-system';
 
+import type { Actor } from 'domain/records/recordType';
+
 import { keychain } from '../keychain';
 import type { Credentials, SavedSignIn } from './credentials';
 
 const NAME = 'sign-in';
+const KEPT = 'kept-copies';
 
 /** An iPhone keeps the keychain when the app is deleted. This empty file goes with the app. */
 const installMark = (): File => new File(Paths.document, 'installed');
@@ -16,7 +19,13 @@ export const savedCredentials: Credentials = {
         return saved && !installMark().exists ? { ...saved, leaving: true } : saved;
     },
     save: async (signIn) => {
-        if (!installMark().exists) installMark().create();
+        if (!installMark().exists) {
+            await keychain.write(KEPT, '[]');
+            installMark().create();
+        }
         await keychain.write(NAME, JSON.stringify(signIn));
     },
+    loadKept: async () =>
+        JSON.parse((installMark().exists && (await keychain.read(KEPT))) || '[]') as Actor[],
+    saveKept: (owners) => keychain.write(KEPT, JSON.stringify(owners)),
 };

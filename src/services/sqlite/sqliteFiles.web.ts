@@ -22,5 +22,8 @@ export const sqliteFiles: SqliteFiles = {
         await (filesFree ??= waitForFiles());
         return openExpoConnection(name);
     },
-    erase: (name) => deleteDatabaseAsync(name),
+    erase: async (name) => {
+        await (filesFree ??= waitForFiles());
+        await deleteDatabaseAsync(name);
+    },
 };

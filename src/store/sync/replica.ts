@@ -12,7 +12,7 @@ export interface Replica {
     waiting: () => Promise<string[]>;
     sync: (patientId: string, send: SendSync) => Promise<void>;
     refuseWaiting: (patientId: string, reason: string) => Promise<void>;
-    /** Forgets all of a folder but the owner's unsent writes. */
+    /** Forgets all of a folder but the owner's writes that are waiting. */
     evict: (patientId: string) => Promise<void>;
 }
 
@@ -34,7 +34,8 @@ export function replica(parts: StoreParts): Replica {
             await database.transaction(async (run) => {
                 await run(
                     `DELETE FROM records WHERE patient = ?
-                     AND (id, type, patient) NOT IN (SELECT id, type, patient FROM outbox)`,
+                     AND (id, type, patient) NOT IN
+                     (SELECT id, type, patient FROM outbox WHERE refusal IS NULL)`,
                     [patientId],
                 );
                 await run('DELETE FROM cursors WHERE patient = ?', [patientId]);

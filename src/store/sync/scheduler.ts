@@ -1,3 +1,4 @@
+import { encodeError } from 'domain/input/fieldError';
 import {
     FormatMismatch,
     isOutdated,
@@ -13,6 +14,7 @@ import { createQueue } from 'src/utils/queue';
 import { createObservable, type Observable, type Unsubscribe } from 'src/utils/signal';
 
 import { StorageFailure } from '../database';
+import { NO_ACCESS } from '../outbox';
 import type { Store } from '../store';
 import type { SendSync } from './syncFolder';
 
@@ -87,7 +89,8 @@ export function startSync(store: Store, socket: Socket, send: SendSync, phoneId?
             const denied = error instanceof RequestFailure && error.status === 403;
             if (!denied || patientId === owner.id) throw error;
             deny(patientId);
-            await replica.refuseWaiting(patientId, error.message);
+            const reason = encodeError({ code: NO_ACCESS, message: error.message });
+            await replica.refuseWaiting(patientId, reason);
         } finally {
             if (!watched().includes(patientId)) await replica.evict(patientId);
         }

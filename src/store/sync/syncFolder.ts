@@ -7,7 +7,15 @@ import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/syn
 import { isReadable } from 'domain/records/unknownParts';
 import type { RunSql } from 'src/services/sqlite/sqlite';
 
-import { readOutbox, type Unsent, WAITING_FOR_SOCKET, WAITING_FOR_SYNC } from '../outbox';
+import {
+    AMONG,
+    hideRefused,
+    positionsOf,
+    readOutbox,
+    type Unsent,
+    WAITING_FOR_SOCKET,
+    WAITING_FOR_SYNC,
+} from '../outbox';
 import { byRecordKey, putRecords, typesOf } from '../recordRows';
 import type { StoreParts } from '../storeParts';
 import { readCursor, writeCursor } from './cursor';
@@ -25,13 +33,12 @@ function fillRequest(waiting: Unsent[]): Unsent[] {
 
 async function clearSent(run: RunSql, sent: Unsent[], { rejected }: SyncReply): Promise<void> {
     if (!sent.length) return;
-    const amongSent = 'position IN (SELECT value FROM json_each(?))';
-    const positions = JSON.stringify(sent.map(({ position }) => position));
+    const positions = positionsOf(sent);
     for (const { type, id, ...error } of rejected) {
-        const refuse = `UPDATE outbox SET refusal = ? WHERE id = ? AND type = ? AND ${amongSent}`;
+        const refuse = `UPDATE outbox SET refusal = ? WHERE id = ? AND type = ? AND ${AMONG}`;
         await run(refuse, [encodeError(error), id, type, positions]);
     }
-    await run(`DELETE FROM outbox WHERE refusal IS NULL AND ${amongSent}`, [positions]);
+    await run(`DELETE FROM outbox WHERE refusal IS NULL AND ${AMONG}`, [positions]);
 }
 
 /** Where an edit is still waiting, keeps what the server will keep once it has that edit. */
@@ -101,6 +108,7 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
 
     await database.transaction(async (run) => {
         await clearSent(run, sent, reply);
+        await hideRefused(run, parts.owner);
         await storePulled(run, patientId, reply);
         const reached = { since: reply.until, epoch: reply.epoch, loaded: loaded || !reply.more };
         const rewound = (await readCursor(run, patientId)).since !== since;

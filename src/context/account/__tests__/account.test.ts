@@ -7,7 +7,7 @@ import { put } from 'domain/records/writes';
 import { DAY, HOUR } from 'domain/time/units';
 import { DRAFT } from 'src/store/deviceValues';
 import { createFakeDevice } from 'test/fakes/device';
-import { apiOf, newPatient, newProfessional } from 'test/support/accounts';
+import { apiOf, bodyOf, newPatient, newProfessional } from 'test/support/accounts';
 import { freePort, startTestServer } from 'test/support/server';
 
 import { createAccount } from '../account';
@@ -97,6 +97,26 @@ it('wipes the device when the account was deleted elsewhere', async () => {
 
     expect(account.state.current()).toEqual({ status: 'signed-out', reason: 'deleted' });
     expect(device.databases.size).toBe(0);
+});
+
+it('wipes a copy that a change of password had left, once the account is deleted', async () => {
+    await device.credentials.save(await signIn());
+    const password = 'a new password';
+    bodyOf(
+        await patient.api.post('me/password', {
+            currentPassword: patient.password,
+            newPassword: password,
+        }),
+    );
+    const { account, sync } = await launch();
+    await sync.now();
+    while (!account.hasKeptCopies.current()) await sleep(10);
+    expect(device.databases.size).toBe(1);
+
+    bodyOf(await patient.api.delete('me', { data: { password } }));
+    device.wake();
+    while (account.state.current().reason !== 'deleted') await sleep(10);
+    expect([device.databases.size, account.hasKeptCopies.current()]).toEqual([0, false]);
 });
 
 it('signs out while offline, and ends the sign-in on the server at the next start', async () => {
