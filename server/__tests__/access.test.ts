@@ -182,7 +182,7 @@ test('each event reaches only those in the table', async () => {
     for (const [name, person] of Object.entries(signedIn))
         sockets[name] = await connect(server, person);
     const message = example('messages');
-    const logEntries = {
+    const actions = {
         'the owner saves a reading': () =>
             syncAs(owner, owner, { changes: [weightChange(owner, 82)] }),
         'the owner writes to linked': () => put(owner, 'messages', message),
@@ -192,8 +192,8 @@ test('each event reaches only those in the table', async () => {
             owner.api.delete(`care-links/${(await link(owner, people.linked)).id}`),
     };
 
-    for (const [logEntry, expected] of Object.entries(EVENTS)) {
-        await logEntries[logEntry]();
+    for (const [action, expected] of Object.entries(EVENTS)) {
+        await actions[action]();
         // Events keep their order, so whoever has this one has had all that came before it.
         await publish(server.database, {
             type: 'pong',
@@ -204,6 +204,6 @@ test('each event reaches only those in the table', async () => {
             await socket.next('pong');
             for (const { type } of socket.frames.splice(0)) (heard[type] ??= []).push(name);
         }
-        expect({ logEntry, heard }).toEqual({ logEntry, heard: expected });
+        expect({ action, heard }).toEqual({ action, heard: expected });
     }
 });

@@ -17,6 +17,7 @@ export const ROUTES = {
     'POST auth/verify': ANYONE,
     'POST auth/sign-in': ANYONE,
     'POST auth/refresh': ANYONE,
+    'POST auth/check-deleted': ANYONE,
     'POST auth/sign-out': ANYONE,
     'POST auth/forgot-password': ANYONE,
     'POST auth/reset-password': ANYONE,
@@ -28,6 +29,7 @@ export const ROUTES = {
 
     'POST care-links': PATIENTS,
     'POST care-links/look-up': PATIENTS,
+    'GET care-links/invitations': PROFESSIONALS,
     'POST care-links/invitations': PROFESSIONALS,
     'POST care-links/:linkId/accept': OWNER,
     'DELETE care-links/:linkId': OWNER,
@@ -97,5 +99,6 @@ export const EVENTS = {
     'the owner revokes linked': {
         'link.revoked': ['owner', 'linked'],
         'folder.changed': ['owner', 'second linked'],
+        'patient.changed': ['second linked'],
     },
 };
