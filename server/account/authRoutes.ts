@@ -7,10 +7,12 @@ import {
     signInRequest,
     verifyRequest,
 } from 'domain/account/requests';
+import { id } from 'domain/input/fields';
 import type { ServerContext } from 'server/context';
 import type { Api } from 'server/http/api';
 
 import { type Attempt, countAttempt, limitGuesses } from './attempts';
+import { wasDeleted } from './closing';
 import { mailResetCode, resetPassword, signInWithPassword } from './passwords';
 import { handOver, presentedToken, takeBack } from './refreshCookie';
 import { register, resendCode, verifyEmail } from './registration';
@@ -100,6 +102,17 @@ export function authRoutes(api: Api, context: ServerContext): void {
             const token = presentedToken(request, request.body.refreshToken);
             return handOver(reply, await rotateTokens(context, token), context.settings);
         },
+    });
+
+    api.post('/auth/check-deleted', {
+        config,
+        schema: {
+            summary:
+                'Whether an account has been deleted, for a signed-out device that has its records',
+            body: z.object({ userId: id }),
+            response: { 200: z.object({ deleted: z.boolean() }) },
+        },
+        handler: async ({ body }) => ({ deleted: await wasDeleted(context.database, body.userId) }),
     });
 
     api.post('/auth/sign-out', {

@@ -6,8 +6,16 @@ import { inTransaction, type Queries } from 'server/db/database';
 import { withFolder } from 'server/records/folder';
 
 import { forgetAttempts } from './attempts';
+import { digest } from './secrets';
 import { endSignIns } from './signIns';
-import { orphanedTokens, registrations, tokens, type UserRow, users } from './tables';
+import {
+    deletedAccounts,
+    orphanedTokens,
+    registrations,
+    tokens,
+    type UserRow,
+    users,
+} from './tables';
 import { retireUserId } from './userIds';
 
 /** For someone who has left the clinic. What they wrote stays in their patients' folders. */
@@ -30,12 +38,21 @@ async function erase(database: Queries, { id, email }: UserRow): Promise<void> {
         .from(tokens)
         .where(eq(tokens.userId, id));
     await database.insert(orphanedTokens).select(theirTokens);
+    await database
+        .insert(deletedAccounts)
+        .values({ idHash: digest(id) })
+        .onConflictDoNothing();
     await endSignIns(database, id);
     await database.delete(registrations).where(eq(registrations.email, email));
     await forgetAttempts(database, email);
     await forgetAttempts(database, id);
     await retireUserId(database, email);
     await database.delete(users).where(eq(users.id, id));
+}
+
+/** An account that is merely missing, as after a restore, does not count. */
+export async function wasDeleted(database: Queries, id: string): Promise<boolean> {
+    return (await database.$count(deletedAccounts, eq(deletedAccounts.idHash, digest(id)))) > 0;
 }
 
 export async function deleteAccount(context: DataContext, user: UserRow): Promise<void> {

@@ -75,6 +75,9 @@ export const tokens = pgTable(
 /** Hashes of random tokens, tied to nobody: how a device learns that its account was deleted. */
 export const orphanedTokens = pgTable('orphaned_tokens', { refreshHash: text().primaryKey() });
 
+/** Hashes of deleted accounts' ids: how a device learns the same after its sign-in has ended. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });
+
 export const attempts = pgTable('attempts', {
     key: text().primaryKey(),
     count: smallint().notNull(),

@@ -62,7 +62,7 @@ export async function saveWrites(
                 existing.get(keyOf({ type: write.type, record: write })),
             ),
         );
-        const subjects = await subjectsOf(run, { ...parts, patientId }, changes, existing);
+        const subjects = await subjectsOf(run, patientId, changes, existing);
         await putRecords(run, changes);
         await enqueue(
             run,

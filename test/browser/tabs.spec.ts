@@ -74,10 +74,7 @@ test('signing out counts another tab’s unsent writes, and every tab follows it
     const second = await newTab(first, '/my-account');
     await press(second, 'Sign out');
     await expect(second.getByText('1 change hasn’t been sent')).toBeVisible();
-    await second
-        .getByRole('dialog')
-        .getByRole('button', { name: /^Sign out/ })
-        .click();
+    await press(second, 'Delete and sign out');
     await expect(first.getByText('You are signed out.')).toBeVisible();
 
     await field(second, 'E-mail address').fill(nurse.email);
@@ -126,12 +123,14 @@ test('a refused deletion names the patient and the medicine, and never shows as 
     await press(portal, 'Back to patients');
     await portal.getByText(/n’t accepted/).click();
 
-    await expect(portal.getByText('Sample Patient · Ramipril')).toHaveCount(1);
+    await expect(portal.getByText('A former patient · Ramipril')).toHaveCount(1);
     await expect(portal.getByText('You deleted this.')).toBeVisible();
     await expect(portal.getByText(/08:00|5 mg/)).toHaveCount(0);
     await expectAccessible(portal);
 
     await grant();
+    await portal.reload();
+    await expect(portal.getByText('Sample Patient · Ramipril')).toBeVisible();
     await portal.goto(path);
     await expect(portal.getByRole('button', { name: 'Stop', exact: true })).toBeVisible();
     await expect(portal.getByText(/Stopped|Deleted/)).toHaveCount(0);

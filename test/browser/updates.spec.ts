@@ -37,14 +37,12 @@ test('an unknown kind of repeat asks for an update, and plans no dose', async ({
     await expectAccessible(page);
 });
 
-test('an unknown kind of reading leaves the app working, and tells the care team too', async ({
+test('an unknown kind of reading asks for an update, and leaves the app working', async ({
     server,
     open,
 }) => {
-    const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
-    await link(patient, nurse);
+    const patient = await newPatient(server);
     const phone = await open(patient, { path: '/folder' });
-    const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
     await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Folder');
     await storeLater(server, weightChange(patient, 80, { kind: 'ecg' }));
 
@@ -52,8 +50,18 @@ test('an unknown kind of reading leaves the app working, and tells the care team
         /Update Mendbeat.*plan may be out of date/,
     );
     await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Folder');
-    await expect(portal.getByText('The patient’s app needs an update')).toBeVisible();
     await expectAccessible(phone);
+});
+
+test('the care team sees that a patient still has the app of release 1.0.0', async ({
+    server,
+    open,
+}) => {
+    const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
+    await link(patient, nurse);
+    const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
+    await patient.api.post(`patients/${patient.user.id}/sync`, { since: 0, asStored: true });
+    await expect(portal.getByText('The patient’s app needs an update')).toBeVisible();
 });
 
 test('an app that is newer than its server says that the clinic has to update', async ({

@@ -5,6 +5,7 @@ import { decodeError } from 'domain/input/fieldError';
 import { Banner, Button, Card, Grid, Text, useCommand, useDialog } from 'src/components/ui';
 import { useSession } from 'src/context/account/AccountProvider';
 import type { RefusedChange } from 'src/features/sync/refusedChanges';
+import { usePatientName } from 'src/features/sync/usePatientName';
 import { useWriteContent } from 'src/features/sync/useWriteContent';
 import { formatAgo, formatFacts } from 'src/locales/format';
 import { sentence } from 'src/locales/i18n';
@@ -29,7 +30,7 @@ export function RefusedCard({ writes, now }: Props): ReactNode {
 
     const { type, record, subject, refusal } =
         writes.find((write) => write.type === 'medicines') ?? writes[0];
-    const about = formatFacts(subject.patientName, subject.medicineName);
+    const about = formatFacts(usePatientName(record.patientId), subject.medicineName);
     const contents = record.deleted
         ? [t('refused.removal')]
         : writes.filter(mayBeShown).map(contentOf);
