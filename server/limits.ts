@@ -14,6 +14,8 @@ export const LIMITS = {
     changesPerSync: 2 * SYNC_BATCH.changes,
     pullPage: { records: 5000, bytes: 2 * MB },
     listPage: { records: 1000, bytes: 4 * MB },
+    /** A rule that looks back reads only the latest so much: a whole plan, or years of real doses. */
+    readBytes: 24 * MB,
     careTeam: 50,
     frameBytes: 64 * KB,
     framesPerMinute: 1200,
@@ -26,6 +28,7 @@ export const LIMITS = {
 
 /** In each server process. A device sends one sync at a time, of at most 2.7 MB. */
 export const PER_ACCOUNT = {
+    sockets: 100,
     requestsInFlight: 100,
     bytesInFlight: 12 * MB,
     /** Of those in flight, at once. The pool has ten connections. */

@@ -165,10 +165,15 @@ export function bearsOnNitrates({ groups }: MedicineIdentity): boolean {
 export function detectNitrateClashes(taken: Taken[]): Detection<NitrateClashFinding>[] {
     const relevant = taken.filter(({ identity }) => bearsOnNitrates(identity));
     if (!relevant.some(({ identity }) => identity.groups.includes('erection'))) return [];
-    const pairs = relevant.flatMap((second, place) => {
+    // Of doses with the same ingredients only the latest can be the nearest. Oldest first.
+    const latest = new Map<string, Taken>();
+    const pairs = relevant.flatMap((second) => {
         const isTooNear = ({ doneAt, identity }: Taken): boolean =>
             timeBetween(doneAt, second.doneAt) < gapNeeded(identity, second.identity);
-        const first = relevant.slice(0, place).findLast(isTooNear);
+        const first = [...latest.values()].findLast(isTooNear);
+        const key = [...second.identity.groups, ...second.identity.ingredients].join();
+        latest.delete(key);
+        latest.set(key, second);
         return first ? { first, second, apart: timeBetween(first.doneAt, second.doneAt) } : [];
     });
     const overlapping = stretchesOf(

@@ -50,22 +50,43 @@ function dated(readings: Measurement[], zone: string): Dated[] {
         .sort((a, b) => (a.takenAt + a.id < b.takenAt + b.id ? -1 : 1));
 }
 
-/** Each reading, with those up to it from its own day and the `days` before. */
-function withRecent<One extends Dated>(readings: One[], days: number): [One, One[]][] {
-    let first = 0;
-    return readings.map((reading, place) => {
-        while (reading.day - (readings[first] ?? reading).day > days) first += 1;
-        return [reading, readings.slice(first, place + 1)];
+/**
+ * Each reading, with a summary of its own day so far and of each of the `days` before that has one.
+ * So the work stays in proportion however many readings a day holds.
+ */
+function withRecentDays<One extends Dated, Summary>(
+    readings: One[],
+    days: number,
+    add: (reading: One, summary?: Summary) => Summary,
+): [One, Summary[]][] {
+    const byDay = new Map<number, Summary>();
+    return readings.map((reading) => {
+        byDay.set(reading.day, add(reading, byDay.get(reading.day)));
+        for (const day of byDay.keys()) if (reading.day - day > days) byDay.delete(day);
+        return [reading, [...byDay.values()]];
     });
+}
+
+function lighter(later: Dated<'weight'>, earlier = later): Dated<'weight'> {
+    return later.values.kg <= earlier.values.kg ? later : earlier;
+}
+
+const NO_PRESSURES = { systolic: 0, diastolic: 0, readings: 0 };
+
+function addPressure({ values }: Dated<'bp'>, sums = NO_PRESSURES): typeof NO_PRESSURES {
+    return {
+        systolic: sums.systolic + values.systolic,
+        diastolic: sums.diastolic + values.diastolic,
+        readings: sums.readings + 1,
+    };
 }
 
 function weightGains(readings: Dated[]): Sign<WeightGain>[] {
     const weights = readings.filter((reading) => reading.kind === 'weight');
-    return withRecent(weights, WEIGHT_GAIN.withinDays).flatMap(([reading, recent]) => {
+    const withLightest = withRecentDays(weights, WEIGHT_GAIN.withinDays, lighter);
+    return withLightest.flatMap(([reading, recent]) => {
         const { kg } = reading.values;
-        const lightest = recent.reduce((least, one) =>
-            one.values.kg <= least.values.kg ? one : least,
-        );
+        const lightest = recent.reduce((least, one) => lighter(one, least));
         const gainKg = Math.round(100 * (kg - lightest.values.kg)) / 100;
         const finding = {
             kind: 'weight-gain',
@@ -79,10 +100,12 @@ function weightGains(readings: Dated[]): Sign<WeightGain>[] {
 
 function highAverages(readings: Dated[]): Sign[] {
     const pressures = readings.filter((reading) => reading.kind === 'bp');
-    return withRecent(pressures, WEEK - 1).flatMap(([reading, week]): Sign[] => {
-        if (week.length < WEEKLY_PRESSURE.fewestReadings) return [];
+    return withRecentDays(pressures, WEEK - 1, addPressure).flatMap(([reading, week]): Sign[] => {
+        const total = (figure: keyof typeof NO_PRESSURES): number =>
+            week.reduce((sum, day) => sum + day[figure], 0);
+        if (total('readings') < WEEKLY_PRESSURE.fewestReadings) return [];
         const average = (figure: 'systolic' | 'diastolic'): number =>
-            Math.round(week.reduce((sum, { values }) => sum + values[figure], 0) / week.length);
+            Math.round(total(figure) / total('readings'));
         const [systolic, diastolic] = [average('systolic'), average('diastolic')];
         const severity = (['warning', 'notice'] as const).find(
             (level) =>
@@ -93,7 +116,7 @@ function highAverages(readings: Dated[]): Sign[] {
             kind: 'high-average-pressure',
             systolic,
             diastolic,
-            readings: week.length,
+            readings: total('readings'),
         } as const;
         return severity ? [{ reading, severity, finding }] : [];
     });
@@ -102,8 +125,8 @@ function highAverages(readings: Dated[]): Sign[] {
 function fastDays(readings: Dated[]): Sign[] {
     const rateOf = (reading: Dated): number => restingRateOf(reading) ?? 0;
     const fast = readings.filter((reading) => rateOf(reading) > FAST_AT_REST.above);
-    return withRecent(fast, WEEK - 1).flatMap(([reading, week]): Sign[] => {
-        const days = new Set(week.map(({ day }) => day)).size;
+    return withRecentDays(fast, WEEK - 1, () => true).flatMap(([reading, week]): Sign[] => {
+        const days = week.length;
         const finding = { kind: 'fast-at-rest', days, bpm: rateOf(reading) } as const;
         return days >= FAST_AT_REST.daysInWeek ? [{ reading, severity: 'warning', finding }] : [];
     });

@@ -5,7 +5,7 @@ import type { Queries } from 'server/db/database';
 
 export const CHANNEL = 'mendbeat';
 
-/** News for the users in `to`, whichever process their sockets are on. */
+/** An event for the users in `to`, whichever process their sockets are on. */
 export type LiveEvent = { to: string[] } & (
     | Extract<ServerFrame, { type: 'folder.changed' | 'patient.changed' | 'link.revoked' }>
     /** By its id, because a message can be longer than a notification. */

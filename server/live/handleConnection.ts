@@ -6,7 +6,7 @@ import { RECORD_FORMAT } from 'domain/records/format';
 import { MINUTE } from 'domain/time/units';
 import { type Caller, findCaller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
-import { LIMITS } from 'server/limits';
+import { LIMITS, PER_ACCOUNT } from 'server/limits';
 import { answerFrame } from 'server/messages/answerFrame';
 
 import type { Hub, Peer } from './hub';
@@ -23,15 +23,15 @@ export function handleConnection(
 ): void {
     let token: string | undefined;
     let turn = Promise.resolve();
-    let framesThisBeat = 0;
+    let framesThisMinute = 0;
     let answeredPing = true;
 
     const isOpen = (): boolean => socket.readyState === socket.OPEN;
-    const turnAway = (): void => socket.close(CLOSE_UNAUTHORISED);
+    const closeUnauthorised = (): void => socket.close(CLOSE_UNAUTHORISED);
 
     async function checkToken(): Promise<Caller | undefined> {
         const caller = token ? await findCaller(context, token) : undefined;
-        if (!caller) turnAway();
+        if (!caller) closeUnauthorised();
         return caller;
     }
 
@@ -44,7 +44,7 @@ export function handleConnection(
         },
     };
 
-    async function greet(frame: ClientFrame | undefined): Promise<void> {
+    async function authenticate(frame: ClientFrame | undefined): Promise<void> {
         clearTimeout(deadline);
         const auth = frame?.type === 'auth' ? frame : undefined;
         token = auth?.token;
@@ -54,6 +54,7 @@ export function handleConnection(
             peer.send({ type: 'format.refused', format: RECORD_FORMAT });
             return socket.close(CLOSE_OTHER_FORMAT);
         }
+        if (hub.countOf(caller.id) >= PER_ACCOUNT.sockets) return peer.restart();
         socket.once('close', () => hub.leave(caller.id, peer));
         await hub.join(caller.id, peer);
         peer.send({ type: 'ready', format: auth?.format });
@@ -61,7 +62,7 @@ export function handleConnection(
 
     /** A frame that makes no sense is passed over: it may come from a newer app. */
     async function handle(frame: ClientFrame | undefined): Promise<void> {
-        if (!token) return greet(frame);
+        if (!token) return authenticate(frame);
         if (!frame || frame.type === 'auth') return;
         if (frame.type === 'ping') return peer.send({ type: 'pong' });
         const caller = await checkToken();
@@ -83,19 +84,19 @@ export function handleConnection(
         turn = thisTurn;
     }
 
-    const deadline = setTimeout(turnAway, LIMITS.timeToAuthenticate);
+    const deadline = setTimeout(closeUnauthorised, LIMITS.timeToAuthenticate);
     const heartbeat = setInterval(() => {
         if (!answeredPing) return socket.terminate();
         answeredPing = false;
-        framesThisBeat = 0;
+        framesThisMinute = 0;
         socket.ping();
         inTurn(checkToken);
     }, MINUTE);
 
     socket.on('pong', () => (answeredPing = true));
     socket.on('message', (data: Buffer) => {
-        framesThisBeat += 1;
-        if (framesThisBeat > LIMITS.framesPerMinute) peer.restart();
+        framesThisMinute += 1;
+        if (framesThisMinute > LIMITS.framesPerMinute) peer.restart();
         else inTurn(() => handle(readFrame(data.toString())));
     });
     socket.once('close', () => {

@@ -21,6 +21,7 @@ export interface Hub {
     /** Once this resolves, the peer misses no event without being restarted. */
     join: (userId: string, peer: Peer) => Promise<unknown>;
     leave: (userId: string, peer: Peer) => void;
+    countOf: (userId: string) => number;
     close: () => Promise<void>;
 }
 
@@ -45,7 +46,7 @@ export function createHub(database: Database, log: FastifyBaseLogger): Hub {
     }
 
     /** Frames are made side by side, and sent in the order in which their events were committed. */
-    function hear(event: LiveEvent): void {
+    function deliver(event: LiveEvent): void {
         if (!event.to.some((id) => peers.has(id))) return;
         const making = frameFor(event).catch((err: unknown) => {
             log.error({ err }, 'event not delivered');
@@ -57,7 +58,7 @@ export function createHub(database: Database, log: FastifyBaseLogger): Hub {
         });
     }
 
-    const listener = createListener(database, hear, () => restart([...peers.keys()]));
+    const listener = createListener(database, deliver, () => restart([...peers.keys()]));
     return {
         join: (userId, peer) => {
             peers.set(userId, (peers.get(userId) ?? new Set<Peer>()).add(peer));
@@ -67,6 +68,7 @@ export function createHub(database: Database, log: FastifyBaseLogger): Hub {
             peers.get(userId)?.delete(peer);
             if (!peers.get(userId)?.size) peers.delete(userId);
         },
+        countOf: (userId) => peers.get(userId)?.size ?? 0,
         close: async () => {
             await listener.close();
             await delivered;

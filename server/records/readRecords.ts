@@ -39,7 +39,7 @@ const CONDITIONS: Record<keyof RecordFilter | 'reader', string> = {
 
 const FILTERS = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[];
 
-/** A statement from its `FROM` on, with a name for each shape, under which it can be prepared. */
+/** A table and its `WHERE`, with a name for each shape, under which it can be prepared. */
 function matching(
     patientId: string,
     type: TypeName,
@@ -51,19 +51,23 @@ function matching(
     );
     return {
         name: ['read', type, ...given].join(),
-        source: `${tableName(type)} WHERE ${['patient_id = $1', 'NOT deleted', ...conditions].join(' AND ')} ORDER BY at, id`,
+        source: `${tableName(type)} WHERE ${['patient_id = $1', 'NOT deleted', ...conditions].join(' AND ')}`,
         values: [patientId, ...given.map((name) => filter[name])],
     };
 }
 
-/** For the server's own use: every match, whoever may read it, oldest first. */
+/** For the server's own use: the matches, whoever may read them, oldest first. See `readBytes`. */
 export async function readRecords<Name extends TypeName>(
     { database, patientId }: Omit<Folder, 'now'>,
     type: Name,
     filter: RecordFilter = {},
 ): Promise<RecordOf<Name>[]> {
     const { source, ...statement } = matching(patientId, type, filter);
-    const text = `SELECT body FROM ${source}`;
+    const text = `
+        SELECT body FROM (
+            SELECT body, sum(bytes) OVER (ORDER BY at DESC, id DESC) AS bytes_since FROM ${source}
+        ) AS matches
+        WHERE bytes_since <= ${LIMITS.readBytes} ORDER BY bytes_since DESC`;
     const { rows } = await database.$client.query<{ body: RecordOf<Name> }>({ ...statement, text });
     return rows.map(({ body }) => body);
 }
@@ -84,7 +88,8 @@ export async function readPage(
     const { source, values } = matching(patientId, type, { ...filter, reader: reader.id });
     const fits = `sum(bytes) OVER (ORDER BY at, id) - bytes < ${LIMITS.listPage.bytes}`;
     const { rows } = await database.$client.query<{ id: string; at: Date; record: Stored<object> }>(
-        `SELECT id, at, CASE WHEN ${fits} THEN body END AS record FROM ${source} LIMIT ${limit + 1}`,
+        `SELECT id, at, CASE WHEN ${fits} THEN body END AS record FROM ${source}
+         ORDER BY at, id LIMIT ${limit + 1}`,
         values,
     );
 

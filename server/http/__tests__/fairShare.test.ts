@@ -4,6 +4,7 @@ import { PER_ACCOUNT } from 'server/limits';
 import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { syncAs, weightChange } from 'test/support/changes';
 import { startTestServer } from 'test/support/server';
+import { connect, dial } from 'test/support/socket';
 
 let server, patient, other;
 
@@ -72,4 +73,12 @@ test('a whole care team that waits for one folder leaves the pool to others', as
 
     await release();
     expect(await statusesOf(replies.flat())).not.toContain(503);
+});
+
+test('a socket beyond an account’s most is told to try again later', async () => {
+    await Promise.all(Array.from({ length: PER_ACCOUNT.sockets }, () => connect(server, patient)));
+    const extra = await dial(server);
+    extra.send({ type: 'auth', token: patient.accessToken });
+    expect(await extra.closed).toBe(1013);
+    await connect(server, other);
 });

@@ -2,11 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { and, eq, lt } from 'drizzle-orm';
 
+import { sampleChange } from 'dev/sample/samplePatient';
 import { revise } from 'domain/medicines/revise';
 import { put, remove } from 'domain/records/writes';
 import { openOccurrences } from 'server/agenda/tables';
 import { asSubmission } from 'server/flat/flatType';
-import { QUOTA } from 'server/limits';
+import { LIMITS, QUOTA } from 'server/limits';
+import { withFolder } from 'server/records/folder';
+import { readRecords } from 'server/records/readRecords';
+import { storeChanges } from 'server/records/storeRows';
 import { folders } from 'server/records/tables';
 import { newPatient } from 'test/support/accounts';
 import { at, day, planTask, prescribe, tablets } from 'test/support/agenda';
@@ -104,4 +108,17 @@ test('a backdated plan generates its past only up to the quota, and all that is 
     expect(past).toBeGreaterThanOrEqual(500);
     expect(past).toBeLessThan(1000);
     expect((await count()) - past).toBe(20 * 33);
+});
+
+test('the server reads no more of a history at once than its limit, and the latest of it', async () => {
+    const patientId = patient.user.id;
+    const fit = Math.floor(LIMITS.readBytes / 600_500);
+    const photos = many(fit + 2, (_, n) =>
+        sampleChange({ patientId }, photo(randomUUID(), 600_000), at('08:00', n - 99)),
+    );
+    const read = await withFolder(server, patientId, async (folder) => {
+        await storeChanges(folder, photos);
+        return readRecords(folder, 'medicine-photos');
+    });
+    expect(read.map(({ id }) => id)).toEqual(photos.slice(2).map(({ record }) => record.id));
 });
