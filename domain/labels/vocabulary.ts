@@ -76,6 +76,11 @@ export interface Rules {
 /** Supplements in their own right, but also the salts of other medicines. */
 export const MINERALS = ['calcium', 'magnesium', 'potassium'];
 
+/** An entry for what a name tells, when no row of the vocabulary is that medicine. */
+export function unlisted(title: string, ingredients: string[], classes: string[]): Entry {
+    return { title, subtitle: '', labelSetId: null, ingredients, classes, names: [], brands: [] };
+}
+
 type Composition = Pick<Entry, 'ingredients' | 'classes'>;
 
 /** Everything by which a rule can name a medicine. */

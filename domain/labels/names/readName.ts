@@ -1,12 +1,9 @@
-import { type Entry, MINERALS, type Stem, type Vocabulary } from '../vocabulary';
+import { type Entry, MINERALS, unlisted, type Vocabulary } from '../vocabulary';
 import { distinct, simplify } from '../words';
 import type { Lexicon } from './lexicon';
 import { type Part, partsOf } from './parts';
-import { levelled } from './spelling';
+import { byStem } from './stems';
 import { unexplainedWords } from './unexplained';
-
-/** "April" is no ACE inhibitor. */
-const FEWEST_LETTERS_BEFORE_STEM = 3;
 
 export interface NameReading<Found = Entry> {
     /** What it holds for certain. */
@@ -19,23 +16,6 @@ export interface NameReading<Found = Entry> {
 
 /** `form` is that of the stored medicine. A form in the name itself comes first. */
 export type ReadName = (text: string, form?: string) => NameReading;
-
-function unlisted(title: string, ingredients: string[], classes: string[]): Entry {
-    return { title, subtitle: '', labelSetId: null, ingredients, classes, names: [], brands: [] };
-}
-
-/** An unknown word that ends as a class's names do is a member of that class. */
-function byStem(part: Part, stems: Stem[]): Part[] {
-    if (part.kind !== 'unknown') return [part];
-    const word = simplify(part.text);
-    const tail = levelled(word).slice(FEWEST_LETTERS_BEFORE_STEM);
-    const stem = stems.find(({ ending }) => tail.endsWith(ending));
-    if (!stem) return [part];
-    const entries = [unlisted(part.text, [word], stem.classes)];
-    const member: Part = { ...part, kind: 'medicine', entries };
-    // "Co" before a name marks a combination.
-    return stem.isEnough && !word.startsWith('co') ? [member] : [member, part];
-}
 
 /** "Insulin glargine" holds insulin, and "potassium citrate" potassium. */
 function holds(whole: Entry, piece: Entry): boolean {
@@ -83,11 +63,12 @@ function commonGround(title: string, entries: Entry[]): Entry[] {
     return ingredients.length || classes.length ? [unlisted(title, ingredients, classes)] : [];
 }
 
-export function createNameReader({ entries, stems }: Vocabulary, lexicon: Lexicon): ReadName {
+export function createNameReader(vocabulary: Vocabulary, lexicon: Lexicon): ReadName {
     const alike = new Map<string, Entry[]>();
     const keyOf = ({ ingredients }: Entry): string => ingredients.join();
-    for (const entry of entries)
+    for (const entry of vocabulary.entries) {
         alike.set(keyOf(entry), [...(alike.get(keyOf(entry)) ?? []), entry]);
+    }
 
     /** With "tablets" anywhere in a name, "gel" or "eye" beside it makes nothing milder. */
     function inForm(entry: Entry, named: string[], stored: string): Entry {
@@ -102,7 +83,7 @@ export function createNameReader({ entries, stems }: Vocabulary, lexicon: Lexico
 
     return (text, form = '') => {
         const parts = withSaltsMarked(partsOf(text, lexicon)).flatMap((part) =>
-            byStem(part, stems),
+            byStem(part, vocabulary),
         );
         const names = parts.filter((part) => part.kind === 'medicine');
         const sure = names.flatMap((name) => (name.entries.length === 1 ? name.entries : []));

@@ -50,6 +50,8 @@ test.each([
     ['Espironolactona', 'Spironolactone'],
     ['Hidroclorotiazida', 'Hydrochlorothiazide'],
     ['Kaliumchlorid', 'Potassium chloride'],
+    ['Spirapril', 'Spirapril'],
+    ['Gliclazide_Tab 30mg M/R', 'Gliclazide'],
     ['Vitamina K', 'Vitamin K'],
     ['Tylenol 3 times a day', 'Acetaminophen'],
     ['Tylenol #3 tablets', 'Acetaminophen/codeine'],
@@ -82,8 +84,11 @@ test.each([
     ['Ramipril and water tablet', 'and'],
     ['Ramipril/water tablet', 'water'],
     ['Metformin HCT', 'HCT'],
+    ['Levetiracetam ACC', 'ACC'],
     ['Amlodipine плюс', 'плюс'],
     ['Sinvastatin', 'Sinvastatin'],
+    ['Olmedipin', 'Olmedipin'],
+    ['OlmeAmlodipin', 'OlmeAmlodipin'],
 ])('"%s" is partly checked, because of "%s"', (name, word) => {
     expect(check(name, 'Bisoprolol')).toMatchObject({
         understood: 'part',

@@ -144,6 +144,11 @@ export const clottingRules: Rule[] = [
         'The level of the blood thinner can rise, above all with weak kidneys. Watch for bleeding.',
     ),
     caution(
+        ['edoxaban', 'dabigatran'],
+        ['azithromycin', 'tacrolimus'],
+        'The level of the blood thinner can rise. Watch for bleeding.',
+    ),
+    caution(
         ['coumarin'],
         ['vitamin K', 'coenzyme Q10', 'ginseng', 'green tea', 'multivitamin'],
         'The supplement can weaken the blood thinner, and leave you open to clots. Tell your INR clinic.',

@@ -175,10 +175,11 @@ export const levelRules: Rule[] = [
     ),
     caution(['cilostazol', 'phenytoin'], ['cyp2c19-inhibitor'], BUILDS_UP),
     caution(
-        ['tricyclic', 'atomoxetine', 'aripiprazole', 'risperidone'],
+        ['tricyclic', 'dextromethorphan', 'atomoxetine', 'aripiprazole', 'risperidone'],
         ['cyp2d6-inhibitor'],
         BUILDS_UP,
     ),
+    caution(['loperamide', 'aliskiren'], ['pgp-inhibitor'], BUILDS_UP),
     caution(['tacrolimus', 'mtor-inhibitor'], ['pgp-inhibitor', 'dihydropyridine'], BUILDS_UP),
     caution(['tamoxifen'], ['cyp2d6-inhibitor'], 'Tamoxifen may protect less well against cancer.'),
     caution(

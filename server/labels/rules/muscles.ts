@@ -3,6 +3,9 @@ import { avoid, caution, dailyLimit, expected, type Rule } from './rule';
 const STATIN_RISES =
     'The level of the statin can rise, so the prescriber may limit it. Report muscle pain, weakness or dark urine.';
 
+const TENDON_TEARS =
+    'A tendon is more likely to tear, above all over 60. Stop exercising and get advice at once if one hurts.';
+
 const MUSCLE_HARM = 'It can break down muscle. Report muscle pain, weakness or dark urine.';
 
 /** Serious above the limit, and otherwise a caution. */
@@ -78,11 +81,8 @@ export const muscleRules: Rule[] = [
         'Muscle damage has been reported with these together. Report muscle pain, weakness or dark urine.',
     ),
     caution(['ezetimibe'], ['fibrate'], 'Together they make gallstones more likely.'),
-    caution(
-        ['quinolone'],
-        ['corticosteroid'],
-        'A tendon is much more likely to tear, above all over 60. Stop exercising and get advice at once if one hurts.',
-    ),
+    caution(['quinolone'], ['corticosteroid', 'bempedoic acid'], TENDON_TEARS),
+    caution(['bempedoic acid'], ['corticosteroid'], TENDON_TEARS),
     expected(['rosuvastatin'], ['clopidogrel'], STATIN_RISES),
     expected(
         // By name, since red yeast rice is a statin that nobody prescribes.
