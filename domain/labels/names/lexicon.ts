@@ -5,32 +5,49 @@ import { tokensOf } from './tokens';
 /** A name has several entries only when it can mean any of them. */
 export type Meaning = { kind: 'medicine'; entries: Entry[] } | Omit<WordList, 'words'>;
 
-/** What these simplified words mean when taken together, if anything. */
-export type Lexicon = (words: string[]) => Meaning | undefined;
+/** Both take simplified words. */
+export interface Lexicon {
+    /** What they mean when taken together, if anything. */
+    lookUp: (words: string[]) => Meaning | undefined;
+    /** False for a word that is in no phrase, and so can be looked up alone. */
+    joinsOthers: (word: string) => boolean;
+}
+
+/** Most names are one plain word, and thousands are read as the app starts. */
+function wordsIn(name: string): string[] {
+    return /^[a-z]+$/i.test(name) ? [name.toLowerCase()] : tokensOf(name).map(({ word }) => word);
+}
 
 export function createLexicon({ entries, wordLists }: Vocabulary): Lexicon {
     const exact = new Map<string, Meaning>();
     const anySpelling = new Map<string, Meaning>();
+    const inPhrases = new Set<string>();
 
     function add(name: string, meaning: Meaning, isGeneric: boolean): void {
-        const words = tokensOf(name).map(({ word }) => word);
+        const words = wordsIn(name);
+        const spellings = isGeneric ? words.map(levelled) : [];
         exact.set(words.join(' '), meaning);
-        if (isGeneric) anySpelling.set(spellingKey(words.map(levelled)), meaning);
+        if (isGeneric) anySpelling.set(spellingKey(spellings), meaning);
+        if (words.length > 1) for (const word of [...words, ...spellings]) inPhrases.add(word);
     }
 
     for (const { words, ...meaning } of wordLists) {
         for (const word of words) add(word, meaning, meaning.kind === 'salt');
     }
+    const sharers = new Map<string, Entry[]>();
     for (const entry of entries) {
         const meaning: Meaning = { kind: 'medicine', entries: [entry] };
         for (const name of [entry.title, ...entry.names]) add(name, meaning, true);
         for (const name of entry.brands) add(name, meaning, false);
         for (const name of entry.sharedNames ?? []) {
-            const sharers = entries.filter(({ sharedNames }) => sharedNames?.includes(name));
-            add(name, { kind: 'medicine', entries: sharers }, false);
+            sharers.set(name, [...(sharers.get(name) ?? []), entry]);
         }
     }
+    for (const [name, all] of sharers) add(name, { kind: 'medicine', entries: all }, false);
 
-    return (words) =>
-        exact.get(words.join(' ')) ?? anySpelling.get(spellingKey(words.map(levelled)));
+    return {
+        lookUp: (words) =>
+            exact.get(words.join(' ')) ?? anySpelling.get(spellingKey(words.map(levelled))),
+        joinsOthers: (word) => inPhrases.has(word) || inPhrases.has(levelled(word)),
+    };
 }

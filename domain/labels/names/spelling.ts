@@ -1,6 +1,5 @@
 /** Applied in turn. Each removes one way in which English, Spanish and German spell a name apart. */
 const LEVELLINGS: [RegExp, string][] = [
-    [/sae?ure$/, 'ic acid'],
     [/ph/g, 'f'],
     [/h/g, ''],
     [/y/g, 'i'],
@@ -24,8 +23,6 @@ export function levelled(word: string): string {
 /** Joins levelled words, so that "mononitrato de isosorbida" is "isosorbide mononitrate". */
 export function spellingKey(levelledWords: string[]): string {
     return levelledWords
-        .join(' ')
-        .split(' ')
         .filter((word) => word !== 'de')
         .sort()
         .join(' ');
