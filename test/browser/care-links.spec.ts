@@ -1,6 +1,6 @@
 import { newAccount, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
-import { press } from 'test/support/screens';
+import { field, press } from 'test/support/screens';
 
 test('a patient lets one professional in by code, another by invitation, and declines a third', async ({
     server,

@@ -29,7 +29,9 @@ test('a refused pressure that is real is kept, and its alert outlasts a deletion
     );
 
     const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
-    const alert = portal.getByRole('button', { name: /^Low pressure, fast pulse/ });
+    const alert = portal.getByRole('button', {
+        name: /^Blood pressure.*low pressure, fast pulse/i,
+    });
     await expect(alert).toContainText('65/42');
     await press(page, 'Delete');
     await expect(page.getByRole('dialog')).toContainText('alert');

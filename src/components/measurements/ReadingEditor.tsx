@@ -77,14 +77,10 @@ export function ReadingEditor({ kind, existing, onSave }: Props): ReactNode {
             title={t(`kinds.${kind}`)}
             eyebrow={t(existing ? 'entry.correcting' : 'entry.adding')}
             onBack={() => goBack('/health')}
-            footer={
-                <>
-                    <OutOfRangeBanner form={form} schema={schema} />
-                    <SaveButton form={form} label={t('entry.save')} />
-                </>
-            }
+            footer={<SaveButton form={form} label={t('entry.save')} />}
         >
             {alertStays && <Banner message={alertStays} />}
+            <OutOfRangeBanner form={form} schema={schema} />
             {unsaved && <ReadingNotice reading={unsaved} />}
             <Column gap="lg">
                 <ValueFields kind={kind} form={form} />
