@@ -80,6 +80,19 @@ module.exports = defineConfig(
         rules: { 'no-restricted-properties': ['error', ...NOT_ON_HERMES] },
     },
     {
+        files: ['src/components/**'],
+        ignores: TESTS,
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: 'MemberExpression[object.name="records"][property.name="save"]',
+                    message: 'A write is a named hook in src/features.',
+                },
+            ],
+        },
+    },
+    {
         files: ['domain/**'],
         ignores: TESTS,
         rules: {

@@ -145,8 +145,8 @@ for (const who of ['patient', 'professional'] as const) {
         const twice = await openTwin({ server, open }, who);
 
         async function tapEverywhere({ page, addresses }, ...gaps) {
-            // A preview runs no scripts, and would report the one that sets its clock as an error.
-            for (const address of addresses.filter((one) => !one.includes('/preview'))) {
+            // The PDF's preview runs no scripts, and would report the test's clock as an error.
+            for (const address of addresses.filter((one) => !one.includes('/summary'))) {
                 await page.goto(address);
                 await tapRepeatedly(await mainAction(page), ...gaps);
                 await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
