@@ -61,10 +61,12 @@ test('a patient registers, types the mailed code and is led through onboarding',
     await press(page, 'Continue');
     await expectScreen(page, 'Reminders');
     await press(page, 'Allow reminders');
-    await expect(page.getByText('Step 6 of 7')).toBeVisible();
+    await expect(page.getByText('Step 6 of 8')).toBeVisible();
     expect(await page.evaluate(() => Notification.permission)).toBe('granted');
     await press(page, 'Continue');
     await expect(page.getByText('There is no health app to copy to here')).toBeVisible();
+    await press(page, 'Continue');
+    await expectScreen(page, 'Your care team');
     await press(page, 'Continue');
     await expect(page.getByText('No tasks yet')).toBeVisible();
 

@@ -32,7 +32,12 @@ test('Get help opens offline, and the screens behind it are out of reach', async
     await expect(page).toHaveTitle('Get help · Mendbeat');
     await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
     await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
-    await expect(page.getByRole('button')).toHaveCount(2);
+    await expect(page.getByRole('button')).toHaveText([
+        /^\W*$/,
+        /Call 112/,
+        /My medicine card/,
+        /Call your care team/,
+    ]);
 });
 
 test('every way out of a form with unsaved edits asks first', async ({ server, open }) => {
