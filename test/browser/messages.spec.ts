@@ -1,9 +1,8 @@
-import { link, newPatient, newProfessional } from 'test/support/accounts';
+import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
 import { messageWrite } from 'test/support/messages';
 import { cutOff } from 'test/support/portal';
 import { press } from 'test/support/screens';
-import { seed } from 'test/support/seed';
 
 const box = (page) => page.getByRole('textbox', { name: 'Message' });
 
@@ -59,13 +58,16 @@ test('typing straight after Ctrl+Enter is kept, and a new message leaves a reade
     const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
     await link(patient, nurse);
     const [patientId, nurseId] = [patient.user.id, nurse.user.id];
-    const fromNurse = (...bodies) =>
-        seed(
-            nurse,
-            patientId,
-            ...bodies.map((body) => messageWrite(patientId, nurseId, patientId, body)),
+    async function fromNurse(body) {
+        const { id, fields } = messageWrite(patientId, nurseId, patientId, body);
+        bodyOf(
+            await nurse.api.put(`patients/${patientId}/messages/${id}`, {
+                ...fields,
+                updatedAt: new Date(),
+            }),
         );
-    await fromNurse(...Array.from({ length: 15 }, (_, number) => `Note ${number}.`));
+    }
+    for (let number = 0; number < 20; number += 1) await fromNurse(`Note ${number}.`);
     const phone = await open(patient, { path: `/threads/${nurseId}` });
     const log = phone.getByRole('log');
 

@@ -30,7 +30,7 @@ test('a refused pressure that is real is kept, and its alert outlasts a deletion
 
     const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
     const alert = portal.getByRole('button', {
-        name: /^Blood pressure.*low pressure, fast pulse/i,
+        name: /^Blood pressure.*low pressure, fast pulse.*urgent/i,
     });
     await expect(alert).toContainText('65/42');
     await press(page, 'Delete');
