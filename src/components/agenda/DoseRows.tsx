@@ -36,6 +36,19 @@ const DoseRow = memo(
     (before, after) => dequal(shownOf(before), shownOf(after)),
 );
 
+const Rows = memo(function Rows({ rows }: { rows: (RowProps & { detail: string })[] }): ReactNode {
+    const details = Object.fromEntries(rows.map((row) => [row.occurrence.id, row.detail]));
+    return (
+        <Details value={details}>
+            <Column gap="sm">
+                {rows.map((row) => (
+                    <DoseRow key={row.occurrence.id} {...row} detail={undefined} />
+                ))}
+            </Column>
+        </Details>
+    );
+}, dequal);
+
 interface Props {
     doses: Group;
     context: DoseContext;
@@ -45,28 +58,16 @@ interface Props {
 /** Each opens its own dose. Those whose status is not their card's say so. */
 export function DoseRows({ doses, context, clock }: Props): ReactNode {
     const shared = groupStatus(doses, context.now);
-    const neededFirst = [
-        ...doses.filter((dose) => !isWithdrawn(dose)),
-        ...doses.filter(isWithdrawn),
-    ];
-    return (
-        <Details
-            value={Object.fromEntries(doses.map((dose) => [dose.id, doseDetail(dose, clock)]))}
-        >
-            <Column gap="sm">
-                {neededFirst.map((dose) => {
-                    const own = statusAt(dose, context.now);
-                    return (
-                        <DoseRow
-                            key={dose.id}
-                            occurrence={dose}
-                            caution={cautionNote(dose, context, clock)}
-                            status={own === shared ? undefined : own}
-                            path={occurrencePath(dose)}
-                        />
-                    );
-                })}
-            </Column>
-        </Details>
-    );
+    const needed = doses.filter((dose) => !isWithdrawn(dose));
+    const rows = [...needed, ...doses.filter(isWithdrawn)].map((dose) => {
+        const own = statusAt(dose, context.now);
+        return {
+            occurrence: dose,
+            detail: doseDetail(dose, clock),
+            caution: cautionNote(dose, context, clock),
+            status: own === shared ? undefined : own,
+            path: occurrencePath(dose),
+        };
+    });
+    return <Rows rows={rows} />;
 }

@@ -16,12 +16,14 @@ export function useCommand<Args extends unknown[]>(
     const { t } = useTranslation();
     const dialog = useDialog();
     const running = useRef(false);
+    // A component that never shows `busy` is not rendered again for it.
+    const showsBusy = useRef(false);
     const [busy, setBusy] = useState(false);
 
     async function run(...args: Args): Promise<void> {
         if (running.current) return;
         running.current = true;
-        setBusy(true);
+        if (showsBusy.current) setBusy(true);
         try {
             await perform(...args);
         } catch (error) {
@@ -29,8 +31,14 @@ export function useCommand<Args extends unknown[]>(
             void dialog.tell({ title: t('failure.title'), message, cancel: t('ok') });
         } finally {
             running.current = false;
-            setBusy(false);
+            if (showsBusy.current) setBusy(false);
         }
     }
-    return { run: (...args) => void run(...args), busy };
+    return {
+        run: (...args) => void run(...args),
+        get busy() {
+            showsBusy.current = true;
+            return busy;
+        },
+    };
 }
