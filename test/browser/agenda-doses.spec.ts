@@ -64,7 +64,7 @@ test('a dose confirmed out of reach survives a reload, and clears the flag on re
 }) => {
     const { patient, nurse } = await patientAt(server, '11:00');
     const [page, portal] = await Promise.all([open(patient), open(nurse, { width: 1280 })]);
-    await expect(button(portal, /^Sample Patient/)).toContainText('2 missed doses');
+    await expect(button(portal, /^Sample Patient/)).toContainText('Ticagrelor: 1 missed dose');
     await expect(page.getByText('08:00 · Missed')).toBeVisible();
 
     const reconnect = await cutOff(page);
@@ -83,7 +83,7 @@ test('a dose confirmed out of reach survives a reload, and clears the flag on re
     await page.reload();
     await expect(page.getByText('08:00 · Taken')).toBeVisible();
     await expect(button(page, /^Bisoprolol/)).toContainText('at 08:05');
-    await expect(button(portal, /^Sample Patient/)).toContainText('2 missed doses');
+    await expect(button(portal, /^Sample Patient/)).toContainText('Ticagrelor: 1 missed dose');
 
     await reconnect();
     await expect(button(portal, /^Sample Patient/)).not.toContainText('missed');
