@@ -6,6 +6,7 @@ import { storeChanges } from 'server/records/storeRows';
 
 import { seededRandom } from '../seededRandom';
 import { sampleAgenda } from './agenda';
+import { sampleAllergies } from './allergies';
 import { sampleMeasurements } from './measurements';
 import { sampleMedicines } from './medicines';
 import { sampleMessages } from './messages';
@@ -15,6 +16,7 @@ import { sampleTraining } from './training';
 
 const MODULES = [
     sampleMedicines,
+    sampleAllergies,
     sampleAgenda,
     sampleMeasurements,
     sampleTraining,

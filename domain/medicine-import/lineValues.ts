@@ -7,6 +7,8 @@ import { addDays } from 'domain/time/calendar';
 import type { StatedDirections } from './directions/readDirections';
 import type { ReadLine } from './readLine';
 
+const withCapital = (words = ''): string => words.charAt(0).toUpperCase() + words.slice(1);
+
 function repeatOf(
     { weekdays, everyMonths, everyDays }: StatedDirections,
     firstDay: string,
@@ -51,12 +53,12 @@ export function lineValues(line: ReadLine, today: string): MedicineValues {
     return {
         ...blankValues(startDate),
         ...dosingValues(dosing, 'drug'),
-        name,
+        name: withCapital(name),
         labelSetId,
         // Left blank, it follows the start date if that is edited.
         firstDay: '',
-        reason: directions?.reason ?? '',
-        instructions: directions?.instructions ?? '',
+        reason: withCapital(directions?.reason),
+        instructions: withCapital(directions?.instructions),
         endDate: directions?.forDays ? addDays(startDate, directions.forDays - 1) : '',
     };
 }

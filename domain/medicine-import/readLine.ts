@@ -47,41 +47,56 @@ function possibleForms(
     return unit ? FORMS.filter(fits) : SWALLOWED_FORMS;
 }
 
-/** The directions, unless something about the product casts doubt on them. */
-function checkedDirections(
-    stated: StatedDirections,
+/** "Ramipril 5 bd", "Bisoprolol 5 ½ tablet": the first number may be a strength without its unit. */
+function mayBeginWithStrength(
+    { strength, directions }: LineParts,
+    unit: string | null,
+    listed: string[],
+): boolean {
+    const [, number, next = ''] = /^([\d.,]+) ?(.)/.exec(directions) ?? [];
+    if (strength || !number || '-/x'.includes(next)) return false;
+    if (/[\d¼½¾]/.test(next) && (unit ?? 'tablet') === 'tablet') return true;
+    const isPlainlyACount =
+        ['1', '2'].includes(number) && listed.length > 0 && !typedStrength(number, listed);
+    return !unit && !isPlainlyACount;
+}
+
+/** Whether the directions, clear enough by themselves, have another reading beside this product. */
+function isInDoubt(
+    { weight, unit, amounts }: StatedDirections,
     parts: LineParts,
     forms: Form[],
-): StatedDirections | null {
-    const { weight, unit, amounts } = stated;
+): boolean {
     const isCounted = !amounts.includes(null);
-    const doubts = [
+    const isNotOne = amounts.some((amount) => (amount ?? 1) !== 1);
+    return [
         !parts.name || NOT_TAKEN.test(fold(parts.name)),
         // Tablets that are taken in puffs.
         !forms.length,
         // "10-0-8" of an injection may be units or millilitres.
         isCounted && !unit && forms.every(isMeasured),
         // In "80 mg (2 tablets)" the weight is the whole dose, and not each tablet's.
-        /^\((?!1 |one )/i.test(parts.directions) &&
-            isCounted &&
-            amounts.some((amount) => amount !== 1),
-        // "Bisoprolol 5 ½ tablet", "Ramipril 2.5 daily": the number may be the strength.
-        !parts.strength && /^\d+ ?[\d¼½¾]\S* /.test(parts.directions) && unit === 'tablet',
-        !parts.strength && !unit && /^[\d.,]+ (?!-)/.test(parts.directions) && isCounted,
+        parts.directions.startsWith('(') && isNotOne,
         // "2.5 mg - 5 mg" is a range, where "2.5 mg tablets, 5 mg" is two tablets.
         weight?.of === 'dose' && !isCounted && !parts.form && /^\d/.test(parts.directions),
         // "2 tablets (500 mg)" with no strength does not say whose weight that is.
-        weight?.of === 'dose' && !parts.strength && amounts.some((amount) => (amount ?? 1) !== 1),
+        weight?.of === 'dose' && !parts.strength && isNotOne,
+        // With drops, "OD" may be the right eye.
         forms.includes('drops') && /\bod\b/i.test(parts.directions),
-    ];
-    if (doubts.some(Boolean)) return null;
-    if (!weight || !parts.strength) return stated;
-    const counted = countDoses(stated, parts.strength);
+    ].some(Boolean);
+}
+
+/** A dose by weight can be counted out in tablets and their halves, or in whole capsules. */
+function countedIn(
+    stated: StatedDirections,
+    strength: string,
+    forms: Form[],
+): StatedDirections | null {
+    if (!stated.weight || !strength) return stated;
+    const counted = countDoses(stated, strength);
     const isWhole = counted?.amounts.every(Number.isInteger);
-    // A weight can be counted out in tablets and their halves, or in whole capsules.
-    const isPossible = (form: Form): boolean =>
-        form === 'tablet' || (form === 'capsule' && isWhole === true);
-    return isCounted || forms.every(isPossible) ? counted : null;
+    const isPossible = forms.every((form) => form === 'tablet' || (form === 'capsule' && isWhole));
+    return isPossible || !stated.amounts.includes(null) ? counted : null;
 }
 
 export function readLine(typed: string, labels: LabelSource): ReadLine {
@@ -89,12 +104,16 @@ export function readLine(typed: string, labels: LabelSource): ReadLine {
     const label = medicineNamed(parts.name, labels);
     const stated = readDirections(parts.directions);
     const forms = possibleForms(parts, stated?.unit ?? null, label?.forms ?? []);
-    const directions = stated && checkedDirections(stated, parts, forms);
+    const isSure =
+        stated &&
+        !isInDoubt(stated, parts, forms) &&
+        !mayBeginWithStrength(parts, stated.unit, label?.strengths ?? []);
+    const directions = isSure ? countedIn(stated, parts.strength, forms) : null;
 
     const strength = parts.strength || (directions?.weight?.typed ?? '');
     const ofLabel = label && typedStrength(strength, label.strengths);
     return {
-        name: parts.name.charAt(0).toUpperCase() + parts.name.slice(1),
+        name: parts.name,
         isNameSure: identifyMedicine({ name: parts.name }, labels).understood === 'whole',
         labelSetId: label?.labelSetId ?? null,
         // The label's spelling would lose the "per 5 ml" of a liquid.

@@ -120,7 +120,13 @@ export function splitList(text: string, namesMedicine: NamesMedicine): ListEntry
             continue;
         }
 
-        const isHeading = kind === 'heading';
+        // Above the first medicine, other words are a title, whatever they are.
+        const isTitle =
+            kind === 'remark' &&
+            !isMarked &&
+            !splitLine(typed).directions &&
+            entries.every((one) => one.isHeading);
+        const isHeading = kind === 'heading' || isTitle;
         // "Allergies: none" is complete in itself, and column names do not end the section above them.
         if (isHeading && saysNotTaken && !/: *\S/.test(typed)) notTakenUnder = typed;
         else if (isHeading && !last?.isHeading) notTakenUnder = null;

@@ -39,6 +39,8 @@ describe('a line', () => {
         ['Ramipril 2.5 mg capsules, 5 mg daily', 'Ramipril | 2.5 mg | 2 capsule 08:00'],
         ['Metoprolol 50 mg XL tablets 1 daily', 'Metoprolol XL | 50 mg | 1 tablet 08:00'],
         ['Vitamin D3 1000 IU 1 capsule daily', 'Vitamin D3 | 1000 IU | 1 capsule 08:00'],
+        ['**Clopidogrel** 1 daily', 'Clopidogrel |  | 1 tablet 08:00'],
+        ['Furosemide 40 mg 1-0-0', 'Furosemide | 40 mg | 1 tablet 08:00'],
         ['Insulin glargine 12 units at night', 'Insulin glargine |  | 12 unit 22:00'],
         ['Bisoprolol ½ tablet of 5 mg at 08:00, every day', 'Bisoprolol | 5 mg | 0.5 tablet 08:00'],
     ])('"%s" is %s', (text, expected) => {
@@ -56,7 +58,7 @@ describe('a line', () => {
 
     it('keeps a range that is taken when needed', () => {
         expect(outcome('GTN spray 1-2 puffs prn for chest pain').draft).toMatchObject({
-            details: { name: 'GTN spray', labelSetId: 'nitroglycerin', reason: 'chest pain' },
+            details: { name: 'GTN spray', labelSetId: 'nitroglycerin', reason: 'Chest pain' },
             dosing: { form: 'spray', unit: 'puff', slots: [], asNeeded: { amount: 1, upTo: 2 } },
         });
     });
@@ -66,6 +68,7 @@ describe('a line', () => {
         ['Warfarin as per INR', 'directions'],
         ['Prednisolone 5 mg 8 tablets daily for 5 days then 1 tablet daily', 'directions'],
         ['Ramipril 5 bd', 'directions'],
+        ['Warfarin 2 daily', 'directions'],
         ['Warfarin 1 1/2-0-0', 'directions'],
         ['Bisoprolol 5 ½ tablet daily', 'directions'],
         ['Furosemide 80 mg (2 tablets) daily', 'directions'],
@@ -134,6 +137,7 @@ describe('a list', () => {
         ['full stops', each((line) => `${line}.`)],
         ['empty lines and Windows line ends', DISCHARGE_LINES.join('\r\n \r\n')],
         ['a heading and a rule', `Discharge medicines 11/01/2027\n-------\n${each(String)}`],
+        ['any title', `St Mary’s Hospital\n${each(String)}`],
         ['column names', `Drug\tDose\tFrequency\n${each(String)}`],
     ])('reads the same with %s', (_, text) => {
         expect(outcomes(text)).toEqual(outcomes(each(String)));

@@ -180,6 +180,8 @@ describe('leaves unread', () => {
         '1 inyección cada 15 días',
         '1 drop OD',
         '2x1',
+        '2027-12-25',
+        '12-01-27',
         '1,000 units daily',
         '11/2 tablets daily',
         '1 tablet daily?',

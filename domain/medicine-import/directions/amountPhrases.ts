@@ -2,6 +2,7 @@ import { COUNT, FIGURE, NUMBER, numberOf, UNITS, WEIGHT } from './quantities';
 import { type Phrase, phrase, type Term } from './terms';
 
 const UNIT = `(${UNITS.pattern})`;
+const NOT_A_DATE = '(?![\\d-]*(?:\\d{4}|\\b0\\d))';
 const AT_MOST =
     '(?:max(?:imum|imo|imal)?\\.?:?(?: of| de)?|(?:up to )?a maximum of|at most|up to|no more than|not to exceed|do not (?:exceed|take more than)|hasta|bis zu|hochstens)';
 const IN_A_DAY =
@@ -31,7 +32,7 @@ export const AMOUNT_PHRASES: Phrase[] = [
     ),
     // It does not run on into a number after it: "1-0-1 - 2 at night", "1-0-1 ½ at noon".
     phrase(
-        `(${FIGURE}( ?- ?)${FIGURE}(?:\\2${FIGURE}){1,2})(?<!\\d (?:[¼½¾]|\\d/\\d))(?: ${UNIT})?`,
+        `${NOT_A_DATE}(${FIGURE}( ?- ?)${FIGURE}(?:\\2${FIGURE}){1,2})(?<!\\d (?:[¼½¾]|\\d/\\d))(?: ${UNIT})?`,
         ([scheme = '', , unit]) => [
             {
                 kind: 'scheme',

@@ -54,11 +54,11 @@ export function matchAt(pattern: RegExp, text: string, at: number): RegExpExecAr
     return pattern.exec(text);
 }
 
-/** One kind of space and of dash, and "b.i.d." as "bid". */
+/** One kind of space and of dash, no marks for bold, and "b.i.d." as "bid". */
 export function tidy(typed: string): string {
     return typed
         .normalize('NFC')
-        .replace(/[\u00ad\u200b-\u200f\u2060]/g, '')
+        .replace(/[\u00ad\u200b-\u200f\u2060]|\*\*/g, '')
         .replace(/\s+/g, ' ')
         .replace(/[‐-―−]/g, '-')
         .replaceAll('×', 'x')

@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { localDate } from 'domain/time/zone';
 import { ChangesToCheck } from 'src/components/medicines/ChangesToCheck';
 import { RefillsDue } from 'src/components/medicines/RefillsDue';
+import { PillBoxNotice } from 'src/components/pill-box/PillBoxNotice';
 import { PendingQuestionnaires } from 'src/components/questionnaires/PendingQuestionnaires';
 import { BrowserReminderNote, ReminderBanner } from 'src/components/reminders/ReminderBanner';
 import {
@@ -44,6 +45,7 @@ const Notices = memo(function Notices({ isPatient, today, now }: NoticesProps): 
             {isPatient && <SafetyNotices today={today} now={now} />}
             {isPatient && <ReminderBanner />}
             <ChangesToCheck />
+            <PillBoxNotice />
             <TravelNotice now={now} />
         </>
     );

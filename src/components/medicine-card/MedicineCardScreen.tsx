@@ -41,7 +41,7 @@ function Contents({ card }: { card: MedicineCard }): ReactNode {
             <Card>
                 <Column gap="xs">
                     {card.name ? <Text variant="heading">{card.name}</Text> : null}
-                    <Text>{card.about}</Text>
+                    <Text>{card.about.join('\n')}</Text>
                 </Column>
                 <Banner tone={card.hasAllergies ? 'warning' : 'neutral'} title={card.allergies} />
                 <CallClinicButton kind="secondary" />

@@ -2,6 +2,7 @@ import { remark, table } from 'src/components/print/blocks';
 import { type Content, html } from 'src/components/print/html';
 import { printedPage } from 'src/components/print/printedPage';
 import { cardGroups, type CardLine, type MedicineCard } from 'src/features/medicine-card/cardWords';
+import { formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'medicine-card');
@@ -48,7 +49,9 @@ function likelyHeight(card: MedicineCard, typeSize: number): number {
             ),
     );
     const around =
-        8 + 2 * linesOf(50, card.name) + linesOf(100, card.about, card.allergies, card.made);
+        8 +
+        2 * linesOf(50, card.name) +
+        linesOf(100, formatFacts(...card.about), card.allergies, card.made);
     return 1.3 * typeSize * rows.reduce((sum, lines) => sum + lines + 0.6, around);
 }
 
@@ -85,7 +88,7 @@ export function cardPage(whole: MedicineCard): string {
         t('print.name'),
         html`<b class="brand">${t('print.brand')}</b>
             <h1>${card.name}</h1>
-            <p>${card.about}</p>
+            <p>${formatFacts(...card.about)}</p>
             <p>${card.clinicPhone && t('clinic', { number: card.clinicPhone })}</p>
             <p class="boxed">${card.allergies}</p>
             ${tables.length ? tables : html`<p>${t('empty')}</p>`} ${remark(card.made)}`,

@@ -29,6 +29,7 @@ export function CheckPage({ rows, labels, onChange, onBack, onSaved }: Props): R
 
     return (
         <Screen
+            wide
             title={t('check.title')}
             onBack={onBack}
             footer={

@@ -63,7 +63,7 @@ export function ReviewRow(props: Props): ReactNode {
     const { zone } = useFolder();
 
     const today = localDate(now, zone);
-    const { id, name, reason } = plan.medicine;
+    const { id, name, kind, reason } = plan.medicine;
     const regimen = currentRegimen(plan, now);
     const { dosing, instructions, steps } = regimen;
     const state = currentState(plan, now);
@@ -114,7 +114,7 @@ export function ReviewRow(props: Props): ReactNode {
                         {lasts}
                     </Text>
                 )}
-                <Details lines={[left ?? t('notCounted')]} />
+                {kind === 'drug' && <Details lines={[left ?? t('notCounted')]} />}
             </View>
             <View role="cell" style={styles.warnings}>
                 <AllergyChips conflicts={allergyConflicts} />

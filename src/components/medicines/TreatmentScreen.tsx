@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReviewBar, ReviewNote } from 'src/components/medicine-review/ReviewStatus';
+import { PillBoxNotice } from 'src/components/pill-box/PillBoxNotice';
 import { MedicineGroups } from 'src/components/treatment/MedicineGroups';
 import { TreatmentTools } from 'src/components/treatment/TreatmentTools';
 import { Button, EmptyState, Inline, Loaded, Screen, useIsWide } from 'src/components/ui';
@@ -48,10 +49,11 @@ export function TreatmentScreen(): ReactNode {
                 {(plans) => (
                     <>
                         <Inline wrap justify="space-between" gap="md">
-                            <TreatmentTools hasMedicines={plans.length > 0} />
+                            <TreatmentTools />
                             {role === 'professional' && plans.length > 0 && <ReviewBar />}
                         </Inline>
                         <ChangesToCheck />
+                        <PillBoxNotice />
                         {plans.length ? (
                             <MedicineGroups plans={plans} />
                         ) : (

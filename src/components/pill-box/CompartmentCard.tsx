@@ -28,8 +28,8 @@ const ICONS: Record<Compartment['name'], IconName> = {
     bedtime: 'bed-outline',
 };
 
-/** The least that a day needs at the usual text size. With less, the week takes more lines. */
-const DAY_WIDTH = 38;
+/** The least that a day needs. With enlarged text its name grows too, and the week takes more lines. */
+const DAY_WIDTH = { small: 30, caption: 38 };
 
 interface Props {
     compartment: Compartment;
@@ -42,7 +42,9 @@ interface Props {
 export function CompartmentCard({ compartment, week, filled, onToggle }: Props): ReactNode {
     const { t } = useTranslation('pill-box');
     const styles = useStyles();
-    const dayWidth = { flexBasis: DAY_WIDTH * useTextScale() };
+    const textScale = useTextScale();
+    const dayText = textScale > 1 ? 'caption' : 'small';
+    const dayWidth = { flexBasis: DAY_WIDTH[dayText] * Math.max(1, textScale) };
     const weekdays = week.dates.map(weekdayOf);
     const shortDays = weekdays.map((day) => formatWeekday(day, 'short'));
     const longDays = weekdays.map((day) => formatWeekday(day));
@@ -85,7 +87,7 @@ export function CompartmentCard({ compartment, week, filled, onToggle }: Props):
                     {numbers.map((number, day) => (
                         <Text
                             key={day}
-                            variant="small"
+                            variant={dayText}
                             style={[
                                 styles.day,
                                 dayWidth,
@@ -93,9 +95,7 @@ export function CompartmentCard({ compartment, week, filled, onToggle }: Props):
                             ]}
                         >
                             {`${shortDays[day]}\n`}
-                            <Text variant="strong" allowFontScaling>
-                                {number ?? '–'}
-                            </Text>
+                            <Text variant="strong">{number ?? '–'}</Text>
                         </Text>
                     ))}
                 </View>

@@ -30,6 +30,9 @@ const STYLES = html`<style>
     td + td {
         padding-right: 0;
         text-align: center;
+    }
+    th,
+    td {
         vertical-align: middle;
     }
     td + td {

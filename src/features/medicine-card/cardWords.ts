@@ -35,7 +35,8 @@ export interface CardLine {
 /** All that the card says, on screen and on paper. Paper is read later, so nothing says "today". */
 export interface MedicineCard {
     name: string;
-    about: string;
+    /** The year of birth and the heart event. */
+    about: string[];
     allergies: string;
     hasAllergies: boolean;
     clinicPhone: string | undefined;
@@ -78,7 +79,7 @@ function takenWords({ doneAt, dose }: TakenDose, { regimen }: CardMedicine, zone
 
 function cardLine(entry: CardMedicine, { profile, lastTaken }: CardFacts, now: Date): CardLine {
     const { id, name, reason } = entry.plan.medicine;
-    const { dosing, instructions } = entry.regimen;
+    const { dosing, instructions, zone } = entry.regimen;
     const today = localDate(now, profile.timeZone);
     const taken = lastTaken[id];
     return {
@@ -86,7 +87,10 @@ function cardLine(entry: CardMedicine, { profile, lastTaken }: CardFacts, now: D
         title: medicineTitle(name, dosing.strength),
         isClotMedicine: entry.isClotMedicine,
         status: statusWords(entry, today),
-        schedule: capitalised(dosingWords(dosing)),
+        schedule: formatFacts(
+            capitalised(dosingWords(dosing)),
+            zone !== profile.timeZone && dosing.slots.length > 0 && zoneWords(zone),
+        ),
         outlook: outlookLines(entry, today, now),
         instructions,
         reason,
@@ -108,7 +112,7 @@ export function cardWords(facts: CardFacts, now: Date): MedicineCard {
     const { displayName, birthYear, eventDate, timeZone: zone } = profile;
     return {
         name: displayName,
-        about: t('about', { birthYear, event: formatDate(eventDate) }),
+        about: [t('born', { birthYear }), t('event', { date: formatDate(eventDate) })],
         allergies: allergiesInFull(allergies),
         hasAllergies: allergies.status === 'some',
         clinicPhone,
