@@ -2,6 +2,7 @@ import { taskFields } from 'domain/agenda/task';
 import { taskOccurrences } from 'domain/agenda/taskSeries';
 import { episodesOf } from 'domain/safety/training';
 import { datesFrom } from 'domain/time/calendar';
+import { localDate } from 'domain/time/zone';
 import { planWrites } from 'domain/training/plan';
 import { trainingWeeks } from 'domain/training/progress';
 import { planForm, planFormValues } from 'src/features/training/planForm';
@@ -35,7 +36,7 @@ test('sessions read as they did, and count against their plan', async () => {
     ]);
 });
 
-test('a plan that is opened and saved again keeps its fields, and its Agenda reads the same', async () => {
+test('a plan that is opened and saved again keeps its fields, and its days on the Agenda', async () => {
     const { records } = await openFolder();
     const [plan] = await records.list('training-plans');
     const tasks = await records.list('tasks');
@@ -57,7 +58,15 @@ test('a plan that is opened and saved again keeps its fields, and its Agenda rea
         ]);
     const before = agendaOf(tasks.find((task) => task.id === id));
     expect(before.length).toBeGreaterThan(10);
-    expect(agendaOf({ ...taskFields.parse(saved), id })).toEqual(before);
+    // Past days keep the words that 1.0.0 stored. The others are worded from the plan.
+    const isPast = (dueAt) => localDate(dueAt, zone) < localDate(NOW, zone);
+    expect(agendaOf({ ...taskFields.parse(saved), id })).toEqual(
+        before.map(([day, dueAt, title]) => [
+            day,
+            dueAt,
+            isPast(dueAt) ? title : 'Walk, 40 minutes',
+        ]),
+    );
 });
 
 test('a checkpoint from before episodes were looked for has its samples searched', async () => {
