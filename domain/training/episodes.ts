@@ -8,24 +8,32 @@ import type { RateLimit } from './zone';
 const ALARM_KINDS = [...EPISODE_KINDS, 'above'] as const;
 export type AlarmKind = (typeof ALARM_KINDS)[number];
 
+/** It is met by values from `low` to `high`, for most of a stretch of `seconds`. */
 interface RateTest {
+    kind: AlarmKind;
+    low: number;
+    high: number;
     seconds: number;
-    meets: (bpm: number) => boolean;
 }
 
-function testsFor(limit: RateLimit): Record<AlarmKind, RateTest> {
+/** Gravest first. */
+function testsFor(limit: RateLimit): RateTest[] {
     const { fast, veryFast, slow, stopRateSeconds } = EPISODES;
     const byEffort = 'stopBpm' in limit;
     const top = byEffort ? limit.stopBpm - fast.overZone : limit.high;
-    return {
-        'very-fast': { seconds: veryFast.seconds, meets: (bpm) => bpm >= top + veryFast.overZone },
-        slow: { seconds: slow.seconds, meets: (bpm) => bpm <= slow.atMost },
-        fast: {
-            seconds: byEffort ? stopRateSeconds : fast.seconds,
-            meets: (bpm) => bpm >= top + fast.overZone,
+    const fastSeconds = byEffort ? stopRateSeconds : fast.seconds;
+    const tests: RateTest[] = [
+        {
+            kind: 'very-fast',
+            low: top + veryFast.overZone,
+            high: Infinity,
+            seconds: veryFast.seconds,
         },
-        above: { seconds: SLOW_DOWN_SECONDS, meets: (bpm) => !byEffort && bpm > top },
-    };
+        { kind: 'slow', low: 0, high: slow.atMost, seconds: slow.seconds },
+        { kind: 'fast', low: top + fast.overZone, high: Infinity, seconds: fastSeconds },
+    ];
+    if (byEffort) return tests;
+    return [...tests, { kind: 'above', low: top + 1, high: Infinity, seconds: SLOW_DOWN_SECONDS }];
 }
 
 /** A second that had a value. `at` is on the watch's clock, and `t` on the samples'. */
@@ -38,18 +46,19 @@ interface WatchedEpisode extends Episode {
     lastAt: number;
 }
 
-/** Looks for episodes one second at a time. It holds a minute of values, however long it runs. */
+/** Looks for episodes one second at a time. It holds under a minute of values, however long it runs. */
 export interface RateWatch {
     /** The second under way. This clock runs through pauses, as the heart does. */
     at: number;
     latest: { bpm: number; at: number } | null;
-    recent: readonly WatchedSecond[];
+    /** For each test, the latest seconds that met it: one fewer than a stretch needs. */
+    met: Partial<Record<AlarmKind, WatchedSecond[]>>;
     episodes: readonly WatchedEpisode[];
     /** The last warning that the patient was due. */
     alarm: { kind: AlarmKind; at: number } | null;
 }
 
-export const NEW_WATCH: RateWatch = { at: 0, latest: null, recent: [], episodes: [], alarm: null };
+export const NEW_WATCH: RateWatch = { at: 0, latest: null, met: {}, episodes: [], alarm: null };
 
 /** 0 and 255 are how straps say that they have nothing to report. */
 export function isHeartbeat(bpm: number): boolean {
@@ -68,15 +77,22 @@ function withStretch(
 ): WatchedEpisode[] {
     const [first, last] = [stretch[0]!, stretch.at(-1)!];
     const extreme = kind === 'slow' ? Math.min : Math.max;
-    const bpm = extreme(...stretch.map((second) => second.bpm));
-    const end = { to: last.t, lastAt: last.at };
-    const open = episodes.findLast((each) => each.kind === kind && each.lastAt >= first.at);
-    if (!open) {
-        return [...episodes, { kind, from: first.t, seconds: last.at - first.at + 1, bpm, ...end }];
+    const bpm = stretch.reduce((most, second) => extreme(most, second.bpm), first.bpm);
+    const index = episodes.findLastIndex((episode) => episode.kind === kind);
+    const open = episodes[index];
+    if (!open || open.lastAt < first.at) {
+        const seconds = last.at - first.at + 1;
+        return [...episodes, { kind, from: first.t, to: last.t, lastAt: last.at, seconds, bpm }];
     }
-    const seconds = open.seconds + last.at - open.lastAt;
-    const longer = { ...open, ...end, seconds, bpm: extreme(bpm, open.bpm) };
-    return episodes.map((each) => (each === open ? longer : each));
+    const updated = episodes.slice();
+    updated[index] = {
+        ...open,
+        to: last.t,
+        lastAt: last.at,
+        seconds: open.seconds + last.at - open.lastAt,
+        bpm: extreme(bpm, open.bpm),
+    };
+    return updated;
 }
 
 function isAlarmDue({ alarm, at }: RateWatch, kind: AlarmKind): boolean {
@@ -84,22 +100,25 @@ function isAlarmDue({ alarm, at }: RateWatch, kind: AlarmKind): boolean {
     return ALARM_KINDS.indexOf(kind) < ALARM_KINDS.indexOf(alarm.kind);
 }
 
-function endSecond(watch: RateWatch, second: WatchedSecond, limit: RateLimit): RateWatch {
-    const tests = testsFor(limit);
-    const recent = [...watch.recent.slice(1 - EPISODES.fast.seconds), second];
-    let { episodes } = watch;
-    let gravest: AlarmKind | undefined;
-    for (const kind of ALARM_KINDS) {
-        const { seconds, meets } = tests[kind];
-        if (!meets(second.bpm)) continue;
-        const stretch = recent.filter(({ at, bpm }) => second.at - at < seconds && meets(bpm));
-        if (stretch.length / seconds < EPISODES.share) continue;
-        gravest ??= kind;
-        if (kind !== 'above') episodes = withStretch(episodes, kind, stretch);
-    }
-    const alarm =
-        gravest && isAlarmDue(watch, gravest) ? { kind: gravest, at: second.at } : watch.alarm;
-    return { ...watch, at: second.at + 1, recent, episodes, alarm };
+/** Counts further seconds, all in a row, that meet a test. */
+function countSeconds(
+    watch: RateWatch,
+    further: WatchedSecond[],
+    { kind, seconds }: RateTest,
+): RateWatch {
+    const needed = Math.ceil(seconds * EPISODES.share);
+    const all = (watch.met[kind] ?? []).concat(further);
+    const counted = { ...watch, met: { ...watch.met, [kind]: all.slice(1 - needed) } };
+    const start = all
+        .slice(needed - 1)
+        .findIndex((end, index) => end.at - all[index]!.at < seconds);
+    if (start < 0) return counted;
+    return {
+        ...counted,
+        episodes:
+            kind === 'above' ? watch.episodes : withStretch(watch.episodes, kind, all.slice(start)),
+        alarm: isAlarmDue(watch, kind) ? { kind, at: watch.at } : watch.alarm,
+    };
 }
 
 /** Ends every second before `at`. `sampleTime` places each of them on the samples' clock. */
@@ -109,13 +128,19 @@ export function watchUntil(
     limit: RateLimit,
     sampleTime: (at: number) => number = (same) => same,
 ): RateWatch {
-    const { latest } = before;
-    let watch = before;
-    while (latest && watch.at < Math.min(at, latest.at + EPISODES.holdSeconds)) {
-        const second = { at: watch.at, t: sampleTime(watch.at), bpm: latest.bpm };
-        watch = endSecond(watch, second, limit);
+    if (at <= before.at) return before;
+    const watch = { ...before, at };
+    if (!before.latest) return watch;
+
+    const { bpm } = before.latest;
+    const held: WatchedSecond[] = [];
+    const heldUntil = Math.min(at, before.latest.at + EPISODES.holdSeconds);
+    for (let second = before.at; second < heldUntil; second += 1) {
+        held.push({ at: second, t: sampleTime(second), bpm });
     }
-    return watch.at < at ? { ...watch, at } : watch;
+    return testsFor(limit)
+        .filter(({ low, high }) => bpm >= low && bpm <= high)
+        .reduce((soFar, test) => countSeconds(soFar, held, test), watch);
 }
 
 function overlap(a: WatchedEpisode, b: WatchedEpisode): number {
