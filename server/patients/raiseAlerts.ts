@@ -14,7 +14,7 @@ async function briefNewcomers(folder: LockedFolder, changes: StoredChange[]): Pr
     }
 }
 
-/** Keeps the alerts in step with a write. One that bears on no alert costs no query. */
+/** Keeps the alerts in step with a write. A known medicine taken in time costs no query. */
 export async function raiseAlerts(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
     await briefNewcomers(folder, changes);
     const assessments: Assessment[][] = [];

@@ -1,6 +1,7 @@
 import { DAY } from 'domain/time/units';
 import { bodyOf, link, newAccount } from 'test/support/accounts';
 import { startTestServer } from 'test/support/server';
+import { connect } from 'test/support/socket';
 
 import { linkedPatient } from './linkedPatient';
 
@@ -54,6 +55,21 @@ test('some of the list can be asked for, and never a patient who is not linked',
     const only = asked.map(({ patient }) => patient.user.id).join();
     expect(bodyOf(await read(only)).patients).toMatchObject([named('B')]);
     expect((await read('nobody')).status).toBe(422);
+});
+
+test('an open list is told of an alert, and not of an everyday write', async () => {
+    const { nurse, measure, say } = await linkedPatient(server);
+    const socket = await connect(server, nurse);
+    // Frames keep their order, so all that a write caused has come once a later message has.
+    async function isToldOf(bpm) {
+        socket.frames.length = 0;
+        await measure('hr', { bpm });
+        await say('Done');
+        await socket.next('message.new');
+        return socket.frames.some(({ type }) => type === 'patient.changed');
+    }
+    expect([await isToldOf(130), await isToldOf(70)]).toEqual([true, false]);
+    socket.close();
 });
 
 test('a patient who has not finished onboarding is listed without a week', async () => {

@@ -1,3 +1,4 @@
+import type { Occurrence } from 'domain/agenda/occurrence';
 import { KEEP_FROM_NITRATE, LOOK_BACK } from 'domain/clinical/safety';
 import type { Identify } from 'domain/labels/identify';
 import type { Medicine } from 'domain/medicines/records';
@@ -20,13 +21,30 @@ const RULES = [
 ];
 
 /** Only a name that is wholly understood can rule a medicine out without a look at its label. */
-function mayBearOnNitrates({ identity }: Taken): boolean {
-    return identity.understood !== 'whole' || bearsOnNitrates(identity);
+function mayBearOnNitrates({ dose, identity }: Taken): boolean {
+    return dose?.kind === 'drug' && (identity.understood !== 'whole' || bearsOnNitrates(identity));
 }
 
 async function readMedicines(folder: LockedFolder): Promise<[Medicine[], Identify]> {
     const medicines = await readRecords(folder, 'medicines');
     return [medicines, await identifyOnServer(folder.database, medicines)];
+}
+
+const LOGGED = `
+    SELECT body FROM occurrences WHERE patient_id = $1 AND at >= $2 AND group_key <> ALL ($3)`;
+
+/** It names what to leave out, since the uses of a medicine that has been deleted still count. */
+async function readLogged(
+    { database, patientId }: LockedFolder,
+    from: string,
+    without: Medicine[],
+): Promise<Occurrence[]> {
+    const { rows } = await database.$client.query<{ body: Occurrence }>({
+        name: 'logged_near_nitrates',
+        text: LOGGED,
+        values: [patientId, from, without.map(({ id }) => id)],
+    });
+    return rows.map(({ body }) => body);
 }
 
 export const nitrateRules: RuleFamily = {
@@ -44,12 +62,13 @@ export const nitrateRules: RuleFamily = {
             // Its uses may have arrived before it, or before it was given its right name.
             ...entered.filter((one) => bearsOnNitrates(identify(one))).map((one) => one.updatedAt),
         ];
+        const unrelated = medicines.filter((one) => !bearsOnNitrates(identify(one)));
         const assessments = RULES.map(({ detect, ...rule }) =>
             assessHistory(folder, {
                 ...rule,
                 changedAt,
                 async assess(from) {
-                    const logged = await readRecords(folder, 'occurrences', { from });
+                    const logged = await readLogged(folder, from, unrelated);
                     return { detections: detect(takenAmong(logged, medicines, identify)) };
                 },
             }),

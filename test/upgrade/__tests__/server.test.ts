@@ -80,6 +80,21 @@ test('an alert stays reviewed for whoever reviewed it, and waiting for everyone 
     expect(await waitingFor(doctor)).toEqual(expect.arrayContaining([reviewed, ...others]));
 });
 
+test('missed doses keep their review, also when they are judged again', async () => {
+    const [nurses, doctors] = await Promise.all([nurse, doctor].map(signIn));
+    const reviewedUntil = '2026-11-09T10:01:00.000Z';
+    const old = (alerts) =>
+        alerts.filter(({ kind, at }) => kind === 'missed-doses' && at < reviewedUntil);
+    await synced((await upgradeDevice('phone')).store, patient);
+
+    const { alerts, reviewed } = bodyOf(await nurses.get(`${FOLDER}/overview`));
+    expect(old(alerts)).toEqual([]);
+    expect(old(reviewed)[0]).toMatchObject({ reviews: [{ professionalId: nurse.id, at: null }] });
+    expect(old(bodyOf(await doctors.get(`${FOLDER}/overview`)).alerts)).toHaveLength(
+        old(reviewed).length,
+    );
+});
+
 test('the server accepts what a phone and a portal had not sent before the upgrade', async () => {
     const phone = await synced((await upgradeDevice('phone')).store, patient);
     expect(await phone.outbox.refused()).toEqual([]);
