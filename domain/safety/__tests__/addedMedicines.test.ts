@@ -1,4 +1,5 @@
 import { checkMedicines } from 'domain/labels/checkMedicines';
+import { medicinesToCheck } from 'domain/labels/medicinesToCheck';
 import { bundled } from 'server/labels/bundled/bundled';
 import { at, day } from 'test/support/agenda';
 
@@ -12,11 +13,7 @@ function adding(name, others = [], allergens = []) {
         plans: [plan, ...others],
         allergies: allergens.map((substance) => ({ id: substance, substance, kind: 'allergy' })),
         identify,
-        check: (plans) =>
-            checkMedicines(
-                plans.map(({ medicine }) => medicine),
-                bundled,
-            ),
+        check: (plans, time) => checkMedicines(medicinesToCheck(plans, time), bundled),
     });
     return { severity, ...finding };
 }
