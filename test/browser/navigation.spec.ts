@@ -1,4 +1,4 @@
-import { newPatient, newProfessional } from 'test/support/accounts';
+import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
 import { cutOff } from 'test/support/portal';
 import { expectScreen, field, press } from 'test/support/screens';
@@ -60,6 +60,32 @@ test('every way out of a form with unsaved edits asks first', async ({ server, o
     await toHealth();
     await press(page, 'Leave');
     await expect(page).toHaveURL('/health');
+});
+
+test('Back retraces each page after the side bar has left a patient', async ({ server, open }) => {
+    const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
+    await link(patient, nurse);
+    const folder = `/patients/${patient.user.id}`;
+    const page = await open(nurse, { width: 1280 });
+    await page.getByText('Sample Patient').click();
+    for (const name of ['Treatment', 'Readings', 'Training']) {
+        await page.getByRole('link', { name, exact: true }).click();
+    }
+    await page.getByRole('link', { name: 'Messages' }).first().click();
+    await expect(page).toHaveURL('/inbox');
+    await expect(page.getByText('Readings', { exact: true })).toHaveCount(0);
+
+    for (const [path, title] of [
+        [`${folder}/training`, 'Training'],
+        [`${folder}/health`, 'Readings'],
+        [`${folder}/treatment`, 'Treatment'],
+        [folder, 'Overview'],
+        ['/patients', 'Patients'],
+    ]) {
+        await page.goBack();
+        await expect(page.getByRole('heading', { level: 1 })).toHaveText(title);
+        await expect(page).toHaveURL(path);
+    }
 });
 
 test('an address of the other role leads home, and an unknown one says so', async ({

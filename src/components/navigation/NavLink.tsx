@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 
 import { Icon, makeStyles, Text } from 'src/components/ui';
+import { useHasUnsavedWork } from 'src/components/ui/fields/useLeaveGuard';
 
 import { addressOf, type Destination } from './destinations';
 
@@ -19,13 +20,22 @@ export function NavLink({ destination, place, unread }: Props): ReactNode {
     const styles = useStyles();
     const current = roots.includes(usePathname().split('/')[1] ?? '');
     const onATab = (useSegments() as string[]).includes('(tabs)');
+    const closesPages = sideBarOnly ? current : !onATab;
+    // Closing pages rewinds a browser's history, so there it is done only to ask about unsaved work.
+    const hasUnsavedWork = useHasUnsavedWork();
+    const coversPages = Platform.OS === 'web' && closesPages && !sideBarOnly && !hasUnsavedWork;
 
     const label = t(`places.${name}`);
     const count = name === 'messages' ? unread : 0;
     const color = current ? 'brand' : 'body';
     const side = place === 'side';
     return (
-        <Link asChild href={addressOf(destination)} dismissTo={sideBarOnly ? current : !onATab}>
+        <Link
+            asChild
+            href={addressOf(destination)}
+            push={coversPages}
+            dismissTo={closesPages && !coversPages}
+        >
             <Pressable
                 aria-label={count > 0 ? t('places.unread', { label, count }) : label}
                 {...(Platform.OS === 'web'

@@ -3,7 +3,17 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useObservable } from 'src/context/useObservable';
+import { createObservable } from 'src/utils/signal';
+
 import { useDialog } from '../Dialog';
+
+const unsavedForms = createObservable(0);
+
+/** Whether any open page holds unsaved work. */
+export function useHasUnsavedWork(): boolean {
+    return useObservable(unsavedForms) > 0;
+}
 
 /**
  * Asks before the screen or the browser's tab closes on unsaved work. What it returns puts the same
@@ -24,6 +34,11 @@ export function useLeaveGuard(unsaved: boolean): (leave: () => void) => void {
             else if (Platform.OS === 'web' && action.type === 'RESET') history.forward();
         });
     });
+    useEffect(() => {
+        if (!unsaved) return;
+        unsavedForms.set(unsavedForms.current() + 1);
+        return () => unsavedForms.set(unsavedForms.current() - 1);
+    }, [unsaved]);
     useEffect(() => {
         if (!unsaved || Platform.OS !== 'web') return;
         const hold = (event: Event): void => event.preventDefault();
