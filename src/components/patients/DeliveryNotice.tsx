@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Delivery } from 'domain/delivery/delivery';
 import { localDate } from 'domain/time/zone';
+import { DialButton } from 'src/components/help/CallButton';
 import { Banner, Chip, Column } from 'src/components/ui';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useFolder } from 'src/context/folder';
@@ -51,7 +52,7 @@ export function DeliveryNotice({ children }: Props): ReactNode {
 
 function PhoneThePatient({ name, dueAt }: NonNullable<Delivery['affectedDose']>): ReactNode {
     const { t } = useTranslation('sync', { keyPrefix: 'delivery' });
-    const { zone } = useFolder();
+    const { profile, zone } = useFolder();
     const date = localDate(dueAt, zone);
     const day = date === useToday() ? t('today') : t('onDate', { date: formatDate(date, 'day') });
     return (
@@ -61,6 +62,7 @@ function PhoneThePatient({ name, dueAt }: NonNullable<Delivery['affectedDose']>)
             title={t('undelivered')}
             message={t('phone', { name, day, time: formatTime(dueAt, zone) })}
         >
+            {profile.phone ? <DialButton kind="pill" number={profile.phone} /> : null}
         </Banner>
     );
 }
