@@ -5,13 +5,13 @@ import type { resetPasswordRequest, signInRequest } from 'domain/account/request
 import { EMAIL_UNVERIFIED } from 'domain/account/user';
 import { type DataContext, fromNow, type ServerContext } from 'server/context';
 import { inTransaction, type Queries } from 'server/db/database';
-import { invalid, Refusal } from 'server/http/refusal';
+import { Refusal } from 'server/http/refusal';
 import { LIFETIMES } from 'server/limits';
 
 import { forgetAttempts } from './attempts';
 import type { Caller } from './caller';
-import { noAccountMail, resetMail } from './mails';
-import { awaitsCode, WRONG_CODE } from './registration';
+import { resetMail } from './mails';
+import { awaitsCode, resendCode, verifyWithNewPassword } from './registration';
 import { digest, hashPassword, isPassword, randomSixDigits } from './secrets';
 import { endSignIns, type Issued, issueTokens } from './signIns';
 import { passwordResets, users } from './tables';
@@ -42,7 +42,7 @@ export async function signInWithPassword(
 export async function mailResetCode(context: ServerContext, email: string): Promise<void> {
     const { database, clock, mailer, settings } = context;
     const user = await findUser(database, email);
-    if (!user) return mailer.send(noAccountMail(settings, email));
+    if (!user) return resendCode(context, email, resetMail);
 
     const code = randomSixDigits();
     const reset = { codeHash: digest(code), expiresAt: fromNow(clock, LIFETIMES.mailedCode) };
@@ -75,7 +75,7 @@ export async function resetPassword(
     const { clock } = context;
     const { userId, codeHash, expiresAt } = passwordResets;
     const passwordHash = await hashPassword(password);
-    return inTransaction(context.database, async (database) => {
+    const issued = await inTransaction(context.database, async (database) => {
         const [found] = await database
             .select({ user: users })
             .from(users)
@@ -84,12 +84,13 @@ export async function resetPassword(
                 and(eq(users.email, email), eq(codeHash, digest(code)), gt(expiresAt, clock.now())),
             )
             .for('no key update');
-        if (!found) throw invalid('code', WRONG_CODE);
+        if (!found) return undefined;
 
         await replacePassword(database, found.user.id, passwordHash);
         await forgetAttempts(database, email);
         return issueTokens({ database, clock }, found.user);
     });
+    return issued ?? verifyWithNewPassword(context, { email, code, passwordHash });
 }
 
 export async function changePassword(

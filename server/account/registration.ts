@@ -17,7 +17,6 @@ import { createUser, findUser } from './users';
 
 type Registration = typeof registrations.$inferSelect;
 
-export const WRONG_CODE = accountError('wrongCode');
 const INVITE_GONE = accountError('inviteGone');
 
 /** Each costs a password check, so only so many of an address's attempts are tried. */
@@ -42,9 +41,14 @@ async function madeWith(
     }
 }
 
-async function mailCode(context: ServerContext, email: string, code: string): Promise<void> {
+async function mailCode(
+    context: ServerContext,
+    email: string,
+    code: string,
+    letter = verificationMail,
+): Promise<void> {
     const { database, mailer, settings } = context;
-    const write = (await findUser(database, email)) ? alreadyRegisteredMail : verificationMail;
+    const write = (await findUser(database, email)) ? alreadyRegisteredMail : letter;
     await mailer.send(write(settings, email, code));
 }
 
@@ -73,7 +77,11 @@ export async function register(
     await mailCode(context, email, code);
 }
 
-export async function resendCode(context: ServerContext, email: string): Promise<void> {
+export async function resendCode(
+    context: ServerContext,
+    email: string,
+    letter = verificationMail,
+): Promise<void> {
     const { database, clock, mailer, settings } = context;
     const waiting = await attemptsOf(context, email);
     if (!waiting.length && !(await findUser(database, email))) {
@@ -82,7 +90,7 @@ export async function resendCode(context: ServerContext, email: string): Promise
     }
     // Mailed first: if that fails, the code that they may already have stays good.
     const code = randomSixDigits();
-    await mailCode(context, email, code);
+    await mailCode(context, email, code, letter);
     await database
         .update(registrations)
         .set({ codeHash: digest(code), codeExpiresAt: fromNow(clock, LIFETIMES.mailedCode) })
@@ -97,28 +105,49 @@ export async function awaitsCode(
     return Boolean(await madeWith(password, await attemptsOf(context, email)));
 }
 
+/** The attempts that this code is good for, latest first. */
+async function provenBy(
+    context: DataContext,
+    email: string,
+    code: string,
+): Promise<[Registration, ...Registration[]]> {
+    const { codeHash, codeExpiresAt } = registrations;
+    const isFresh = gt(codeExpiresAt, context.clock.now());
+    const [latest, ...earlier] = await attemptsOf(
+        context,
+        email,
+        eq(codeHash, digest(code)),
+        isFresh,
+    );
+    if (!latest) throw invalid('code', accountError('wrongCode'));
+    return [latest, ...earlier];
+}
+
+function complete({ database: pool, clock }: DataContext, attempt: Registration): Promise<Issued> {
+    const now = clock.now();
+    return inTransaction(pool, async (database) => {
+        if (attempt.inviteId && !(await closeInvite(database, attempt.inviteId, now))) {
+            throw invalid('inviteCode', INVITE_GONE);
+        }
+        await database.delete(registrations).where(eq(registrations.email, attempt.email));
+        return issueTokens({ database, clock }, await createUser(database, attempt, now));
+    });
+}
+
 export async function verifyEmail(
     context: DataContext,
     { email, code, password }: z.output<typeof verifyRequest>,
 ): Promise<Issued> {
-    const { clock } = context;
-    const now = clock.now();
-    const { codeHash, codeExpiresAt } = registrations;
-    const withCode = await attemptsOf(
-        context,
-        email,
-        eq(codeHash, digest(code)),
-        gt(codeExpiresAt, now),
-    );
-    if (!withCode.length) throw invalid('code', WRONG_CODE);
-    const attempt = await madeWith(password, withCode);
+    const attempt = await madeWith(password, await provenBy(context, email, code));
     if (!attempt) throw invalid('password', accountError('registeredPassword'));
+    return complete(context, attempt);
+}
 
-    return inTransaction(context.database, async (database) => {
-        if (attempt.inviteId && !(await closeInvite(database, attempt.inviteId, now))) {
-            throw invalid('inviteCode', INVITE_GONE);
-        }
-        await database.delete(registrations).where(eq(registrations.email, email));
-        return issueTokens({ database, clock }, await createUser(database, attempt, now));
-    });
+/** For someone who forgot their password before verifying. Whoever chose the old one gains nothing. */
+export async function verifyWithNewPassword(
+    context: DataContext,
+    { email, code, passwordHash }: { email: string; code: string; passwordHash: string },
+): Promise<Issued> {
+    const [latest] = await provenBy(context, email, code);
+    return complete(context, { ...latest, passwordHash });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createInvite } from 'server/account/invites';
+import { LIFETIMES } from 'server/limits';
 import { apiOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { expect, test } from 'test/support/fixtures';
 import { mailedCode } from 'test/support/inbox';
@@ -123,6 +124,21 @@ test('a forgotten password is replaced with a mailed code', async ({ server, ope
     expect((await apiOf(server).post('auth/sign-in', { email, password })).status).toBe(401);
 });
 
+test('a reset link works while signed in', async ({ server, open }) => {
+    const patient = await newPatient(server);
+    const [email, password] = [patient.email, randomUUID()];
+    await apiOf(server).post('auth/forgot-password', { email });
+    const query = new URLSearchParams({ email, code: mailedCode(server, email)! });
+    const page = await open(patient, { path: `/reset-password?${query}` });
+    await field(page, 'New password').fill(password);
+    await press(page, 'Save and sign in');
+
+    await expect(page).toHaveURL('/agenda');
+    await page.goto('/sync');
+    await expect(page.getByText('Last synced')).toBeVisible();
+    expect((await apiOf(server).post('auth/sign-in', { email, password })).status).toBe(200);
+});
+
 test('an address survives a wrong password, signing in and a reload', async ({ server, open }) => {
     const { email, password } = await newPatient(server);
     const path = '/agenda?date=2026-03-04';
@@ -140,13 +156,15 @@ test('an address survives a wrong password, signing in and a reload', async ({ s
     await expect(page).toHaveURL(path);
 });
 
-test('signing in before confirming the address asks for the code', async ({ server, open }) => {
+test('signing in before confirming the address sends a fresh code', async ({ server, open }) => {
     const account = { email: 'sample@example.org', password: randomUUID(), role: 'patient' };
     await apiOf(server).post('auth/register', account);
+    server.clock.set(Date.now() + LIFETIMES.mailedCode);
     const page = await open(null);
     await field(page, 'E-mail address').fill(account.email);
     await field(page, 'Password').fill(account.password);
     await press(page, 'Sign in');
+    await expect(page.getByText('We sent an e-mail')).toBeVisible();
     await field(page, 'Six-digit code').fill(mailedCode(server, account.email)!);
     await press(page, 'Confirm');
     await expect(page.getByText('Welcome to Mendbeat')).toBeVisible();

@@ -150,3 +150,18 @@ test('an invite expires', async () => {
         refusalOn('inviteCode'),
     );
 });
+
+test('resetting the password finishes a registration that was never verified', async () => {
+    await register();
+    wait(LIFETIMES.mailedCode);
+    await guest.post('auth/forgot-password', { email });
+    expect(server.mails.at(-1).text).toContain('/reset-password?');
+
+    const reset = (code) =>
+        guest.post('auth/reset-password', { email, code, password: 'another long one' });
+    const code = mailedCode(server, email);
+    expect(await reset(code === '000000' ? '000001' : '000000')).toMatchObject(refusalOn('code'));
+    expect((await reset(code)).data.user).toMatchObject({ email, role: 'patient' });
+    expect(await reset(code)).toMatchObject(refusalOn('code'));
+    expect((await guest.post('auth/sign-in', { email, password })).status).toBe(401);
+});

@@ -22,10 +22,18 @@ interface Props {
     code?: string;
     /** Known when it was typed a moment ago. After a mailed link it is asked for again. */
     password?: string;
+    /** False when a new code could not be sent. */
+    mailed?: boolean;
     onBack: () => void;
 }
 
-export function VerifyStep({ email, code = '', password = '', onBack }: Props): ReactNode {
+export function VerifyStep({
+    email,
+    code = '',
+    password = '',
+    mailed = true,
+    onBack,
+}: Props): ReactNode {
     const { t } = useTranslation('auth', { keyPrefix: 'verify' });
     const form = useSaveForm({
         schema: verifyRequest,
@@ -41,7 +49,7 @@ export function VerifyStep({ email, code = '', password = '', onBack }: Props): 
             footer={<SaveButton form={form} label={t('submit')} />}
         >
             {password ? <Emblem icon="mail-unread-outline" /> : null}
-            <Text>{password ? t('sentTo', { email }) : t('fromLink')}</Text>
+            <Text>{password ? t(mailed ? 'sentTo' : 'notSent', { email }) : t('fromLink')}</Text>
             <Column role="form">
                 {!password && <InputField {...fields.email} name="email" />}
                 <InputField {...fields.code} name="code" />

@@ -1,5 +1,5 @@
-import { Redirect, Stack, useGlobalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
 import { AuthFrame } from 'src/components/auth/AuthFrame';
 import { Notices } from 'src/components/ui/Notices';
@@ -9,10 +9,14 @@ import { ownAddress } from 'src/features/auth/ownAddress';
 import { WaitPage } from './StopPage';
 
 export function SignedOutOnly(): ReactNode {
-    const { status } = useAccountState();
+    const state = useAccountState();
+    const [onArrival] = useState(state);
     const { next } = useGlobalSearchParams();
-    if (status === 'loading') return <WaitPage />;
-    if (status === 'signed-in') return <Redirect href={ownAddress(next)} />;
+    // Someone who is still signed in on this device may have forgotten their password all the same.
+    const isResetting = usePathname() === '/reset-password' && state === onArrival;
+
+    if (state.status === 'loading') return <WaitPage />;
+    if (state.status === 'signed-in' && !isResetting) return <Redirect href={ownAddress(next)} />;
     return (
         <Notices>
             <AuthFrame>

@@ -115,7 +115,8 @@ export function createAccount(device: Device): Account {
 
     const leave = (reason: LeaveReason): Promise<void> =>
         close(reason, async (user) => {
-            const saved = await credentials.load();
+            // The server has already ended a sign-in that expired.
+            const saved = reason === 'expired' ? null : await credentials.load();
             await credentials.save(saved && { ...saved, leaving: true });
             otherTabs?.send({ userId: user.id, reason });
         });
@@ -130,9 +131,7 @@ export function createAccount(device: Device): Account {
         }).catch((failure: unknown) => state.set(stateAfter(failure)));
 
     async function enter({ accessToken, ...saved }: SignIn): Promise<void> {
-        await session?.close();
-        if (session) await setKept(device, session.user, true);
-        session = undefined;
+        await close('expired');
         await credentials.save(saved);
         await setKept(device, saved.user, false);
         await open(saved, accessToken).catch((failure: unknown) => {
