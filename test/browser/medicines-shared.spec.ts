@@ -2,31 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { MOST_PHOTO_CHARACTERS } from 'domain/medicines/records';
 
-import { link, newPatient, newProfessional } from '../support/accounts';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { MEDICINE_ID, MedicineDevice } from '../support/medicineDevice';
 import { beginMedicine, choose, field, press, shows } from '../support/medicineEditor';
 import { cutOff } from '../support/portal';
-import { seed } from '../support/seed';
-import type { TestServer } from '../support/server';
+import { DETAIL, prescribeRamipril } from '../support/prescribed';
 
-const DETAIL = `/medicines/${MEDICINE_ID}`;
-
-/** A patient on ramipril, which their nurse entered. */
-async function prescribe(server: TestServer) {
-    server.clock.set(new Date('2027-01-11T12:00+01:00'));
-    const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
-    await link(patient, nurse);
-    const writes = await new MedicineDevice().enter({ strength: '5 mg', labelSetId: 'ramipril' });
-    await seed(nurse, patient.user.id, ...writes!);
-    return { patient, nurse, folder: `/patients/${patient.user.id}` };
-}
-
-test('a dose raised while the patient moves its time offline is raised to both', async ({
+test('a dose raised while the patient moves its time offline stands, and both see both', async ({
     server,
     open,
 }) => {
-    const { patient, nurse, folder } = await prescribe(server);
+    const { patient, nurse, folder } = await prescribeRamipril(server);
     const phone = await open(patient, { path: '/treatment' });
     await shows(phone, 'Added by Sample Nurse');
     await press(phone, 'I have seen this');
@@ -53,11 +38,13 @@ test('a dose raised while the patient moves its time offline is raised to both',
 
     await shows(phone, 'Tell us if you feel dizzy.');
     for (const page of [phone, portal]) {
-        await shows(page, 'Crossed with another change');
+        await shows(page, 'Gave way to another change');
         await press(page, 'Back');
         await shows(page, 'Two changes crossed');
-        await shows(page, '1 tablet of 5 mg at 08:00, every day');
-        await shows(page, '2 tablets of 5 mg at 09:00, every day');
+        await expect(page.getByRole('group', { name: /^Changed by/ })).toHaveText([
+            /This applies.*2 tablets of 5\smg at 08:00, every day/,
+            /This does not apply.*1 tablet of 5\smg at 09:00, every day/,
+        ]);
         await expectAccessible(page);
         await expect(page.getByText('Advice from Sample Nurse')).toHaveCount(
             page === phone ? 1 : 0,
@@ -80,7 +67,7 @@ test('a medicine is not doubled, swapped, renamed or deleted unnoticed', async (
     server,
     open,
 }) => {
-    const { patient, nurse, folder } = await prescribe(server);
+    const { patient, nurse, folder } = await prescribeRamipril(server);
     const phone = await open(patient, { path: '/treatment' });
     await press(phone, 'I have seen this');
     await beginMedicine(phone, 'Ramipril', '5 mg', '1', 'Once a day');
@@ -137,7 +124,7 @@ test('the patient’s own photo is made small, loses its location and reaches th
     server,
     open,
 }) => {
-    const { patient, nurse, folder } = await prescribe(server);
+    const { patient, nurse, folder } = await prescribeRamipril(server);
     const phone = await open(patient, { path: DETAIL });
     async function pick(buffer: Buffer) {
         const [chooser] = await Promise.all([
@@ -166,4 +153,24 @@ test('the patient’s own photo is made small, loses its location and reaches th
     const dose = phone.getByRole('button', { name: /^Ramipril 5 mg 08:00/ });
     await expect(dose.locator('img')).toHaveJSProperty('naturalWidth', 800);
     await expectAccessible(phone);
+});
+
+test('a picture with a transparent background has white behind it', async ({ server, open }) => {
+    const phone = await open((await prescribeRamipril(server)).patient, { path: DETAIL });
+    const clear = await phone.evaluate(() => document.createElement('canvas').toDataURL());
+    const [chooser] = await Promise.all([
+        phone.waitForEvent('filechooser'),
+        press(phone, 'Choose a photo'),
+    ]);
+    const buffer = Buffer.from(clear.split(',')[1], 'base64');
+    await chooser.setFiles({ name: 'pill.png', mimeType: 'image/png', buffer });
+
+    const photo = phone.getByRole('img', { name: 'Photo of Ramipril' });
+    await expect(photo).toHaveJSProperty('naturalWidth', 300);
+    const corner = await photo.evaluate((image: HTMLImageElement) => {
+        const canvas = new OffscreenCanvas(1, 1).getContext('2d')!;
+        canvas.drawImage(image, 0, 0);
+        return [...canvas.getImageData(0, 0, 1, 1).data];
+    });
+    expect(corner).toEqual([255, 255, 255, 255]);
 });

@@ -74,8 +74,7 @@ test('a patient enters six medicines from the hospital, and later three things m
         '1 capsule at 08:00, 14:00 and 20:00, every day, from today until 25 January.',
     );
 
-    await beginMedicine(page, 'Fish oil', '1000 mg', '2', 'Once a day');
-    await press(page, /^More options/);
+    await beginMedicine(page, 'Fish oil', '1000 mg', '2', 'Not the same every day');
     await page.getByLabel('Which days?').selectOption('Chosen days of the week');
     for (const name of ['Monday', 'Thursday']) await page.getByRole('checkbox', { name }).click();
     await saveAs(page, '2 capsules at 08:00, every Monday and Thursday, from today.');
@@ -188,5 +187,6 @@ test('a medicine is corrected, moved, counted, paused, stopped, restarted and de
     await page.getByRole('link', { name: 'Treatment' }).click();
     await shows(page, 'No medicines yet');
     await page.goto(address);
-    await shows(page, 'We can’t find that');
+    await shows(page, 'Deleted by you');
+    await shows(page, '1 tablet at 00:30, every day');
 });

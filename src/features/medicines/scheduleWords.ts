@@ -1,6 +1,7 @@
 import type { AsNeeded, Dosing, Repeat, Schedule, Step } from 'domain/medicines/regimen';
-import { daysOf } from 'domain/medicines/repeat';
-import { daysBetween } from 'domain/time/calendar';
+import { amountOn, daysInRound, daysOf, repeatsOn } from 'domain/medicines/repeat';
+import { dosingOn } from 'domain/medicines/schedule';
+import { addDays, datesFrom, daysBetween } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -150,4 +151,19 @@ export function regimenSentence(regimen: Schedule, today: string): string {
     return endDate
         ? t('schedule.sentenceWithEnd', { plan, day: dayWords(endDate, today) })
         : t('schedule.sentence', { plan });
+}
+
+/** Next: 1 injection on Thursday 21 January. A sentence alone does not say where counted days fall. */
+export function nextDoseWords(schedule: Schedule, from: string): string {
+    const begins = from > schedule.startDate ? from : schedule.startDate;
+    const { repeat, slots, unit } = dosingOn(schedule, begins);
+    if (!('firstDay' in repeat) || repeat.firstDay === begins) return '';
+
+    const first =
+        repeat.kind !== 'alternating' && repeat.firstDay > begins ? repeat.firstDay : begins;
+    const round = datesFrom(first, addDays(first, daysInRound(repeat)));
+    const date = round.find((one) => repeatsOn(repeat, one)) ?? first;
+    const dose = amountWords({ amount: amountOn(repeat, date) ?? slots[0]?.amount ?? null, unit });
+    const days = formatDate(date, 'day');
+    return t('schedule.next', { dose: t('schedule.onDays', { dose, days }).trim() });
 }

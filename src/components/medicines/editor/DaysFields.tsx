@@ -15,7 +15,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** How the days differ, for a schedule that is not the same every day. */
 export function DaysFields(): ReactNode {
     const { t } = useTranslation('medicines');
-    const { control } = useFormContext<DosingValues>();
+    const { control, getValues } = useFormContext<DosingValues>();
     const answer = useAnswer<DosingValues>();
     const which = useBinding({ control, name: 'repeat' });
     const [kind, repeat] = useWatch({ control, name: ['kind', 'repeat'] });
@@ -24,6 +24,12 @@ export function DaysFields(): ReactNode {
         which.onChange(chosen);
         // The 2 of every 2 weeks must not live on as every 2 days.
         answer('every', '');
+        const { amount, weekdayAmounts } = getValues();
+        if (chosen === 'weekdayAmounts')
+            answer(
+                chosen,
+                weekdayAmounts.map((own) => own || amount),
+            );
     }
 
     return (

@@ -9,7 +9,7 @@ import type { MedicineDraft, MedicineValues } from 'domain/medicines/editor/medi
 import type { Regimen } from 'domain/medicines/regimen';
 import { Column, Text, useTextScale } from 'src/components/ui';
 import { medicineTitle } from 'src/features/medicines/doseWords';
-import { regimenSentence } from 'src/features/medicines/scheduleWords';
+import { nextDoseWords, regimenSentence } from 'src/features/medicines/scheduleWords';
 
 interface Props {
     schema: z.ZodType<MedicineDraft, MedicineValues>;
@@ -29,6 +29,7 @@ export function ReadBack({ schema, seen, today }: Props): ReactNode {
     if (!draft) return null;
 
     const schedule = scheduleOf(draft, seen);
+    const next = nextDoseWords(schedule, draft.changeFrom ?? today);
     return (
         <ScrollView style={{ maxHeight }} tabIndex={Platform.select({ web: 0 as const })}>
             <Column gap="none" role="status">
@@ -38,6 +39,7 @@ export function ReadBack({ schema, seen, today }: Props): ReactNode {
                     </Text>
                 )}
                 <Text>{regimenSentence(schedule, today)}</Text>
+                {next ? <Text variant="label">{next}</Text> : null}
             </Column>
         </ScrollView>
     );
