@@ -13,7 +13,8 @@ import { scheduleIn } from './schedule';
 /** Whether its author decided what is taken and when, unlike one who stopped, paused or renamed it. */
 export function setsSchedule({ regimen, replaces }: RegimenChange): boolean {
     if (!replaces) return true;
-    return !regimen.stops.length && !dequal(scheduleIn(regimen), scheduleIn(replaces));
+    if (regimen.stops.length) return false;
+    return replaces.stops.length > 0 || !dequal(scheduleIn(regimen), scheduleIn(replaces));
 }
 
 const isByPatient = ({ createdBy, patientId }: RegimenChange): boolean => createdBy === patientId;

@@ -115,6 +115,9 @@ test('a patient enters six medicines from the hospital, and later three things m
     await press(page, 'Save medicine');
     await shows(page, 'the whole of today is: 1 tablet at 08:00.');
     await press(page, 'Start tomorrow');
+    await shows(page, 'This medicine protects you from blood clots.');
+    await choose(page, 'On medical advice');
+    await press(page, 'Save this change');
     await shows(page, 'From tomorrow, 1 tablet of 90 mg at 08:00, every day');
 });
 

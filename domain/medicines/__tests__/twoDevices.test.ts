@@ -179,12 +179,10 @@ async function playTurn(party: Party, one: Turn, { choices, told }: Apart) {
 
     const { regimen, actor } = party;
     if (wasTold) told.add(party);
-    if (
-        ['edit', 'correct', 'step'].includes(one.does) &&
-        !dequal(scheduleIn(regimen), scheduleIn(was))
-    ) {
+    const isNew =
+        was.stops.length > regimen.stops.length || !dequal(scheduleIn(regimen), scheduleIn(was));
+    if (['edit', 'correct', 'step'].includes(one.does) && isNew)
         choices.push({ role: actor.role, regimen });
-    }
 }
 
 async function play(secondRole: Role, turns: Turn[]) {
