@@ -90,7 +90,7 @@ function detectAddition(
     const key = `${change.id}/medicine-added`;
     return {
         key,
-        severity: isUrgent ? 'urgent' : concerns.length || conflicts.length ? 'warning' : 'notice',
+        severity: isUrgent ? 'urgent' : clashes.length || conflicts.length ? 'warning' : 'notice',
         at: change.from,
         recordId: medicine.id,
         evidence: isUrgent

@@ -116,7 +116,7 @@ test('stopping what clashed does not take back the alert for having added it', a
 test.each([
     ['Ramipril comp', { severity: 'notice', understood: 'part', unknownWords: ['comp'] }],
     ['Methotrexate', { severity: 'urgent', warnings: ['tooOften'] }],
-    ['Ibuprofen', { severity: 'warning', warnings: ['heartAttack'] }],
+    ['Ibuprofen', { severity: 'notice', warnings: ['heartAttack'] }],
 ])('%s, added daily by the patient, is raised as %j', async (name, alert) => {
     await add(name, linked.patient);
     expect(await linked.alerts()).toMatchObject([{ kind: 'medicine-added', ...alert }]);

@@ -39,7 +39,7 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
         })),
     ]);
 
-    const closing = (
+    const closing = usual.length + findings.length > 0 && (
         <Column gap="sm">
             {usual.length > 0 && (
                 <Card>
@@ -50,9 +50,14 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
             <Text variant="caption">{t('informationOnly')}</Text>
         </Column>
     );
-    if (!findings.length && !gaps.length) return usual.length ? closing : null;
+    if (!findings.length && !gaps.length) return closing;
     return (
         <Section title={t('section.interactions')}>
+            {role === 'patient' && (
+                <Text variant="label">
+                    {t(findings.some(({ advice }) => advice) ? 'keepTaking' : 'doNotStop')}
+                </Text>
+            )}
             {findings.sort(bySeriousness).map((finding) => (
                 <Row
                     key={finding.key}
@@ -60,9 +65,9 @@ export function InteractionNote({ checks = new Map() }: Props): ReactNode {
                     title={finding.title}
                     detail={`${finding.heading}. ${words.reason(finding)}`}
                 >
-                    {role === 'patient' && (
-                        <Text variant="label">{finding.advice ?? t('doNotStop')}</Text>
-                    )}
+                    {role === 'patient' && finding.advice ? (
+                        <Text variant="label">{finding.advice}</Text>
+                    ) : null}
                 </Row>
             ))}
             {gaps.map(([id, check]) => (

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { IdleSignOut } from 'src/components/patients/IdleSignOut';
 import { SyncNotice } from 'src/components/sync/SyncNotice';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
+import { useCatalogue } from 'src/features/labels/useCatalogue';
 
 import { Workspace } from './Workspace';
 
 const extras = { notice: <SyncNotice /> };
 
 export function ProfessionalApp(): ReactNode {
+    // Fetched now, so that medicines are still checked if the connection drops.
+    useCatalogue();
     return (
         <IdleSignOut>
             <ScreenExtrasContext value={extras}>
