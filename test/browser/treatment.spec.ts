@@ -163,9 +163,11 @@ test('the pill box keeps its ticks, and says when what is in it has been changed
     await expectAccessible(page);
     await page.reload();
     await expect(row('Bisoprolol')).toBeChecked();
+    await page.goto('/agenda');
 
     const steps = [{ from: day(4), dosing: tablets('5 mg', ['08:00'], 0.5) }];
     await seed(nurse, patient.user.id, revise(bisoprolol.plan, { steps }, at('12:00')).write);
+    await press(page, /^Your pill box needs changing/);
     await shows(page, 'Take Bisoprolol 5 mg (08:00) out of the box');
     await expect(row(/^Bisoprolol.*Thursday 1, Friday ½/)).not.toBeChecked();
     await expect(row('Dabigatran')).toBeChecked();

@@ -14,6 +14,9 @@ function amount(value: number, unit?: string, upTo: number | null = null): Term 
 
 /** How much is taken. */
 export const AMOUNT_PHRASES: Phrase[] = [
+    // Before a plural, "1/2" may be one or two.
+    phrase('1/2 ?(?:tabs|tablets|caps|capsules|puffs|sprays)', () => null),
+    phrase('1 ?x ?1', [{ kind: 'timesADay', count: 1 }, amount(1)]),
     phrase(`(${NUMBER})(?: ?${UNIT})?`, ([number, unit]) => [amount(numberOf(number), unit)]),
     phrase(
         `(${NUMBER})(?: ?- ?| (?:to|or|a|o|bis|oder) )(${NUMBER})(?: ?${UNIT})?`,

@@ -126,6 +126,7 @@ export const DAY_PHRASES: Phrase[] = [
     phrase(`(${COUNT}) ${PERIOD}(?: lang|(?=[.)]?$))`, ([count, period]) =>
         lasting(numberOf(count), period),
     ),
+    phrase('continue', [{ kind: 'noEnd' }]),
     // British shorthand: 5/7 is five days, 2/52 two weeks and 3/12 three months.
     phrase('(?:for |x ?)(\\d\\d?)/(7|52|12)', ([count, parts = '']) =>
         lasting(numberOf(count), { 52: 'weeks', 12: 'months' }[parts] ?? 'days'),

@@ -50,7 +50,9 @@ function pairedDoses(terms: Term[]): TimedDose[] | null {
         else if (part.kind === 'time' && amount) doses.push({ time: part.time, amount });
         else return null;
     }
-    return doses;
+    // Times share an amount only where "and" joins them. Otherwise an amount may be missing.
+    const isShared = doses.length > termsOf(terms, 'amount').length;
+    return isShared && !termsOf(terms, 'and').length ? null : doses;
 }
 
 function namedDoses(allTerms: Term[]): TimedDose[] | null {

@@ -22,6 +22,12 @@ const CONDITION = `(${CONDITION_WORD}(?:(?: (?:or|and|o|y|oder|und) |[ /])${COND
 const WHEN_NEEDED =
     '(?:prn|(?:only )?(?:as|when|if) (?:needed|required|necessary)|si (?:lo )?(?:precisa|necesita)|si es necesario|a demanda|(?:bei|nach) bedarf|b\\. ?bed(?:arf)?)';
 
+const IN_CASE_OF = '(?:if(?: you (?:have|get))?|in case of|si(?: tiene)?|en caso de|bei)';
+
+/** Only before one of these does "if" mean when needed. "Bei Bluthochdruck" is a daily tablet's reason. */
+const SYMPTOM =
+    '((?:chest )?pain|angina|fever|nauseas?|dolor(?: toracico| de pecho)?|fiebre|(?:brust|kopf)?schmerz(?:en)?|brustenge|atemnot|luftnot|fieber|ubelkeit)';
+
 /** The end of `typed`, which has the reason with its capitals and accents. */
 function reason([words = '']: (string | undefined)[], typed: string): Term {
     return { kind: 'reason', typed: typed.slice(-words.length) };
@@ -42,7 +48,7 @@ const NOTES = [
 const FILLERS = [
     'take|give|use|inhale|inject|apply|place|instill?|insert|spray|(?:to be )?(?:taken|used)|sig|directions|dose',
     'by mouth|by oral route|oral(?:ly)?|po|from today',
-    '(?:qty|quantity|disp(?:ense)?|refills?):? #?\\d+(?: (?:tablet|capsule)s?)?|\\d+ refills?|new|continue|unchanged',
+    '(?:qty|quantity|disp(?:ense)?|refills?):? #?\\d+(?: (?:tablet|capsule)s?)?|\\d+ refills?|new|unchanged',
     'tomar|tome|tomara|aplicar|inyectar|(?:por )?via oral|vo',
     '(?:ein)?nehmen(?: sie)?|je(?:weils)?',
     '[,;:.()|"“”-]',
@@ -50,14 +56,8 @@ const FILLERS = [
 
 export const OTHER_PHRASES: Phrase[] = [
     phrase(WHEN_NEEDED, [{ kind: 'asNeeded' }]),
-    phrase(
-        `(?:${WHEN_NEEDED}|if(?: you (?:have|get))?|in case of|si(?: tiene)?|en caso de) ${CONDITION}`,
-        (...match) => [{ kind: 'asNeeded' }, reason(...match)],
-    ),
-    // "Bei" means "when" only before a symptom: "bei Bluthochdruck" names what a daily tablet is for.
-    phrase(
-        'bei ((?:brust|kopf)?schmerz(?:en)?|brustenge|atemnot|luftnot|fieber|ubelkeit)',
-        (...match) => [{ kind: 'asNeeded' }, reason(...match)],
+    ...[`${WHEN_NEEDED} ${CONDITION}`, `${IN_CASE_OF} ${SYMPTOM}`].map((wording) =>
+        phrase(wording, (...match) => [{ kind: 'asNeeded' }, reason(...match)]),
     ),
     phrase(`(?:for|para|por|gegen|fur|wegen) ${CONDITION}`, (...match) => [reason(...match)]),
     phrase(

@@ -9,8 +9,7 @@ import { sentence } from 'src/locales/i18n';
 interface Props {
     text: string;
     onChange: (text: string) => void;
-    /** Absent until the names of medicines can be looked up. */
-    onRead: (() => void) | undefined;
+    onRead: () => void;
 }
 
 export function PastePage({ text, onChange, onRead }: Props): ReactNode {
@@ -25,8 +24,8 @@ export function PastePage({ text, onChange, onRead }: Props): ReactNode {
             footer={
                 <Button
                     label={t('paste.read')}
-                    busy={!onRead}
-                    onPress={() => (problem ? setHasTried(true) : onRead?.())}
+
+                    onPress={() => (problem ? setHasTried(true) : onRead())}
                 />
             }
         >
