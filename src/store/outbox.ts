@@ -116,6 +116,13 @@ export interface Outbox {
     adopt: (writes: Unsent[]) => Promise<void>;
 }
 
+/** One medicine's refused writes are shown together, so they count as one. */
+const COUNTS = `
+    SELECT count(*) - count(refusal) AS waiting,
+        count(DISTINCT coalesce(subject ->> 'medicineId', position))
+            FILTER (WHERE refusal IS NOT NULL) AS refused
+    FROM outbox`;
+
 export function outbox({ database, owner, changed }: StoreParts): Outbox {
     async function change(
         writes: Unsent[],
@@ -138,9 +145,7 @@ export function outbox({ database, owner, changed }: StoreParts): Outbox {
 
     return {
         count: async () => {
-            const [counts] = await database.run<{ waiting: number; refused: number }>(
-                'SELECT count(*) - count(refusal) AS waiting, count(refusal) AS refused FROM outbox',
-            );
+            const [counts] = await database.run<{ waiting: number; refused: number }>(COUNTS);
             return { waiting: 0, refused: 0, ...counts };
         },
         refused: () => readOutbox(database.run, 'refusal IS NOT NULL'),

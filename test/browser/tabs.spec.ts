@@ -121,7 +121,7 @@ test('a refused deletion names the patient and the medicine, and never shows as 
     await expect(portal.getByText('Ramipril deleted')).toBeVisible();
     await reconnect();
     await press(portal, 'Back to patients');
-    await portal.getByText(/n’t accepted/).click();
+    await portal.getByText('1 change wasn’t accepted').click();
 
     await expect(portal.getByText('A former patient · Ramipril')).toHaveCount(1);
     await expect(portal.getByText('You deleted this.')).toBeVisible();

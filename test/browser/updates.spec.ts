@@ -46,10 +46,13 @@ test('an unknown kind of reading asks for an update, and leaves the app working'
     await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Folder');
     await storeLater(server, weightChange(patient, 80, { kind: 'ecg' }));
 
-    await expect(phone.getByRole('alert')).toContainText(
-        /Update Mendbeat.*plan may be out of date/,
-    );
+    const line = phone.getByText('Update Mendbeat: the plan may be out of date');
+    await expect(line).toBeVisible();
     await expect(phone.getByRole('heading', { level: 1 })).toHaveText('Folder');
+    await line.click();
+    await expect(phone.getByRole('alert')).toContainText(
+        /Reload this page.*What you enter is kept/,
+    );
     await expectAccessible(phone);
 });
 
@@ -125,7 +128,7 @@ test('a professional is told to phone until the patient’s phone has re-planned
         path: `/patients/${patient.user.id}/treatment`,
         width: 1280,
     });
-    const advice = portal.getByText('Phone the patient: it affects Ramipril, due today at 20:00.');
+    const advice = portal.getByText('The change affects Ramipril, due today at 20:00.');
     await expect(advice).toBeVisible();
     await expectAccessible(portal);
     await syncPhone();

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { SignOutButton } from 'src/components/account/SignOutButton';
 import { HelpButton } from 'src/components/help/HelpButton';
 import { OnboardingScreen } from 'src/components/onboarding/OnboardingScreen';
-import { SyncNotice } from 'src/components/sync/SyncNotice';
+import { ReloadOffer } from 'src/components/sync/ReloadOffer';
+import { SyncLine } from 'src/components/sync/SyncLine';
 import { TrainingBar } from 'src/components/training/TrainingBar';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -16,9 +17,10 @@ const extras = {
     notice: (
         <>
             <TrainingBar />
-            <SyncNotice />
+            <SyncLine />
         </>
     ),
+    banner: <ReloadOffer />,
     helpButton: <HelpButton />,
 };
 

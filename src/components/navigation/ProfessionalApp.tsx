@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { IdleSignOut } from 'src/components/patients/IdleSignOut';
-import { SyncNotice } from 'src/components/sync/SyncNotice';
+import { ReloadOffer } from 'src/components/sync/ReloadOffer';
+import { SyncLine } from 'src/components/sync/SyncLine';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useCatalogue } from 'src/features/labels/useCatalogue';
 
 import { Workspace } from './Workspace';
 
-const extras = { notice: <SyncNotice /> };
+const extras = { notice: <SyncLine />, banner: <ReloadOffer /> };
 
 export function ProfessionalApp(): ReactNode {
     // Fetched now, so that medicines are still checked if the connection drops.

@@ -30,8 +30,7 @@ export function DeliveryNotice({ children }: Props): ReactNode {
         const notice = (
             <>
                 {inherited.notice}
-                {affectedDose && <PhoneThePatient {...affectedDose} />}
-                {undelivered && !affectedDose && (
+                {undelivered && (
                     <Column role="status">
                         <Chip
                             tone="warning"
@@ -40,12 +39,18 @@ export function DeliveryNotice({ children }: Props): ReactNode {
                         />
                     </Column>
                 )}
+            </>
+        );
+        const banner = (
+            <>
+                {inherited.banner}
+                {affectedDose && <PhoneThePatient {...affectedDose} />}
                 {appOutdated && (
                     <Banner tone="warning" {...t('outdated', { returnObjects: true })} />
                 )}
             </>
         );
-        return { ...inherited, notice };
+        return { ...inherited, notice, banner };
     }, [delivery, inherited, inThread, t]);
     return <ScreenExtrasContext value={extras}>{children}</ScreenExtrasContext>;
 }
@@ -58,9 +63,9 @@ function PhoneThePatient({ name, dueAt }: NonNullable<Delivery['affectedDose']>)
     return (
         <Banner
             tone="warning"
-            icon="phone-portrait-outline"
-            title={t('undelivered')}
-            message={t('phone', { name, day, time: formatTime(dueAt, zone) })}
+            icon="call-outline"
+            title={t('phone')}
+            message={t('affects', { name, day, time: formatTime(dueAt, zone) })}
         >
             {profile.phone ? <DialButton kind="pill" number={profile.phone} /> : null}
         </Banner>

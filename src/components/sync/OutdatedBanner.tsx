@@ -8,7 +8,7 @@ import { useUpdateAdvice } from 'src/features/sync/useUpdateAdvice';
 
 export function OutdatedBanner({ outdated }: { outdated: Outdated }): ReactNode {
     const { t } = useTranslation('sync');
-    const { message: how, ...advice } = useUpdateAdvice(outdated);
+    const { message: how, action } = useUpdateAdvice(outdated);
     const message = t(`update.meanwhile.${useSession().user.role}`, { how });
-    return <Banner tone="warning" {...advice} message={message} />;
+    return <Banner tone="warning" message={message} action={action} />;
 }

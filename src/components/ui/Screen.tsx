@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { Column } from './Column';
 import { Page } from './Page';
+import { ScreenExtrasContext } from './screenExtras';
 import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
 import { makeStyles } from './theme';
@@ -30,6 +31,7 @@ export function Screen(props: Props): ReactNode {
     const { pageTitle, wide, scroll = true, scrollRef, footer, children, ...headerProps } = props;
     const { t } = useTranslation();
     const styles = useStyles();
+    const { banner } = use(ScreenExtrasContext);
     const focused = useIsFocused();
     const wideWindow = useIsWide();
     const headerRef = usePageArrival(t('pageTitle', { title: pageTitle ?? props.title }), focused);
@@ -59,7 +61,10 @@ export function Screen(props: Props): ReactNode {
                     {scroll ? (
                         <Scroller ref={scrollRef}>
                             {!pinned && top}
-                            <Column style={[lane, styles.content]}>{children}</Column>
+                            <Column style={[lane, styles.content]}>
+                                {!props.plain && banner}
+                                {children}
+                            </Column>
                             {!pinned && bottom}
                             {!wideWindow && <ToastRoom />}
                         </Scroller>

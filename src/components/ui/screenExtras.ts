@@ -4,6 +4,8 @@ import { createContext, type ReactNode } from 'react';
 interface ScreenExtras {
     /** Goes under the title, such as the state of syncing. */
     notice?: ReactNode;
+    /** Too tall to stay in view, so it opens the content of each screen that scrolls. */
+    banner?: ReactNode;
     /** Shown by the screens that ask for `help`. */
     helpButton?: ReactNode;
 }

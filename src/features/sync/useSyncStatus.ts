@@ -1,5 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import { isOutdated } from 'domain/records/format';
 import { SECOND } from 'domain/time/units';
 import { useSession } from 'src/context/account/AccountProvider';
 import { useUnsentCount } from 'src/features/records/useOutbox';
@@ -38,6 +39,6 @@ export function useSyncStatus(): SyncStatus {
     const { waiting = 0, refused = 0 } = useUnsentCount().data ?? {};
     const slow = useHasLasted(waiting > 0);
 
-    if (refused > 0) return { kind: 'refused', waiting, refused };
+    if (refused > 0 && !isOutdated(problem)) return { kind: 'refused', waiting, refused };
     return { kind: problem ?? (slow ? 'waiting' : 'current'), waiting, refused };
 }

@@ -71,6 +71,26 @@ it('fetches the plan when the socket says that the folder has changed', async ()
     expect(sync.now).toHaveBeenCalledTimes(1);
 });
 
+it('re-plans while no timer runs, and only then lets the server count the change as delivered', async () => {
+    const { records, notifier, sync } = await remindingPhone(twiceDaily());
+    const [plan] = await readMedicinePlans(records);
+    const hasDoses = () => notifier.waiting().some(({ id }) => id.startsWith('due'));
+    const reports = [];
+    const reported = new Promise((resolve) =>
+        sync.setRemindersPlanned.mockImplementation((planned) => {
+            reports.push({ planned, hasDoses: hasDoses() });
+            if (planned) resolve();
+        }),
+    );
+
+    await records.save(revise(plan, { stops: [new Date().toISOString()] }, new Date()).write);
+    await reported;
+    expect(reports).toEqual([
+        { planned: false, hasDoses: true },
+        { planned: true, hasDoses: false },
+    ]);
+});
+
 it('sets nothing after it has stopped, so that signing out leaves no reminder behind', async () => {
     const { scheduler, quit, notifier } = await remindingPhone(twiceDaily());
     const underWay = scheduler.renew();
