@@ -1,5 +1,5 @@
 import type { Dosing } from 'domain/medicines/regimen';
-import { daysInRound } from 'domain/medicines/schedule';
+import { daysInRound } from 'domain/medicines/repeat';
 
 import { bySeriousness } from './interactions';
 import type { OwnRule, OwnWarning } from './vocabulary';

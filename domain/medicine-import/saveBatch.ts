@@ -1,6 +1,7 @@
 import type { PlannedDose } from 'domain/medicines/doses';
 import type { MedicineDraft } from 'domain/medicines/editor/medicineForm';
-import { saveDraft, type SaveQuestions, type Saving } from 'domain/medicines/editor/saveDraft';
+import { saveDraft } from 'domain/medicines/editor/saveDraft';
+import type { SaveQuestions, Saving } from 'domain/medicines/editor/saving';
 import { unsavedPlan } from 'domain/medicines/plan';
 import type { Write } from 'domain/records/writes';
 

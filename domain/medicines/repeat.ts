@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween, weekdayOf } from 'domain/time/calendar';
+import { addDays, addMonths, datesFrom, daysBetween, weekdayOf } from 'domain/time/calendar';
 
 import type { Repeat } from './regimen';
 
@@ -48,6 +48,14 @@ export function daysInRound(repeat: Repeat): number {
     if (days.kind === 'months') return days.every * 31;
     if (days.kind === 'cycle') return days.on + days.off;
     return days.kind === 'weekdays' ? 7 : 1;
+}
+
+/** The first day with doses from `date` on. */
+export function nextDayOf(repeat: Repeat, date: string): string {
+    const days = daysOf(repeat);
+    const first = 'firstDay' in days && days.firstDay > date ? days.firstDay : date;
+    const round = datesFrom(first, addDays(first, daysInRound(days)));
+    return round.find((day) => repeatsOn(days, day)) ?? first;
 }
 
 /** The least distance between neighbours among rising `marks`, which begin again after `round`. */

@@ -5,8 +5,6 @@ import type { Dosing, Regimen, Schedule, Slot, Step } from './regimen';
 import { amountOn, fewestDaysApart, leastApart, repeatsOn } from './repeat';
 import { minuteOfDay } from './slots';
 
-export { daysInRound } from './repeat';
-
 export type MedicineState = 'upcoming' | 'taking' | 'asNeeded' | 'paused' | 'finished' | 'stopped';
 
 export function scheduleIn({

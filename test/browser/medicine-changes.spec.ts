@@ -150,6 +150,7 @@ test('a deletion leaves what was deleted, and the raised dose that it crossed', 
     await shows(portal, /^1 tablet of 5\smg at 08:00, every day$/);
     await expectAccessible(portal);
     await press(portal, 'Add it again');
+    await expect(field(portal, 'Dose per intake')).toHaveValue('2');
     await press(portal, 'Save medicine');
     await press(portal, 'Start with the next dose');
     await phone.goto('/treatment');

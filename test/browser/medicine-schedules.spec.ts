@@ -25,7 +25,7 @@ test('warfarin has an amount for each weekday, in one entry', async () => {
     await beginMedicine(page, 'Warfarin', '5 mg', '0.5', 'Not the same every day');
     await press(page, 'Save medicine');
     await shows(page, 'Choose which days');
-    await page.getByLabel('Which days?').selectOption('A dose for each day of the week');
+    await page.getByLabel('Which days?').selectOption('A dose for each weekday');
     for (const day of ['Monday', 'Wednesday', 'Friday']) await field(page, day).fill('1');
     await field(page, 'Time 1').fill('18:00');
     await shows(
@@ -60,8 +60,7 @@ test('an injection is given every two weeks', async () => {
     await page.getByLabel('Which days?').selectOption('Every week or few weeks');
     await page.getByLabel('Every how many weeks?').fill('2');
     await field(page, 'Count from').fill('2027-01-07');
-    await shows(page, '1 injection at 08:00, every 2 weeks');
-    await shows(page, 'Next: 1 injection on Thursday 21 January');
+    await shows(page, '1 injection at 08:00, every 2 weeks, from 21 January.');
     await expectAccessible(page);
     await saveAndOpen('Evolocumab');
     await shows(page, /21 January, 08:00/);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { inputError } from 'domain/input/errors';
 import { calendarDate } from 'domain/input/fields';
 
+import { prevailing, setsSchedule } from '../crossedChanges';
 import type { DeletedMedicine } from '../deletion';
 import { medicineError } from '../errors';
 import { medicineFields } from '../records';
@@ -65,11 +66,15 @@ export function restartValues(medicine: Details, last: Schedule, today: string):
     return { ...editValues(medicine, afresh), firstDay: '' };
 }
 
-/** A deleted entry, to add afresh. Its notice doesn't say its kind, but a treatment has no form. */
-export function againValues(
-    { name, regimen: last }: DeletedMedicine,
-    today: string,
-): MedicineValues {
+/**
+ * A deleted entry to add afresh, with any schedule that its deletion crossed. Its notice doesn't say
+ * its kind, but a treatment has no form.
+ */
+export function againValues(deleted: DeletedMedicine, today: string): MedicineValues {
+    const { name, notice, crossedWith } = deleted;
+    const isOrdered =
+        crossedWith && setsSchedule(crossedWith) && prevailing(notice, crossedWith) === crossedWith;
+    const last = (isOrdered ? crossedWith : deleted).regimen;
     const { form, unit } = last.dosing;
     const details = medicineFields.parse({ name, kind: form || unit ? 'drug' : 'otherTreatment' });
     return editValues(details, { ...seenOn(last, today), startDate: today });

@@ -10,10 +10,8 @@ import { revise } from '../revise';
 import { scheduleOf } from './draftSchedule';
 import type { MedicineDraft } from './medicineForm';
 import { saveChange } from './saveChange';
-import { dosesToday, type SaveQuestions, type Saving } from './saving';
+import { dosesToday, type Saving } from './saving';
 import { unusualAmount } from './unusualAmount';
-
-export type { SaveQuestions, Saving };
 
 type Details = MedicineDraft['details'];
 

@@ -180,7 +180,7 @@ it('follows an edit, a removal, a stop that arrives late and a deletion', async 
     expect(await times()).toEqual([at('08:00'), at('09:00', 2), at('09:00', 3)]);
 
     server.clock.set(at('12:00', 20));
-    await seed(patient, patientId, stopMedicine(moved.plan, 'Rash', at('09:30', 3)));
+    await seed(patient, patientId, stopMedicine(moved.plan, { reason: 'Rash' }, at('09:30', 3)));
     expect(await times()).toEqual([at('08:00'), at('09:00', 2)]);
 
     await seed(patient, patientId, remove('medicines', medicine.id));

@@ -13,6 +13,8 @@ interface Props {
     plan: MedicinePlan;
     action: keyof typeof REASONS_FOR;
     title: string;
+    /** What to know before answering. */
+    caution?: string;
     /** What going on will do. */
     effect?: string;
     confirm: string;
@@ -22,7 +24,7 @@ interface Props {
 
 /** Warns of going without a medicine, and asks why. */
 export function ReasonSheet(props: Props): ReactNode {
-    const { plan, action, title, effect, confirm, onConfirm, onClose } = props;
+    const { plan, action, title, caution, effect, confirm, onConfirm, onClose } = props;
     const form = useSaveForm({
         schema: reasonForm,
         defaultValues: { reason: '' },
@@ -35,6 +37,7 @@ export function ReasonSheet(props: Props): ReactNode {
             footer={<SaveButton form={form} label={confirm} />}
         >
             <CutBackWarning plan={plan} />
+            {caution ? <Text>{caution}</Text> : null}
             <FormProvider {...form}>
                 <ReasonFields action={action} />
             </FormProvider>

@@ -1,7 +1,6 @@
 import type { AsNeeded, Dosing, Repeat, Schedule, Step } from 'domain/medicines/regimen';
-import { amountOn, daysInRound, daysOf, repeatsOn } from 'domain/medicines/repeat';
-import { dosingOn } from 'domain/medicines/schedule';
-import { addDays, datesFrom, daysBetween } from 'domain/time/calendar';
+import { amountOn, daysOf, nextDayOf } from 'domain/medicines/repeat';
+import { daysBetween } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -135,6 +134,11 @@ export function stepsWords(steps: Step[], today?: string): string {
     return steps.map(line).join('\n');
 }
 
+/** Days that are counted from another date may begin well after their schedule does. */
+function firstDayOf({ from, dosing: { repeat } }: Step): string {
+    return 'firstDay' in repeat ? nextDayOf(repeat, from) : from;
+}
+
 /** A whole regimen as one sentence: 1 tablet at 08:00, every day, from today until 12 January. */
 export function regimenSentence(regimen: Schedule, today: string): string {
     const { dosing, steps, startDate, endDate } = regimen;
@@ -143,7 +147,7 @@ export function regimenSentence(regimen: Schedule, today: string): string {
     const stages = [{ from: startDate, dosing }, ...steps].map((stage: Step) =>
         clauses(
             words(stage.dosing),
-            stage.from >= today && t('schedule.from', { day: dayWords(stage.from, today) }),
+            stage.from >= today && t('schedule.from', { day: dayWords(firstDayOf(stage), today) }),
             newInstructionsWords(stage.instructions),
         ),
     );
@@ -153,16 +157,15 @@ export function regimenSentence(regimen: Schedule, today: string): string {
         : t('schedule.sentence', { plan });
 }
 
-/** Next: 1 injection on Thursday 21 January. A sentence alone does not say where counted days fall. */
-export function nextDoseWords(schedule: Schedule, from: string): string {
-    const begins = from > schedule.startDate ? from : schedule.startDate;
-    const { repeat, slots, unit } = dosingOn(schedule, begins);
-    if (!('firstDay' in repeat) || repeat.firstDay === begins) return '';
+/** Next: 1 injection on Thursday 21 January. For counted days that the sentence does not place. */
+export function nextDoseWords({ dosing, startDate }: Schedule, today: string): string {
+    const { repeat, slots, unit } = dosing;
+    const begins = today > startDate ? today : startDate;
+    if (!('firstDay' in repeat)) return '';
+    const opensWithDayOne = repeat.kind !== 'alternating' || repeat.firstDay === startDate;
+    if (begins === startDate && opensWithDayOne) return '';
 
-    const first =
-        repeat.kind !== 'alternating' && repeat.firstDay > begins ? repeat.firstDay : begins;
-    const round = datesFrom(first, addDays(first, daysInRound(repeat)));
-    const date = round.find((one) => repeatsOn(repeat, one)) ?? first;
+    const date = nextDayOf(repeat, begins);
     const dose = amountWords({ amount: amountOn(repeat, date) ?? slots[0]?.amount ?? null, unit });
     const days = formatDate(date, 'day');
     return t('schedule.next', { dose: t('schedule.onDays', { dose, days }).trim() });

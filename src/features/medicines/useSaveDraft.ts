@@ -3,9 +3,8 @@ import { saveDraft } from 'domain/medicines/editor/saveDraft';
 import type { CutBackQuestion, Saving } from 'domain/medicines/editor/saving';
 import type { Write } from 'domain/records/writes';
 import { MINUTE } from 'domain/time/units';
-import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
-import { readIdentify } from 'src/features/labels/useIdentify';
+import { useIdentify } from 'src/features/labels/useIdentify';
 
 /** A question left open for longer was about a day that has moved on, so it is put afresh. */
 const ANSWERS_HOLD = 5 * MINUTE;
@@ -29,12 +28,9 @@ type Save = (draft: MedicineDraft, saving: Omit<Saving, 'zone' | 'now'>) => Prom
 
 /** Resolves to whether the draft was saved. */
 export function useSaveDraft(askWhy: CutBackQuestion): Save {
-    const { store } = useSession();
     const { viewer, zone } = useFolder();
+    const identify = useIdentify();
+    const cutBacks = viewer.role === 'patient' && identify ? { identify, askWhy } : undefined;
     const save = useSaveAnswered();
-    return async (draft, saving) => {
-        const cutBacks =
-            viewer.role === 'patient' ? { identify: await readIdentify(store), askWhy } : undefined;
-        return save((now) => saveDraft(draft, { ...saving, zone, now, cutBacks }));
-    };
+    return (draft, saving) => save((now) => saveDraft(draft, { ...saving, zone, now, cutBacks }));
 }

@@ -14,6 +14,7 @@ import {
 import { formatDateTime } from 'src/locales/format';
 
 import { Differences } from '../Differences';
+import { CrossedVersions } from '../updates/CrossedVersions';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -60,10 +61,16 @@ function Entry({ period, isSetAside, now }: EntryProps): ReactNode {
 export function ChangeLog({ plan, now }: { plan: MedicinePlan; now: Date }): ReactNode {
     const { t } = useTranslation('medicines');
     const [shown, setShown] = useState(SHOWN_AT_FIRST);
-    if (!plan.periods.length) return null;
+    const latest = plan.periods.at(-1);
+    if (!latest) return null;
     const setAside = new Set(plan.periods.map((period) => period.conflict && period.setAside));
     return (
         <Section title={t('changes.title')}>
+            {latest.crossedWith && latest.setAside && (
+                <Card title={t('check.crossed')}>
+                    <CrossedVersions plan={plan} period={latest} />
+                </Card>
+            )}
             {plan.periods
                 .slice(-shown)
                 .reverse()

@@ -5,9 +5,8 @@ import type { MedicinePlan } from 'domain/medicines/plan';
 import type { Reason } from 'domain/medicines/records';
 import { heartCutBack } from 'domain/safety/cutBacks';
 import { Button, useCommand, useDialog, useToast } from 'src/components/ui';
-import { useSession } from 'src/context/account/AccountProvider';
 import { useFolder } from 'src/context/folder';
-import { readIdentify } from 'src/features/labels/useIdentify';
+import { useIdentify } from 'src/features/labels/useIdentify';
 import { useDeleteMedicine } from 'src/features/medicines/useDeletedMedicines';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
@@ -15,7 +14,7 @@ import { ReasonSheet } from '../ReasonSheet';
 
 export function DeleteButton({ plan }: { plan: MedicinePlan }): ReactNode {
     const { t } = useTranslation(['medicines', 'common']);
-    const { store } = useSession();
+    const identify = useIdentify();
     const { role } = useFolder().viewer;
     const router = useFolderRouter();
     const dialog = useDialog();
@@ -32,8 +31,8 @@ export function DeleteButton({ plan }: { plan: MedicinePlan }): ReactNode {
         router.back('/treatment');
     }
     const ask = useCommand(async () => {
-        const identify = await readIdentify(store);
-        if (role === 'patient' && heartCutBack(plan, { regimen: null }, identify, new Date())) {
+        const cutsBack = identify && heartCutBack(plan, { regimen: null }, identify, new Date());
+        if (role === 'patient' && cutsBack) {
             setAskingWhy(true);
         } else if (await dialog.confirm({ title, message, confirm, danger: true })) {
             await erase({});
@@ -47,13 +46,14 @@ export function DeleteButton({ plan }: { plan: MedicinePlan }): ReactNode {
                 kind="danger"
                 icon="trash-outline"
                 label={t('delete.action')}
+                disabled={!identify}
                 onPress={ask.run}
             />
             {isAskingWhy && (
                 <ReasonSheet
                     {...{ plan, title, confirm }}
                     action="delete"
-                    effect={message}
+                    caution={message}
                     onConfirm={erase}
                     onClose={() => setAskingWhy(false)}
                 />

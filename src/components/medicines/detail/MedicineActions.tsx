@@ -61,7 +61,7 @@ export function MedicineActions({ plan, now }: Props): ReactNode {
                     onPress={resume.run}
                 />
             )}
-            <Grid minWidth={pauses.length ? 200 : 115} gap="sm">
+            <Grid minWidth={pauses.length ? 230 : 115} gap="sm">
                 <Button
                     kind="secondary"
                     icon="pause"

@@ -6,6 +6,7 @@ import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medic
 import type { Saving } from 'domain/medicines/editor/saving';
 import { useLabelQuestions } from 'src/components/labels/useLabelQuestions';
 import { SaveButton, Screen, useSaveForm, useToast } from 'src/components/ui';
+import { useCatalogue } from 'src/features/labels/useCatalogue';
 import { useLabelFacts } from 'src/features/labels/useLabelFacts';
 import { useSaveDraft } from 'src/features/medicines/useSaveDraft';
 import type { Path } from 'src/features/navigation/path';
@@ -35,6 +36,8 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
     const exactName = useLabelQuestions();
     const isNameMeant = useNameQuestions(editing);
     const isStrengthMeant = useStrengthQuestion(opened);
+    // The checks before saving need the catalogue, so saving waits until it has loaded or failed.
+    const isReady = useCatalogue() !== undefined;
     const cutBack = useCutBackQuestion(plan);
     const saveDraft = useSaveDraft(cutBack.ask);
     const schema = useMemo(() => medicineForm(today, mode === 'edit'), [today, mode]);
@@ -67,7 +70,11 @@ export function MedicineEditor({ values, parent, ...editing }: Props): ReactNode
                 footer={
                     <>
                         <ReadBack schema={schema} seen={opened?.regimen} today={today} />
-                        <SaveButton form={form} label={t(`editor.save.${kind}`)} />
+                        <SaveButton
+                            form={form}
+                            disabled={!isReady}
+                            label={t(`editor.save.${kind}`)}
+                        />
                     </>
                 }
             >

@@ -29,7 +29,7 @@ export function ReadBack({ schema, seen, today }: Props): ReactNode {
     if (!draft) return null;
 
     const schedule = scheduleOf(draft, seen);
-    const next = nextDoseWords(schedule, draft.changeFrom ?? today);
+    const next = !draft.changeFrom && nextDoseWords(schedule, today);
     return (
         <ScrollView style={{ maxHeight }} tabIndex={Platform.select({ web: 0 as const })}>
             <Column gap="none" role="status">

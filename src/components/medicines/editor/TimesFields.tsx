@@ -77,6 +77,7 @@ export function TimesFields(): ReactNode {
                 />
             )}
             <Radios<Frequency>
+                compact
                 {...howOften}
                 label={t('editor.howOften')}
                 options={[

@@ -72,7 +72,7 @@ export function ChangeToCheck({ plan, periods }: UncheckedChanges): ReactNode {
                 <Banner
                     tone="warning"
                     title={t('check.crossed')}
-                    message={t(crossed.setAside ? 'check.oneStands' : 'check.bothStand')}
+                    message={t(crossed.setAside ? 'check.oneStands' : 'check.crossedAdvice')}
                 />
             )}
             {crossed?.crossedWith && <CrossedVersions plan={plan} period={crossed} />}

@@ -2,7 +2,7 @@ import { at, MedicineDevice } from 'test/support/medicineDevice';
 
 import { changeWords, differencesBetween, differencesIn, reasonWords } from '../changeWords';
 import { amountWords } from '../doseWords';
-import { regimenSentence } from '../scheduleWords';
+import { nextDoseWords, regimenSentence } from '../scheduleWords';
 
 const TODAY = '2027-01-11';
 
@@ -105,4 +105,17 @@ test.each([
     [{ reason: 'Side effects · A cough' }, 'Side effects · A cough'],
 ] as const)('the reason %j reads "%s"', (why, words) => {
     expect(reasonWords(why).replaceAll('\u00a0', ' ')).toBe(words);
+});
+
+test.each([
+    [{ repeat: 'weeks', every: '2' }, 'Next: 1 tablet on Monday 25 January'],
+    [
+        { repeat: 'alternating', alternatingAmounts: ['1', '2'] },
+        'Next: 2 tablets on Thursday 14 January',
+    ],
+    [{}, ''],
+])('three days into %j, the read-back adds "%s"', async (typed, words) => {
+    const phone = new MedicineDevice();
+    await phone.enter(typed);
+    expect(nextDoseWords(phone.regimen, '2027-01-14')).toBe(words);
 });
