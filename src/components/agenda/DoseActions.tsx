@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Group } from 'domain/agenda/day';
+import { asGroup, type Group } from 'domain/agenda/day';
 import { canConfirm, isEarly } from 'domain/agenda/doseChecks';
 import {
     adviceFor,
@@ -35,12 +35,15 @@ export function DoseActions({ doses, context, onDone }: Props): ReactNode {
     const [sheet, setSheet] = useState<'earlier' | 'skip'>();
     const closeSheet = (): void => setSheet(undefined);
 
-    // The main button never takes a dose that the screen advises against.
     const open = doses.filter(isOpen);
-    const advisable = open.filter(
+    // Of doses that were due together, a weekly one stays in reach for longer.
+    const inReach = asGroup(doses.filter((dose) => canConfirm(dose, now)));
+    const takeable = inReach?.filter(isOpen) ?? [];
+    // The main button never takes a dose that the screen advises against.
+    const advisable = takeable.filter(
         (dose) => !cautionFor(dose, context) && adviceFor(dose, context) !== 'leave',
     );
-    const offered = advisable.length ? advisable : open;
+    const offered = advisable.length ? advisable : takeable;
 
     /** After a dangerous pair the screen stays, to say whom to call. */
     function finish(taken: Occurrence[], takenAt: Date): void {
@@ -51,11 +54,10 @@ export function DoseActions({ doses, context, onDone }: Props): ReactNode {
         if (await confirm(offered, mustKeepFrom(offered, context))) finish(offered, new Date());
     });
 
-    const inReach = canConfirm(doses[0], now);
     const names = formatList(offered.map(({ title }) => title));
     return (
         <>
-            {inReach && open.length > 0 && (
+            {offered.length > 0 && (
                 <Button
                     kind={advisable.length ? 'primary' : 'secondary'}
                     icon="checkmark"
@@ -71,7 +73,7 @@ export function DoseActions({ doses, context, onDone }: Props): ReactNode {
                 <Button
                     kind="secondary"
                     icon="time-outline"
-                    label={t('take.earlier', wordedFor(doses))}
+                    label={t('take.earlier', wordedFor(inReach))}
                     onPress={() => setSheet('earlier')}
                 />
             )}
@@ -85,12 +87,12 @@ export function DoseActions({ doses, context, onDone }: Props): ReactNode {
                     onPress={() => setSheet('skip')}
                 />
             )}
-            {sheet === 'earlier' && (
+            {sheet === 'earlier' && inReach && (
                 <TakenSheet
-                    doses={doses}
+                    doses={inReach}
                     context={context}
                     onClose={closeSheet}
-                    onSaved={(takenAt) => finish(doses, takenAt)}
+                    onSaved={(takenAt) => finish(inReach, takenAt)}
                 />
             )}
             {sheet === 'skip' && (

@@ -23,7 +23,8 @@ export function DoseAdvice({ doses, context }: Props): ReactNode {
     const { t } = useTranslation('agenda');
     const { now } = context;
     const unanswered = doses.filter(isUnanswered);
-    if (!doses.some((dose) => canConfirm(dose, now))) {
+    const inReach = doses.filter((dose) => canConfirm(dose, now));
+    if (!inReach.length) {
         const isAhead = new Date(doses[0].dueAt) > now;
         return (
             unanswered.length > 0 && (
@@ -51,7 +52,7 @@ export function DoseAdvice({ doses, context }: Props): ReactNode {
                 />
             ))}
             <CallTodayBanner calls={calls} />
-            <MissedDoseAdvice doses={doses} context={context} />
+            <MissedDoseAdvice doses={inReach} context={context} />
         </>
     );
 }
