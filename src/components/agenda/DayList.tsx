@@ -12,6 +12,7 @@ import { useFolder } from 'src/context/folder';
 import { dosesPath } from 'src/features/agenda/paths';
 import { cautionNote } from 'src/features/agenda/safetyWords';
 import { useDoseContext } from 'src/features/agenda/useDoseContext';
+import { useMonthReadAhead } from 'src/features/agenda/useOccurrences';
 import { useClock } from 'src/features/agenda/useTravel';
 import { doseDetail, dueWords } from 'src/features/agenda/words';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
@@ -33,6 +34,7 @@ export function DayList({ date, now, onDateChange }: Props): ReactNode {
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
     const read = useDoseContext(date, now);
+    useMonthReadAhead(date);
     const clock = useClock(now);
     const today = localDate(now, zone);
     const isPatient = viewer.role === 'patient';

@@ -4,10 +4,12 @@ import {
     useQueryClient,
     type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
+import { changesTo } from 'src/features/records/useStoreQuery';
 
 interface Span {
     from: string;
@@ -42,6 +44,25 @@ export function useLogEntries(span: Span): UseQueryResult<Occurrence[]> {
         (records) => records.list('occurrences', span),
         { initialData: fromWiderRead },
     );
+}
+
+/** By then the screen has been drawn, and the next tap has yet to come. */
+const READ_AHEAD_AFTER = 400;
+
+/** Reads a span ahead whenever `trigger` changes. Nothing watches it, so a confirmation only drops it. */
+export function useReadAhead({ from, to }: Span, trigger: string): void {
+    const { patientId, records } = useFolder();
+    const queries = useQueryClient();
+    useEffect(() => {
+        const read = {
+            queryKey: ['folder', patientId, 'logEntries', { from, to }],
+            queryFn: () => records.list('occurrences', { from, to }),
+            staleTime: Infinity,
+            meta: { staleAfter: changesTo(patientId, ['occurrences']) },
+        };
+        const timer = setTimeout(() => void queries.prefetchQuery(read), READ_AHEAD_AFTER);
+        return () => clearTimeout(timer);
+    }, [from, patientId, queries, records, to, trigger]);
 }
 
 const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));

@@ -11,7 +11,7 @@ import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 
 import { daysAround, readLogEntries, roundSlices } from './readOccurrences';
-import { useLogEntries } from './useLogEntries';
+import { useLogEntries, useReadAhead } from './useLogEntries';
 
 const NONE: Occurrence[] = [];
 
@@ -80,9 +80,19 @@ export function useOccurrencesAround(date: string): Read<Occurrence[]> {
     };
 }
 
+/** With the days around its ends, so that any day of the month can be shown from the one read. */
+function daysAroundMonth(date: string): { first: string; last: string } {
+    const { first, last } = monthOf(date);
+    return { first: daysAround(first).first, last: daysAround(last).last };
+}
+
 export function useOccurrencesInMonth(date: string, medicineId?: string): Read<Occurrence[]> {
     const { first, last } = monthOf(date);
-    // With the days around its ends, any day of the month can then be shown from this one read.
-    const logDays = { first: daysAround(first).first, last: daysAround(last).last };
-    return useOccurrences(first, last, medicineId, logDays);
+    return useOccurrences(first, last, medicineId, daysAroundMonth(date));
+}
+
+/** While a day is shown, gets its month ready, and with that the days before and after it. */
+export function useMonthReadAhead(date: string): void {
+    const { first, last } = daysAroundMonth(date);
+    useReadAhead(logSpan(first, last), date);
 }
