@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { confirm } from 'domain/agenda/commands';
 import { occurrencesOf } from 'domain/agenda/expand';
+import type { Occurrence } from 'domain/agenda/occurrence';
 import { statusAt } from 'domain/agenda/status';
+import { identifierFor } from 'domain/labels/identify';
 import {
     blankValues,
     editValues,
@@ -24,10 +26,13 @@ import { resolveConflict } from 'domain/records/resolveConflict';
 import type { Write } from 'domain/records/writes';
 import { planReminders } from 'domain/reminders/plan';
 import { instantAt, localDate, localTime } from 'domain/time/zone';
+import { bundled } from 'server/labels/bundled/bundled';
 
 export const MEDICINE_ID = '5b0f6a0e-3c1d-4f6b-9a57-0d8e2c4b7a19';
 
 const PATIENT_ID = '0c6f2f0b-8a53-4c0e-8f0d-6a1b7d9e3c42';
+
+const identify = identifierFor(bundled);
 
 type Answers = {
     [Question in keyof SaveQuestions]?: Awaited<ReturnType<SaveQuestions[Question]>>;
@@ -191,10 +196,14 @@ export class MedicineDevice {
         return this.occurrences(first, last).map((one) => statusAt(one, this.now));
     }
 
+    remindersFor(occurrences: Occurrence[]) {
+        const rest = { snoozes: {}, refills: [], knownUntil: null };
+        return planReminders({ occurrences, plans: this.plans, identify, ...rest }, this.now);
+    }
+
     /** When the first reminders that are still to come for these days will ring. */
     reminders(first: string, last = first) {
-        const sources = { occurrences: this.occurrences(first, last), snoozes: {}, refills: [] };
-        return planReminders({ ...sources, knownUntil: null }, this.now)
+        return this.remindersFor(this.occurrences(first, last))
             .filter((reminder) => reminder.kind === 'due' && new Date(reminder.at) > this.now)
             .map((reminder) => localTime(reminder.at, this.zone));
     }

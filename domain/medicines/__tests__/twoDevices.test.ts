@@ -3,7 +3,6 @@ import fc from 'fast-check';
 
 import { OVERDUE_FROM } from 'domain/agenda/status';
 import type { Role } from 'domain/records/recordType';
-import { planReminders } from 'domain/reminders/plan';
 import { addDays } from 'domain/time/calendar';
 import { DAY, HOUR, MINUTE } from 'domain/time/units';
 import { localDate } from 'domain/time/zone';
@@ -90,10 +89,9 @@ function expectSound(party: Party) {
     const open = planned.filter(
         ({ id, dueAt }) => new Date(dueAt) > party.now && !party.confirmed.has(id),
     );
-    const waiting = planReminders(
-        { occurrences, snoozes: {}, refills: [], knownUntil: null },
-        party.now,
-    ).filter((reminder) => new Date(reminder.at) > party.now);
+    const waiting = party
+        .remindersFor(occurrences)
+        .filter((reminder) => new Date(reminder.at) > party.now);
     const reminded = waiting.flatMap((one) =>
         one.kind === 'due' ? one.occurrences.map(({ id }) => id + one.at) : [],
     );
