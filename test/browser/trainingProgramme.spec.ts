@@ -151,9 +151,13 @@ test('both see the progress, and a walk result that the professional enters', as
     await showing(page, 'Next: Walk, 30 minutes');
     await showing(page, /^Sessions have grown from 1\d to \d\d minutes/);
     await showing(page, '32 m further than the first');
-    for (const name of ['Effort', 'Resting rate', 'Pace']) {
+    for (const [name, chart] of [
+        ['Effort', 'Effort'],
+        ['At rest', 'Resting rate'],
+        ['Pace', 'Pace'],
+    ]) {
         await page.getByRole('radio', { name }).click();
-        await expect(page.getByRole('img', { name: `${name} each week` })).toBeVisible();
+        await expect(page.getByRole('img', { name: `${chart} each week` })).toBeVisible();
     }
 });
 

@@ -39,8 +39,9 @@ test('228 tells the patient to stop, heads the summary, and stays with the care 
     await startSession(page);
     await play(page, strap, 125, 5);
     await expect(page.getByText('Slow down')).toHaveCSS('font-size', '36px');
+    await page.getByText('is no ECG').scrollIntoViewIfNeeded();
     await play(page, strap, 228, 20);
-    await showing(page, 'Stop and sit down');
+    await expect(page.getByText('Stop and sit down')).toBeInViewport();
     await expect(page.getByRole('button', { name: /^Call / })).toBeInViewport();
     await expectAccessible(page);
 

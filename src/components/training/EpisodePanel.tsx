@@ -35,9 +35,11 @@ export function EpisodePanel({ kind, bpm }: Props): ReactNode {
                     <CallButton kind="pill" />
                 </Inline>
             )}
-            <Text variant="figure" color={ink} align="center">
-                {t('episode.now', { bpm: bpm ?? t('live.blank') })}
-            </Text>
+            {bpm !== null && (
+                <Text variant="figure" color={ink} align="center">
+                    {t('episode.now', { bpm })}
+                </Text>
+            )}
         </LivePanel>
     );
 }

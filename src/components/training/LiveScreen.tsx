@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Banner, goBack, Screen, useTextScale } from 'src/components/ui';
 import { useObservable } from 'src/context/useObservable';
-import { useHadUrgentEpisode, useTrainer } from 'src/features/training/useTrainer';
+import { useHadUrgentEpisode, useTrainer, useTraining } from 'src/features/training/useTrainer';
 
 import { Instruments } from './Instruments';
 import { SessionControls } from './SessionControls';
@@ -20,12 +21,21 @@ export function LiveScreen({
     const shouldEnd = useHadUrgentEpisode() && status === 'paused';
     const controlsScroll = useTextScale() >= STACKING_TEXT_SCALE;
     const controls = <SessionControls status={status} onFinish={onFinish} />;
+
+    // What the patient must read next is at the top, wherever they had scrolled to.
+    const scrollRef = useRef<ScrollView>(null);
+    const episode = useTraining(({ session }) => session?.unanswered);
+    useEffect(() => {
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [episode, status]);
+
     return (
         <Screen
             title={t('title')}
             onBack={() => goBack('/')}
             help
             plain
+            scrollRef={scrollRef}
             footer={!controlsScroll && controls}
         >
             {status !== 'running' && (

@@ -5,7 +5,7 @@ import { useObservable } from 'src/context/useObservable';
 import { createObservable } from 'src/utils/signal';
 
 /** An unsteady finger taps twice within this time, and means it once. */
-export const DOUBLE_TAP_MS = 600;
+const DOUBLE_TAP_MS = 600;
 
 /** How far its second tap strays. The middle of the next control is further off than this. */
 const REACH = 36;

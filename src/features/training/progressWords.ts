@@ -1,6 +1,7 @@
+import { MINUTE } from 'domain/time/units';
 import type { Change, Comparison, TrainingWeek } from 'domain/training/progress';
 import type { WalkTest } from 'domain/training/records';
-import { formatFacts } from 'src/locales/format';
+import { formatDuration, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'training');
@@ -30,7 +31,10 @@ const rounded = ({ first, latest }: Change): Record<'first' | 'latest', number> 
 
 /** One sentence, which says what the figures say even when that is no better. */
 export function comparisonWords({ minutes, effort }: Comparison): string {
-    const length = t(`trend.length.${minutes.direction}`, rounded(minutes));
+    const length = t(`trend.length.${minutes.direction}`, {
+        ...rounded(minutes),
+        latest: formatDuration(minutes.latest * MINUTE),
+    });
     if (!effort) return t('trend.lengthOnly', { length });
     return t(`trend.felt.${effort.direction}`, { length, ...rounded(effort) });
 }

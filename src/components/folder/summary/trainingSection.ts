@@ -55,12 +55,12 @@ function sessionsTable({ sessions, profile, trainingPlan }: Summary): Content {
     });
     return table(
         [
-            [t('table.when'), 14],
+            [t('table.when'), 19],
             [t('table.done'), 30],
-            [t('table.inZone'), 14],
+            [t('table.inZone'), 12],
             [t('table.effort'), 10],
-            [t('table.symptoms'), 15],
-            [t('table.episodes'), 17],
+            [t('table.symptoms'), 14],
+            [t('table.episodes'), 15],
         ],
         rows,
     );
@@ -69,7 +69,7 @@ function sessionsTable({ sessions, profile, trainingPlan }: Summary): Content {
 function walkTestsTable({ walkTests }: Summary): Content {
     return table(
         [
-            [t('walkTest.title'), 22],
+            [t('table.when'), 22],
             [t('walkTest.distance'), 78],
         ],
         walkTests.map((test) => [
@@ -83,11 +83,19 @@ function walkTestsTable({ walkTests }: Summary): Content {
     );
 }
 
+function titled(title: string, content: Content): Content {
+    return content && [html`<h3>${title}</h3>`, content];
+}
+
 export function trainingSection(summary: Summary): Html {
     const { sessions } = summary;
     const minutes = sessions.reduce((sum, session) => sum + sessionMinutes(session), 0);
     const comparison = compareSessions(sessions);
-    const tables = [weeksTable(summary), walkTestsTable(summary), sessionsTable(summary)];
+    const tables = [
+        titled(t('table.weeks'), weeksTable(summary)),
+        titled(t('walkTest.title'), walkTestsTable(summary)),
+        titled(t('progress.sessions'), sessionsTable(summary)),
+    ];
     return section(
         summaryWord('training.title'),
         tables.some(Boolean) && [
