@@ -22,7 +22,7 @@ export type TrainingPlanFinding =
 type OwnZone = Pick<Profile, 'hrZoneHigh' | 'birthYear'>;
 
 /** The highest that a zone typed in by the patient may end without a question. */
-export function ownZoneLimit(birthYear: number, today: string): number {
+function ownZoneLimit(birthYear: number, today: string): number {
     return Math.floor((estimatedMaximum(birthYear, today) * OWN_ZONE_MAX_PERCENT) / 100);
 }
 
