@@ -51,6 +51,7 @@ export interface MedicineSummary {
     newStrengths: Occurrence[];
     doses: Adherence;
     asNeededUses: number;
+    extraDoses: number;
 }
 
 /** Those still in use come first. One that ended before the period is left out. */
@@ -86,7 +87,8 @@ export function summariseMedicines(
                 .slice(1)
                 .filter(({ dose }, index) => dose?.strength !== own[index]?.dose?.strength),
             doses: adherence(own, now),
-            asNeededUses: uses.length,
+            asNeededUses: uses.filter(({ dose }) => !dose?.extra).length,
+            extraDoses: uses.filter(({ dose }) => dose?.extra).length,
         };
     });
     const rank = ({ state }: MedicineSummary): number => Number(!isActive(state));

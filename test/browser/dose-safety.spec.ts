@@ -186,4 +186,8 @@ test('half a dose and an extra dose are recorded', async ({ server, open }) => {
     await button(page, 'Save').click();
     await expect(button(page, /^11 Jan 2027.*Extra dose · 1 tablet/)).toBeVisible();
     await expect(page.getByText('1 of 1 confirmed in the last 7 days')).toBeVisible();
+
+    await page.goto('/folder');
+    await expect(page.getByText('Furosemide: ½ tablet instead of 1 tablet')).toBeVisible();
+    await expect(page.getByText('Furosemide: Extra dose · 1 tablet')).toBeVisible();
 });

@@ -8,7 +8,12 @@ import { outcomeOf } from 'domain/questionnaires/outcome';
 import { indexOf } from 'domain/records/registry';
 import { sessionConcerns } from 'domain/safety/training';
 import { dosesPath, occurrencePath } from 'src/features/agenda/paths';
-import { occurrenceTitle, repeatWords, statusLabel } from 'src/features/agenda/words';
+import {
+    departureWords,
+    occurrenceTitle,
+    repeatWords,
+    statusLabel,
+} from 'src/features/agenda/words';
 import { useAuthorName } from 'src/features/care-links/useAuthorName';
 import { readingPath } from 'src/features/measurements/readingPath';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
@@ -43,7 +48,7 @@ function outcomeWords({
         ...STATUS_LOOKS[status],
         title: formatList([record, ...alongWith].map(occurrenceTitle).sort()),
         fact: statusLabel(status, isDrug(record)),
-        text: record.note,
+        text: formatFacts(...[record, ...alongWith].map(departureWords), record.note),
         path: alongWith.length ? dosesPath([record, ...alongWith]) : occurrencePath(record),
     };
 }

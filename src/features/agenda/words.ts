@@ -30,12 +30,19 @@ export function occurrenceTitle({ title, dose, type }: Occurrence): string {
 }
 
 /** 1 tablet or, when that is not simply what was planned, ½ tablet instead of 1 tablet */
-export function takenAmountWords({ dose }: Occurrence): string {
+function takenAmountWords({ dose }: Occurrence): string {
     if (!dose) return '';
     const amount = amountWords(dose);
     if (dose.plannedAmount === undefined) return formatFacts(dose.extra && t('extra.name'), amount);
     const planned = amountWords({ ...dose, amount: dose.plannedAmount });
     return t('amount.insteadOf', { amount, planned });
+}
+
+/** Furosemide: ½ tablet instead of 1 tablet. There is none for a dose that was taken as planned. */
+export function departureWords(occurrence: Occurrence): string | undefined {
+    const { dose, title: name } = occurrence;
+    if (!dose?.extra && !dose?.plannedAmount) return undefined;
+    return t('amount.named', { name, amount: takenAmountWords(occurrence) });
 }
 
 /** 1 tablet · With food or, once it is confirmed, 1 tablet · taken at 08:05 */

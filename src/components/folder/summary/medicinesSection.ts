@@ -55,11 +55,12 @@ function planCell(summary: MedicineSummary, zone: string): Content {
     ];
 }
 
-function takenCell({ doses, asNeededUses, regimen }: MedicineSummary): Content {
+function takenCell({ doses, asNeededUses, extraDoses, regimen }: MedicineSummary): Content {
     const asNeeded = asNeededUses > 0 || regimen.dosing.asNeeded !== null;
     const facts = formatFacts(
         doses.due > 0 && t('medicines.confirmed', { ...doses }),
         asNeeded && t('medicines.uses', { count: asNeededUses }),
+        extraDoses > 0 && t('medicines.extra', { count: extraDoses }),
     );
     return facts || t('medicines.noneDue');
 }
