@@ -33,9 +33,14 @@ export const PER_ACCOUNT = {
     bytesInFlight: 12 * MB,
     /** Of those in flight, at once. The pool has ten connections. */
     requestsHandled: 3,
-    /** Bodies are read at once up to the burst, and then at this rate. */
-    burstBytes: 8 * MB,
-    bytesPerSecond: 512 * KB,
+} as const;
+
+/** While others are using the process. Beyond its burst, the next request or write waits. */
+export const PACE = {
+    /** Of an account's request bodies. */
+    bytes: { burst: LIMITS.recordRequestBytes, perSecond: 512 * KB },
+    /** The records and doses that a folder's writes go through. An everyday sync takes a few dozen. */
+    work: { burst: 7500, perSecond: 2500 },
 } as const;
 
 /** What one folder may hold. Ten years of real use come to about a tenth of each size. */

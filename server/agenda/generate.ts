@@ -77,6 +77,7 @@ async function generatePiece(
     const open = occurrencesOf(part, logEntries, first, last).filter(
         (one) => one.status === 'scheduled' && statusAt(one, folder.now) !== 'withdrawn',
     );
+    folder.countWork?.(open.length);
     if (open.length) await upsert(folder, open);
     return open.map(({ id }) => id);
 }

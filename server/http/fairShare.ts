@@ -1,22 +1,22 @@
-import { finished } from 'node:stream';
+import { finished, type Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { SECOND } from 'domain/time/units';
-import { PER_ACCOUNT } from 'server/limits';
+import { PACE, PER_ACCOUNT } from 'server/limits';
+import { createPacer } from 'server/pacer';
 import { createQueues } from 'server/queues';
 
 import { Refusal } from './refusal';
 
 const TOO_MUCH = 'Too much is being sent at once. Wait a moment and try again.';
 
+const PAUSE_BETWEEN_CHUNKS = 100;
+
 /** What one account has in flight in this process. */
 interface Usage {
     requests: number;
     bytes: number;
-    /** When all that it has sent would have arrived at the steady rate. */
-    paidUntil: number;
 }
 
 /** A body of unknown length may be as long as the route allows. A longer one is never read. */
@@ -25,13 +25,15 @@ function bodyBytes({ headers, routeOptions: { bodyLimit } }: FastifyRequest): nu
     return bytes <= bodyLimit ? bytes : 0;
 }
 
-const timeFor = (bytes: number): number => (bytes * SECOND) / PER_ACCOUNT.bytesPerSecond;
-
-/** A leaky bucket: counts these bytes, and gives how long they have to wait. */
-function delayFor(usage: Usage, bytes: number): number {
-    const now = performance.now();
-    usage.paidUntil = Math.max(usage.paidUntil, now) + timeFor(bytes);
-    return usage.paidUntil - now - timeFor(PER_ACCOUNT.burstBytes);
+/**
+ * Many clients read no reply until they have sent their whole body, so it has to be taken. Left to
+ * itself Node would take it at full speed, and a hundred of those hold everyone else up.
+ */
+function discardSlowly(body: Readable): void {
+    body.on('data', () => {
+        body.pause();
+        setTimeout(() => body.resume(), PAUSE_BETWEEN_CHUNKS);
+    });
 }
 
 /**
@@ -41,17 +43,20 @@ function delayFor(usage: Usage, bytes: number): number {
 export function shareFairly(api: FastifyInstance): void {
     const usages = new Map<string, Usage>();
     const handling = new WeakMap<FastifyRequest, Promise<unknown>>();
+    const pacer = createPacer(PACE.bytes);
     const inTurn = createQueues(PER_ACCOUNT.requestsHandled);
 
     api.addHook('onRequest', async (request, reply) => {
         if (!request.caller) return;
-        const usage = usages.get(request.caller.id) ?? { requests: 0, bytes: 0, paidUntil: 0 };
-        usages.set(request.caller.id, usage);
+        const { id } = request.caller;
+        const usage = usages.get(id) ?? { requests: 0, bytes: 0 };
+        usages.set(id, usage);
         const bytes = bodyBytes(request);
         if (
             usage.requests >= PER_ACCOUNT.requestsInFlight ||
             usage.bytes + bytes > PER_ACCOUNT.bytesInFlight
         ) {
+            discardSlowly(request.raw);
             void reply.header('retry-after', 5);
             throw new Refusal(429, TOO_MUCH);
         }
@@ -65,8 +70,9 @@ export function shareFairly(api: FastifyInstance): void {
         // A request whose client hangs up still waits or runs, so it counts until it ends.
         finished(reply.raw, () => void Promise.allSettled([handling.get(request)]).then(release));
 
-        const delay = delayFor(usage, bytes);
-        if (delay > 0) handling.set(request, sleep(delay));
+        pacer.charge(id, bytes);
+        const delay = pacer.delayOf(id);
+        if (delay) handling.set(request, sleep(delay));
         await handling.get(request);
     });
 

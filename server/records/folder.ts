@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { eq, sql } from 'drizzle-orm';
 
 import type { Actor, Version } from 'domain/records/recordType';
 import type { Change } from 'domain/records/registry';
 import { type Database, inTransaction, prepared, type Queries } from 'server/db/database';
 import { noAccess } from 'server/http/refusal';
+import { PACE } from 'server/limits';
+import { createPacer } from 'server/pacer';
 import { createQueues } from 'server/queues';
 
 import { folders } from './tables';
@@ -13,6 +17,8 @@ export interface Folder {
     database: Queries;
     patientId: string;
     now: Date;
+    /** In a write: notes that it went through so many records or doses. See `PACE.work`. */
+    countWork?: (items: number) => void;
 }
 
 /** A folder inside a transaction that holds its lock, to write. */
@@ -63,6 +69,8 @@ const lockQuery = prepared((database) =>
 /** Writers wait here without a connection, so that a busy folder takes only one from the pool. */
 const inTurn = createQueues(1);
 
+const pacer = createPacer(PACE.work);
+
 /**
  * Writers of one folder take turns, so its stamps are committed in rising order and a reader that
  * has seen one has missed none before it. `work` must query through `folder.database` alone.
@@ -72,11 +80,16 @@ export function withFolder<Result>(
     patientId: string,
     work: (folder: LockedFolder) => Promise<Result>,
 ): Promise<Result> {
-    return inTurn(patientId, () =>
-        inTransaction(pool, async (database, afterCommit) => {
+    const countWork = (items: number): void => pacer.charge(patientId, items);
+
+    return inTurn(patientId, async () => {
+        const delay = pacer.delayOf(patientId);
+        if (delay) await sleep(delay);
+        return inTransaction(pool, async (database, afterCommit) => {
             const [locked] = await lockQuery(database).execute({ patientId });
             if (!locked) throw noAccess();
-            return work({ ...locked, database, patientId, modules, afterCommit, now: clock.now() });
-        }),
-    );
+            const now = clock.now();
+            return work({ ...locked, database, patientId, modules, afterCommit, now, countWork });
+        });
+    });
 }

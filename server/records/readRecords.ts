@@ -58,7 +58,7 @@ function matching(
 
 /** For the server's own use: the matches, whoever may read them, oldest first. See `readBytes`. */
 export async function readRecords<Name extends TypeName>(
-    { database, patientId }: Omit<Folder, 'now'>,
+    { database, patientId, countWork }: Omit<Folder, 'now'>,
     type: Name,
     filter: RecordFilter = {},
 ): Promise<RecordOf<Name>[]> {
@@ -69,6 +69,7 @@ export async function readRecords<Name extends TypeName>(
         ) AS matches
         WHERE bytes_since <= ${LIMITS.readBytes} ORDER BY bytes_since DESC`;
     const { rows } = await database.$client.query<{ body: RecordOf<Name> }>({ ...statement, text });
+    countWork?.(rows.length);
     return rows.map(({ body }) => body);
 }
 

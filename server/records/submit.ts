@@ -33,6 +33,9 @@ export interface Outcome {
 /** How JSON spells NUL and half a surrogate pair, neither of which PostgreSQL can store. */
 const UNSTORABLE = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
 
+/** Checking and storing a record costs about as much as reading this many. */
+const WORK_OF_A_CHANGE = 4;
+
 /** So many take about a millisecond to check. */
 const GROUPS_AT_A_TIME = 100;
 
@@ -95,6 +98,7 @@ export async function submitGroups(
 
     const groups = submitted.map((group) => group.map(addressed));
     const addresses = groups.flat().filter((each) => 'record' in each);
+    folder.countWork?.(addresses.length * WORK_OF_A_CHANGE);
     const related = addresses.flatMap((address) => relatedRecords(address, folder.patientId));
     const [existing, charge] = await Promise.all([
         readExisting(folder, [...addresses, ...related]),

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { logSpan, occurrencesOf } from 'domain/agenda/expand';
+import type { Occurrence } from 'domain/agenda/occurrence';
 import { OVERDUE_FROM, statusAt } from 'domain/agenda/status';
 import { LOOK_BACK } from 'domain/clinical/safety';
 import { currentRegimen, planOf } from 'domain/medicines/plan';
@@ -57,6 +58,28 @@ async function readTouched(
 
 const dateAt = (ms: number): string => new Date(ms).toISOString().slice(0, 10);
 
+const FIRST_OPEN = `SELECT min(date)::text FROM open_occurrences WHERE patient_id = $1 AND task_id = $2`;
+
+/**
+ * Every dose is either open or has a log entry, unless it was backdated beyond the folder's quota.
+ * So a long look back need not begin before the first of those.
+ */
+async function firstDayWithDoses(
+    { database, patientId, now }: LockedFolder,
+    medicineId: string,
+    first: string,
+    [firstEntry]: Occurrence[],
+): Promise<string> {
+    const recent = dateAt(+now - 4 * LOOK_BACK);
+    if (first >= recent) return first;
+    const { rows } = await database.$client.query<{ min: string | null }>(FIRST_OPEN, [
+        patientId,
+        medicineId,
+    ]);
+    const [known = recent] = [rows[0]?.min ?? recent, firstEntry?.date ?? recent, recent].sort();
+    return known > first ? known : first;
+}
+
 async function assessFrom(
     folder: LockedFolder,
     medicineId: string,
@@ -82,7 +105,9 @@ async function assessFrom(
     const { groups } = identify({ ...medicine, form: dosing.form });
     // A dose can be skipped ahead of its time.
     const last = dateAt(Math.max(+now, Date.parse(logEntries.at(-1)?.dueAt ?? first)) + DAY);
-    const doses = occurrencesOf({ medicines: [plan], tasks: [], zone }, logEntries, first, last);
+    const start = await firstDayWithDoses(folder, medicineId, first, logEntries);
+    const doses = occurrencesOf({ medicines: [plan], tasks: [], zone }, logEntries, start, last);
+    folder.countWork?.(doses.length);
     return {
         detections: detectMissedDoses(doses, { groups, now, lastSyncAt: synced?.at ?? null }),
         disproved: doses

@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { UNSEEN_FOR } from 'domain/clinical/safety';
 import { checkMedicines } from 'domain/labels/checkMedicines';
 import { identifierFor } from 'domain/labels/identify';
@@ -84,7 +86,8 @@ async function assessList(folder: LockedFolder, changes: StoredChange[]): Promis
     const list = await readList(folder);
     const [earliest = folder.now.toISOString()] = times.sort();
     const recently = new Date(Date.parse(earliest) - UNSEEN_FOR).toISOString();
-    return list.plans.map((plan) => {
+    const assessments: Assessment[] = [];
+    for (const plan of list.plans) {
         const isJudgedWhole =
             newlyKnown.some(({ id }) => id === plan.medicine.id) ||
             (allergiesChanged && isActive(currentState(plan, folder.now)));
@@ -93,8 +96,10 @@ async function assessList(folder: LockedFolder, changes: StoredChange[]): Promis
             ...detectAdditions(plan, list, since),
             ...detectMedicineChanges(plan, list.identify, since),
         ];
-        return { topic: plan.medicine.id, since, detections };
-    });
+        assessments.push({ topic: plan.medicine.id, since, detections });
+        await letOthersRun();
+    }
+    return assessments;
 }
 
 export const medicineRules: RuleFamily = {
