@@ -41,8 +41,8 @@ test('a name that could not be checked says so', () => {
     expect(adding('Zzyzx drops')).toMatchObject({ severity: 'notice', understood: 'none' });
 });
 
-test('a medicine with a caution of its own is a warning', () => {
-    expect(adding('Sildenafil')).toMatchObject({ severity: 'warning', warnings: ['heartAttack'] });
+test('a caution of its own is named in its notice', () => {
+    expect(adding('Sildenafil')).toMatchObject({ severity: 'notice', warnings: ['heartAttack'] });
 });
 
 const isClash = (nitrate) => adding('Sildenafil', [nitrate]).clashesWith.length > 0;
