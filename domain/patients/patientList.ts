@@ -66,7 +66,7 @@ export function inCallingOrder(patients: ListedPatient[]): ListedPatient[] {
         const deciding = SEVERITIES.find((severity) => a.waiting[severity] !== b.waiting[severity]);
         return deciding
             ? b.waiting[deciding] - a.waiting[deciding]
-            : byName.compare(a.displayName, b.displayName) || byName.compare(a.id, b.id);
+            : byName.compare(a.displayName, b.displayName) || (a.id < b.id ? -1 : 1);
     });
 }
 

@@ -12,7 +12,13 @@ interface Asked {
 
 export type Waiting = Pick<ListedPatient, 'alerts' | 'waiting'>;
 
-const COLUMNS = `id, record_id AS "recordId", severity, since, at, revision, retracted, reviews, finding`;
+/** As `toISOString` gives it. Parsing thousands of times only to print them again is slower. */
+const asText = (column: string): string =>
+    `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`;
+
+const COLUMNS = `
+    id, record_id AS "recordId", severity, ${asText('since')}, ${asText('at')},
+    revision, retracted, reviews, finding`;
 
 /** The first test is what lets PostgreSQL use the partial index. */
 const IS_WAITING = `waiting_for <> '{}' AND $1 = ANY (waiting_for) AND patient_id = wanted`;
@@ -28,13 +34,13 @@ const WAITING = `
     ) AS counted,
     LATERAL (
         SELECT ${COLUMNS} FROM alerts
-        WHERE ${IS_WAITING} AND kind = counted.kind ORDER BY severity, at DESC LIMIT $3
+        WHERE ${IS_WAITING} AND kind = counted.kind ORDER BY severity, alerts.at DESC LIMIT $3
     ) AS gravest`;
 
 const REVIEWED = `
     SELECT ${COLUMNS} FROM alerts, jsonb_array_elements(reviews) AS review
     WHERE patient_id = ANY ($2) AND review->>'professionalId' = $1
-    ORDER BY review->>'at' DESC NULLS LAST, at DESC, id LIMIT $3`;
+    ORDER BY review->>'at' DESC NULLS LAST, alerts.at DESC, id LIMIT $3`;
 
 const UNREAD = `
     SELECT patient_id AS "patientId", count, at, coalesce(at <= until, false) AS "isReviewed",
@@ -45,10 +51,8 @@ const UNREAD = `
     ) AS review ON true
     WHERE patient_id = ANY ($2)`;
 
-interface Row extends Pick<Alert, 'id' | 'severity' | 'revision' | 'retracted' | 'reviews'> {
+interface Row extends Omit<Alert, 'kind' | 'count' | 'more'> {
     recordId: string;
-    since: Date;
-    at: Date;
     finding: Finding;
 }
 
@@ -68,9 +72,22 @@ interface UnreadRow {
     reviewedAt: Date | null;
 }
 
-function alertOf({ finding, since, at, ...row }: Row, total = 1): Alert {
-    const times = { since: since.toISOString(), at: at.toISOString() };
-    return { count: total, more: total - 1, ...finding, ...row, ...times };
+function alertOf(row: Row, count = 1): Alert {
+    const { id, recordId, severity, since, at, revision, retracted, reviews, finding } = row;
+    const more = count - 1;
+    return {
+        id,
+        recordId,
+        severity,
+        since,
+        at,
+        revision,
+        retracted,
+        reviews,
+        count,
+        more,
+        ...finding,
+    };
 }
 
 async function readUnread(asked: Asked): Promise<{ patientId: string; alert: Alert }[]> {
@@ -113,7 +130,8 @@ export async function readWaiting(
         byPatient.set(patientId, found);
         return found;
     }
-    for (const { patientId, total, urgent, warning, ...row } of rows) {
+    for (const row of rows) {
+        const { patientId, total, urgent, warning } = row;
         const { alerts, waiting } = of(patientId);
         if (!alerts.some(({ kind }) => kind === row.finding.kind)) {
             waiting.urgent += urgent;
