@@ -33,8 +33,9 @@ export interface Stem {
 
 /** Words that may stand beside a name. A `misleading` phrase holds a name and means something else. */
 export interface WordList {
-    kind: 'salt' | 'form' | 'plain' | 'joiner' | 'misleading';
-    form?: string;
+    kind: 'salt' | 'form' | 'class' | 'plain' | 'joiner' | 'misleading';
+    /** The form that they name, or the classes that they describe. */
+    meant: string[];
     words: string[];
 }
 

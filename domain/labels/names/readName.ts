@@ -89,7 +89,7 @@ export function createNameReader(vocabulary: Vocabulary, lexicon: Lexicon): Read
         const sure = names.flatMap((name) => (name.entries.length === 1 ? name.entries : []));
         // "Cartia (Diltiazem)" says which Cartia it is.
         const open = names.filter((name) => !name.entries.some((entry) => sure.includes(entry)));
-        const forms = parts.flatMap((part) => ('form' in part && part.form ? part.form : []));
+        const forms = parts.flatMap((part) => (part.kind === 'form' ? part.meant : []));
         const found = [
             ...distinct(withoutRepeats(sure).map((entry) => inForm(entry, forms, form))),
             ...open.flatMap((name) => commonGround(name.text, name.entries)),

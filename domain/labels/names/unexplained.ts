@@ -24,11 +24,9 @@ function isBrokenPromise(parts: Part[], at: number): boolean {
     return !isLeftToUnknown && (!entryOf(after) || entryOf(after) === entryOf(before));
 }
 
-/** So does a stroke after a name: "Ramipril/water tablet". */
-function followsStroke(text: string, parts: Part[], at: number): boolean {
-    const [before, part] = [parts[at - 1], parts[at]];
-    if (before?.kind !== 'medicine' || part?.kind !== 'plain') return false;
-    return text.slice(before.start + before.text.length, part.start).trim() === '/';
+/** "Water tablet" describes furosemide. Beside ramipril, it is a second medicine. */
+function describesAny(classes: string[], found: Entry[]): boolean {
+    return found.some((entry) => classes.some((name) => entry.classes.includes(name)));
 }
 
 /** Only blood pressure medicines are sold with HCT. Beside another, it may be a slip for HCl. */
@@ -53,7 +51,8 @@ export function unexplainedWords(text: string, parts: Part[], found: Entry[]): s
     const unexplained = parts.filter((part, at) => {
         if (part.kind === 'unknown' || part.kind === 'misleading') return true;
         if (part.kind === 'joiner') return isBrokenPromise(parts, at);
-        return isStrayHct(part, found) || followsStroke(text, parts, at);
+        if (part.kind === 'class') return !describesAny(part.meant, found);
+        return isStrayHct(part, found);
     });
     return distinct([...unexplained.map((part) => part.text), ...spareStrengths(text, found)]);
 }

@@ -6,11 +6,15 @@ import type { WordList } from 'domain/labels/vocabulary';
 
 import { listIn, readSections } from './readSections';
 
-const listKind = z.enum(['salt', 'form', 'plain', 'joiner', 'misleading']);
+const listKind = z.enum(['salt', 'form', 'class', 'plain', 'joiner', 'misleading']);
 
 export function readWordLists(): WordList[] {
     return readSections(join(__dirname, 'words.txt')).map(({ heading, lines }) => {
-        const [kind, form] = listIn(heading, ':');
-        return { kind: listKind.parse(kind), form, words: listIn(lines.join(), ',') };
+        const [kind, meant] = listIn(heading, ':');
+        return {
+            kind: listKind.parse(kind),
+            meant: listIn(meant, ','),
+            words: listIn(lines.join(), ','),
+        };
     });
 }
