@@ -51,7 +51,7 @@ function withSaltsMarked(parts: Part[]): Part[] {
         const neighbour = parts[at === 0 ? 1 : at - 1];
         if (!mineral || neighbour?.kind === 'joiner') return part;
         const isSalt = salts.includes(mineral) || (at > 0 && neighbour?.kind === 'unknown');
-        return isSalt ? { ...part, kind: 'salt' } : part;
+        return isSalt ? { ...part, kind: 'salt', meant: [] } : part;
     });
 }
 
