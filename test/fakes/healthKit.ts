@@ -51,9 +51,12 @@ function check(type, unit?) {
     if (unit !== TYPES[type].unit) throw new Error('Incompatible unit');
 }
 
-function keep({ HKSyncIdentifier = Math.random(), HKSyncVersion: version = 0 }, object) {
-    if (version > (objects.get(HKSyncIdentifier)?.version ?? -1)) {
-        objects.set(HKSyncIdentifier, { ...object, version });
+function keep(
+    { HKMetadataKeySyncIdentifier = Math.random(), HKMetadataKeySyncVersion: version = 0 },
+    object,
+) {
+    if (version > (objects.get(HKMetadataKeySyncIdentifier)?.version ?? -1)) {
+        objects.set(HKMetadataKeySyncIdentifier, { ...object, version });
     }
     return object;
 }
@@ -66,7 +69,11 @@ export async function saveQuantitySample(type, unit, value, _start, _end, metada
 export async function saveCorrelationSample(type, parts, _start, _end, metadata) {
     for (const { quantityType, quantity, unit, metadata: own = {} } of parts) {
         check(quantityType, unit);
-        keep(own, { type: quantityType, words: `${quantity}`, partOf: metadata.HKSyncIdentifier });
+        keep(own, {
+            type: quantityType,
+            words: `${quantity}`,
+            partOf: metadata.HKMetadataKeySyncIdentifier,
+        });
     }
     const of = (name) => parts.find(({ quantityType }) => quantityType.endsWith(name)).quantity;
     return keep(metadata, { type, words: `${of('Systolic')}/${of('Diastolic')} mmHg` });
@@ -81,6 +88,7 @@ export async function saveWorkoutSample(activity, _quantities, start, end, _tota
 }
 
 export async function deleteObjects(type, { metadata: { withMetadataKey, value } }) {
-    const matches = withMetadataKey === 'HKSyncIdentifier' && objects.get(value)?.type === type;
+    const matches =
+        withMetadataKey === 'HKMetadataKeySyncIdentifier' && objects.get(value)?.type === type;
     return Number(matches && objects.delete(value));
 }

@@ -43,8 +43,9 @@ const syncIdentifier = (id: string, objectType: string): string => `${id}/${obje
 function save(sample: HealthSample): Promise<unknown> {
     const { at } = sample;
     const metadata = (objectType: string) => ({
-        HKSyncIdentifier: syncIdentifier(sample.id, objectType),
-        HKSyncVersion: sample.version,
+        // The library's types offer shorter names, which it passes on unchanged and HealthKit ignores.
+        HKMetadataKeySyncIdentifier: syncIdentifier(sample.id, objectType),
+        HKMetadataKeySyncVersion: sample.version,
         HKWasUserEntered: sample.typedIn,
     });
     const pressure = (quantityType: typeof SYSTOLIC | typeof DIASTOLIC, quantity: number) => ({
@@ -106,7 +107,7 @@ export const platformHealthStore: HealthStore = {
         for (const objectType of [...SHARED_TYPES[type], ...wholes]) {
             const value = syncIdentifier(id, objectType);
             await deleteObjects(objectType, {
-                metadata: { withMetadataKey: 'HKSyncIdentifier', value },
+                metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value },
             });
         }
     },
