@@ -12,11 +12,14 @@ import { RequestFailure } from './requestFailure';
 export type Api = AxiosInstance;
 
 const BEARER = 'Bearer ';
+const TIMEOUT = 30 * SECOND;
 const GATEWAY_FAULTS = [502, 503, 504];
 
 /** Only reads are repeated here. A sync has its own backoff, and a form shows its failure. */
-function isSlowRead({ code, config, response }: AxiosError): boolean {
-    const slow = code === 'ETIMEDOUT' || GATEWAY_FAULTS.includes(response?.status ?? 0);
+function isSlowRead({ config, response }: AxiosError): boolean {
+    // Android reports a timeout like any other network error, so it is told by the time that passed.
+    const waited = Date.now() - (config?.['axios-retry']?.lastRequestTime ?? Date.now());
+    const slow = response ? GATEWAY_FAULTS.includes(response.status) : waited > TIMEOUT - SECOND;
     return slow && config?.method === 'get';
 }
 
@@ -42,10 +45,10 @@ export function createApi(
 ): Api {
     const api = axios.create({
         baseURL: `${serverUrl}/api/`,
-        timeout: 30 * SECOND,
+        timeout: TIMEOUT,
         // A hospital's Wi-Fi may answer 200 with its own page, which must count as a failure.
         responseType: 'json',
-        transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+        transitional: { silentJSONParsing: false },
         withCredentials: credentials.usesCookie,
         headers: credentials.usesCookie ? { [COOKIE_HEADER]: '1' } : {},
     });
