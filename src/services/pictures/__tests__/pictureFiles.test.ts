@@ -1,6 +1,7 @@
 import { readFileSync, rmSync } from 'node:fs';
 
 import { File, Paths } from 'expo-file-system';
+import files from 'react-native-blob-util';
 
 import { pictureFiles } from '../pictureFiles';
 
@@ -35,6 +36,9 @@ jest.mock('expo-file-system', () => {
     return { Directory: Entry, File: Entry, Paths: { document } };
 });
 
+jest.mock('../excludeFromBackup', () => jest.requireActual('../excludeFromBackup.ios'));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+
 const keep = (accountId: string) =>
     pictureFiles.keep(accountId, 'pill.jpg', Uint8Array.of(255, 216, 0).buffer, 'image/jpeg');
 
@@ -62,4 +66,13 @@ test('a full disk leaves no half picture, and the next try works', async () => {
 
     await keep('c');
     expect(await bytesKept('c')).toEqual([255, 216, 0]);
+});
+
+test('an iPhone keeps pictures out of its backups, also those that are there already', async () => {
+    const { excludeFromBackupKey } = files.ios;
+    excludeFromBackupKey.mockClear();
+    await keep('d');
+    await pictureFiles.find('d', 'pill.jpg');
+    const folder = [`${Paths.document}/label-pictures/d`];
+    expect(excludeFromBackupKey.mock.calls).toEqual([folder, folder]);
 });
