@@ -6,6 +6,11 @@ import { version } from './package.json';
 const APP_ID = 'app.mendbeat';
 const PAGE = { light: '#E1E6EA', dark: '#14171A' };
 
+/** Mailed links to these pages open the app, once the server vouches for it. */
+const MAILED_PAGES = ['/verify', '/reset-password'];
+const serverUrl: unknown = process.env.EXPO_PUBLIC_SERVER_URL;
+const serverHosts = typeof serverUrl === 'string' ? [new URL(serverUrl).hostname] : [];
+
 const BLUETOOTH = 'Mendbeat connects to your heart-rate monitor while you train.';
 const HEALTH = 'Mendbeat adds your weight, blood pressure, heart rate and workouts to Health.';
 
@@ -19,6 +24,7 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
+        associatedDomains: serverHosts.map((host) => `applinks:${host}`),
         infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
         entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
@@ -27,6 +33,12 @@ const config: ExpoConfig = {
         // The database's key never leaves the phone, so a backup of it could not be read.
         allowBackup: false,
         adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#F8E3E4' },
+        intentFilters: serverHosts.map((host) => ({
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: MAILED_PAGES.map((path) => ({ scheme: 'https', host, path })),
+        })),
         permissions: [
             'android.permission.SCHEDULE_EXACT_ALARM',
             'android.permission.health.WRITE_BLOOD_PRESSURE',
@@ -40,7 +52,6 @@ const config: ExpoConfig = {
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
-            'android.permission.WRITE_EXTERNAL_STORAGE',
         ],
     },
     experiments: { typedRoutes: true },
@@ -88,6 +99,8 @@ const config: ExpoConfig = {
         ],
         '@config-plugins/react-native-blob-util',
         '@config-plugins/react-native-pdf',
+        './plugins/withOldCameraPermission',
+        './plugins/withPrivacyIntents',
     ],
 };
 

@@ -7,6 +7,8 @@ export default {
     ...config,
     // The routes' types are generated at the root, by `npm run types`.
     experiments: { typedRoutes: false },
+    // Native builds come from the root.
+    plugins: config.plugins?.filter((plugin) => !String(plugin).startsWith('./')),
     icon: '../assets/icon.png',
     web: { ...config.web, favicon: '../assets/favicon.png' },
 };

@@ -6,6 +6,7 @@ import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { MODULES } from './modules';
 import type { ServerParts } from './context';
 import { serveApi } from './http/api';
+import { serveAppLinks } from './http/appLinks';
 import { setBrowserRules } from './http/browserRules';
 import { answerError } from './http/errors';
 import { loggerOptions, logRequest } from './http/logging';
@@ -41,6 +42,7 @@ export function buildServer(parts: ServerParts): FastifyInstance {
         });
         await serveSocket(site, context);
         await site.register((api) => serveApi(api, context, MODULES), { prefix: '/api' });
+        serveAppLinks(site, settings);
         await servePortal(site, settings.portalDirectory);
     });
     return app;

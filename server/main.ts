@@ -25,6 +25,8 @@ runProgram(async () => {
             publicUrl: environment.PUBLIC_URL,
             emergencyNumber: environment.EMERGENCY_NUMBER,
             clinicPhone: environment.CLINIC_PHONE,
+            iosApp: environment.IOS_APP,
+            androidApp: environment.ANDROID_APP,
             portalDirectory: existsSync(PORTAL) ? PORTAL : undefined,
             trustProxy: environment.TRUST_PROXY,
             logLevel: environment.LOG_LEVEL,

@@ -8,6 +8,10 @@ export interface Settings {
     emergencyNumber: string;
     /** The number on which patients reach their care team. */
     clinicPhone?: string;
+    /** The Apple team's id and the app's, joined by a dot. */
+    iosApp?: string;
+    /** The app's id, and the SHA-256 fingerprint of each certificate that signs it. */
+    androidApp?: string;
     /** The built portal. Without it only the API is served. */
     portalDirectory?: string;
     /** The addresses of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
@@ -37,6 +41,17 @@ export const serverVariables = databaseVariables.extend({
     CLINIC_PHONE: z
         .string()
         .regex(PHONE_NUMBER, 'should be a number such as +44 20 7946 0123')
+        .optional(),
+    IOS_APP: z
+        .string()
+        .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'should look like ABCDE12345.app.mendbeat')
+        .optional(),
+    ANDROID_APP: z
+        .string()
+        .regex(
+            /^[\w.]+(\s+([A-F\d]{2}:){31}[A-F\d]{2})+$/,
+            'should be the app’s id, a space and its SHA-256 fingerprint',
+        )
         .optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),

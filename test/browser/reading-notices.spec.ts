@@ -36,7 +36,8 @@ test('a refused pressure that is real is kept, and its alert outlasts a deletion
     await press(page, 'Delete');
     await expect(page.getByRole('dialog')).toContainText('alert');
     await press(page, 'Delete entry');
-    await expect(alert).toContainText(/deleted/i);
+    await expect(portal.getByText('Record since deleted')).toBeVisible();
+    await expect(portal.getByText('Blood pressure 65/42, pulse 128')).toBeVisible();
 });
 
 test('an unlikely result is queried, and a later test does not hide a dangerous one', async ({

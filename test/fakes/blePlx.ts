@@ -27,8 +27,9 @@ const base64 = (bytes: number[]) => Buffer.from(bytes).toString('base64');
 const strapWith = (id: string) => nativeBle.air.straps.find((strap) => strap.id === id)!;
 
 /** Events reach JavaScript later than the replies to its calls. */
+/** Native events reach JavaScript later, but need no timer: they also come while a phone is locked. */
 const emit = (name: string, body: unknown) =>
-    void setTimeout(() => DeviceEventEmitter.emit(name, body));
+    void Promise.resolve().then(() => DeviceEventEmitter.emit(name, body));
 
 const pendingAttempts = new Map<string, () => void>();
 const transactions = new Map<string, () => void>();

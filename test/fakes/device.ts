@@ -42,7 +42,7 @@ export function createFakeDevice(serverUrl) {
         pictures: { find: async (_, name) => `file:///${name}`, keep: nothing, erase: nothing },
         documents: {
             handsOnBy: 'sharing',
-            prepare: async () => ({ source: 'file:///a.pdf' }),
+            prepare: async (html) => ({ html, fileUri: 'file:///a.pdf' }),
             erase: nothing,
         },
     };

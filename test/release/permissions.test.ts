@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
-const introspected = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json']);
+const introspected = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: 'https://clinic.example' },
+});
 const { android, ios } = JSON.parse(introspected)._internal.modResults;
 const { manifest } = android.manifest;
 
@@ -23,10 +25,28 @@ it('asks Android only for what the app uses', () => {
         'INTERNET',
         'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
+        'WRITE_EXTERNAL_STORAGE',
         'health.WRITE_BLOOD_PRESSURE',
         'health.WRITE_EXERCISE',
         'health.WRITE_HEART_RATE',
         'health.WRITE_WEIGHT',
+    ]);
+});
+
+it('asks for storage only on the Android versions whose camera needs it', () => {
+    const storage = manifest['uses-permission'].filter(({ $ }) =>
+        $['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'),
+    );
+    expect(attributes(storage, 'maxSdkVersion')).toEqual(['28']);
+});
+
+it('claims the mailed links of its own server', () => {
+    const filters = manifest.application[0].activity[0]['intent-filter'];
+    const { data } = filters.find(({ $ }) => $?.['android:autoVerify']);
+    expect(attributes(data, 'host')).toEqual(['clinic.example', 'clinic.example']);
+    expect(attributes(data, 'path')).toEqual(['/verify', '/reset-password']);
+    expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+        'applinks:clinic.example',
     ]);
 });
 
@@ -58,6 +78,7 @@ it('asks iOS only for what the app uses, in its own words', () => {
     expect(plist.UIBackgroundModes).toEqual(['fetch', 'bluetooth-central', 'processing']);
     expect(plist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
     expect(Object.keys(ios.entitlements).sort()).toEqual([
+        'com.apple.developer.associated-domains',
         'com.apple.developer.healthkit',
         'com.apple.developer.usernotifications.time-sensitive',
     ]);

@@ -14,6 +14,9 @@ const PAGE = '<!doctype html><title>Mendbeat</title>';
 const SCRIPT = { name: `entry-${'0f'.repeat(16)}.js`, text: 'console.log(1);'.repeat(200) };
 const PROXY = '192.0.2.1';
 
+const FINGERPRINT = Array(32).fill('AB').join(':');
+const APPS = { iosApp: 'ABCDE12345.app.mendbeat', androidApp: `app.mendbeat ${FINGERPRINT}` };
+
 let app, portalDirectory;
 
 beforeAll(async () => {
@@ -24,7 +27,7 @@ beforeAll(async () => {
 
     const database = openDatabase(`postgres://127.0.0.1:${await freePort()}/unreachable`);
     const settings = { publicUrl, emergencyNumber: '112', portalDirectory, trustProxy: PROXY };
-    app = buildServer({ database, clock: systemClock, settings });
+    app = buildServer({ database, clock: systemClock, settings: { ...settings, ...APPS } });
 });
 afterAll(async () => {
     await app.close();
@@ -93,4 +96,13 @@ test('a flood from behind the proxy is cut off for its own network address alone
 
     expect((await from('203.0.113.7')).statusCode).toBe(429);
     expect((await from('203.0.113.8')).statusCode).toBe(422);
+});
+
+test('iOS and Android are told which app may open the mailed links', async () => {
+    expect((await get('/.well-known/apple-app-site-association')).json().applinks.details).toEqual([
+        { appIDs: [APPS.iosApp], components: [{ '/': '/verify' }, { '/': '/reset-password' }] },
+    ]);
+    expect((await get('/.well-known/assetlinks.json')).json()).toMatchObject([
+        { target: { package_name: 'app.mendbeat', sha256_cert_fingerprints: [FINGERPRINT] } },
+    ]);
 });

@@ -17,6 +17,7 @@ import { useLinkParams } from 'src/features/auth/useLinkParams';
 
 import { credentialFields } from './credentialFields';
 import { NewCodeButton } from './NewCodeButton';
+import { OpenInApp } from './OpenInApp';
 
 export function ResetPasswordScreen(): ReactNode {
     const { t } = useTranslation('auth', { keyPrefix: 'reset' });
@@ -34,6 +35,7 @@ export function ResetPasswordScreen(): ReactNode {
             onBack={() => goBack('/sign-in')}
             footer={<SaveButton form={form} label={t('submit')} />}
         >
+            <OpenInApp />
             <Text>{t(params.code ? 'fromLink' : 'advice')}</Text>
             <Column role="form">
                 <InputField {...fields.email} name="email" />

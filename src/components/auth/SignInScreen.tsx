@@ -84,6 +84,12 @@ export function SignInScreen(): ReactNode {
                 <SecretField {...fields.password} name="password" enterKeyHint="go" />
             </Column>
             <Button kind="link" compact label={t('signIn.forgot')} onPress={forgot} />
+            <Button
+                kind="link"
+                compact
+                label={t('privacy')}
+                onPress={() => router.push('/privacy')}
+            />
             <KeptCopies />
         </Screen>
     );

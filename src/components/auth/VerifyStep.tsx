@@ -16,6 +16,7 @@ import { useEntry } from 'src/features/auth/useEntry';
 
 import { credentialFields } from './credentialFields';
 import { NewCodeButton } from './NewCodeButton';
+import { OpenInApp } from './OpenInApp';
 
 interface Props {
     email: string;
@@ -49,6 +50,7 @@ export function VerifyStep({
             footer={<SaveButton form={form} label={t('submit')} />}
         >
             {password ? <Emblem icon="mail-unread-outline" /> : null}
+            <OpenInApp />
             <Text>{password ? t(mailed ? 'sentTo' : 'notSent', { email }) : t('fromLink')}</Text>
             <Column role="form">
                 {!password && <InputField {...fields.email} name="email" />}

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
+import type { PreparedDocument } from 'src/services/documents/documents';
+
 import { Banner, makeStyles } from '../ui';
 
-export interface PreviewProps {
-    /** From a prepared document. */
-    source: string;
+export interface PreviewProps extends PreparedDocument {
     title: string;
 }
 
-export function DocumentPreview({ source, title }: PreviewProps): ReactNode {
+export function DocumentPreview({ fileUri, title }: PreviewProps): ReactNode {
     const { t } = useTranslation('folder');
     const styles = useStyles();
     const [failed, setFailed] = useState(false);
     if (failed) return <Banner tone="warning" message={t('summary.noPreview')} />;
     return (
         <View role="document" aria-label={title} style={styles.frame}>
-            <Pdf source={{ uri: source }} onError={() => setFailed(true)} style={styles.pages} />
+            <Pdf source={{ uri: fileUri }} onError={() => setFailed(true)} style={styles.pages} />
         </View>
     );
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../ui';
 import type { PreviewProps } from './DocumentPreview';
 
-export function DocumentPreview({ source, title }: PreviewProps): ReactNode {
+export function DocumentPreview({ html, title }: PreviewProps): ReactNode {
     const { colors, radius } = useTheme();
     return (
         <iframe
             title={title}
-            srcDoc={source}
+            srcDoc={html}
             sandbox=""
             style={{
                 flex: 1,

@@ -55,7 +55,7 @@ function SummaryOf({ sections, ...range }: SummaryRequest): ReactNode {
             footer={<PrintButton prepare={document && (() => document)} />}
         >
             <Loaded query={prepared}>
-                {({ source }) => <DocumentPreview source={source} title={t('summary.title')} />}
+                {(ready) => <DocumentPreview {...ready} title={t('summary.title')} />}
             </Loaded>
         </Screen>
     );

@@ -1,7 +1,8 @@
 /** A page of HTML, made ready to look at and to hand on. */
 export interface PreparedDocument {
-    /** What a preview shows: the PDF file's address on a phone, and the HTML in a browser. */
-    source: string;
+    html: string;
+    /** The PDF's address. A browser makes its own when it prints. */
+    fileUri?: string;
     /** Opens the phone's share sheet, or the browser's print dialog. */
     handOn: () => Promise<void>;
 }

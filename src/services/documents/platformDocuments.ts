@@ -24,7 +24,7 @@ async function printToFile(html: string, name: string): Promise<PreparedDocument
     directory().create();
     const file = new File(directory(), `${name}.pdf`);
     new File(printed.uri).move(file);
-    return { source: file.uri, handOn: () => shareAsync(file.uri, PDF) };
+    return { html, fileUri: file.uri, handOn: () => shareAsync(file.uri, PDF) };
 }
 
 /** In turn, so that a slow earlier document cannot erase a later one. */

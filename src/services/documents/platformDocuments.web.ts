@@ -22,6 +22,6 @@ async function print(html: string): Promise<void> {
 
 export const platformDocuments: Documents = {
     handsOnBy: 'printing',
-    prepare: (html) => Promise.resolve({ source: html, handOn: () => print(html) }),
+    prepare: (html) => Promise.resolve({ html, handOn: () => print(html) }),
     erase,
 };

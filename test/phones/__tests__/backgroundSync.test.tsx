@@ -10,6 +10,7 @@ import { syncInBackground } from 'src/features/reminders/backgroundSync';
 import { platformBackgroundTask } from 'src/services/background/platformBackgroundTask';
 import { createNotifier } from 'src/services/notifier/createNotifier';
 import { createFakeDevice } from 'test/fakes/device';
+import { phone } from 'test/fakes/expoNotifications';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { MADRID, prescribe, tablets } from 'test/support/agenda';
 import { seed } from 'test/support/seed';
@@ -27,23 +28,7 @@ jest.mock('react-native-notify-kit', () => ({
     default: { getNotificationSettings: async () => ({ android: { alarm: 1 } }) },
 }));
 
-const mockAlarms = new Map();
-jest.mock('expo-notifications', () => ({
-    ...jest.requireActual('expo-notifications/build/Notifications.types'),
-    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-    scheduleNotificationAsync: async (request) => mockAlarms.set(request.identifier, request),
-    cancelScheduledNotificationAsync: async (id) => mockAlarms.delete(id),
-    cancelAllScheduledNotificationsAsync: async () => mockAlarms.clear(),
-    getAllScheduledNotificationsAsync: async () => [...mockAlarms.values()],
-    getPresentedNotificationsAsync: async () => [],
-    getPermissionsAsync: async () => ({ status: 'granted' }),
-    dismissAllNotificationsAsync: jest.fn(),
-    dismissNotificationAsync: jest.fn(),
-    getNotificationChannelAsync: jest.fn(),
-    setNotificationCategoryAsync: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    setNotificationHandler: jest.fn(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('test/fakes/expoNotifications'));
 
 Object.assign(globalThis, { WebSocket });
 
@@ -62,7 +47,7 @@ async function runTaskInNewProcess(device, end = ({ state }) => state.current().
     await end(account);
 }
 
-const doseAlarms = () => [...mockAlarms.keys()].filter((id) => id.startsWith('due/'));
+const doseAlarms = () => [...phone.alarms.keys()].filter((id) => id.startsWith('due/'));
 
 it('silences a stopped medicine with no screen mounted, and only then counts as delivered', async () => {
     const [patient, nurse] = [await newPatient(server), await newProfessional(server)];
@@ -102,5 +87,5 @@ it('silences a stopped medicine with no screen mounted, and only then counts as 
 
     await runTaskInNewProcess(device, (account) => account.leave('chosen'));
     expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith('sync');
-    expect(mockAlarms.size).toBe(0);
+    expect(phone.alarms.size).toBe(0);
 });

@@ -43,11 +43,11 @@ test('a phone keeps only the PDF asked for last, shares it by name, and can eras
         platformDocuments.prepare('a short one', 'week'),
     ]);
     expect(files()).toEqual(['documents/week.pdf']);
-    expect(readFileSync(last.source, 'utf8')).toBe('a short one');
+    expect(readFileSync(last.fileUri, 'utf8')).toBe('a short one');
 
     await last.handOn();
     expect(shareAsync).toHaveBeenCalledWith(
-        last.source,
+        last.fileUri,
         expect.objectContaining({ mimeType: 'application/pdf' }),
     );
 

@@ -1,0 +1,1 @@
+export { StoredDataScreen as default } from 'src/components/account/StoredDataScreen';
