@@ -48,8 +48,8 @@ it('records, and warns of a racing heart, while the phone is locked and no timer
     AppState.currentState = 'background';
     for (let second = 0; second < 300; second += 1) {
         strap.beat(second < 270 ? 100 + (second % 5) : 185);
-        jest.setSystemTime(Date.now() + 1000);
         await new Promise(setImmediate);
+        jest.setSystemTime(Date.now() + 1000);
     }
     expect(phone.shown.at(-1).title).toMatch(/^Stop/);
     expect(notifee.displayNotification).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
