@@ -30,9 +30,13 @@ it('records, and warns of a racing heart, while the phone is locked and no timer
     const quit = trainer.run();
 
     AppState.currentState = 'active';
-    const stopSearch = bluetoothMonitors.search(({ monitor }) => trainer.pairing.choose(monitor));
+    const found = [];
+    const stopSearch = bluetoothMonitors.search(({ monitor }) => found.push(monitor));
     await jest.advanceTimersByTimeAsync(100);
     stopSearch();
+    await jest.advanceTimersByTimeAsync(100);
+    trainer.pairing.choose(found[0]);
+    await jest.advanceTimersByTimeAsync(100);
     await trainer.pairing.confirm();
     const phaseSeconds = { warmUp: 120, main: 600, coolDown: 120 };
     const setup = {
