@@ -22,6 +22,9 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useTableStyles } from './tableStyles';
 
+/** A supply that lasts longer is given by its count alone. */
+const SUPPLY_DAYS_AHEAD = 90;
+
 interface Props extends ListedMedicine {
     addedBy: string;
     usage: MedicineUse;
@@ -68,7 +71,7 @@ export function ReviewRow(props: Props): ReactNode {
     const { dosing, instructions, steps } = regimen;
     const state = currentState(plan, now);
     const isAsNeeded = dosing.asNeeded !== null;
-    const supply = counted && supplyOutlook(plan, counted, now);
+    const supply = counted && supplyOutlook(plan, counted, now, SUPPLY_DAYS_AHEAD);
     const [lasts, left] = supply ? supplyWords(supply, dosing.unit) : [];
     const nextStep = stepsWords(steps.slice(0, 1), today);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { REFILL_LEAD_DAYS } from 'domain/clinical/medicines';
 import { currentRegimen, currentState } from 'domain/medicines/plan';
 import { isActive } from 'domain/medicines/schedule';
 import { supplyOutlook } from 'domain/medicines/supply';
@@ -40,7 +41,7 @@ export function MedicineRow({ plan, check, allergyConflicts, counted, now }: Pro
 
     const today = localDate(now, zone);
     const ahead = outlookWords(regimen, zone, today);
-    const supply = counted && supplyOutlook(plan, counted, now);
+    const supply = counted && supplyOutlook(plan, counted, now, REFILL_LEAD_DAYS);
     const chips = (
         <>
             <AllergyChips conflicts={allergyConflicts} />

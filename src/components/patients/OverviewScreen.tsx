@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewPrefetch } from 'src/components/medicine-review/ReviewPrefetch';
 import { Loaded, Screen } from 'src/components/ui';
 import { useOverview } from 'src/features/patients/usePatients';
 
@@ -24,6 +25,7 @@ export function OverviewScreen(): ReactNode {
                     </>
                 )}
             </Loaded>
+            <ReviewPrefetch />
         </Screen>
     );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Compartment, PillBoxRow } from 'domain/pill-box/pillBox';
 import { weekdayOf } from 'domain/time/calendar';
@@ -13,12 +12,13 @@ import {
     makeStyles,
     Tappable,
     Text,
-    useTextScale,
 } from 'src/components/ui';
 import { medicineTitle, numberWords } from 'src/features/medicines/doseWords';
 import { compartmentWords, rowCaution, rowDetail } from 'src/features/pill-box/pillBoxWords';
 import type { PillBoxWeek } from 'src/features/pill-box/usePillBox';
 import { formatFacts, formatList, formatWeekday } from 'src/locales/format';
+
+import { WeekOfRow } from './WeekOfRow';
 
 const ICONS: Record<Compartment['name'], IconName> = {
     earlyHours: 'cloudy-night-outline',
@@ -27,9 +27,6 @@ const ICONS: Record<Compartment['name'], IconName> = {
     evening: 'moon-outline',
     bedtime: 'bed-outline',
 };
-
-/** The least that a day needs. With enlarged text its name grows too, and the week takes more lines. */
-const DAY_WIDTH = { small: 30, caption: 38 };
 
 interface Props {
     compartment: Compartment;
@@ -42,22 +39,17 @@ interface Props {
 export function CompartmentCard({ compartment, week, filled, onToggle }: Props): ReactNode {
     const { t } = useTranslation('pill-box');
     const styles = useStyles();
-    const textScale = useTextScale();
-    const dayText = textScale > 1 ? 'caption' : 'small';
-    const dayWidth = { flexBasis: DAY_WIDTH[dayText] * Math.max(1, textScale) };
-    const weekdays = week.dates.map(weekdayOf);
-    const shortDays = weekdays.map((day) => formatWeekday(day, 'short'));
-    const longDays = weekdays.map((day) => formatWeekday(day));
+    const longDays = week.dates.map((date) => formatWeekday(weekdayOf(date)));
 
     const rows = compartment.rows.map((row) => {
         const isFilled = filled.has(row.key);
         const title = medicineTitle(row.name, row.strength);
         const detail = rowDetail(row, compartment);
         const caution = rowCaution(row, compartment, week);
-        const numbers = row.amounts.map((amount) =>
-            amount ? numberWords(amount, row.unit) : null,
+        const spoken = row.amounts.map(
+            (amount, day) =>
+                `${longDays[day]} ${amount ? numberWords(amount, row.unit) : t('none')}`,
         );
-        const spoken = numbers.map((number, day) => `${longDays[day]} ${number ?? t('none')}`);
         return (
             <Tappable
                 key={row.key}
@@ -83,22 +75,7 @@ export function CompartmentCard({ compartment, week, filled, onToggle }: Props):
                         ) : null}
                     </Column>
                 </Inline>
-                <View style={styles.days}>
-                    {numbers.map((number, day) => (
-                        <Text
-                            key={day}
-                            variant={dayText}
-                            style={[
-                                styles.day,
-                                dayWidth,
-                                number !== null && !isFilled && styles.holds,
-                            ]}
-                        >
-                            {`${shortDays[day]}\n`}
-                            <Text variant="strong">{number ?? '–'}</Text>
-                        </Text>
-                    ))}
-                </View>
+                <WeekOfRow row={row} dates={week.dates} isFilled={isFilled} />
             </Tappable>
         );
     });
@@ -121,12 +98,4 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     },
     filled: { backgroundColor: colors.successTint },
     words: { padding: space.xs },
-    days: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
-    day: {
-        flexGrow: 1,
-        paddingVertical: space.xs,
-        borderRadius: radius.inner,
-        textAlign: 'center',
-    },
-    holds: { backgroundColor: colors.brandTint },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { distinct } from 'domain/labels/words';
@@ -63,6 +63,8 @@ function FirstDay({ filling, change }: Props): ReactNode {
 function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }): ReactNode {
     const { t } = useTranslation('pill-box');
     const { filled, outdated } = progressOf(filling, week);
+    // The first frame has the first compartment, and those below it follow straight after.
+    const drawn = useDeferredValue(Infinity, 1);
     const all = rowsOf(week).length;
     const names = outdated.map(({ name, strength, time }) =>
         t('outdated.row', { name: medicineTitle(name, strength), time }),
@@ -86,7 +88,7 @@ function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }):
             ) : (
                 <EmptyState icon="grid-outline" {...t('empty', { returnObjects: true })} />
             )}
-            {week.compartments.map((compartment) => (
+            {week.compartments.slice(0, drawn).map((compartment) => (
                 <CompartmentCard
                     key={compartment.name}
                     {...{ compartment, week, filled }}
