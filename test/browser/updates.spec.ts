@@ -10,7 +10,6 @@ import { at, prescribe, tablets } from 'test/support/agenda';
 import { syncAs, weightChange } from 'test/support/changes';
 import { expect, expectAccessible, test } from 'test/support/fixtures';
 import { cutOff } from 'test/support/portal';
-import { press } from 'test/support/screens';
 import { seed } from 'test/support/seed';
 
 /** As a later release would, whose hooks know the record. */
@@ -86,7 +85,7 @@ test('an open portal offers to reload once the server has a new release', async 
     open,
 }) => {
     const portal = await open(await newProfessional(server), { path: '/patients', width: 1280 });
-    const offer = portal.getByText('A new version of Mendbeat is ready');
+    const offer = portal.getByText('Reload for the new version of Mendbeat');
     await expect(portal.getByText('No patients yet')).toBeVisible();
     await expect(offer).toBeHidden();
 
@@ -97,7 +96,7 @@ test('an open portal offers to reload once the server has a new release', async 
     await reconnect();
     await expect(offer).toBeVisible();
     await portal.unroute(`${server.url}/`);
-    await press(portal, 'Reload');
+    await offer.click();
     await expect(offer).toBeHidden();
 });
 

@@ -18,9 +18,9 @@ const extras = {
         <>
             <TrainingBar />
             <SyncLine />
+            <ReloadOffer />
         </>
     ),
-    banner: <ReloadOffer />,
     helpButton: <HelpButton />,
 };
 

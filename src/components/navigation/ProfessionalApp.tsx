@@ -8,7 +8,14 @@ import { useCatalogue } from 'src/features/labels/useCatalogue';
 
 import { Workspace } from './Workspace';
 
-const extras = { notice: <SyncLine />, banner: <ReloadOffer /> };
+const extras = {
+    notice: (
+        <>
+            <SyncLine />
+            <ReloadOffer />
+        </>
+    ),
+};
 
 export function ProfessionalApp(): ReactNode {
     // Fetched now, so that medicines are still checked if the connection drops.

@@ -6,9 +6,8 @@ import { createObservable, type Observable } from 'src/utils/signal';
 export function watchForNewRelease({ updates }: Device, socket: Socket): Observable<boolean> {
     const available = createObservable(false);
     socket.onFrame(({ type }) => {
-        if (type !== 'ready' && type !== 'format.refused') return;
         // A check that fails is made again with the next connection.
-        updates?.isAvailable().then(available.set, () => undefined);
+        if (type === 'ready') updates?.isAvailable().then(available.set, () => undefined);
     });
     return available;
 }
