@@ -22,12 +22,10 @@ interface Props {
 export function OpenedFolder({ patientId, noProfile, meanwhile, children }: Props): ReactNode {
     const { t } = useTranslation();
     const opening = useFolderOpening(patientId);
-    const { questions } = useDialog();
+    const { cancelAll } = useDialog();
     const isOpen = opening.status === 'open';
     // A question that was asked about the folder closes with it.
-    useEffect(() => {
-        if (isOpen) return () => questions.current().forEach(({ answer }) => answer());
-    }, [isOpen, questions]);
+    useEffect(() => (isOpen ? cancelAll : undefined), [cancelAll, isOpen]);
 
     switch (opening.status) {
         case 'loading':

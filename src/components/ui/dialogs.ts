@@ -27,6 +27,8 @@ export interface Dialogs {
     ) => Promise<Value | undefined>;
     confirm: (question: Wording & { confirm: string; danger?: boolean }) => Promise<boolean>;
     tell: (notice: Required<Wording>) => Promise<void>;
+    /** Backs out of every question. */
+    cancelAll: () => void;
     /** Those still to be answered, oldest first. */
     questions: Observable<Question[]>;
 }
@@ -53,6 +55,7 @@ export function createDialogs(): Dialogs {
             return (await choose({ ...wording, choices: [{ value: true, label, kind }] })) ?? false;
         },
         tell: (notice) => choose<never>({ ...notice, choices: [] }),
+        cancelAll: () => questions.current().forEach(({ answer }) => answer()),
         questions,
     };
 }

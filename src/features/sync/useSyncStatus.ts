@@ -29,13 +29,9 @@ function useHasLasted(condition: boolean): boolean {
     return condition && lasted;
 }
 
-export function useSyncProblem(): SyncState['problem'] {
-    const { state } = useSession().sync;
-    return useSyncExternalStore(state.subscribe, () => state.current().problem);
-}
-
 export function useSyncStatus(): SyncStatus {
-    const problem = useSyncProblem();
+    const { state } = useSession().sync;
+    const problem = useSyncExternalStore(state.subscribe, () => state.current().problem);
     const { waiting = 0, refused = 0 } = useUnsentCount().data ?? {};
     const slow = useHasLasted(waiting > 0);
 

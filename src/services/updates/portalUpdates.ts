@@ -5,13 +5,17 @@ export interface PortalUpdates {
     reload: () => void;
 }
 
+/** The build names each script by a digest of its content. */
+function scriptsOf(page: Document): string[] {
+    return Array.from(page.querySelectorAll<HTMLScriptElement>('script[src]'), ({ src }) => src);
+}
+
 export const portalUpdates: PortalUpdates = {
     isAvailable: async () => {
         const response = await fetch('/', { cache: 'no-cache' });
         const served = new DOMParser().parseFromString(await response.text(), 'text/html');
-        // The build names each script by a digest of its content.
-        const running = [...document.scripts].map(({ src }) => src);
-        return response.ok && [...served.scripts].some(({ src }) => src && !running.includes(src));
+        const running = scriptsOf(document);
+        return response.ok && scriptsOf(served).some((script) => !running.includes(script));
     },
     reload: () => location.reload(),
 };
