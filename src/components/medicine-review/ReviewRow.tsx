@@ -27,7 +27,8 @@ const SUPPLY_DAYS_AHEAD = 90;
 
 interface Props extends ListedMedicine {
     addedBy: string;
-    usage: MedicineUse;
+    /** Absent for a moment after the medicine is added. */
+    usage: MedicineUse | undefined;
     /** Since the last review. */
     isChanged: boolean;
     now: Date;
@@ -106,10 +107,12 @@ export function ReviewRow(props: Props): ReactNode {
                 )}
             </View>
             <View role="cell" style={styles.week}>
-                <Taken use={usage.week} isAsNeeded={isAsNeeded} />
+                {usage && <Taken use={usage.week} isAsNeeded={isAsNeeded} />}
             </View>
             <View role="cell" style={styles.month}>
-                <Taken use={usage.month} isAsNeeded={isAsNeeded} more={departureWords(usage)} />
+                {usage && (
+                    <Taken use={usage.month} isAsNeeded={isAsNeeded} more={departureWords(usage)} />
+                )}
             </View>
             <View role="cell" style={styles.supply}>
                 {supply && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -14,6 +14,9 @@ import { COLUMNS, useTableStyles } from './tableStyles';
 /** At the usual text size. In a narrower window the table scrolls sideways. */
 const LEAST_WIDTH = 880;
 
+/** About a window's worth is drawn in the first frame, and the rest straight after. */
+const FIRST_ROWS = 7;
+
 interface Props {
     medicines: ListedMedicine[];
     now: Date;
@@ -24,11 +27,12 @@ export function ReviewTable({ medicines, now }: Props): ReactNode {
     const { t } = useTranslation('medicine-review');
     const styles = useTableStyles();
     const minWidth = LEAST_WIDTH * useTextScale();
+    const drawn = useDeferredValue(Infinity, FIRST_ROWS);
     const nameOf = useAuthorName();
     const changed = useLatestReview()?.changed;
     return (
         <Loaded query={useMedicineUse(now)}>
-            {(usageOf) => (
+            {(usages) => (
                 <>
                     <ScrollView
                         horizontal
@@ -45,7 +49,7 @@ export function ReviewTable({ medicines, now }: Props): ReactNode {
                                     </View>
                                 ))}
                             </View>
-                            {medicines.map((listed) => {
+                            {medicines.slice(0, drawn).map((listed) => {
                                 const { id, createdBy, patientId } = listed.plan.medicine;
                                 return (
                                     <ReviewRow
@@ -56,7 +60,7 @@ export function ReviewTable({ medicines, now }: Props): ReactNode {
                                                 ? t('addedByPatient')
                                                 : t('addedBy', { name: nameOf(createdBy) })
                                         }
-                                        usage={usageOf(id)}
+                                        usage={usages[id]}
                                         isChanged={changed?.has(id) ?? false}
                                         now={now}
                                     />
