@@ -5,6 +5,7 @@ import { bloodSugarRules } from './bloodSugar';
 import { brainRules } from './brain';
 import { CLASS_WORDS } from './classes';
 import { clottingRules } from './clotting';
+import { coumarinRules } from './coumarins';
 import { heartRhythmRules } from './heartRhythm';
 import { kidneyRules } from './kidneys';
 import { levelRules } from './levels';
@@ -15,6 +16,7 @@ export const RULES: Rules = {
     // The particular ones come first.
     pairs: [
         ...clottingRules,
+        ...coumarinRules,
         ...heartRhythmRules,
         ...kidneyRules,
         ...muscleRules,
