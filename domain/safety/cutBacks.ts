@@ -32,9 +32,12 @@ function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
     const fromDate = 'firstDay' in repeat ? { ...repeat, firstDay: date } : repeat;
     const unbroken = { startDate: date, endDate: null, ...pauseFields([]), stops: [], steps: [] };
     const alone = { ...regimen, ...unbroken, dosing: { ...dosing, repeat: fromDate } };
-    const total = datesFrom(date, addDays(date, DAYS_COMPARED - 1))
+    // Without a first day to count from, every week is the same.
+    const days = 'firstDay' in repeat ? DAYS_COMPARED : 7;
+    const inThoseDays = datesFrom(date, addDays(date, days - 1))
         .flatMap((day) => slotsOn(alone, day))
         .reduce((sum, { amount }) => sum + (amount ?? figuresIn(unit)[0] ?? 1), 0);
+    const total = inThoseDays * (DAYS_COMPARED / days);
     const byWeight = MILLIGRAMS[unit.toLowerCase()];
     const each = byWeight ? [byWeight] : figuresIn(strength);
     return [total, ...each.map((figure) => figure * total)];
@@ -64,7 +67,7 @@ function turningPoints(regimens: Regimen[], today: string): string[] {
 }
 
 /** How `after` gives less than `before` would have, on any day from `today`. */
-export function cutBackBetween(before: Regimen, after: Regimen, today: string): CutBack | null {
+function cutBackBetween(before: Regimen, after: Regimen, today: string): CutBack | null {
     if (!isActive(stateOn(before, today))) return null;
     if (after.stops.length) return 'stopped';
     if (after.endDate && (!before.endDate || after.endDate < before.endDate)) return 'ended';
@@ -77,7 +80,7 @@ export function cutBackBetween(before: Regimen, after: Regimen, today: string): 
 }
 
 /** The patient entered it, nobody else has changed it, and its first dose has yet to fall due. */
-export function isOwnNewEntry(plan: MedicinePlan, now: Date): boolean {
+function isOwnNewEntry(plan: MedicinePlan, now: Date): boolean {
     const { medicine, periods } = plan;
     const authors = [medicine, ...periods.map(({ change }) => change)];
     if (authors.some(({ createdBy }) => createdBy !== medicine.patientId)) return false;

@@ -34,7 +34,7 @@ export interface MissedDosesFinding {
     unsynced: boolean;
 }
 
-export function needsCall({ skipReason }: Pick<Occurrence, 'skipReason'>): boolean {
+function needsCall({ skipReason }: Pick<Occurrence, 'skipReason'>): boolean {
     return skipReason !== null && CALL_TODAY_REASONS.includes(skipReason);
 }
 
