@@ -29,7 +29,7 @@ const WHOLE_WORDS = wordList({
     14: 'fourteen|catorce|vierzehn',
     15: 'fifteen|quince',
     30: 'thirty|treinta',
-} as Record<string, string>);
+});
 
 const PART_WORDS = wordList({
     '1.5': '(?:one|1) and (?:a |one[ -])?half|un[oa]? y medi[oa]|anderthalb|eineinhalb',
