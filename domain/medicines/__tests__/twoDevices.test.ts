@@ -202,6 +202,17 @@ async function play(secondRole: Role, turns: Turn[]) {
     }
 }
 
+const moves = (device: number, minutesLater: number, time: string) =>
+    ({ device, minutesLater, does: 'edit', dosing: at(time), days: 1, answers: {} }) as Turn;
+
+/** Rare at random: each side only lengthens a gap, and together they leave 23:30 before 09:00. */
+const SHORTER_ONLY_TOGETHER = [
+    moves(0, 1, '08:00'),
+    { ...moves(0, 1, '08:00'), does: 'sync' as const },
+    moves(0, 1, '23:30'),
+    moves(1, 17 * 60 + 40, '09:00'),
+];
+
 /** For a long run: `RUNS=2000 npx jest twoDevices`. */
 const numRuns = Number(process.env.RUNS ?? 40);
 
@@ -213,7 +224,7 @@ test.each(['patient', 'professional'] as const)(
                 fc.array(turn, { minLength: 1, maxLength: 24, size: 'max' }),
                 (turns) => play(role, turns),
             ),
-            { seed: 20270324, numRuns },
+            { seed: 20270324, numRuns, examples: [[SHORTER_ONLY_TOGETHER]] },
         ),
     numRuns * 3000,
 );
