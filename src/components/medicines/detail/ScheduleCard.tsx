@@ -67,7 +67,7 @@ export function ScheduleCard({ plan, now }: Props): ReactNode {
             </Inline>
             <AsNeededLog plan={plan} />
             {isActive(state) && 'amounts' in dosing.repeat && (
-                <WeekAhead regimen={regimen} today={today} />
+                <WeekAhead plan={plan} strength={dosing.strength} today={today} />
             )}
             {stopsOf(plan).map((stop) => (
                 <Fact
