@@ -51,6 +51,8 @@ export const QUOTA = {
     /** Medicines, regimens and tasks together. */
     planBytes: 16 * MB,
     bytes: 256 * MB,
+    /** Readings, confirmations and the like may pass either size by this share of it. */
+    reserve: 0.25,
     /** Unanswered doses and tasks of the last year. Beyond it, a backdated plan generates no more. */
     pastOpenOccurrences: 15_000,
 } as const;
@@ -75,5 +77,5 @@ export const LIFETIMES = {
     /** How long a professional sees an invitation to a patient that has not been accepted. */
     sentInvitation: 30 * DAY,
     /** After a restore, a patient's device can give back the care team's records for this long. */
-    givingBack: 90 * DAY,
+    resendAfterRestore: 90 * DAY,
 } as const;

@@ -23,6 +23,8 @@ function phoneStates({ phones }: Delivered, planStamp: number): string[] {
     return states.sort();
 }
 
+const hasOutdatedPhone = ({ phones }: Delivered): boolean => phones.some((one) => one.outdated);
+
 /** Notes how far a patient's device has got. Most syncs show nothing new, and write nothing. */
 export async function noteProgress(
     folder: Folder,
@@ -41,9 +43,14 @@ export async function noteProgress(
 
     const isFolder = eq(folders.patientId, patientId);
     const pulledUntil = sql`greatest(${folders.pulledUntil}, ${after.pulledUntil})`;
+    // A phone of release 1.0.0 cannot tell its patient to update, so a mail has to.
+    const unmailedChangeAt =
+        hasOutdatedPhone(after) && !hasOutdatedPhone(row)
+            ? (row.unmailedChangeAt ?? now)
+            : undefined;
     const { rowCount } = await database
         .update(folders)
-        .set({ ...after, pulledUntil, lastSyncAt })
+        .set({ ...after, pulledUntil, lastSyncAt, unmailedChangeAt })
         .where(and(isFolder, eq(folders.phones, row.phones)));
     if (!rowCount) {
         // Another of the patient's devices has reported since `row` was read.

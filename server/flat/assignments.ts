@@ -47,7 +47,7 @@ export const flatAssignments: FlatType = {
     /** The answers are the patient's to write, and the rest is the care team's. */
     async write(write) {
         const { folder, writer, sent } = write;
-        if (!sent.record.answers || sent.restored) return [sent];
+        if (!sent.record.answers) return [sent];
         if (writer.role === 'patient') return answer(write);
         const [sheet] = await readRecords(folder, 'answers', { ids: [sent.record.id] });
         if (!dequal(sent.record.answers, sheet?.answers)) throw notAllowed();

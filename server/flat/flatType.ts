@@ -27,6 +27,8 @@ export interface FlatType {
     write?(write: FlatWrite): Promise<Submission[]>;
     /** The same for a deletion. */
     remove?(write: FlatWrite): Promise<Submission[]>;
+    /** The other types that those two look at. */
+    reads?: TypeName[];
 }
 
 /** Submits what a command in domain/ asks for. */

@@ -20,6 +20,10 @@ export const FLAT_TYPES: Partial<Record<TypeName, FlatType>> = {
         basicFields: ['kind', 'values', 'takenAt', 'source'],
         show: (_, readings) => readings.map((reading) => ({ ...reading, synced: true })),
     },
+    supplies: { basicFields: ['count', 'countedAt'] },
+    'training-plans': {
+        basicFields: ['zoneLow', 'zoneHigh', 'phaseMinutes', 'activity', 'weekdays', 'time'],
+    },
     'training-sessions': {
         basicFields: [
             'state',

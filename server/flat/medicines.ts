@@ -59,6 +59,7 @@ async function regimenFor({
 export const flatMedicines: FlatType = {
     basicFields: ['name', 'kind', 'labelSetId'],
     part: { type: 'regimens', ownerId: ({ medicineId }: RegimenChange) => medicineId },
+    reads: ['profiles', 'regimens', 'recommendations'],
 
     async show(folder, medicines: Medicine[]) {
         return (await readLatestPlans(folder, medicines)).map((plan) => {

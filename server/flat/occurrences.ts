@@ -102,8 +102,7 @@ export const flatOccurrences: FlatType = {
             }),
 
     async write(write) {
-        const { record, restored } = write.sent;
-        if (restored) return [write.sent];
+        const { record } = write.sent;
         const { updatedAt, confirmations } = parse(sentTaps, record);
         const current = await readCurrent(write);
         const whole = { ...current, ...UNANSWERED, ...record };

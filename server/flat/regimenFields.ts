@@ -15,6 +15,7 @@ import {
     type Regimen,
 } from 'domain/medicines/regimen';
 import { daysOf } from 'domain/medicines/repeat';
+import { invalid } from 'server/http/refusal';
 
 /** A regimen as the few plain fields that a simple client of the API reads and writes. */
 export const flatFields = z
@@ -39,6 +40,9 @@ const AND = ' + ';
 
 /** Joins amounts that differ from day to day. */
 const THEN = ' / ';
+
+const ONE_OR_EACH_DAY =
+    'Give one amount or, with set times, one for each of this medicine’s days in its present unit';
 
 function doseText({ slots, repeat, asNeeded, unit }: Dosing): string {
     const spelt = (amount: number | null): string =>
@@ -85,12 +89,32 @@ function isRestart(current: Regimen, sent: FlatFields): boolean {
     );
 }
 
-/** Amounts by day and a range are kept for as long as their wording comes back as it was given. */
+/** Kept as mere words, such a list would be shown as the amount of every single dose. */
+function readAmountsByDay(words: string, unit: string, days: number): number[] {
+    const amounts = words
+        .split(THEN)
+        .map(splitAmount)
+        .map((part) => (part.unit === unit ? parseAmount(part.number) : null));
+    if (amounts.length === days && amounts.every((amount) => amount !== null)) return amounts;
+    throw invalid('dosePerIntake', ONE_OR_EACH_DAY);
+}
+
+/** Amounts are read from their wording only when that does not come back as it was given. */
 function withDoses(current: Dosing, words: string, times: string[]): Dosing {
     const { repeat, asNeeded } = current;
-    const isRicher = times.length ? 'amounts' in repeat : asNeeded?.upTo !== undefined;
-    if (isRicher && words === doseText(current)) {
-        return { ...current, slots: times.map((time, id) => ({ id, time, amount: null })) };
+    const slots = times.map((time, id) => ({
+        id,
+        time,
+        amount: current.slots[id]?.amount ?? null,
+    }));
+    const hasDoses = asNeeded !== null || slots.length > 0;
+    if (hasDoses && words === doseText(current) && slots.length === current.slots.length) {
+        return { ...current, slots };
+    }
+    if ('amounts' in repeat && words.includes(THEN)) {
+        const days = slots.length ? repeat.amounts.length : 0;
+        const amounts = readAmountsByDay(words, current.unit, days);
+        return { ...current, slots, repeat: { ...repeat, amounts } };
     }
     const { amounts, unit } = readDose(words, times.length);
     const amountAt = (index: number): number | null => amounts[index] ?? amounts[0] ?? null;
@@ -98,7 +122,7 @@ function withDoses(current: Dosing, words: string, times: string[]): Dosing {
     return {
         ...current,
         unit,
-        slots: times.map((time, id) => ({ id, time, amount: amountAt(id) })),
+        slots: slots.map((slot) => ({ ...slot, amount: amountAt(slot.id) })),
         repeat: daysOf(repeat),
         asNeeded: times.length ? null : { amount: amountAt(0), dailyMax, minGapMinutes },
     };

@@ -1,10 +1,11 @@
 import { keyOf } from 'domain/records/keyOf';
 import type { Envelope } from 'domain/records/recordType';
+import type { TypeName } from 'domain/records/registry';
 import type { Address } from 'domain/records/writeRules';
 import { Refusal } from 'server/http/refusal';
 import type { LockedFolder } from 'server/records/folder';
 import { readExisting } from 'server/records/rows';
-import { addressed, type Outcome, submitGroups } from 'server/records/submit';
+import { checkAddress, type Outcome, submitGroups } from 'server/records/submit';
 import type { Submission, Writer } from 'server/records/validateChange';
 
 import type { FlatType, FlatWrite } from './flatType';
@@ -35,7 +36,10 @@ interface Translation extends Pick<Outcome, 'sent' | 'kept' | 'refusal'> {
 async function partsOf(flat: FlatType, write: FlatWrite): Promise<Submission[]> {
     const original = write.sent.record;
     const sent = withOtherFields(flat, write);
-    const parts = await flat[original.deleted === true ? 'remove' : 'write']?.({ ...write, sent });
+    // After a restore a client sends each part back too, so none is made from the flat fields.
+    const parts = sent.restored
+        ? undefined
+        : await flat[original.deleted === true ? 'remove' : 'write']?.({ ...write, sent });
     return (parts ?? [sent]).map((part) => ({ ...part, original }));
 }
 
@@ -44,7 +48,7 @@ async function translate(
     writer: Writer,
     changes: Submission[],
 ): Promise<Translation[]> {
-    const checked = changes.map(addressed);
+    const checked = changes.map(checkAddress);
     const flatOnes = checked
         .filter((each) => 'record' in each)
         .filter(({ type }) => FLAT_TYPES[type]);
@@ -74,17 +78,18 @@ function outcomesOf({ sent, kept, refusal }: Translation, ofParts: Outcome[]): O
     return first.refusal ? [{ sent, kept: kept ?? first.kept, refusal: first.refusal }] : ofParts;
 }
 
-/** A change is translated against what is stored, so a second one with its id starts a new batch. */
+/** A change is translated against what is stored, so one that depends on another starts a new batch. */
 function inBatches(changes: Submission[]): Submission[][] {
     const batches: Submission[][] = [[]];
-    const ids = new Set<string>();
+    const idsAndTypes = new Set<string>();
     for (const change of changes) {
         const id = change.record.id.toLowerCase();
-        if (ids.has(id)) {
+        const reads = FLAT_TYPES[change.type as TypeName]?.reads ?? [];
+        if ([id, ...reads].some((each) => idsAndTypes.has(each))) {
             batches.push([]);
-            ids.clear();
+            idsAndTypes.clear();
         }
-        ids.add(id);
+        idsAndTypes.add(id).add(change.type);
         batches.at(-1)?.push(change);
     }
     return batches;

@@ -13,7 +13,7 @@ import { readRecords } from './readRecords';
 import { type Row, tableName } from './rows';
 
 /** Counts a row against its folder's quota, or throws a `Refusal` if that leaves no room for it. */
-export type Charge = (row: Row, existing: Row | undefined, givenBack: boolean) => void;
+export type Charge = (row: Row, existing: Row | undefined, restored: boolean) => void;
 
 /** The plan is read whole to work out doses, so it has a smaller quota than the folder. */
 const PLAN_TYPES: TypeName[] = ['medicines', 'regimens', 'tasks'];
@@ -34,6 +34,24 @@ const ERRORS: Record<keyof Usage, string> = {
 };
 
 const MEASURES = Object.keys(ERRORS) as (keyof Usage)[];
+
+/** What a patient's safety can hang on. These may go into the reserve of a full folder. */
+const ESSENTIAL_TYPES: TypeName[] = [
+    'occurrences',
+    'measurements',
+    'training-sessions',
+    'answers',
+    'messages',
+    'regimens',
+    'allergies',
+];
+
+/** A record that is sent back after a restore was stored once, perhaps before there was a quota. */
+function limitOf(measure: keyof Usage, { type }: Row, restored: boolean): number {
+    if (measure !== 'bytes' && measure !== 'planBytes') return restored ? Infinity : QUOTA[measure];
+    const reserve = restored || ESSENTIAL_TYPES.includes(type) ? QUOTA.reserve : 0;
+    return QUOTA[measure] * (1 + reserve);
+}
 
 async function readPlanUsage({ database, patientId }: LockedFolder): Promise<Partial<Usage>> {
     const query = { name: 'plan_size', text: PLAN_SIZE, values: [patientId] };
@@ -92,13 +110,13 @@ export async function readQuota(folder: LockedFolder, types: TypeName[]): Promis
         activeMedicines: active.size,
     };
 
-    return (row, existing, givenBack) => {
+    return (row, existing, restored) => {
         // A history that is handed back comes in no order, so what was active when cannot be told.
-        const listed = givenBack ? undefined : listChange(row, existing, folder.now);
+        const listed = restored ? undefined : listChange(row, existing, folder.now);
         const moreActive = listed ? Number(listed.active) - Number(active.has(listed.id)) : 0;
         const growth = growthOf(row, existing, moreActive);
         const exceeded = MEASURES.find(
-            (name) => growth[name] > 0 && usage[name] + growth[name] > QUOTA[name],
+            (name) => growth[name] > 0 && usage[name] + growth[name] > limitOf(name, row, restored),
         );
         // However full the folder, a medicine can be stopped.
         if (exceeded && moreActive >= 0) throw new Refusal(413, ERRORS[exceeded]);

@@ -11,7 +11,13 @@ import type { LockedFolder } from './folder';
 import { readExisting, type Row, rowOf, writeRows } from './rows';
 import { folders } from './tables';
 
-const NOT_THE_PLAN: TypeName[] = ['messages', 'care-links', 'regimen-checks', 'medicine-reviews'];
+const NOT_THE_PLAN: TypeName[] = [
+    'messages',
+    'care-links',
+    'regimen-checks',
+    'medicine-reviews',
+    'walk-tests',
+];
 
 function changesPlan({ type, record }: Change): boolean {
     return record.updatedBy !== record.patientId && !NOT_THE_PLAN.includes(type);

@@ -13,7 +13,7 @@ import { readQuota } from './quota';
 import { readExisting, type Row, rowOf } from './rows';
 import { storeRows } from './storeRows';
 import {
-    isGivenBack,
+    isRestored,
     type Submission,
     validateChange,
     type Writer,
@@ -40,7 +40,7 @@ const WORK_OF_A_CHANGE = 4;
 const GROUPS_AT_A_TIME = 100;
 
 /** The change with its type and id checked, or its refusal. */
-export function addressed(sent: Submission): (Submission & Address) | Outcome {
+export function checkAddress(sent: Submission): (Submission & Address) | Outcome {
     const { type, record } = sent;
     if (!isTypeName(type)) {
         return { sent, refusal: invalid('type', 'The server does not know this kind of record') };
@@ -68,7 +68,7 @@ function accept(writing: Writing, sent: Submission & Address, existing: Row | un
     if (row.body.includes('\\u') && UNSTORABLE.test(row.body)) {
         throw invalid('record', 'This has a character in it that cannot be stored');
     }
-    writing.charge(row, existing, isGivenBack(writing, sent, row.record.updatedAt));
+    writing.charge(row, existing, isRestored(writing, sent, row.record.updatedAt));
     const asSent = row.body === sentBody;
     row.alteredFrom = asSent ? (existing?.alteredFrom ?? null) : fingerprint();
     return { sent, kept: row, asSent };
@@ -96,7 +96,7 @@ export async function submitGroups(
     // Asked again under the lock, because the link may have been revoked since the request came.
     if (!mayOpen(writer, folder)) throw noAccess();
 
-    const groups = submitted.map((group) => group.map(addressed));
+    const groups = submitted.map((group) => group.map(checkAddress));
     const addresses = groups.flat().filter((each) => 'record' in each);
     folder.countWork?.(addresses.length * WORK_OF_A_CHANGE);
     const related = addresses.flatMap((address) => relatedRecords(address, folder.patientId));

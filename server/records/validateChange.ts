@@ -61,7 +61,7 @@ function capped(claimed: string, now: Date, existing: Version | undefined): stri
  * After a restore, the patient's device is the only witness to what the care team wrote since the
  * backup. Its word on authors is taken for that, and for nothing written afterwards.
  */
-export function isGivenBack(
+export function isRestored(
     { writer, folder: { now } }: Writing,
     { type, restored = false }: Submission & Address,
     updatedAt: string,
@@ -72,7 +72,7 @@ export function isGivenBack(
         writer.role === 'patient' &&
         recordType(type).writers.length > 0 &&
         Date.parse(updatedAt) <= restoredAt &&
-        now.getTime() < restoredAt + LIFETIMES.givingBack
+        now.getTime() < restoredAt + LIFETIMES.resendAfterRestore
     );
 }
 
@@ -90,10 +90,10 @@ export function validateChange(
         throw invalid('patientId', 'This record belongs to another patient’s folder');
     }
 
-    const givenBack = isGivenBack(writing, submission, claimed.updatedAt);
-    if (!givenBack && !recordType(type).writers.includes(writer.role)) throw notAllowed();
+    const restored = isRestored(writing, submission, claimed.updatedAt);
+    if (!restored && !recordType(type).writers.includes(writer.role)) throw notAllowed();
 
-    const authors = givenBack ? parse(claimedAuthors, sent) : undefined;
+    const authors = restored ? parse(claimedAuthors, sent) : undefined;
     const updatedAt = capped(claimed.updatedAt, now, existing);
     const envelope: Envelope = {
         id: claimed.id,
@@ -106,7 +106,7 @@ export function validateChange(
     let record: Version = claimed.deleted
         ? { ...envelope, deleted: true }
         : { ...parse(fieldsOf.get(type)!, sent), ...envelope };
-    if (givenBack) return resolveConflict({ type, record }, existing);
+    if (restored) return resolveConflict({ type, record }, existing);
 
     if (!mayWrite(writer, { type, record }, existing)) throw notAllowed();
     if (!record.deleted) {

@@ -14,7 +14,7 @@ import { type Folder, withFolder } from 'server/records/folder';
 import { type Outcome, submit } from 'server/records/submit';
 import type { Submission } from 'server/records/validateChange';
 
-import { isFault, storeAroundFaults } from './aroundFaults';
+import { isFault, storeIsolatingFaults } from './isolateFaults';
 import { type Page, pull, type Stamps } from './pull';
 
 interface Request extends Omit<SyncRequest, 'changes' | 'asStored'> {
@@ -72,7 +72,7 @@ async function push(
             const store = (some: Submission[]): Promise<Outcome[]> =>
                 (asStored ? submit : submitFlat)(folder, caller, some);
             const outcomes = await (inParts
-                ? storeAroundFaults(folder, changes, store)
+                ? storeIsolatingFaults(folder, changes, store)
                 : store(changes));
             await noteSync(folder, caller, request);
             return { outcomes, own: { after, until: folder.stamp } };

@@ -128,6 +128,6 @@ test('authors are believed only from the patient, for what is older than the res
     expect(await isBelieved(nurse, older)).toBe(false);
     expect(await isBelieved(patient, server.clock.now())).toBe(false);
 
-    server.clock.set(Date.now() + LIFETIMES.givingBack);
+    server.clock.set(Date.now() + LIFETIMES.resendAfterRestore);
     expect(await isBelieved(patient, older)).toBe(false);
 });

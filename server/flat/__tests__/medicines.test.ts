@@ -239,3 +239,32 @@ test('a range survives a new strength', async () => {
         regimen: { dosing: { strength: '400 mcg', asNeeded: { amount: 1, upTo: 2 } } },
     });
 });
+
+test('amounts by day are changed in the words that they are read in, or refused', async () => {
+    const { patient, put, doses } = await newFolder(MEDICINE_ID);
+    const typed = { repeat: 'alternating', alternatingAmounts: ['1', '2'] };
+    await seed(patient, patient.user.id, ...(await new MedicineDevice().enter(typed))!);
+
+    await put({ name: 'Ramipril', dosePerIntake: '1 tablet / 1.5 tablets' });
+    for (const unclear of [
+        { dosePerIntake: '1 tablet / 2 tablets / 3 tablets' },
+        { dosePerIntake: '1 tablet / 2 mg' },
+        { times: [] },
+    ]) {
+        expect(await put({ name: 'Ramipril', ...unclear })).toMatchObject({
+            status: 422,
+            data: { field: 'dosePerIntake' },
+        });
+    }
+    expect(await doses('2027-01-12', '2027-01-13')).toEqual(['12T07:00 1.5', '13T07:00 1']);
+});
+
+test('an amount in a unit of several words survives an edit of something else', async () => {
+    const { patient, put } = await newFolder(MEDICINE_ID);
+    const typed = { amount: '2', unit: 'level scoop' };
+    await seed(patient, patient.user.id, ...(await new MedicineDevice().enter(typed))!);
+    expect((await put({ name: 'Ramipril', times: ['09:00'] })).data.regimen.dosing).toMatchObject({
+        unit: 'level scoop',
+        slots: [{ time: '09:00', amount: 2 }],
+    });
+});

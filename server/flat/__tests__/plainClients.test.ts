@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { GAD_7 } from 'domain/questionnaires/bundled/screeners';
+import { afterRestore } from 'server/clinic/afterRestore';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
+import { prescribe, tablets } from 'test/support/agenda';
 import { syncAs, weightChange } from 'test/support/changes';
+import { seed } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
 
 const ASPIRIN = {
@@ -110,4 +113,53 @@ test('an edit that leaves out the app’s own fields keeps them', async () => {
         symptoms: ['chestPain'],
         avgBpm: null,
     });
+});
+
+test('an edit that leaves out a stop rate or an expiry date keeps it', async () => {
+    const [nurse, id] = [await newProfessional(server), randomUUID()];
+    await link(patient, nurse);
+    const count = { count: 28, countedAt: server.clock.now() };
+    await sync(
+        nurse,
+        0,
+        change('training-plans', id, { stopBpm: 120, instructions: 'No hills' }),
+        change('supplies', id, { ...count, expiresOn: '2030-01-31' }),
+    );
+    const reply = await sync(
+        nurse,
+        0,
+        change('training-plans', id, { time: '11:00' }),
+        change('supplies', id, count),
+    );
+    expect(pulled(reply, 'training-plans')).toMatchObject([
+        { time: '11:00', stopBpm: 120, instructions: 'No hills' },
+    ]);
+    expect(pulled(reply, 'supplies')).toMatchObject([{ expiresOn: '2030-01-31' }]);
+});
+
+test('a change in a sync meets those before it, as it would if each were put', async () => {
+    const { id } = patient.user;
+    const moved = { birthYear: 1950, eventDate: '2026-01-02', timeZone: 'Asia/Tokyo' };
+    const reply = await sync(
+        patient,
+        0,
+        change('profiles', id, moved),
+        change('medicines', randomUUID(), ASPIRIN),
+    );
+    expect(pulled(reply, 'regimens')).toMatchObject([{ regimen: { zone: 'Asia/Tokyo' } }]);
+});
+
+test('a weekly medicine that is sent back after a restore does not become a daily one', async () => {
+    const weekly = { ...tablets('10 mg', ['08:00']), repeat: { kind: 'weekdays', days: [1] } };
+    await seed(patient, patient.user.id, ...prescribe('Methotrexate', weekly).writes);
+    const before = await sync(patient, 0);
+    for (const table of ['medicines', 'regimens', 'latest_periods']) {
+        await server.database.$client.query(`DELETE FROM ${table}`);
+    }
+    await afterRestore(server);
+
+    await sync(patient, 0, ...before.changes.map((each) => ({ ...each, restored: true })));
+    const after = await sync(patient, 0);
+    expect(pulled(after, 'regimens')).toEqual(pulled(before, 'regimens'));
+    expect(pulled(after, 'medicines')).toEqual(pulled(before, 'medicines'));
 });

@@ -135,6 +135,23 @@ test('a patient whose app is too old to sync is asked to update it', async () =>
     expect(mailsTo(patient)[0].text).toContain('update the Mendbeat app');
 });
 
+test('a phone of release 1.0.0 cannot say that it is too old, so its patient is mailed, once', async () => {
+    const syncOldApp = () => patient.api.post(`${folder}/sync`, { since: 0, asStored: true });
+    await syncOldApp();
+    await runJobsIn(15 * MINUTE);
+    server.clock.set(server.clock.now().getTime() + 20 * MINUTE);
+    await syncOldApp();
+    await runJobsIn(15 * MINUTE);
+    expect(mailsTo(patient)).toMatchObject([{ subject: 'Please update Mendbeat' }]);
+    expect(mailsTo(patient)[0].text).not.toContain('changed your plan');
+});
+
+test('a walk test is no change of plan', async () => {
+    await save(nurse, 'walk-tests', { date: '2026-02-01', metres: 400 });
+    await runJobsIn(15 * MINUTE);
+    expect(mailsTo(patient)).toEqual([]);
+});
+
 test('an alert’s link goes to each linked professional, and a colleague’s review stops it', async () => {
     const [doctor, former] = await Promise.all([newProfessional(server), newProfessional(server)]);
     await link(patient, doctor);

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, lt } from 'drizzle-orm';
 
 import { sampleChange } from 'dev/sample/samplePatient';
+import { confirm } from 'domain/agenda/commands';
 import { revise } from 'domain/medicines/revise';
 import { put, remove } from 'domain/records/writes';
 import { openOccurrences } from 'server/agenda/tables';
+import { afterRestore } from 'server/clinic/afterRestore';
 import { asSubmission } from 'server/flat/flatType';
 import { LIMITS, QUOTA } from 'server/limits';
 import { withFolder } from 'server/records/folder';
@@ -84,6 +86,33 @@ test('a full folder refuses what makes it larger, but for a stop, and a deletion
     expect(await send(photo(second, 8))).toEqual(['records.folderFull']);
     expect(await send(stop(aspirin).write)).toEqual([]);
     expect(await send(remove('medicine-photos', first), photo(second, 9000))).toEqual([]);
+});
+
+test('a full folder still takes a reading, a confirmation and a pause, up to its reserve', async () => {
+    const aspirin = medicine();
+    await send(...aspirin.writes, photo(randomUUID(), 50_000));
+    jest.replaceProperty(QUOTA, 'bytes', await bytesUsed());
+    const values = { systolic: 230, diastolic: 130 };
+    const reading = () =>
+        put('measurements', randomUUID(), { kind: 'bp', values, takenAt: at('08:00') });
+    const pause = revise(aspirin.plan, { pause: { from: day(1), resumeOn: null } }, at('09:00'));
+    const taken = confirm(aspirin.dosesOn(day())[0], at('08:00'));
+
+    expect(await send(reading(), taken, pause.write)).toEqual([]);
+    expect(await send(photo(randomUUID(), 8))).toEqual(['records.folderFull']);
+    expect(await send(...many(100, reading))).toContain('records.folderFull');
+    expect(await send(stop(pause).write)).toEqual([]);
+});
+
+test('a folder that was over its quota is taken back whole after a restore', async () => {
+    jest.replaceProperty(QUOTA, 'tasks', 1);
+    const tasks = many(2, () => planTask('Visit', at('10:00', 3)));
+    const changes = tasks.map((task) => ({
+        ...sampleChange({ patientId: patient.user.id }, task, at('08:00')),
+        restored: true,
+    }));
+    await afterRestore(server);
+    expect((await syncAs(patient, patient, { changes })).rejected).toEqual([]);
 });
 
 test('a full plan refuses another change to it, and no reading', async () => {

@@ -1,4 +1,4 @@
-import { MODULES } from 'server/modules';
+import { patientsModule } from 'server/patients/module';
 import { newPatient } from 'test/support/accounts';
 import { syncAs, weightChange } from 'test/support/changes';
 import { startTestServer } from 'test/support/server';
@@ -11,7 +11,7 @@ beforeEach(async () => (patient = await newPatient(server)));
 afterEach(() => jest.restoreAllMocks());
 
 function failOn(ids, fail) {
-    jest.spyOn(MODULES.at(-1), 'afterWrite').mockImplementation(async (folder, changes) => {
+    jest.spyOn(patientsModule, 'afterWrite').mockImplementation(async (folder, changes) => {
         if (changes.some(({ record }) => ids.includes(record.id))) await fail(folder);
     });
 }

@@ -12,7 +12,7 @@ export function isFault(error: unknown): boolean {
 }
 
 /** Halves the changes until those that cause a fault stand alone, and refuses only those. */
-export async function storeAroundFaults(
+export async function storeIsolatingFaults(
     folder: LockedFolder,
     changes: Submission[],
     store: (some: Submission[]) => Promise<Outcome[]>,
@@ -34,8 +34,8 @@ export async function storeAroundFaults(
         if (changes.length <= 1) return changes.map((sent) => ({ sent, refusal }));
         const half = Math.ceil(changes.length / 2);
         return [
-            ...(await storeAroundFaults(folder, changes.slice(0, half), store)),
-            ...(await storeAroundFaults(folder, changes.slice(half), store)),
+            ...(await storeIsolatingFaults(folder, changes.slice(0, half), store)),
+            ...(await storeIsolatingFaults(folder, changes.slice(half), store)),
         ];
     }
 }
