@@ -6,6 +6,7 @@ import { type DoseContext, recentClash } from 'domain/agenda/doseSafety';
 import type { ChestPainAnswers, Occurrence } from 'domain/agenda/occurrence';
 import { CallButton } from 'src/components/help/CallButton';
 import { Button, Radios, Screen, Text, useCommand } from 'src/components/ui';
+import { useShortWindow } from 'src/components/ui/useWindow';
 import { useAnswerChestPain } from 'src/features/agenda/useOccurrenceWrites';
 import { useClock } from 'src/features/agenda/useTravel';
 import { clockTime } from 'src/features/agenda/words';
@@ -40,6 +41,8 @@ export function ChestPainScreen({ use, context, onClose, onCorrect }: Props): Re
     const clash = recentClash([use], context);
     const stage = stageOf(use, now);
     const isOver = stage === 'gone' && !clash;
+    // In a short window the footer scrolls out of sight, so the button comes first instead.
+    const callLeads = useShortWindow() && !isOver;
     const concern = concernAbout(use, context);
     const warning = concern && <EpisodeWarning concern={concern} stage={stage} />;
     // The reply to a question goes below it, so that nothing moves under the finger.
@@ -56,10 +59,11 @@ export function ChestPainScreen({ use, context, onClose, onCorrect }: Props): Re
             footer={
                 <>
                     {isOver && <Button label={t('chestPain.done')} onPress={onClose} />}
-                    <CallButton kind={isOver ? 'secondary' : 'urgent'} />
+                    {!callLeads && <CallButton kind={isOver ? 'secondary' : 'urgent'} />}
                 </>
             }
         >
+            {callLeads && <CallButton />}
             {clash ? (
                 <ClashBanner pair={clash} />
             ) : (
