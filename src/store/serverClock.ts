@@ -5,6 +5,8 @@ import type { DeviceValues } from './deviceValues';
 /** The server's time, as well as the device can tell. Writes from two devices are ranked by it. */
 export interface ServerClock {
     now: () => number;
+    /** How many milliseconds the device's own clock was ahead at the last sync. */
+    error: () => number;
     setTo: (serverTime: string) => Promise<void>;
 }
 
@@ -18,6 +20,7 @@ export async function openServerClock(
     let error = saved;
     return {
         now: () => deviceTime() - error,
+        error: () => error,
         setTo: async (serverTime) => {
             error = deviceTime() - Date.parse(serverTime);
             // A smaller difference is the network's delay, and not worth a write to disk.

@@ -10,7 +10,7 @@ import { type MessageQueue, messageQueue } from './messages/messageQueue';
 import { prepareTables } from './migrations';
 import { type Outbox, outbox, showWaiting } from './outbox';
 import { saveWrites } from './saveWrites';
-import { openServerClock } from './serverClock';
+import { openServerClock, type ServerClock } from './serverClock';
 import type { StoreEvent } from './storeParts';
 import { type Replica, replica } from './sync/replica';
 
@@ -28,6 +28,7 @@ export interface Store {
     outbox: Outbox;
     /** The writes that wiping the device would lose, those of a browser's other tabs included. */
     countUnsent: () => Promise<number>;
+    clockError: ServerClock['error'];
     replica: Replica;
     messageQueue: MessageQueue;
     onChange: Subscribe<StoreEvent>;
@@ -63,6 +64,7 @@ export async function storeOn(
         values,
         outbox: outbox(parts),
         countUnsent: async () => (await database.run('SELECT 1 FROM outbox')).length,
+        clockError: serverClock.error,
         replica: replica(parts),
         messageQueue: messageQueue(parts),
         onChange: parts.changed.subscribe,

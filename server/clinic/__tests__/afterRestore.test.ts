@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { GAD_7 } from 'domain/questionnaires/bundled/screeners';
 import { put } from 'domain/records/writes';
 import { afterRestore } from 'server/clinic/afterRestore';
 import { LIFETIMES } from 'server/limits';
@@ -69,6 +70,26 @@ test('the patient’s device gives back all that the backup lacks, with its auth
     expect(Object.keys(await recordsOf(patient))).toHaveLength(1);
     await syncPhone();
     expect(await recordsOf(patient)).toEqual(before);
+});
+
+test('answers that were still unsent count, although the backup lacks their assignment', async () => {
+    const restore = await backUp();
+    const [id, questionnaireId] = [randomUUID(), GAD_7.id];
+    const assignment = put('assignments', id, { questionnaireId, dueDate: '2099-01-01' });
+    await seed(nurse, patient.user.id, assignment);
+    const store = await openTestStore(patient.user);
+    const syncPhone = () =>
+        store.replica.sync(patient.user.id, (_, request) => syncAs(patient, patient, request));
+    await syncPhone();
+    const answers = Object.fromEntries(GAD_7.questions.map((question) => [question.id, 1]));
+    const completedAt = server.clock.now().toISOString();
+    await store
+        .folder(patient.user.id)
+        .save(put('answers', id, { questionnaireId, answers, completedAt }));
+
+    await restore();
+    await syncPhone();
+    expect(await recordsOf(patient)).toHaveProperty([`answers/${id}`, 'answers'], answers);
 });
 
 test('a link, a sign-in and an account that ended after the backup stay ended', async () => {

@@ -5,6 +5,7 @@ import { HelpButton } from 'src/components/help/HelpButton';
 import { OnboardingScreen } from 'src/components/onboarding/OnboardingScreen';
 import { ReloadOffer } from 'src/components/sync/ReloadOffer';
 import { SyncLine } from 'src/components/sync/SyncLine';
+import { WrongClockNotice } from 'src/components/sync/WrongClockNotice';
 import { TrainingBar } from 'src/components/training/TrainingBar';
 import { ScreenExtrasContext } from 'src/components/ui/screenExtras';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -18,6 +19,7 @@ const extras = {
         <>
             <TrainingBar />
             <SyncLine />
+            <WrongClockNotice />
             <ReloadOffer />
         </>
     ),

@@ -6,7 +6,7 @@ import {
     RECORD_FORMAT,
     whichIsOutdated,
 } from 'domain/records/format';
-import { MINUTE } from 'domain/time/units';
+import { HOUR, MINUTE } from 'domain/time/units';
 import { RequestFailure } from 'src/api/requestFailure';
 import type { Socket } from 'src/api/socket';
 import { backoff } from 'src/utils/backoff';
@@ -23,6 +23,8 @@ export interface SyncState {
     problem: 'offline' | 'server' | 'storage' | Outdated | null;
     /** The last success since the app started, by the device's clock. */
     syncedAt: string | null;
+    /** As of the last success. */
+    clockIsWrong?: boolean;
 }
 
 export interface Sync {
@@ -41,6 +43,9 @@ export interface Sync {
 
 /** The socket announces changes. This is for a network that lets no socket through. */
 const POLL_EVERY = 5 * MINUTE;
+
+/** Beyond this the date is wrong, or morning and evening are swapped. */
+const MOST_CLOCK_ERROR = 6 * HOUR;
 
 function problemOf(error: unknown): SyncState['problem'] {
     if (error instanceof FormatMismatch) return error.outdated;
@@ -114,8 +119,11 @@ export function startSync(store: Store, socket: Socket, send: SendSync, phoneId?
         clearTimeout(timer);
         const wait = problem && !isOutdated(problem) ? backoff(failures) : POLL_EVERY;
         timer = setTimeout(() => void request(watched()), wait);
-        const syncedAt = problem ? state.current().syncedAt : new Date().toISOString();
-        state.set({ problem, syncedAt });
+        const success = {
+            syncedAt: new Date().toISOString(),
+            clockIsWrong: Math.abs(store.clockError()) > MOST_CLOCK_ERROR,
+        };
+        state.set({ ...(problem ? state.current() : success), problem });
     }
 
     /** Starts a pass at once. All that is asked for during a pass is batched into one more. */

@@ -1,6 +1,10 @@
+import { dequal } from 'dequal';
+
 import { encodeError } from 'domain/input/fieldError';
+import { recordError } from 'domain/records/errors';
 import { FormatMismatch, RECORD_FORMAT } from 'domain/records/format';
 import { keyOf } from 'domain/records/keyOf';
+import { redate } from 'domain/records/redate';
 import { recordType, TYPE_NAMES } from 'domain/records/registry';
 import { resolveConflict } from 'domain/records/resolveConflict';
 import { SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
@@ -9,6 +13,7 @@ import type { RunSql } from 'src/services/sqlite/sqlite';
 
 import {
     AMONG,
+    enqueue,
     hideRefused,
     positionsOf,
     readOutbox,
@@ -17,6 +22,7 @@ import {
     WAITING_FOR_SYNC,
 } from '../outbox';
 import { byRecordKey, putRecords, typesOf } from '../recordRows';
+import type { ServerClock } from '../serverClock';
 import type { StoreParts } from '../storeParts';
 import { readCursor, writeCursor } from './cursor';
 
@@ -41,25 +47,43 @@ async function clearSent(run: RunSql, sent: Unsent[], { rejected }: SyncReply): 
     await run(`DELETE FROM outbox WHERE refusal IS NULL AND ${AMONG}`, [positions]);
 }
 
+/**
+ * The forms take no time in the future, so such a refusal means a wrong clock, and the reading may
+ * well be urgent. Queues each again with its true time, and returns whether there was any.
+ */
+async function requeueMisdated(run: RunSql, sent: Unsent[], clock: ServerClock): Promise<boolean> {
+    const misdated = await readOutbox(run, `refusal = ? AND ${AMONG}`, [
+        recordError('inFuture'),
+        positionsOf(sent),
+    ]);
+    const corrected = misdated.flatMap(({ refusal, ...unsent }) => {
+        const record = redate(unsent, clock.now(), clock.error());
+        return dequal(record, unsent.record) ? [] : { ...unsent, record };
+    });
+    await putRecords(run, corrected);
+    await enqueue(run, corrected);
+    return corrected.length > 0;
+}
+
 /** Where an edit is still waiting, keeps what the server will keep once it has that edit. */
 async function storePulled(run: RunSql, patientId: string, { changes }: SyncReply): Promise<void> {
     if (!changes.length) return;
     const edits = byRecordKey(
         await readOutbox(run, 'patient = ? AND refusal IS NULL', [patientId]),
     );
-    const settled = changes.map(({ type, record }) => {
+    const merged = changes.map(({ type, record }) => {
         const edit = edits.get(keyOf({ type, record }));
         return { type, record: edit ? resolveConflict({ type, record: edit }, record) : record };
     });
-    await putRecords(run, settled);
+    await putRecords(run, merged);
 }
 
 const SERVER_WRITTEN = JSON.stringify(
     TYPE_NAMES.filter((name) => !recordType(name).writers.length),
 );
 
-/** The server has gone back to a backup, so the patient's device offers it everything. */
-async function offerEverything(run: RunSql): Promise<void> {
+/** The server has gone back to a backup, so the patient's device sends it everything again. */
+async function queueEverything(run: RunSql): Promise<void> {
     await run('DELETE FROM records WHERE type IN (SELECT value FROM json_each(?))', [
         SERVER_WRITTEN,
     ]);
@@ -69,6 +93,8 @@ async function offerEverything(run: RunSql): Promise<void> {
         `INSERT OR IGNORE INTO outbox (patient, type, id, body, restored)
          SELECT patient, type, id, body, 1 FROM records`,
     );
+    // Unsent writes go behind what they rest on: answers are refused without their assignment.
+    await enqueue(run, await readOutbox(run, `NOT restored AND ${WAITING_FOR_SYNC}`));
 }
 
 /** One request and its reply. Returns whether another is needed. */
@@ -87,7 +113,7 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
 
     if (epoch && reply.epoch !== epoch) {
         await database.transaction(async (run) => {
-            if (parts.owner.role === 'patient') await offerEverything(run);
+            if (parts.owner.role === 'patient') await queueEverything(run);
             await writeCursor(run, patientId, { since: 0, epoch: reply.epoch, loaded, stalled });
         });
         changed.emit({ patientId, types: TYPE_NAMES, cause: 'replaced' });
@@ -106,8 +132,10 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
     }
     if (loaded && !stalled && !sent.length && reply.until === since) return false;
 
+    let requeued = false;
     await database.transaction(async (run) => {
         await clearSent(run, sent, reply);
+        if (reply.rejected.length) requeued = await requeueMisdated(run, sent, parts.serverClock);
         await hideRefused(run, parts.owner);
         await storePulled(run, patientId, reply);
         const reached = { since: reply.until, epoch: reply.epoch, loaded: loaded || !reply.more };
@@ -123,7 +151,7 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
         loaded &&
         parts.owner.role === 'patient' &&
         reply.changes.some(({ record }) => record.updatedBy !== patientId);
-    return reply.more || stalled || sent.length < waiting.length || owesReceipt;
+    return reply.more || stalled || requeued || sent.length < waiting.length || owesReceipt;
 }
 
 /** Sends a folder's waiting writes and pulls its changes. Stopping at any point loses nothing. */

@@ -38,7 +38,7 @@ async function newWorld(seed) {
 }
 
 /** Brings everyone online, and gives up the writes that each device shows as refused. */
-async function settleDown(world) {
+async function syncEveryone(world) {
     const everyoneOnline = async () => {
         for (const device of world.devices) await device.goOnline();
     };
@@ -46,10 +46,7 @@ async function settleDown(world) {
     const refused = [];
     for (const device of world.devices) {
         for (const unsent of await device.store.outbox.refused()) {
-            const { takenAt, updatedAt } = unsent.record;
-            const clockWasAhead =
-                takenAt > updatedAt || takenAt > world.server.clock.now().toJSON();
-            expect(unsent.refusal).toMatch(clockWasAhead ? /future/ : /access|care team/);
+            expect(unsent.refusal).toMatch(/access|care team/);
             refused.push({ id: unsent.record.id, device });
             await device.store.outbox.discard(unsent);
         }
@@ -66,7 +63,7 @@ it.each(SEEDS)(
         for (let count = 0; count < 60; count += 1) {
             await world.pick(Object.values(STEPS))(world, world.pick(world.devices));
         }
-        const wasRefused = await settleDown(world);
+        const wasRefused = await syncEveryone(world);
         const newPhone = await unreliableDevice(server, world.patient, world.patientId);
         await newPhone.goOnline();
         const onServer = newPhone.records();
