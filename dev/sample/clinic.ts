@@ -110,10 +110,10 @@ async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): P
         await setReviewed(folder, professionalId, true);
         const { now } = folder;
         const patient = { ...who, now, today: localDate(now, zone), random: seededRandom(1) };
-        const news = person.scenario?.(patient, at) ?? [];
+        const scenarioWrites = person.scenario?.(patient, at) ?? [];
         await storeChanges(
             folder,
-            news.map((write) => sampleChange(who, write, at)),
+            scenarioWrites.map((write) => sampleChange(who, write, at)),
         );
     });
 }

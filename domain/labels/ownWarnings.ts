@@ -14,10 +14,10 @@ function daysApart({ repeat, slots }: Dosing): number {
 /** The first rule of each kind that fits a medicine with these ingredients and classes. */
 export function ownWarnings(subjects: string[], dosings: Dosing[], rules: OwnRule[]): OwnWarning[] {
     const closest = Math.min(...dosings.map(daysApart));
-    const held = new Set(subjects);
+    const subjectSet = new Set(subjects);
     return rules
         .filter(({ fewestDaysApart }) => !fewestDaysApart || closest < fewestDaysApart)
-        .filter(({ carriedBy }) => carriedBy.some((subject) => held.has(subject)))
+        .filter(({ carriedBy }) => carriedBy.some((subject) => subjectSet.has(subject)))
         .filter((rule, at, all) => all.findIndex(({ kind }) => kind === rule.kind) === at)
         .map(({ carriedBy, fewestDaysApart, ...warning }) => warning)
         .sort(bySeriousness);

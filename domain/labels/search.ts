@@ -79,7 +79,7 @@ export function indexNames<Found extends Titled>(
             }
             return slipsAt;
         });
-        const sought = query.join(' ');
+        const searchText = query.join(' ');
         const ranked = [...first].flatMap(([place, firstSlips]) => {
             const slips = others.reduce((sum, hits) => sum + (hits.get(place) ?? NaN), firstSlips);
             const entry = names[place];
@@ -87,7 +87,7 @@ export function indexNames<Found extends Titled>(
             const { label, name, words } = entry;
             const phrase = words.join(' ');
             // The whole name, then the start of a title, then the start of any other name.
-            const fit = phrase === sought ? 0 : phrase.startsWith(sought) ? 2 : 4;
+            const fit = phrase === searchText ? 0 : phrase.startsWith(searchText) ? 2 : 4;
             const order = [fit + Number(name !== label.title), words.length, place];
             return [{ label, name, order: [slips, ...order] }];
         });

@@ -11,7 +11,7 @@ function namesOf({ names, brands, sharedNames = [] }: Entry): string[] {
 }
 
 /** The common medicines are those with a leaflet and many brands. */
-const fameOf = (entry: Entry): number => namesOf(entry).length + (entry.leaflet ? 100 : 0);
+const popularityOf = (entry: Entry): number => namesOf(entry).length + (entry.leaflet ? 100 : 0);
 
 /** A text without its salts, forms, makers and other words that tell no medicine from another. */
 export function tellingWords(text: string, lexicon: Lexicon): string {
@@ -27,7 +27,7 @@ export function createVocabularySearch(
     read: ReadName,
 ): (typed: string) => LabelMatch<Entry>[] {
     const index = indexNames(
-        [...entries].sort((one, other) => fameOf(other) - fameOf(one)),
+        [...entries].sort((one, other) => popularityOf(other) - popularityOf(one)),
         namesOf,
     );
 

@@ -49,7 +49,7 @@ function spansBetween(doses: PlannedDose[]): Span[] {
     });
 }
 
-function settledMinutes(regimen: Regimen, { later }: Span): number {
+function usualGapMinutes(regimen: Regimen, { later }: Span): number {
     return shortestGapMinutes(dosingOn(regimen, later.date));
 }
 
@@ -68,7 +68,7 @@ function gapsAround(date: string, before: MedicinePlan, after: MedicinePlan, now
         .map((span) => {
             const { earlier, later } = span;
             const replaced = Math.max(following.get(earlier.id) ?? 0, preceding.get(later.id) ?? 0);
-            return { ...span, usualMinutes: replaced || settledMinutes(regimens[1], span) };
+            return { ...span, usualMinutes: replaced || usualGapMinutes(regimens[1], span) };
         });
 }
 
@@ -82,8 +82,8 @@ export function changedGaps(before: MedicinePlan, after: MedicinePlan, now: Date
         .filter((date, index) => index === 0 || date > today)
         .flatMap((date) => gapsAround(date, before, after, now));
     const oneOffs = gaps
-        .filter((gap) => gap.minutes < Math.min(gap.usualMinutes, settledMinutes(regimen, gap)))
-        .map((gap) => ({ ...gap, usualMinutes: settledMinutes(regimen, gap) }));
+        .filter((gap) => gap.minutes < Math.min(gap.usualMinutes, usualGapMinutes(regimen, gap)))
+        .map((gap) => ({ ...gap, usualMinutes: usualGapMinutes(regimen, gap) }));
 
     const crowded = new Map<string, PlannedDose>();
     for (const { earlier, later, minutes, usualMinutes } of oneOffs) {

@@ -60,11 +60,11 @@ export function supplyOutlook(
 ): SupplyOutlook {
     const regimen = currentRegimen(plan, now);
     const today = localDate(now, regimen.zone);
-    const settled = new Set(
+    const answered = new Set(
         recentLog.filter((logEntry) => logEntry.status !== 'scheduled').map(({ id }) => id),
     );
     const openToday = plannedDoses(plan, today, today).filter(
-        ({ id, dueAt }) => !settled.has(id) && Date.parse(dueAt) + MISSED_AFTER >= now.getTime(),
+        ({ id, dueAt }) => !answered.has(id) && Date.parse(dueAt) + MISSED_AFTER >= now.getTime(),
     );
 
     const left = supplyLeft(supply, taken);
@@ -141,7 +141,7 @@ export function countSupply(
 }
 
 /** A confirmation this recent may still be undone, or arrive from another device. */
-const UNSETTLED = 30 * DAY;
+const MAY_STILL_CHANGE = 30 * DAY;
 
 /** "I got more". Older doses are folded into the count, so reading it never takes longer. */
 export function addToSupply(
@@ -150,8 +150,8 @@ export function addToSupply(
     added: number,
     now: Date,
 ): Write {
-    const settledUntil = new Date(now.getTime() - UNSETTLED).toISOString();
-    const countedAt = supply.countedAt > settledUntil ? supply.countedAt : settledUntil;
+    const finalUntil = new Date(now.getTime() - MAY_STILL_CHANGE).toISOString();
+    const countedAt = supply.countedAt > finalUntil ? supply.countedAt : finalUntil;
     const left = supplyLeft(supply, takenAfter(supply.countedAt, logEntries));
     const count = left + added + takenAfter(countedAt, logEntries);
     return put('supplies', supply.id, { count, countedAt, expiresOn: supply.expiresOn });

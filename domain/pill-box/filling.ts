@@ -19,11 +19,11 @@ export function currentFilling(kept: Filling | null, today: string): Filling {
 function holdsSame(
     ticked: PillBoxRow,
     row: PillBoxRow | undefined,
-    settled: Set<string | null>,
+    pastDoses: Set<string | null>,
 ): boolean {
     return ticked.amounts.every(
         (amount, day) =>
-            settled.has(ticked.doseIds[day] ?? null) || amount === (row?.amounts[day] ?? 0),
+            pastDoses.has(ticked.doseIds[day] ?? null) || amount === (row?.amounts[day] ?? 0),
     );
 }
 
@@ -36,7 +36,7 @@ export interface Progress {
 
 export function progressOf({ ticked }: Filling, box: PillBox): Progress {
     const rows = new Map(rowsOf(box).map((row) => [row.key, row]));
-    const outdated = ticked.filter((row) => !holdsSame(row, rows.get(row.key), box.settled));
+    const outdated = ticked.filter((row) => !holdsSame(row, rows.get(row.key), box.pastDoses));
     const filled = ticked.filter((row) => rows.has(row.key) && !outdated.includes(row));
     return { filled: new Set(filled.map(({ key }) => key)), outdated };
 }

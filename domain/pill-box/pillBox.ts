@@ -31,7 +31,7 @@ export interface PillBox {
     /** Only those that hold something. */
     compartments: Compartment[];
     /** The ids of the week's doses that are behind the patient: taken, skipped or missed. */
-    settled: Set<string | null>;
+    pastDoses: Set<string | null>;
 }
 
 export function lastDayOfBox(first: string): string {
@@ -69,11 +69,11 @@ export function pillBoxOf(occurrences: Occurrence[], first: string, now: Date): 
         name,
         rows: sorted.filter(({ time }) => compartmentAt(time) === name),
     }));
-    const settled = occurrences.filter((one) => !isAhead(one, now) && !isWithdrawn(one));
+    const pastDoses = occurrences.filter((one) => !isAhead(one, now) && !isWithdrawn(one));
     return {
         dates,
         compartments: compartments.filter((one) => one.rows.length > 0),
-        settled: new Set(settled.map(({ id }) => id)),
+        pastDoses: new Set(pastDoses.map(({ id }) => id)),
     };
 }
 

@@ -1,11 +1,10 @@
-import type { Version } from './recordType';
 import type { Change, Entry } from './registry';
 
 /**
  * A reading or session that a device dated in the future, moved back to when it happened: by
  * `clockError`, and further if that has been put right since. It is no later than it was saved.
  */
-export function redate(change: Change, now: number, clockError: number): Version {
+export function redate(change: Change, now: number, clockError: number): Entry['record'] {
     const entry = change as Entry;
     const latest = Math.min(now, Date.parse(entry.record.createdAt));
     const aheadBy = (end: string): number => Math.max(clockError, Date.parse(end) - latest);

@@ -3,7 +3,7 @@ import type { Occurrence } from 'domain/agenda/occurrence';
 import { isDrug, isOpen, needsLogger, statusAt } from 'domain/agenda/status';
 
 /** A notification that is shared by medicines and other tasks speaks for the medicines. */
-export function foremost(occurrences: Occurrence[]): Occurrence[] {
+export function medicinesIfAny(occurrences: Occurrence[]): Occurrence[] {
     return occurrences.some(isDrug) ? occurrences.filter(isDrug) : occurrences;
 }
 

@@ -97,7 +97,7 @@ export function checkLink(link: Link, unwatchedMs: number): Link {
     return isOverdue[link.status] ? tryAgain(link) : link;
 }
 
-function hear(link: Link, { bpm, onSkin }: HeartRatePacket): Link {
+function receivePacket(link: Link, { bpm, onSkin }: HeartRatePacket): Link {
     const heard = { ...link, silentMs: 0, doubtful: false };
     if (!isHeartbeat(bpm)) return heard;
     if (standingOf(bpm, BELIEVABLE_BPM) !== 'in')
@@ -121,7 +121,7 @@ export function followConnection(link: Link, event: ConnectionEvent): Link {
             return { ...link, battery: event.percent <= 100 ? event.percent : null };
         case 'packet': {
             const decoded = decodeHeartRate(event.bytes);
-            return decoded ? hear(link, decoded) : link;
+            return decoded ? receivePacket(link, decoded) : link;
         }
         case 'failed': {
             const failed = { ...link, fault: event.fault };

@@ -132,7 +132,7 @@ function nextSession(session: LiveSession, event: TrainingEvent): LiveSession | 
 }
 
 /** Where the two halves meet: a session waits for its monitor, but not for ever. */
-function heedMonitor(session: LiveSession, link: Link | null): LiveSession {
+function followMonitor(session: LiveSession, link: Link | null): LiveSession {
     const heard = Boolean(link?.confirmed && link.silentMs !== null);
     if (heard || !session.monitored) {
         const wasWaiting = session.status === 'reconnecting' || session.status === 'stranded';
@@ -189,7 +189,7 @@ export function advance(before: Training, event: TrainingEvent, now: number): Tr
     const commanded = before.session
         ? nextSession(ageSession(before.session, elapsed), event)
         : firstSession(event, now);
-    const watched = commanded && watchPacket(heedMonitor(commanded, link), link, event);
+    const watched = commanded && watchPacket(followMonitor(commanded, link), link, event);
     const session = watched && newBpm !== null ? recordReading(watched, newBpm) : watched;
 
     const recovery = nextRecovery(before, event, elapsed, currentBpm(link));

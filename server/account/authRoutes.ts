@@ -14,7 +14,7 @@ import type { Api } from 'server/http/api';
 import { type Attempt, countAttempt, limitGuesses } from './attempts';
 import { wasDeleted } from './closing';
 import { mailResetCode, resetPassword, signInWithPassword } from './passwords';
-import { handOver, presentedToken, takeBack } from './refreshCookie';
+import { deliverTokens, presentedToken, clearRefreshCookie } from './refreshCookie';
 import { register, resendCode, verifyEmail } from './registration';
 import { MAIL_SENT, mailSentReply, signInReply } from './replies';
 import { endSignIn, type Issued, rotateTokens } from './signIns';
@@ -53,7 +53,7 @@ export function authRoutes(api: Api, context: ServerContext): void {
             const body = request.body as Body;
             const attempt = { at: proof, account: body.email, ip: request.ip };
             const issued = await limitGuesses(context, attempt, () => run(context, body));
-            return handOver(reply, issued, context.settings);
+            return deliverTokens(reply, issued, context.settings);
         });
     }
 
@@ -100,7 +100,7 @@ export function authRoutes(api: Api, context: ServerContext): void {
         },
         handler: async (request, reply) => {
             const token = presentedToken(request, request.body.refreshToken);
-            return handOver(reply, await rotateTokens(context, token), context.settings);
+            return deliverTokens(reply, await rotateTokens(context, token), context.settings);
         },
     });
 
@@ -124,7 +124,7 @@ export function authRoutes(api: Api, context: ServerContext): void {
         },
         handler: async (request, reply) => {
             await endSignIn(context, presentedToken(request, request.body.refreshToken));
-            takeBack(reply);
+            clearRefreshCookie(reply);
             return reply.code(204).send();
         },
     });

@@ -18,7 +18,7 @@ export function presentedToken(request: FastifyRequest, inBody?: string): string
 }
 
 /** A browser gets the refresh token where no script can read it; a phone gets it in the reply. */
-export function handOver(reply: FastifyReply, issued: Issued, settings: Settings): SignIn {
+export function deliverTokens(reply: FastifyReply, issued: Issued, settings: Settings): SignIn {
     const clinic = { emergencyNumber: settings.emergencyNumber, phone: settings.clinicPhone };
     const signIn = { ...issued, clinic };
     if (!usesCookie(reply.request)) return signIn;
@@ -31,6 +31,6 @@ export function handOver(reply: FastifyReply, issued: Issued, settings: Settings
     return { ...signIn, refreshToken: undefined };
 }
 
-export function takeBack(reply: FastifyReply): void {
+export function clearRefreshCookie(reply: FastifyReply): void {
     if (usesCookie(reply.request)) void reply.clearCookie(NAME, SCOPE);
 }

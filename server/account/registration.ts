@@ -106,7 +106,7 @@ export async function awaitsCode(
 }
 
 /** The attempts that this code is good for, latest first. */
-async function provenBy(
+async function registrationsWithCode(
     context: DataContext,
     email: string,
     code: string,
@@ -138,7 +138,7 @@ export async function verifyEmail(
     context: DataContext,
     { email, code, password }: z.output<typeof verifyRequest>,
 ): Promise<Issued> {
-    const attempt = await madeWith(password, await provenBy(context, email, code));
+    const attempt = await madeWith(password, await registrationsWithCode(context, email, code));
     if (!attempt) throw invalid('password', accountError('registeredPassword'));
     return complete(context, attempt);
 }
@@ -148,6 +148,6 @@ export async function verifyWithNewPassword(
     context: DataContext,
     { email, code, passwordHash }: { email: string; code: string; passwordHash: string },
 ): Promise<Issued> {
-    const [latest] = await provenBy(context, email, code);
+    const [latest] = await registrationsWithCode(context, email, code);
     return complete(context, { ...latest, passwordHash });
 }

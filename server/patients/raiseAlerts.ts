@@ -7,7 +7,7 @@ import { setReviewed } from './review';
 import { RULE_FAMILIES } from './rules/families';
 
 /** What happened before a professional was linked is still news to them. */
-async function briefNewcomers(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
+async function showAlertsToNewLinks(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
     for (const { type, record, existing } of changes) {
         if (type !== 'care-links' || existing || record.deleted) continue;
         await setReviewed(folder, (record as CareLink).professionalId, false);
@@ -16,7 +16,7 @@ async function briefNewcomers(folder: LockedFolder, changes: StoredChange[]): Pr
 
 /** Keeps the alerts in step with a write. A known medicine taken in time costs no query. */
 export async function raiseAlerts(folder: LockedFolder, changes: StoredChange[]): Promise<void> {
-    await briefNewcomers(folder, changes);
+    await showAlertsToNewLinks(folder, changes);
     const assessments: Assessment[][] = [];
     for (const family of RULE_FAMILIES)
         assessments.push(await family.afterChanges(folder, changes));

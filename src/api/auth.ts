@@ -19,7 +19,7 @@ interface MailRequests {
 }
 
 /** The requests that end signed in, by their path. */
-export interface Proofs {
+export interface SignInRequests {
     'sign-in': z.output<typeof signInRequest>;
     verify: z.output<typeof verifyRequest>;
     'reset-password': z.output<typeof resetPasswordRequest>;
@@ -33,10 +33,10 @@ export async function askForMail<Path extends keyof MailRequests>(
     await guest.post(`auth/${path}`, request);
 }
 
-export async function prove<Path extends keyof Proofs>(
+export async function authenticate<Path extends keyof SignInRequests>(
     guest: Api,
     path: Path,
-    proof: Proofs[Path],
+    credentials: SignInRequests[Path],
 ): Promise<SignIn> {
-    return (await guest.post<SignIn>(`auth/${path}`, proof)).data;
+    return (await guest.post<SignIn>(`auth/${path}`, credentials)).data;
 }

@@ -57,7 +57,7 @@ export function openSocket(serverUrl: string, tokens: AccessTokens): Socket {
         after(ANSWER_WITHIN, retry);
     }
 
-    function hear(frame: ServerFrame): void {
+    function handleFrame(frame: ServerFrame): void {
         // Release 1.0.0 lets any app in.
         if (frame.type === 'ready' && !frame.format) {
             frames.emit({ type: 'format.refused', format: FIRST_FORMAT });
@@ -75,7 +75,7 @@ export function openSocket(serverUrl: string, tokens: AccessTokens): Socket {
         if (phase === 'closed') return;
         connection = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/socket`);
         connection.onopen = () => write({ type: 'auth', token, format: RECORD_FORMAT });
-        connection.onmessage = ({ data }) => hear(JSON.parse(String(data)) as ServerFrame);
+        connection.onmessage = ({ data }) => handleFrame(JSON.parse(String(data)) as ServerFrame);
         // Every error is followed by a close.
         connection.onerror = () => undefined;
         connection.onclose = ({ code }) => {

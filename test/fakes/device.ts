@@ -41,7 +41,7 @@ export function createFakeDevice(serverUrl) {
         photos: { choose: async () => 'cancelled' },
         pictures: { find: async (_, name) => `file:///${name}`, keep: nothing, erase: nothing },
         documents: {
-            handsOnBy: 'sharing',
+            output: 'sharing',
             prepare: async (html) => ({ html, fileUri: 'file:///a.pdf' }),
             erase: nothing,
         },

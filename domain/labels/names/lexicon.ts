@@ -1,5 +1,5 @@
 import type { Entry, Vocabulary, WordList } from '../vocabulary';
-import { levelled, spellingKey } from './spelling';
+import { normalizeSpelling, spellingKey } from './spelling';
 import { tokensOf } from './tokens';
 
 /** A name has several entries only when it can mean any of them. */
@@ -25,7 +25,7 @@ export function createLexicon({ entries, wordLists }: Vocabulary): Lexicon {
 
     function add(name: string, meaning: Meaning, isGeneric: boolean): void {
         const words = wordsIn(name);
-        const spellings = isGeneric ? words.map(levelled) : [];
+        const spellings = isGeneric ? words.map(normalizeSpelling) : [];
         exact.set(words.join(' '), meaning);
         if (isGeneric) anySpelling.set(spellingKey(spellings), meaning);
         if (words.length > 1) for (const word of [...words, ...spellings]) inPhrases.add(word);
@@ -47,7 +47,8 @@ export function createLexicon({ entries, wordLists }: Vocabulary): Lexicon {
 
     return {
         lookUp: (words) =>
-            exact.get(words.join(' ')) ?? anySpelling.get(spellingKey(words.map(levelled))),
-        joinsOthers: (word) => inPhrases.has(word) || inPhrases.has(levelled(word)),
+            exact.get(words.join(' ')) ??
+            anySpelling.get(spellingKey(words.map(normalizeSpelling))),
+        joinsOthers: (word) => inPhrases.has(word) || inPhrases.has(normalizeSpelling(word)),
     };
 }

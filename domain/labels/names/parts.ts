@@ -54,8 +54,11 @@ function meaningOf(
 
 /** The longest run of tokens from the first that means something, or else the first alone. */
 function firstPart(text: string, tokens: Token[], lexicon: Lexicon): Part {
-    const loner = tokens.findIndex(({ word }) => !lexicon.joinsOthers(word));
-    const run = tokens.slice(0, loner < 0 ? MOST_WORDS_IN_A_NAME : Math.max(loner, 1));
+    const firstStandalone = tokens.findIndex(({ word }) => !lexicon.joinsOthers(word));
+    const run = tokens.slice(
+        0,
+        firstStandalone < 0 ? MOST_WORDS_IN_A_NAME : Math.max(firstStandalone, 1),
+    );
     const read = (): Meaning | undefined =>
         meaningOf(text, run, tokens[run.length]?.word ?? '', lexicon);
     let meaning = read();

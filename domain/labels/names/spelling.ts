@@ -1,5 +1,5 @@
 /** Applied in turn. Each removes one way in which English, Spanish and German spell a name apart. */
-const LEVELLINGS: [RegExp, string][] = [
+const SPELLING_RULES: [RegExp, string][] = [
     [/ph/g, 'f'],
     [/h/g, ''],
     [/y/g, 'i'],
@@ -15,14 +15,14 @@ const LEVELLINGS: [RegExp, string][] = [
 const FEWEST_LETTERS = 5;
 
 /** The same for "chlorthalidone", "clortalidona" and "Chlortalidon". The word must be simplified. */
-export function levelled(word: string): string {
+export function normalizeSpelling(word: string): string {
     if (word.length < FEWEST_LETTERS) return word;
-    return LEVELLINGS.reduce((text, [pattern, by]) => text.replace(pattern, by), word);
+    return SPELLING_RULES.reduce((text, [pattern, by]) => text.replace(pattern, by), word);
 }
 
-/** Joins levelled words, so that "mononitrato de isosorbida" is "isosorbide mononitrate". */
-export function spellingKey(levelledWords: string[]): string {
-    return levelledWords
+/** Joins normalized words, so that "mononitrato de isosorbida" is "isosorbide mononitrate". */
+export function spellingKey(normalizedWords: string[]): string {
+    return normalizedWords
         .filter((word) => word !== 'de')
         .sort()
         .join(' ');

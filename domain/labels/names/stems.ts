@@ -2,7 +2,7 @@ import { groupsOf } from '../groups';
 import { type Entry, unlisted, type Vocabulary } from '../vocabulary';
 import { simplify } from '../words';
 import type { Part } from './parts';
-import { levelled } from './spelling';
+import { normalizeSpelling } from './spelling';
 
 /** "April" is no ACE inhibitor. */
 const FEWEST_LETTERS_BEFORE_STEM = 3;
@@ -12,7 +12,7 @@ function isBlend(word: string, ending: string, entries: Entry[]): boolean {
     const head = word.slice(0, -ending.length);
     const heartNames = entries
         .filter(({ classes }) => groupsOf(classes).includes('heart'))
-        .flatMap(({ ingredients }) => ingredients.map(levelled));
+        .flatMap(({ ingredients }) => ingredients.map(normalizeSpelling));
     return (
         head.startsWith('co') ||
         heartNames.some((name) => name.startsWith(head) || word.includes(name))
@@ -26,7 +26,7 @@ function isBlend(word: string, ending: string, entries: Entry[]): boolean {
 export function byStem(part: Part, { stems, entries }: Vocabulary): Part[] {
     if (part.kind !== 'unknown') return [part];
     const name = simplify(part.text);
-    const word = levelled(name);
+    const word = normalizeSpelling(name);
     const stem = stems.find(({ ending }) =>
         word.slice(FEWEST_LETTERS_BEFORE_STEM).endsWith(ending),
     );

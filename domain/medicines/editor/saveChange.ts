@@ -20,7 +20,7 @@ import { plainStep } from './stepForm';
 type Opened = NonNullable<Saving['opened']>;
 
 /** Half a day of two small doses, then one large dose, is a day that neither schedule meant. */
-async function withStartSettled(
+async function askWhenToStart(
     draft: MedicineDraft,
     seen: Regimen,
     saving: Saving,
@@ -37,7 +37,7 @@ async function withStartSettled(
 }
 
 /** Steps were planned on top of the old dosing, so a new one may have overtaken them. */
-async function withStepsSettled(
+async function askAboutSteps(
     draft: MedicineDraft,
     seen: Regimen,
     ask: SaveQuestions,
@@ -64,20 +64,20 @@ async function mayReplaceStep(
 }
 
 /** What the person wants, and the regimen that they knew of when they said so. */
-async function settleRegimen(
+async function askForRegimen(
     draft: MedicineDraft,
     { regimen: opened }: Opened,
     saving: Saving,
 ): Promise<{ seen: Regimen; wanted: Regimen } | undefined> {
     const { mode, plan, zone, now, ask } = saving;
-    const started = await withStartSettled(draft, opened, saving);
+    const started = await askWhenToStart(draft, opened, saving);
     if (!started || !(await mayReplaceStep(started, opened, ask))) return undefined;
-    const settled = await withStepsSettled(started, opened, ask);
-    if (!settled) return undefined;
+    const answered = await askAboutSteps(started, opened, ask);
+    if (!answered) return undefined;
 
     const today = localDate(now, zone);
     const lifted = mode === 'restart' && { stops: [], ...pauseFields([]) };
-    const wanted = { ...opened, ...scheduleOf(settled, opened), zone, ...lifted };
+    const wanted = { ...opened, ...scheduleOf(answered, opened), zone, ...lifted };
     const [shown, mine] = [opened, wanted].map((one) => scheduleIn(seenOn(one, today)));
     const current = currentRegimen(plan, now);
     const inForce = scheduleIn(current);
@@ -110,9 +110,9 @@ export async function saveChange(
     saving: Saving,
 ): Promise<Write[] | undefined> {
     const { mode, plan, now, ask, cutBacks } = saving;
-    const settled = await settleRegimen(draft, opened, saving);
-    if (!settled) return undefined;
-    const { seen, wanted } = settled;
+    const answered = await askForRegimen(draft, opened, saving);
+    if (!answered) return undefined;
+    const { seen, wanted } = answered;
     const edits = detailEdits(draft, opened, saving);
     if (!edits.renamed && !edits.purpose && dequal(wanted, seen)) return [];
 

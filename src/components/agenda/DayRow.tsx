@@ -7,7 +7,7 @@ import { statusAt } from 'domain/agenda/status';
 import { localDate } from 'domain/time/zone';
 import { IconButton } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { doingPath, occurrencePath } from 'src/features/agenda/paths';
+import { loggerOrDetailPath, occurrencePath } from 'src/features/agenda/paths';
 import { useLoggedReading } from 'src/features/agenda/useLoggedReading';
 import { useTasks } from 'src/features/agenda/useOccurrences';
 import { occurrenceTitle, statusLabel } from 'src/features/agenda/words';
@@ -44,7 +44,7 @@ export const DayRow = memo(function DayRow({
     const isAhead = status === 'scheduled';
     const page = occurrencePath(occurrence);
     const isToDo = viewer.role === 'patient' && occurrence.date === localDate(now, zone);
-    const path = isToDo ? doingPath(occurrence, tasks) : page;
+    const path = isToDo ? loggerOrDetailPath(occurrence, tasks) : page;
     return (
         <OccurrenceRow
             occurrence={occurrence}

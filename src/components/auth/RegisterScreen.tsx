@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { accountError } from 'domain/account/errors';
 import { registerRequest } from 'domain/account/requests';
-import { askForMail, type Proofs } from 'src/api/auth';
+import { askForMail, type SignInRequests } from 'src/api/auth';
 import {
     Column,
     goBack,
@@ -32,7 +32,7 @@ const schema = registerRequest.refine(
 export function RegisterScreen(): ReactNode {
     const { t } = useTranslation('auth', { keyPrefix: 'register' });
     const { guest } = useAccount();
-    const [mailed, setMailed] = useState<Proofs['sign-in']>();
+    const [mailed, setMailed] = useState<SignInRequests['sign-in']>();
     const form = useSaveForm({
         schema,
         defaultValues: {

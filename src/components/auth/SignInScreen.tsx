@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { signInRequest } from 'domain/account/requests';
 import { EMAIL_UNVERIFIED } from 'domain/account/user';
-import { askForMail, type Proofs } from 'src/api/auth';
+import { askForMail, type SignInRequests } from 'src/api/auth';
 import { RequestFailure } from 'src/api/requestFailure';
 import { Brand } from 'src/components/navigation/Brand';
 import { KeptCopies } from 'src/components/sync/KeptCopies';
@@ -31,21 +31,21 @@ export function SignInScreen(): ReactNode {
     const state = useAccountState();
     const { reason, email = '' } = state.status === 'signed-out' ? state : {};
     const signIn = useEntry('sign-in');
-    const [unverified, setUnverified] = useState<Proofs['sign-in'] & { mailed: boolean }>();
+    const [unverified, setUnverified] = useState<SignInRequests['sign-in'] & { mailed: boolean }>();
     const { guest } = useAccount();
 
     const form = useSaveForm({
         schema: signInRequest,
         defaultValues: { email, password: '' },
         guardLeaving: false,
-        onSave: (proof) =>
-            signIn(proof).catch(async (error: unknown) => {
+        onSave: (credentials) =>
+            signIn(credentials).catch(async (error: unknown) => {
                 if (!(error instanceof RequestFailure) || error.code !== EMAIL_UNVERIFIED)
                     throw error;
                 // The last code may have expired. If no new one can be sent, it is still worth a try.
-                const mail = askForMail(guest, 'resend', { email: proof.email });
+                const mail = askForMail(guest, 'resend', { email: credentials.email });
                 const [{ status }] = await Promise.allSettled([mail]);
-                setUnverified({ ...proof, mailed: status === 'fulfilled' });
+                setUnverified({ ...credentials, mailed: status === 'fulfilled' });
             }),
     });
     if (unverified) return <VerifyStep {...unverified} onBack={() => setUnverified(undefined)} />;

@@ -22,8 +22,8 @@ export function MedicineNameField<Values extends FieldValues, Output>({
 }: InForm<Props, Values, Output>): ReactNode {
     const { t } = useTranslation('labels');
     const field = useBinding({ control, name });
-    const [sought, setSought] = useState('');
-    const choices = useLabelChoices(sought);
+    const [searchText, setSought] = useState('');
+    const choices = useLabelChoices(searchText);
 
     function type(text: string): void {
         field.onChange(text);
@@ -65,7 +65,7 @@ export function MedicineNameField<Values extends FieldValues, Output>({
                     ))}
                     <Button
                         kind="link"
-                        label={t('search.keep', { name: sought.trim() })}
+                        label={t('search.keep', { name: searchText.trim() })}
                         onPress={() => setSought('')}
                     />
                 </Column>

@@ -14,15 +14,15 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'kind'> {
 export function PrintButton({ prepare, kind }: Props): ReactNode {
     const { t } = useTranslation('folder');
     const { documents } = useDevice();
-    const handOn = useCommand(async () => (await prepare?.(documents))?.handOn());
+    const shareOrPrint = useCommand(async () => (await prepare?.(documents))?.shareOrPrint());
     return (
         <Button
             kind={kind}
-            icon={documents.handsOnBy === 'sharing' ? 'share-outline' : 'print-outline'}
-            label={t(`summary.${documents.handsOnBy}`)}
+            icon={documents.output === 'sharing' ? 'share-outline' : 'print-outline'}
+            label={t(`summary.${documents.output}`)}
             disabled={!prepare}
-            busy={handOn.busy}
-            onPress={handOn.run}
+            busy={shareOrPrint.busy}
+            onPress={shareOrPrint.run}
         />
     );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { isOpen } from 'domain/agenda/status';
-import { confirmableUnseen, foremost } from 'domain/reminders/answer';
+import { confirmableUnseen, medicinesIfAny } from 'domain/reminders/answer';
 import { useConfirm } from 'src/components/agenda/useConfirm';
 import { useCommand } from 'src/components/ui';
 import { useDevice } from 'src/context/device';
@@ -30,11 +30,11 @@ export function ReminderTaps(): null {
         const subjects = nearby.filter(({ id }) => ids.includes(id));
         if (action === 'snooze' && subjects.some(isOpen)) return snooze(subjects.filter(isOpen));
 
-        const plain = confirmableUnseen(foremost(subjects), nearby, new Date());
+        const plain = confirmableUnseen(medicinesIfAny(subjects), nearby, new Date());
         const confirms = action === 'confirm' && plain.length > 0;
         if (confirms) await confirm(plain, nearby);
         // The notification named nothing, so the patient is shown what it stood for either way.
-        router.push(reminderPath(foremost(subjects), plan.tasks, date));
+        router.push(reminderPath(medicinesIfAny(subjects), plan.tasks, date));
     });
 
     useEffect(() => notifier.onResponse(answer.run), [answer.run, notifier]);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-const stillness = matchMedia('(prefers-reduced-motion: reduce)');
+const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
 
 /** The CSS animation that Reanimated would write, without adding a seventh to the download. */
 export function Appear({ style, ...props }: ViewProps): ReactNode {
-    return <View {...props} style={[style, !stillness.matches && motion.easeIn]} />;
+    return <View {...props} style={[style, !reducedMotion.matches && motion.easeIn]} />;
 }
 
 const motion = StyleSheet.create({

@@ -23,14 +23,14 @@ export function loggerPath({ id, type, measurementKind }: Task, date: string): P
 }
 
 /** Where a patient goes to do something today: its logger if it has one, or else its own page. */
-export function doingPath(occurrence: Occurrence, tasks: Task[]): Path {
+export function loggerOrDetailPath(occurrence: Occurrence, tasks: Task[]): Path {
     const task = tasks.find(({ id }) => id === occurrence.taskId);
     const logs = task && isOpen(occurrence) && needsLogger(occurrence);
     return logs ? loggerPath(task, occurrence.date) : occurrencePath(occurrence);
 }
 
 export function reminderPath([first, ...rest]: Occurrence[], tasks: Task[], date: string): Path {
-    if (first && !rest.length) return doingPath(first, tasks);
+    if (first && !rest.length) return loggerOrDetailPath(first, tasks);
     const together = first && isDrug(first) && rest.every(({ dueAt }) => dueAt === first.dueAt);
     return together ? dosesPath([first, ...rest]) : `/agenda?date=${date}`;
 }

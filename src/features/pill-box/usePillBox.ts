@@ -28,12 +28,12 @@ export function usePillBox(first: string, now: Date): Read<PillBoxWeek> {
         const listed = plans.filter(
             (plan) => plan.medicine.kind === 'drug' && isActive(currentState(plan, now)),
         );
-        const spoils = ({ medicine }: MedicinePlan): boolean =>
+        const staysInPack = ({ medicine }: MedicinePlan): boolean =>
             identify(medicine).ingredients.some((name) => KEPT_IN_OWN_PACK.includes(name));
         return {
             ...box,
             outside: listed.filter(({ medicine }) => !boxed.has(medicine.id)),
-            keptInPack: listed.filter(spoils).map(({ medicine }) => medicine.id),
+            keptInPack: listed.filter(staysInPack).map(({ medicine }) => medicine.id),
         };
     }, [agenda.data, first, identify, now, plans]);
     return combineReads([agenda], week);

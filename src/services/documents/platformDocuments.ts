@@ -24,14 +24,14 @@ async function printToFile(html: string, name: string): Promise<PreparedDocument
     directory().create();
     const file = new File(directory(), `${name}.pdf`);
     new File(printed.uri).move(file);
-    return { html, fileUri: file.uri, handOn: () => shareAsync(file.uri, PDF) };
+    return { html, fileUri: file.uri, shareOrPrint: () => shareAsync(file.uri, PDF) };
 }
 
 /** In turn, so that a slow earlier document cannot erase a later one. */
 const inTurn = createQueue();
 
 export const platformDocuments: Documents = {
-    handsOnBy: 'sharing',
+    output: 'sharing',
     prepare: (html, name) => inTurn(() => printToFile(html, name)),
     erase,
 };

@@ -21,7 +21,7 @@ async function print(html: string): Promise<void> {
 }
 
 export const platformDocuments: Documents = {
-    handsOnBy: 'printing',
-    prepare: (html) => Promise.resolve({ html, handOn: () => print(html) }),
+    output: 'printing',
+    prepare: (html) => Promise.resolve({ html, shareOrPrint: () => print(html) }),
     erase,
 };

@@ -103,8 +103,8 @@ export const platformHealthStore: HealthStore = {
         if (!(await save(sample))) throw new Error('HealthKit did not save the sample');
     },
     async remove(type, id) {
-        const wholes = type === 'bloodPressure' ? ([BLOOD_PRESSURE] as const) : [];
-        for (const objectType of [...SHARED_TYPES[type], ...wholes]) {
+        const correlationTypes = type === 'bloodPressure' ? ([BLOOD_PRESSURE] as const) : [];
+        for (const objectType of [...SHARED_TYPES[type], ...correlationTypes]) {
             const value = syncIdentifier(id, objectType);
             await deleteObjects(objectType, {
                 metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value },

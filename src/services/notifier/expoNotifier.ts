@@ -64,7 +64,7 @@ function requestFor(notice: Notice): Notifications.NotificationRequestInput {
 function tapsHeardOnce(): Notifier['onResponse'] {
     const heard = new Set<string>();
     return (listener) => {
-        function hear(response: Notifications.NotificationResponse): void {
+        function handleResponse(response: Notifications.NotificationResponse): void {
             const { request } = response.notification;
             const subject = subjectOf(request);
             // The tap that starts the app arrives both as the last response and as an event.
@@ -77,9 +77,9 @@ function tapsHeardOnce(): Notifier['onResponse'] {
             const action = button === 'confirm' || button === 'snooze' ? button : 'open';
             listener({ action, subject });
         }
-        const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+        const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
         const last = Notifications.getLastNotificationResponse();
-        if (last) hear(last);
+        if (last) handleResponse(last);
         return () => subscription.remove();
     };
 }

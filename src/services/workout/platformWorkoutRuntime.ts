@@ -68,10 +68,10 @@ export const platformWorkoutRuntime: WorkoutRuntime = {
     keepRunning,
     vibrate,
     cue: (cue) => {
-        const inSight = AppState.currentState === 'active';
+        const inForeground = AppState.currentState === 'active';
         // Every notification feels the same on an iPhone, so the pattern is played beside it.
-        if (inSight || Platform.OS === 'ios') vibrate(cue.signal);
-        if (!inSight) attempt(() => notify(`training-cue-${cue.signal}`, cue));
+        if (inForeground || Platform.OS === 'ios') vibrate(cue.signal);
+        if (!inForeground) attempt(() => notify(`training-cue-${cue.signal}`, cue));
     },
     planCues: (cues) => attempt(() => replacePlanned(cues)),
 };

@@ -41,7 +41,7 @@ export function startMessageSender(store: Store, socket: Socket): Unsubscribe {
             : messageQueue.receive(unsent.record));
     }
 
-    async function hear(frame: ServerFrame): Promise<void> {
+    async function handleFrame(frame: ServerFrame): Promise<void> {
         switch (frame.type) {
             case 'message.new':
             case 'message.read':
@@ -59,7 +59,7 @@ export function startMessageSender(store: Store, socket: Socket): Unsubscribe {
     const attempt = (job: () => Promise<void>): void => void inTurn(job).catch(() => undefined);
 
     const subscriptions = [
-        socket.onFrame((frame) => attempt(() => hear(frame))),
+        socket.onFrame((frame) => attempt(() => handleFrame(frame))),
         store.onChange(({ types }) => types.includes('messages') && attempt(sendNext)),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

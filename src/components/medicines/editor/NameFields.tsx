@@ -30,13 +30,13 @@ export function NameFields({ medicineId, mode }: Props): ReactNode {
     const isNew = mode === 'add';
     const isRenamed = !isNew && name !== formState.defaultValues?.name;
     // A tapped match replaces the name, and with it any strength or form that was typed.
-    const sought = useRef('');
+    const searchText = useRef('');
     const picked = useRef('');
 
     function choose(choice: LabelChoice | null): void {
-        if (!choice) sought.current = getValues('name');
-        const dropsPick = !sought.current.includes(picked.current);
-        const pack = packFrom(sought.current, choice, { isNew, dropsPick });
+        if (!choice) searchText.current = getValues('name');
+        const dropsPick = !searchText.current.includes(picked.current);
+        const pack = packFrom(searchText.current, choice, { isNew, dropsPick });
         if (choice || dropsPick) picked.current = choice?.name ?? '';
         answer('labelSetId', choice?.labelSetId ?? null);
         if (pack.strength !== undefined) answer('strength', pack.strength);

@@ -3,7 +3,7 @@ import { stopMedicine } from 'domain/medicines/stopOrPause';
 import { revise } from 'domain/medicines/revise';
 import { countSupply } from 'domain/medicines/supply';
 import { put, remove } from 'domain/records/writes';
-import { confirmableUnseen, foremost } from 'domain/reminders/answer';
+import { confirmableUnseen, medicinesIfAny } from 'domain/reminders/answer';
 import { PROFILE } from 'src/features/agenda/__tests__/phone';
 import { occurrencePath, reminderPath } from 'src/features/agenda/paths';
 import { at, day, planTask, prescribe, tablets } from 'test/support/agenda';
@@ -30,7 +30,7 @@ it('shares one notification among five medicines at 18:30, whose button confirms
     const phone = await remindingPhone([...several(5, '18:30'), planTask('Walk', at('18:30'))]);
     expect(phone.waitingOn()[0]).toBe('18:30 5 doses and 1 task, due at 18:30');
     const due = await phone.agenda();
-    const confirmed = confirmableUnseen(foremost(due), due, at('18:31'));
+    const confirmed = confirmableUnseen(medicinesIfAny(due), due, at('18:31'));
     expect(confirmed.map(({ type }) => type)).toEqual(Array(5).fill('dose'));
 });
 

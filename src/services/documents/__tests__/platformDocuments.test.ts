@@ -45,7 +45,7 @@ test('a phone keeps only the PDF asked for last, shares it by name, and can eras
     expect(files()).toEqual(['documents/week.pdf']);
     expect(readFileSync(last.fileUri, 'utf8')).toBe('a short one');
 
-    await last.handOn();
+    await last.shareOrPrint();
     expect(shareAsync).toHaveBeenCalledWith(
         last.fileUri,
         expect.objectContaining({ mimeType: 'application/pdf' }),
