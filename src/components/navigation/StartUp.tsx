@@ -4,6 +4,7 @@ import { SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 
+import { Notices } from 'src/components/ui/Notices';
 import { Themed } from 'src/components/ui/Themed';
 import { useAccount, useAccountState } from 'src/context/account/AccountProvider';
 import { i18n } from 'src/locales/i18n';
@@ -26,7 +27,10 @@ export function StartUp({ children }: Props): ReactNode {
     return (
         <I18nextProvider i18n={i18n}>
             <Themed>
-                <OnceResumed>{children}</OnceResumed>
+                {/* For the pages that are open to everyone. */}
+                <Notices>
+                    <OnceResumed>{children}</OnceResumed>
+                </Notices>
             </Themed>
         </I18nextProvider>
     );
