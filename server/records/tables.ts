@@ -40,7 +40,7 @@ export const folders = pgTable(
         /** An app of the patient's cannot sync until it is updated. */
         appOutdated: boolean().notNull().default(false),
         lastSyncAt: moment(),
-        /** When the oldest change to the plan was made that the patient has had no mail about. */
+        /** Since when a change to the plan, or an outdated phone, has had no mail about it. */
         unmailedChangeAt: moment(),
         /** The size of all its records. */
         bytes: bigint({ mode: 'number' }).notNull().default(0),
