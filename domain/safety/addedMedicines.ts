@@ -53,7 +53,7 @@ function isListedAt(plan: MedicinePlan, at: string): boolean {
 }
 
 /** The list that a medicine joined, with what the care team added before they may have seen it. */
-function listJoined(added: MedicinePlan, at: string, plans: MedicinePlan[]): MedicinePlan[] {
+export function listJoined(added: MedicinePlan, at: string, plans: MedicinePlan[]): MedicinePlan[] {
     return plans.flatMap((plan) => {
         const crossed = startsOf(plan).find(
             ({ change: { from, createdBy } }) =>

@@ -6,11 +6,13 @@ import { currentRegimen, type MedicinePlan, type Period } from 'domain/medicines
 import type { Medicine, Reason } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 
+import type { MedicineList } from './addedMedicines';
 import { type CutBack, type HeartCutBack, heartCutBack } from './cutBacks';
 import type { Detection } from './detection';
+import { type Dangers, newDangers } from './newDangers';
 
 /** Alerts from before the optional fields were added have none of them. */
-export interface MedicineChangeFinding extends Reason {
+export interface MedicineChangeFinding extends Reason, Partial<Dangers> {
     kind:
         | 'medicine-stopped'
         | 'medicine-paused'
@@ -55,15 +57,35 @@ function cutBackIn(plan: MedicinePlan, period: Period, identify: Identify): Hear
     return heartCutBack({ ...before, periods }, intended, identify, new Date(from));
 }
 
-function patientsChange(plan: MedicinePlan, period: Period, identify: Identify): Detected[] {
+function doneByPatient(
+    { medicine }: MedicinePlan,
+    { change }: Period,
+): 'stopped' | 'paused' | 'changed' | null {
+    const done = changeKind(change);
+    if (change.createdBy !== medicine.patientId) return null;
+    return done === 'stopped' || done === 'paused' || done === 'changed' ? done : null;
+}
+
+function dangersIn(plan: MedicinePlan, period: Period, list: MedicineList): Dangers | undefined {
+    const place = plan.periods.indexOf(period);
+    return newDangers(
+        planBefore(plan, place),
+        planBefore(plan, place + 1),
+        period.change.from,
+        list,
+    );
+}
+
+function patientsChange(plan: MedicinePlan, period: Period, list: MedicineList): Detected[] {
     const { medicine } = plan;
     const { change } = period;
-    const done = changeKind(change);
-    if (change.createdBy !== medicine.patientId) return [];
-    if (done !== 'stopped' && done !== 'paused' && done !== 'changed') return [];
-    const cutBack = cutBackIn(plan, period, identify);
+    const done = doneByPatient(plan, period);
+    if (!done) return [];
+    const cutBack = cutBackIn(plan, period, list.identify);
+    const dangers = dangersIn(plan, period, list);
     const altersPlan = change.renamed || !dequal(change.regimen, change.replaces);
-    if (done === 'changed' && !cutBack && !(altersPlan && isPrescribed(medicine))) return [];
+    const matters = cutBack ?? dangers ?? (altersPlan && isPrescribed(medicine));
+    if (done === 'changed' && !matters) return [];
 
     const finding: MedicineChangeFinding = {
         kind: `medicine-${done}`,
@@ -75,6 +97,7 @@ function patientsChange(plan: MedicinePlan, period: Period, identify: Identify):
         reason: change.reason,
         before: change.replaces ?? undefined,
         after: change.regimen,
+        ...dangers,
     };
     return [detected(`${change.id}/${finding.kind}`, change.from, finding, cutBack)];
 }
@@ -85,7 +108,8 @@ function detected(
     finding: MedicineChangeFinding,
     cutBack: HeartCutBack | null,
 ): Detected {
-    const severity = cutBack?.isClot ? 'urgent' : 'warning';
+    const { avoidWith = [], warnings = [] } = finding;
+    const severity = cutBack?.isClot || avoidWith.length || warnings.length ? 'urgent' : 'warning';
     return { key, severity, at, recordId: finding.medicineId, finding };
 }
 
@@ -97,13 +121,13 @@ function conflictIn({ id: medicineId, name }: Medicine, { change, conflict }: Pe
 /** What the changes to one medicine, from `since` on, give the care team to look at. */
 export function detectMedicineChanges(
     plan: MedicinePlan,
-    identify: Identify,
+    list: MedicineList,
     since = '',
 ): Detected[] {
     return plan.periods
         .filter(({ change }) => change.from >= since)
         .flatMap((period) => [
-            ...patientsChange(plan, period, identify),
+            ...patientsChange(plan, period, list),
             ...conflictIn(plan.medicine, period),
         ]);
 }
@@ -117,7 +141,9 @@ export function detectDeletion(
     const { medicine } = plan;
     const cutBack = heartCutBack(plan, { regimen: null }, identify, new Date(at));
     // Otherwise deleting a medicine would take away the alert for having stopped it.
-    const wasCutBack = detectMedicineChanges(plan, identify).some(({ finding }) => finding.how);
+    const wasCutBack = plan.periods.some(
+        (period) => doneByPatient(plan, period) && cutBackIn(plan, period, identify),
+    );
     if (!cutBack && !wasCutBack && !isPrescribed(medicine)) return [];
 
     const finding: MedicineChangeFinding = {

@@ -1,20 +1,13 @@
-import { checkMedicines } from 'domain/labels/checkMedicines';
-import { medicinesToCheck } from 'domain/labels/medicinesToCheck';
-import { bundled } from 'server/labels/bundled/bundled';
 import { at, day } from 'test/support/agenda';
 
 import { detectAdditions } from '../addedMedicines';
-import { changed, entered, identify } from './enteredMedicine';
+import { changed, entered, listOf } from './enteredMedicine';
 
 /** What is raised when the patient adds `name` on the second day. */
 function adding(name, others = [], allergens = []) {
     const plan = entered(name, 'patient', { startDate: day(1) });
-    const [{ severity, finding }] = detectAdditions(plan, {
-        plans: [plan, ...others],
-        allergies: allergens.map((substance) => ({ id: substance, substance, kind: 'allergy' })),
-        identify,
-        check: (plans, time) => checkMedicines(medicinesToCheck(plans, time), bundled),
-    });
+    const allergies = allergens.map((substance) => ({ id: substance, substance, kind: 'allergy' }));
+    const [{ severity, finding }] = detectAdditions(plan, listOf([plan, ...others], allergies));
     return { severity, ...finding };
 }
 

@@ -1,10 +1,19 @@
+import { checkMedicines } from 'domain/labels/checkMedicines';
 import { identifierFor } from 'domain/labels/identify';
+import { medicinesToCheck } from 'domain/labels/medicinesToCheck';
 import { planOf } from 'domain/medicines/plan';
 import { revise } from 'domain/medicines/revise';
 import { bundled } from 'server/labels/bundled/bundled';
 import { prescribe, tablets } from 'test/support/agenda';
 
 export const identify = identifierFor(bundled);
+
+export const listOf = (plans, allergies = []) => ({
+    plans,
+    allergies,
+    identify,
+    check: (some, time) => checkMedicines(medicinesToCheck(some, time), bundled),
+});
 
 export const TWICE_DAILY = tablets('90 mg', ['08:00', '20:00']);
 

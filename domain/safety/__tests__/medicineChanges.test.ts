@@ -1,7 +1,7 @@
 import { at, day, tablets } from 'test/support/agenda';
 
 import { detectDeletion, detectMedicineChanges } from '../medicineChanges';
-import { changed, entered, identify, TWICE_DAILY } from './enteredMedicine';
+import { changed, entered, identify, listOf, TWICE_DAILY } from './enteredMedicine';
 
 const LATER = at('12:00', 3);
 const BOTH = ['08:00', '20:00'];
@@ -15,7 +15,7 @@ const WHEN_NEEDED = {
 
 const brief = (detections) =>
     detections.map(({ severity, finding }) => `${severity} ${finding.how ?? finding.kind}`);
-const afterChange = (...args) => brief(detectMedicineChanges(changed(...args), identify));
+const afterChange = (...args) => brief(detectMedicineChanges(changed(...args), listOf([])));
 const afterDeleting = (plan, time) =>
     brief(detectDeletion(plan, { at: time.toISOString() }, identify));
 
@@ -114,4 +114,42 @@ test('a change to any other medicine is reported only if the care team entered i
     expect([...afterChange(own, HALVED, LATER), ...afterDeleting(own, LATER)]).toEqual([]);
     expect(afterChange(prescribed, HALVED, LATER)).toEqual(['warning medicine-changed']);
     expect(afterDeleting(prescribed, LATER)).toEqual(['warning medicine-deleted']);
+});
+
+describe('a change that brings a serious warning', () => {
+    const nightly = (strength: string) => ({ dosing: tablets(strength, ['20:00']) });
+    const besideAmlodipine = (from: string, to: string, options = {}) => {
+        const plan = changed(
+            entered('Simvastatin', 'patient', nightly(from)),
+            nightly(to),
+            LATER,
+            options,
+        );
+        return detectMedicineChanges(plan, listOf([plan, entered('Amlodipine', 'nurse')]));
+    };
+
+    test('is urgent, and names the other medicine', () => {
+        expect(besideAmlodipine('20 mg', '40 mg')).toMatchObject([
+            { severity: 'urgent', finding: { avoidWith: ['Amlodipine'] } },
+        ]);
+    });
+
+    test('is not raised within the limit, for a warning that stood already, or for the care team’s change', () => {
+        expect(besideAmlodipine('10 mg', '20 mg')).toEqual([]);
+        expect(besideAmlodipine('40 mg', '40mg')).toEqual([]);
+        expect(besideAmlodipine('20 mg', '40 mg', { by: 'nurse' })).toEqual([]);
+    });
+
+    test('is urgent when a weekly medicine becomes daily', () => {
+        const { dosing } = nightly('10 mg');
+        const weekly = { ...dosing, repeat: { kind: 'weekdays', days: [1] } };
+        const plan = changed(
+            entered('Methotrexate', 'patient', { dosing: weekly }),
+            { dosing },
+            LATER,
+        );
+        expect(detectMedicineChanges(plan, listOf([plan]))).toMatchObject([
+            { severity: 'urgent', finding: { warnings: ['tooOften'] } },
+        ]);
+    });
 });

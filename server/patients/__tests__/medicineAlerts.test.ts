@@ -18,12 +18,12 @@ beforeEach(async () => {
     linked = await linkedPatient(server);
 });
 
-const add = (name, by) =>
+const add = (name, by, strength = '') =>
     linked.save(
         'medicines',
         {
             name,
-            strength: '',
+            strength,
             form: 'tablet',
             dosePerIntake: '1 tablet',
             times: ['08:00'],
@@ -134,3 +134,17 @@ test.each([
     const added = (await linked.alerts()).filter(({ kind }) => kind === 'medicine-added');
     expect(added).toMatchObject([{ name: 'Entresto', avoidWith }]);
 });
+
+test.each(['nurse', 'patient'])(
+    'raising what the %s added over its limit is urgent',
+    async (by) => {
+        await add('Ticagrelor', linked.nurse);
+        const aspirin = await add('Aspirin', linked[by], '75 mg');
+        server.clock.set('2027-03-20T12:00:00+01:00');
+        await linked.save('medicines', { ...aspirin, dosePerIntake: '4 tablets' });
+        const urgent = (await linked.alerts()).filter(({ severity }) => severity === 'urgent');
+        expect(urgent).toMatchObject([
+            { kind: 'medicine-changed', name: 'Aspirin', avoidWith: ['Ticagrelor'] },
+        ]);
+    },
+);

@@ -94,7 +94,7 @@ async function assessList(folder: LockedFolder, changes: StoredChange[]): Promis
         const since = isJudgedWhole ? undefined : recently;
         const detections = [
             ...detectAdditions(plan, list, since),
-            ...detectMedicineChanges(plan, list.identify, since),
+            ...detectMedicineChanges(plan, list, since),
         ];
         assessments.push({ topic: plan.medicine.id, since, detections });
         await letOthersRun();

@@ -46,13 +46,14 @@ function nitrateUse(finding: NitrateUseFinding): Wording {
     };
 }
 
+const listed = (
+    key: 'allergies' | 'avoid' | 'clash' | 'unknownWords',
+    names: string[],
+): string | false => names.length > 0 && t(`medicine.${key}`, { names: formatList(names) });
+
 function addition(finding: AddedMedicineFinding): Wording {
     const { name, clashesWith, avoidWith = [], allergies = [], understood = 'whole' } = finding;
     const { unknownWords = [], warnings = [] } = finding;
-    const listed = (
-        key: 'allergies' | 'avoid' | 'clash' | 'unknownWords',
-        names: string[],
-    ): string | false => names.length > 0 && t(`medicine.${key}`, { names: formatList(names) });
     return {
         label: withReasons(t('medicine.medicine-added', { name }), [
             allergies.length > 0 && t('medicine.allergy'),
@@ -73,11 +74,15 @@ function addition(finding: AddedMedicineFinding): Wording {
 }
 
 function change(finding: MedicineChangeFinding): Wording {
-    const { kind, how, name, newName, before, after } = finding;
+    const { kind, how, name, newName, before, after, avoidWith = [], warnings = [] } = finding;
     const differences = before && after ? differencesBetween(before, after) : [];
     return {
-        label: t(`medicine.${how ?? kind}`, { name, newName }),
+        label: withReasons(t(`medicine.${how ?? kind}`, { name, newName }), [
+            avoidWith.length > 0 && t('medicine.interaction'),
+            ...warnings.map((warning) => t(`medicine.own.${warning}`)),
+        ]),
         facts: [
+            listed('avoid', avoidWith),
             reasonWords(finding),
             ...differences.map((difference) => t('medicine.difference', { ...difference })),
             before &&
