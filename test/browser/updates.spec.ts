@@ -133,3 +133,26 @@ test('a professional is told to phone until the patient’s phone has re-planned
     await syncPhone();
     await expect(advice).toBeHidden();
 });
+
+test('a phone three days ahead is told so, and its urgent reading still gets advice and an alert', async ({
+    server,
+    open,
+}) => {
+    server.clock.set(at('10:00'));
+    const [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
+    await link(patient, nurse);
+    const phone = await open(patient, {
+        path: '/measurements/bp/new',
+        prepare: (page) => page.clock.setSystemTime(at('10:00', 3)),
+    });
+    await phone.getByLabel('Systolic').fill('230');
+    await phone.getByLabel('Diastolic').fill('130');
+    await phone.getByRole('button', { name: 'Save' }).click();
+
+    const portal = await open(nurse, { path: '/patients' });
+    await expect(portal.getByText('230/130').first()).toBeVisible();
+    await expect(phone.getByText('Today, 10:')).toHaveCount(0);
+    await expect(phone.getByText('contact your care team or emergency services')).toBeVisible();
+    await phone.getByText('This device’s date or time is wrong').last().click();
+    await expect(phone.getByText('set the date and time to automatic')).toBeVisible();
+});

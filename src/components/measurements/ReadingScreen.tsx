@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Measurement } from 'domain/measurements/records';
-import { isFresh, readingConcern } from 'domain/safety/readings';
+import { readingConcern } from 'domain/safety/readings';
 import { useFolder } from 'src/context/folder';
 import { useReadingWords } from 'src/features/measurements/useReadingWords';
 import { useDeleteReading } from 'src/features/measurements/useReadingWrites';
 import { useAlertStaysNote } from 'src/features/patients/useAlertStaysNote';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useIsFresh } from 'src/features/records/useIsFresh';
 import { useNow } from 'src/features/records/useNow';
 import { formatDateTime } from 'src/locales/format';
 
@@ -29,6 +30,7 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
     const dialog = useDialog();
     const toast = useToast();
     const now = useNow();
+    const isFresh = useIsFresh();
     const deleteReading = useDeleteReading();
     const alertStays = useAlertStaysNote()(
         readingConcern(reading)?.severity === 'urgent',
@@ -53,7 +55,7 @@ function ReadingDetail({ reading }: { reading: Measurement }): ReactNode {
             pageTitle={words.kind(reading.kind)}
             onBack={() => router.back(trend)}
         >
-            {[reading.takenAt, reading.updatedAt].some((at) => isFresh(at, now)) && (
+            {[reading.takenAt, reading.updatedAt].some(isFresh) && (
                 <>
                     <ReadingNotice reading={reading} />
                     <WeightGainNotice reading={reading} />

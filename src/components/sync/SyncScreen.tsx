@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isOutdated } from 'domain/records/format';
 import {
+    Banner,
     Button,
     Column,
     Emblem,
@@ -26,7 +27,7 @@ import { useSyncWords } from './useSyncWords';
 export function SyncScreen(): ReactNode {
     const { t } = useTranslation('sync');
     const { sync } = useSession();
-    const { syncedAt } = useObservable(sync.state);
+    const { syncedAt, clockIsWrong } = useObservable(sync.state);
     const { kind, icon, tone, summary } = useSyncWords();
     const refused = useRefusedWrites();
     const now = useNow();
@@ -54,6 +55,7 @@ export function SyncScreen(): ReactNode {
                 )}
             </Column>
             {isOutdated(kind) && <OutdatedBanner outdated={kind} />}
+            {clockIsWrong && <Banner tone="warning" message={t('wrongClock.advice')} />}
             <Loaded query={refused}>
                 {(all) =>
                     refusedChanges(all).map((writes) => (

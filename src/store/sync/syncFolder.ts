@@ -143,7 +143,9 @@ async function exchange(parts: StoreParts, send: SendSync, patientId: string): P
         if (!rewound) await writeCursor(run, patientId, { ...reached, stalled: false });
     });
     changed.emit({ patientId, types: typesOf(sent), cause: 'sent' });
-    const types = loaded ? typesOf(reply.changes) : TYPE_NAMES;
+    const types = loaded
+        ? typesOf(requeued ? [...sent, ...reply.changes] : reply.changes)
+        : TYPE_NAMES;
     changed.emit({ patientId, types, cause: 'replaced' });
 
     // The server learns from the next request's `since` that the care team's change has arrived.
