@@ -105,10 +105,18 @@ function afterChange(doses: PlannedDose[], wanted: PlannedDose[], period: Period
     return [...past, ...coming.filter((dose) => !isLeftOut(dose))];
 }
 
+/** A day that was paused to its end stays so, even if a move westwards brings its date back. */
+function endedPaused(date: string, { regimen }: Period, next: Period | undefined): boolean {
+    if (!next || stateOn(regimen, date) !== 'paused') return false;
+    return localDate(next.change.from, regimen.zone) > date;
+}
+
 function dosesOn(periods: Period[], date: string, idStem: string): PlannedDose[] {
+    const around = periodsAround(periods, date, date);
     let doses: PlannedDose[] = [];
-    for (const period of periodsAround(periods, date, date)) {
+    for (const [index, period] of around.entries()) {
         doses = afterChange(doses, dosesUnder(period, date, idStem), period);
+        if (endedPaused(date, period, around[index + 1])) break;
     }
     return doses;
 }

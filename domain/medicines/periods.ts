@@ -86,16 +86,32 @@ function rivalOf(
     return knewOfIt ? undefined : origin;
 }
 
+/** A change, and each earlier schedule that led up to it. */
+function lineageOf(change: RegimenChange, periods: Period[]): RegimenChange[] {
+    const lineage = [change];
+    for (const { change: earlier } of [...periods].reverse()) {
+        if (earlier.id === lineage.at(-1)?.basedOn) lineage.push(earlier);
+    }
+    return lineage;
+}
+
+/** A patient's schedule also gives way to one that was built on an order that it knew nothing of. */
+function givesWayTo(rival: RegimenChange, change: RegimenChange, periods: Period[]): boolean {
+    const known = lineageOf(change, periods);
+    const missed = change.basedOn ? lineageOf(rival, periods) : [rival];
+    return missed.some((one) => !known.includes(one) && prevailing(one, change) === one);
+}
+
 function outcomeOf(change: RegimenChange, versions: Versions, periods: Period[]): Outcome {
     const { today, before, seen, wanted } = versions;
     const knewAll = (change.knownChanges ?? Infinity) >= periods.length;
     if (knewAll && dequal(before, seen)) return { regimen: wanted, conflict: false };
 
     const rival = rivalOf(change, versions, periods);
-    const givesWay = rival && prevailing(rival.change, change) !== change;
-    // The rival's own regimen still has its steps, even if a stop and a restart came in between.
+    const givesWay = rival && givesWayTo(rival.change, change, periods);
+    // What the rival asked for still has its steps, which a stop that has since been lifted took away.
     const standing = givesWay
-        ? seenOn(rival.regimen, today)
+        ? seenOn(rival.change.regimen, today)
         : setsSchedule(change)
           ? wanted
           : before;

@@ -291,3 +291,29 @@ test('the patient is shown a care team’s change, with the gap that it shortens
     expect(gapAhead(plan, periods, patient.now)).toMatchObject({ minutes: 21 * 60 });
     expect(toCheck(nurse)).toEqual([]);
 });
+
+test('a step that a professional plans outlasts the patient’s stop before it and restart after it', async () => {
+    patient.on('2027-01-11 12:00').stop();
+    await nurse
+        .on('2027-01-11 13:00')
+        .enter({ steps: [step('2027-01-13', { strength: '2.5 mg' })] });
+    await patient.on('2027-01-11 14:00').enter();
+    patient.syncWith(nurse);
+    expect(patient.doses(TOMORROW, '2027-01-13')).toEqual(['08:00 1 × 5 mg', '08:00 1 × 2.5 mg']);
+});
+
+test('a professional’s order stands over a device that missed it, after another has moved its time', async () => {
+    const tablet = new MedicineDevice('patient');
+    tablet.syncWith(patient);
+    await nurse.on('2027-01-11 12:00').enter({ amount: '½' });
+    patient.syncWith(nurse);
+    await patient.on('2027-01-11 13:00').enter(at('09:00'));
+    await tablet.on('2027-01-11 14:00').enter({ amount: '2' });
+    patient.syncWith(tablet);
+    expect(patient.doses(TOMORROW)).toEqual(['09:00 0.5 × 5 mg']);
+
+    await patient.on('2027-01-11 15:00').enter(at('10:00'));
+    await tablet.on('2027-01-11 16:00').enter(at('11:00'));
+    patient.syncWith(tablet);
+    expect(patient.doses(TOMORROW)).toEqual(['11:00 0.5 × 5 mg']);
+});

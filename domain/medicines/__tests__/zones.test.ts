@@ -58,3 +58,14 @@ describe('travel', () => {
         expect(phone.doses('2027-01-14', '2027-01-15')).toEqual(['16:00 1', '08:00 1', '20:00 1']);
     });
 });
+
+test('a paused day that has ended gets no dose when a move westwards brings its date back', async () => {
+    const traveller = new MedicineDevice();
+    await traveller.enter();
+    await traveller.pause({ from: '2027-01-12', resumeOn: '2027-01-13' });
+    traveller.on('2027-01-13 02:00').zone = 'America/New_York';
+    traveller.save(...moveToZone(traveller.plans, traveller.zone, traveller.now).writes);
+    await traveller.enter(at('08:00', '23:00'), { addedToday: 'now', shorterGap: 'keep' });
+    expect(traveller.doses('2027-01-12')).toEqual([]);
+    expect(traveller.doses('2027-01-13')).toEqual(['08:00 1', '23:00 1']);
+});
