@@ -2,6 +2,7 @@ import { CONFIRM_WITHIN, EARLY_BEFORE, SHORTEST_GAP_SHARE } from 'domain/clinica
 import { unusualAmount } from 'domain/medicines/editor/unusualAmount';
 import type { Dosing } from 'domain/medicines/regimen';
 import { amountsOf } from 'domain/medicines/schedule';
+import { DAY } from 'domain/time/units';
 
 import type { Occurrence } from './occurrence';
 import { isOverdue } from './rareDoses';
@@ -30,6 +31,15 @@ function othersOf(dose: Occurrence, nearby: Occurrence[]): Occurrence[] {
     return nearby.filter(({ id, taskId }) => taskId === dose.taskId && id !== dose.id);
 }
 
+/**
+ * An extra dose has no planned gap, and this near it may have been the planned one. That is also
+ * the only way to record a weekly or rarer dose that was taken days early.
+ */
+function gapFromExtra({ dueAt, lateUntil }: Occurrence): number {
+    if (!lateUntil) return EARLY_BEFORE;
+    return Math.max(apart(lateUntil, dueAt), 7 * DAY) * SHORTEST_GAP_SHARE;
+}
+
 /** A dose of the same medicine that was taken so near this time that the two could be a double. */
 export function takenTooClose(
     dose: Occurrence,
@@ -38,9 +48,8 @@ export function takenTooClose(
 ): Occurrence | undefined {
     if (!isPlannedDrug(dose)) return undefined;
     return othersOf(dose, nearby).findLast((other) => {
-        // An extra dose has no planned gap, and this near it may have been the planned one.
         const gap = other.dose?.extra
-            ? EARLY_BEFORE
+            ? gapFromExtra(dose)
             : apart(other.dueAt, dose.dueAt) * SHORTEST_GAP_SHARE;
         return other.doneAt !== null && apart(other.doneAt, takenAt) < gap;
     });

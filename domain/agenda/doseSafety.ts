@@ -99,7 +99,8 @@ export function adviceFor(dose: Occurrence, context: DoseContext): MissedDoseAdv
     );
     if (!goesOn || hadExtra) return 'ask';
     const nextAt = next && [next.dueAt, next.doneAt ?? next.dueAt].sort()[0];
-    return missedDoseAdvice(ruleFor(dose, context), dose, nextAt, now);
+    const advice = missedDoseAdvice(ruleFor(dose, context), dose, nextAt, now);
+    return advice === 'take' && takenTooClose(dose, now, context.nearby) ? 'ask' : advice;
 }
 
 /** A reason to think twice before taking a dose. */

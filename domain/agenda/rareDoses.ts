@@ -29,7 +29,10 @@ function rareRepeatOn(plan: MedicinePlan, date: string): Repeat | undefined {
 
 export interface RareMedicine {
     plan: MedicinePlan;
-    /** Its last dose before the date that was asked about is no older than this. */
+    /**
+     * Two rounds before the date that was asked about. The last dose may still be open, and the
+     * one before it may have been taken so late that the two would be a double.
+     */
     since: string;
 }
 
@@ -37,7 +40,7 @@ export interface RareMedicine {
 export function rareMedicines(plans: MedicinePlan[], date: string): RareMedicine[] {
     return plans.flatMap((plan) => {
         const repeat = rareRepeatOn(plan, date);
-        return repeat ? { plan, since: addDays(date, -daysInRound(repeat)) } : [];
+        return repeat ? { plan, since: addDays(date, -2 * daysInRound(repeat)) } : [];
     });
 }
 
@@ -68,7 +71,7 @@ function withLateUntil(occurrences: Occurrence[], rare: RareMedicine[]): Occurre
     });
 }
 
-/** Adds each rare medicine's round before `first` to the occurrences from `first` on. */
+/** Adds each rare medicine's rounds before `first` to the occurrences from `first` on. */
 export function withRareDoses(
     occurrences: Occurrence[],
     rare: RareMedicine[],
@@ -95,7 +98,10 @@ export function isOverdue(dose: Occurrence, now: Date): boolean {
     return until !== undefined && now < new Date(until) && statusAt(dose, now) === 'missed';
 }
 
-/** The change that counts later doses from the day of a late one, and where it takes the next. */
+/**
+ * The change that counts later doses from the day of a late one, and where it takes the next. There
+ * is none if it would push a dose past an end date in the coming year.
+ */
 export function laterDosesMove(
     plan: MedicinePlan,
     dose: Occurrence,
@@ -106,8 +112,12 @@ export function laterDosesMove(
     const repeat = rareRepeatOn(plan, takenOn);
     const moved = repeat && takenOn > dose.date && moveLaterDoses(plan, takenOn, now);
     if (!moved) return undefined;
-    const [from, to] = [plan, moved.plan].map(
-        (one) => plannedDoses(one, takenOn, addDays(takenOn, daysInRound(repeat)))[0]?.date,
-    );
+    const { endDate } = currentRegimen(plan, now);
+    const isCourse = endDate !== null && endDate < addDays(takenOn, 366);
+    const last = isCourse ? endDate : addDays(takenOn, daysInRound(repeat));
+    const before = plannedDoses(plan, takenOn, last);
+    const after = plannedDoses(moved.plan, takenOn, last);
+    if (isCourse && after.length < before.length) return undefined;
+    const [from, to] = [before[0]?.date, after[0]?.date];
     return from && to && from !== to ? { from, to, write: moved.write } : undefined;
 }

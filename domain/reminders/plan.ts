@@ -1,4 +1,5 @@
 import { checkTimeOf, latestNitrateUse } from 'domain/agenda/chestPain';
+import { takenTooClose } from 'domain/agenda/doseChecks';
 import { cautionFor, type DoseContext } from 'domain/agenda/doseSafety';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { isOpen } from 'domain/agenda/status';
@@ -83,7 +84,10 @@ function sharedReminders(sources: ReminderSources, now: Date): Reminder[] {
                 : undefined;
         // Nobody is pressed to take a dose that the app warns against.
         const times = timesFor(occurrence, snoozes, isNear && !justTaken);
-        for (const [kind, at] of [...times, ...overdueTimes(occurrence)]) {
+        const overdue = overdueTimes(occurrence).filter(
+            ([, at]) => !justTaken || !takenTooClose(occurrence, new Date(at), taken),
+        );
+        for (const [kind, at] of [...times, ...overdue]) {
             const id = `${kind}/${at}`;
             const shared = byId.get(id);
             byId.set(id, {

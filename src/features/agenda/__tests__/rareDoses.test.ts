@@ -1,24 +1,26 @@
 import { confirm, skip } from 'domain/agenda/commands';
 import { dayGroups } from 'domain/agenda/day';
 import { canConfirm, takenTooClose } from 'domain/agenda/doseChecks';
+import { adviceFor, cautionFor } from 'domain/agenda/doseSafety';
 import { laterDosesMove } from 'domain/agenda/rareDoses';
 import { statusAt } from 'domain/agenda/status';
 import { pauseFields } from 'domain/medicines/pauses';
 import { revise } from 'domain/medicines/revise';
 import { countSupply } from 'domain/medicines/supply';
+import { planReminders } from 'domain/reminders/plan';
 import { daysBetween } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 import { readSupplies } from 'src/features/medicines/useSupplies';
 import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 
-import { openPhone } from './phone';
+import { taking } from './safetyPhone';
 
 const FORTNIGHTLY = { kind: 'interval', every: 14, firstDay: day() };
 const dosingOf = (repeat) => ({ ...tablets('140 mg', ['09:00']), repeat });
 
 async function injecting(repeat = FORTNIGHTLY) {
     const medicine = prescribe('Evolocumab', dosingOf(repeat));
-    const phone = await openPhone(...medicine.writes);
+    const phone = await taking(medicine);
     async function listedAt(time) {
         jest.setSystemTime(time);
         const today = localDate(time, MADRID);
@@ -82,6 +84,42 @@ it('notices that the next dose follows a very late one', async () => {
     await save(confirm((await listedAt(at('12:00', 11)))[0], new Date()));
     const [next] = await listedAt(at('09:00', 14));
     expect(takenTooClose(next, new Date(), (await around()).nearby).date).toBe(day());
+});
+
+it.each([
+    [
+        'the one before was taken',
+        ({ medicine, save }, now) => save(confirm(medicine.dosesOn(day())[0], now)),
+    ],
+    ['an extra one was recorded', ({ medicine, log }, now) => log(medicine, now)],
+])(
+    'warns, and does not press for a dose, for a week after %s two days before it',
+    async (_, take) => {
+        const phone = await injecting();
+        jest.setSystemTime(at('08:00', 12));
+        await take(phone, new Date());
+
+        for (const count of [14, 18]) {
+            const context = await phone.seenAt(at('12:00', count));
+            const dose = context.nearby.find(({ date }) => date === day(14));
+            expect(cautionFor(dose, context)?.kind).toBe('just-taken');
+            expect(adviceFor(dose, context)).toBe('ask');
+            const sources = { ...context, occurrences: context.nearby, snoozes: {}, refills: [] };
+            const reminders = planReminders({ ...sources, knownUntil: null }, context.now);
+            const next = reminders.find((one) => new Date(one.at) > context.now);
+            expect(next.at).toBe(at('09:00', 19).toISOString());
+        }
+    },
+);
+
+it.each([
+    [28, undefined],
+    [31, day(17)],
+])('with the last day on day %i, moves the next dose to %s, so that none is lost', (last, to) => {
+    const medicine = prescribe('Evolocumab', dosingOf(FORTNIGHTLY));
+    const { plan } = revise(medicine.plan, { endDate: day(last) }, at('07:00'));
+    const now = at('12:00', 3);
+    expect(laterDosesMove(plan, medicine.dosesOn(day())[0], now, now)?.to).toBe(to);
 });
 
 const changed =
