@@ -17,12 +17,18 @@ interface Taken {
 
 const COUNTED = /^(tablet|capsule|sachet|suppository|dose|)$/;
 const PER_VOLUME = /\/\s*(\d*)\s*ml\b/i;
+const THOUSANDS_MARK = /[.,](?=000\s*mg)/gi;
+/** As in "10 mg / 40 mg", or "10-40 mg" on a US pharmacy's label. */
+const BETWEEN_STRENGTHS = /(\d)(?:\s*mg)?(?:\s*\/\s*|-)(?=\d)/gi;
 
 /** A combination's strengths come in either order, so only one that its leaflet lists is read. */
 function mgInStrength(text: string, ingredient: string, found: MedicineFacts[]): number {
     const [only, ...others] = found;
     if (!only || others.length) return NaN;
-    const typed = text.replace(PER_VOLUME, '').replace(/\s*mg\s*\/\s*/gi, '/');
+    const typed = text
+        .replace(PER_VOLUME, '')
+        .replace(THOUSANDS_MARK, '')
+        .replace(BETWEEN_STRENGTHS, '$1/');
     const isCombined = only.ingredients.length > 1;
     const all = strengthsIn(isCombined ? (typedStrength(typed, only.strengths) ?? '') : typed);
     const [stated, ...rivals] = all.length > 1 ? all.filter(({ unit }) => unit) : all;
@@ -42,9 +48,10 @@ function mgPerUnit({ strength, unit }: Dosing, ingredient: string, taken: Taken)
 }
 
 function amountOn(dosing: Dosing, ingredient: string, taken: Taken): DailyAmount {
-    const { asNeeded, slots } = dosing;
+    const { asNeeded, slots, repeat } = dosing;
+    const mostOnAnyDay = 'amounts' in repeat ? Math.max(...repeat.amounts) : NaN;
     const doses = asNeeded ? [asNeeded] : slots;
-    const units = doses.reduce((sum, { amount }) => sum + (amount ?? NaN), 0);
+    const units = doses.reduce((sum, { amount }) => sum + (amount ?? mostOnAnyDay), 0);
     const mg = units * (asNeeded?.dailyMax ?? 1) * mgPerUnit(dosing, ingredient, taken);
     return mg ? { mg, isAll: asNeeded?.dailyMax !== null } : { mg: 0, isAll: false };
 }

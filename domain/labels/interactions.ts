@@ -9,7 +9,7 @@ import {
     type MedicineFacts,
 } from './label';
 import { findMention } from './mentions';
-import { subjectsOf } from './vocabulary';
+import { interactingAs } from './vocabulary';
 
 export interface Finding {
     level: InteractionLevel;
@@ -35,7 +35,7 @@ export function bySeriousness(one: Finding, other: Finding): number {
 const subjectSets = new WeakMap<MedicineFacts, Set<string>>();
 
 function warningsAbout(other: MedicineFacts, { warnings }: MedicineFacts): LabelWarning[] {
-    const subjects = subjectSets.get(other) ?? new Set(subjectsOf(other));
+    const subjects = subjectSets.get(other) ?? new Set(interactingAs(other));
     subjectSets.set(other, subjects);
     return warnings.filter(({ about }) => about.some((subject) => subjects.has(subject)));
 }

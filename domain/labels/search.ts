@@ -46,7 +46,10 @@ export function indexNames<Found extends Titled>(
     namesOf: (label: Found) => string[],
 ): NameIndex<Found> {
     const names = labels.flatMap((label) =>
-        [label.title, ...namesOf(label)].map((name) => ({ label, name, words: nameWords(name) })),
+        [label.title, ...namesOf(label)].map((name) => {
+            const words = nameWords(name);
+            return { label, name, words, phrase: words.join(' ') };
+        }),
     );
     const tree = new SearchableMap<number[]>();
     for (const [place, { words }] of names.entries()) {
@@ -84,19 +87,28 @@ export function indexNames<Found extends Titled>(
             const slips = others.reduce((sum, hits) => sum + (hits.get(place) ?? NaN), firstSlips);
             const entry = names[place];
             if (!entry || Number.isNaN(slips)) return [];
-            const { label, name, words } = entry;
-            const phrase = words.join(' ');
+            const { label, name, words, phrase } = entry;
             // The whole name, then the start of a title, then the start of any other name.
             const fit = phrase === searchText ? 0 : phrase.startsWith(searchText) ? 2 : 4;
-            const order = [fit + Number(name !== label.title), words.length, place];
-            return [{ label, name, order: [slips, ...order] }];
+            return [
+                {
+                    entry,
+                    slips,
+                    fit: fit + Number(name !== label.title),
+                    size: words.length,
+                    place,
+                },
+            ];
         });
         ranked.sort(
             (one, other) =>
-                one.order.map((rank, at) => rank - (other.order[at] ?? 0)).find(Boolean) ?? 0,
+                one.slips - other.slips ||
+                one.fit - other.fit ||
+                one.size - other.size ||
+                one.place - other.place,
         );
         const near = hitsOf !== begunBy;
-        return onePerLabel(ranked.map(({ label, name }) => ({ label, name, near })));
+        return onePerLabel(ranked.map(({ entry: { label, name } }) => ({ label, name, near })));
     }
 
     return {

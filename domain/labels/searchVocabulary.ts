@@ -1,5 +1,5 @@
 import type { Lexicon } from './names/lexicon';
-import { partsOf } from './names/parts';
+import { type Part, partsOf } from './names/parts';
 import type { ReadName } from './names/readName';
 import { LONGEST_QUERY } from './query';
 import { indexNames, type LabelMatch, onePerLabel } from './search';
@@ -13,12 +13,16 @@ function namesOf({ names, brands, sharedNames = [] }: Entry): string[] {
 /** The common medicines are those with a leaflet and many brands. */
 const popularityOf = (entry: Entry): number => namesOf(entry).length + (entry.leaflet ? 100 : 0);
 
-/** A text without its salts, forms, makers and other words that tell no medicine from another. */
-export function tellingWords(text: string, lexicon: Lexicon): string {
-    return partsOf(text.slice(0, LONGEST_QUERY), lexicon)
+function tellingText(parts: Part[]): string {
+    return parts
         .filter(({ kind }) => kind === 'medicine' || kind === 'unknown' || kind === 'misleading')
         .map((part) => part.text)
         .join(' ');
+}
+
+/** A text without its salts, forms, makers and other words that tell no medicine from another. */
+export function tellingWords(text: string, lexicon: Lexicon): string {
+    return tellingText(partsOf(text.slice(0, LONGEST_QUERY), lexicon));
 }
 
 export function createVocabularySearch(
@@ -26,6 +30,7 @@ export function createVocabularySearch(
     lexicon: Lexicon,
     read: ReadName,
 ): (typed: string) => LabelMatch<Entry>[] {
+    const listed = new Set(entries);
     const index = indexNames(
         [...entries].sort((one, other) => popularityOf(other) - popularityOf(one)),
         namesOf,
@@ -35,7 +40,7 @@ export function createVocabularySearch(
     function named(typed: string): LabelMatch<Entry>[] {
         const { found, unknownWords, couldBe } = read(typed);
         const [label] = found;
-        if (!label || found.length > 1 || couldBe.length || !entries.includes(label)) return [];
+        if (!label || found.length > 1 || couldBe.length || !listed.has(label)) return [];
         const phrase = ` ${phraseOf(typed)} `;
         const [name = label.title] = [label.title, ...namesOf(label)]
             .filter((one) => phrase.includes(` ${phraseOf(one)} `))
@@ -50,8 +55,9 @@ export function createVocabularySearch(
         if (sure.length) return onePerLabel(sure);
 
         // Someone who typed "Ramipril comp" must not be led to tap plain ramipril.
-        const isCombined = partsOf(typed, lexicon).some(({ kind }) => kind === 'joiner');
-        return onePerLabel([...index.alike(tellingWords(typed, lexicon)), ...own]).filter(
+        const parts = partsOf(typed, lexicon);
+        const isCombined = parts.some(({ kind }) => kind === 'joiner');
+        return onePerLabel([...index.alike(tellingText(parts)), ...own]).filter(
             ({ label }) => !isCombined || label.ingredients.length > 1,
         );
     };

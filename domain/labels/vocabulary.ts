@@ -84,9 +84,14 @@ export function unlisted(title: string, ingredients: string[], classes: string[]
 
 type Composition = Pick<Entry, 'ingredients' | 'classes'>;
 
-/** Everything by which a rule can name a medicine. */
+/** Everything by which a medicine can be named. */
 export function subjectsOf({ ingredients, classes }: Composition): string[] {
     return [...ingredients, ...classes];
+}
+
+/** The same for interactions. A rule that names cyclosporine does not mean its eye drops. */
+export function interactingAs(medicine: Composition): string[] {
+    return medicine.classes.includes('barely-absorbed') ? medicine.classes : subjectsOf(medicine);
 }
 
 /** What the rules make of a medicine's ingredients and classes. */
@@ -94,7 +99,7 @@ export function applyRules(
     medicine: Composition,
     { pairs, classWords }: Rules,
 ): Pick<MedicineFacts, 'warnings' | 'knownAs'> {
-    const subjects = new Set(subjectsOf(medicine));
+    const subjects = new Set(interactingAs(medicine));
     const warnings: LabelWarning[] = [];
     for (const [rank, rule] of pairs.entries()) {
         if (!rule.carriedBy.some((subject) => subjects.has(subject))) continue;

@@ -59,18 +59,17 @@ const shown = ({ name, kind, caption }: PictureRow): LabelPicture => ({
 
 /** Puts the photos and pack pictures that the clinic has imported before each label's own. */
 export async function withPictures(database: Queries, labels: Label[]): Promise<Label[]> {
-    const subjects = labels.flatMap((label) => [
-        ...ingredientKeys(label.ingredients),
-        label.labelSetId,
-    ]);
+    if (!labels.length) return [];
+    const keys = labels.map(({ ingredients }) => ingredientKeys(ingredients));
+    const subjects = [...keys.flat(), ...labels.map(({ labelSetId }) => labelSetId)];
     const rows = await picturesOf(database).execute({ subjects });
     const of = (kind: LabelPicture['kind'], own: string[]): LabelPicture[] =>
         rows.filter((row) => row.kind === kind && own.includes(row.subject)).map(shown);
 
-    return labels.map((label) => {
+    return labels.map((label, at) => {
         const pictures = [
             ...of('pack', [label.labelSetId]).slice(0, MOST_PACK_PICTURES),
-            ...of('pill', ingredientKeys(label.ingredients)).slice(0, MOST_PHOTOS),
+            ...of('pill', keys[at] ?? []).slice(0, MOST_PHOTOS),
             ...label.pictures,
         ];
         return { ...label, pictures, imageUrls: pictures.map(({ url }) => url) };

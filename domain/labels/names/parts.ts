@@ -72,7 +72,7 @@ function firstPart(text: string, tokens: Token[], lexicon: Lexicon): Part {
         words,
         start,
         text: text.slice(start, run.at(-1)?.end),
-        ...(meaning ?? { kind: 'unknown' }),
+        ...(meaning ?? lexicon.complete(words.join()) ?? { kind: 'unknown' }),
     };
 }
 

@@ -63,6 +63,14 @@ function commonGround(title: string, entries: Entry[]): Entry[] {
     return ingredients.length || classes.length ? [unlisted(title, ingredients, classes)] : [];
 }
 
+const SKIN_AND_EYE_FORMS = ['gel', 'cream', 'eye drops'];
+const WHOLE_MILLIGRAMS = /\d\s?mg\b(?!\s*(\/|per\b))/i;
+
+/** The strength of a gel or an eye drop is a share, so "Ibuprofen gel 200 mg" is a gel capsule. */
+function seemsSwallowed(text: string, stored: string): boolean {
+    return stored === 'capsule' || (['', 'tablet'].includes(stored) && WHOLE_MILLIGRAMS.test(text));
+}
+
 export function createNameReader(vocabulary: Vocabulary, lexicon: Lexicon): ReadName {
     const alike = new Map<string, Entry[]>();
     const keyOf = ({ ingredients }: Entry): string => ingredients.join();
@@ -71,11 +79,15 @@ export function createNameReader(vocabulary: Vocabulary, lexicon: Lexicon): Read
     }
 
     /** With "tablets" anywhere in a name, "gel" or "eye" beside it makes nothing milder. */
-    function inForm(entry: Entry, named: string[], stored: string): Entry {
+    function inForm(entry: Entry, text: string, named: string[], stored: string): Entry {
         const all = alike.get(keyOf(entry)) ?? [];
         const madeAs = (forms: string[]): Entry | undefined =>
             all.find(({ onlyAs }) => forms.some((form) => onlyAs?.includes(form)));
-        if (named.includes('tablet') && !named.includes('sublingual')) {
+        const said = [...named, ...(entry.onlyAs?.slice(0, 1) ?? [])];
+        const isForSkinOrEye =
+            said.length > 0 && said.every((one) => SKIN_AND_EYE_FORMS.includes(one));
+        const isTablet = named.includes('tablet') && !named.includes('sublingual');
+        if (isTablet || (isForSkinOrEye && seemsSwallowed(text, stored))) {
             return madeAs(['tablet']) ?? all.find(({ onlyAs }) => !onlyAs) ?? entry;
         }
         return madeAs(named.length || entry.onlyAs ? named : [stored]) ?? entry;
@@ -91,7 +103,7 @@ export function createNameReader(vocabulary: Vocabulary, lexicon: Lexicon): Read
         const open = names.filter((name) => !name.entries.some((entry) => sure.includes(entry)));
         const forms = parts.flatMap((part) => (part.kind === 'form' ? part.meant : []));
         const found = [
-            ...distinct(withoutRepeats(sure).map((entry) => inForm(entry, forms, form))),
+            ...distinct(withoutRepeats(sure).map((entry) => inForm(entry, text, forms, form))),
             ...open.flatMap((name) => commonGround(name.text, name.entries)),
         ];
         return {

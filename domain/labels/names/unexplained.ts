@@ -4,14 +4,15 @@ import type { Part } from './parts';
 
 const AMOUNT = String.raw`[\d.,]{0,8}\d`;
 const UNIT = String.raw`(\s?(mg|mcg|[µμ]g))?`;
-const NOT_PER_VOLUME_OR_TIME = String.raw`(?![\d.,]*\s?(ml|g|h|hrs?|hours?|horas)\b)`;
+const NO_OTHER_MEASURE = String.raw`(?![\d.,]*\s?(ml|g|h|hrs?|hours?|horas|days|times|tablets?|a)\b)`;
 
-/** Such as "160/12.5 mg", but not "40 mg/5 ml". */
+/** Such as "160/12.5 mg" and "160-12.5 mg", but not "40 mg/5 ml" or "100-1A Pharma". */
 const SEVERAL_STRENGTHS = new RegExp(
-    String.raw`${AMOUNT}${UNIT}(\s?/\s?${AMOUNT}${NOT_PER_VOLUME_OR_TIME}${UNIT})+`,
-    'i',
+    String.raw`${AMOUNT}${UNIT}((\s?/\s?|-)${AMOUNT}${NO_OTHER_MEASURE}${UNIT})+`,
+    'gi',
 );
-const FRACTION = /^[13]\/[24]$/;
+/** Half a tablet, one or two, or the tablets for morning, noon and evening. */
+const COUNT = /^([13]\/[24]|1-2|([0-2]|0[.,]5|1\/2)(-([0-2]|0[.,]5|1\/2)){2,3})$/;
 
 const entryOf = (part: Part | undefined): Entry | undefined =>
     part?.kind === 'medicine' ? part.entries[0] : undefined;
@@ -39,11 +40,12 @@ function isStrayHct(part: Part, found: Entry[]): boolean {
 
 /** Two strengths mean two ingredients, except in a mixed insulin. */
 function spareStrengths(text: string, found: Entry[]): string[] {
-    const [strengths] = SEVERAL_STRENGTHS.exec(text) ?? [];
-    if (!strengths || FRACTION.test(strengths)) return [];
     if (found.some(({ classes }) => classes.includes('insulins'))) return [];
     const ingredients = distinct(found.flatMap((entry) => entry.ingredients));
-    return strengths.split('/').length > ingredients.length ? [strengths] : [];
+    return (text.match(SEVERAL_STRENGTHS) ?? []).filter(
+        (strengths) =>
+            !COUNT.test(strengths) && strengths.split(/[/-]/).length > ingredients.length,
+    );
 }
 
 /** Whatever in a name could stand for an ingredient other than those found, as it was typed. */

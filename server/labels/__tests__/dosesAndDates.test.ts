@@ -43,6 +43,13 @@ describe('a daily limit', () => {
         ['Inegy', '10/20 mg', [1], 'Amlodipine', 'expected'],
         ['Inegy', '40/10 mg', [1], 'Amlodipine', 'caution'],
         ['Inegy', '10 mg', [1], 'Amlodipine', 'caution'],
+        ['Vytorin', '10-40 mg', [1], 'Amlodipine', 'avoid'],
+        ['Simvastatin', '20-40 mg', [1], 'Amlodipine', 'caution'],
+        ['Aspirin', '1,000 mg', [1], 'Ticagrelor', 'avoid'],
+        ['Eplerenone', '25 mg', [1], 'Verapamil', 'caution'],
+        ['Eplerenone', '50 mg', [1], 'Verapamil', 'avoid'],
+        ['Ranolazine', '500 mg', [1, 1], 'Diltiazem', 'caution'],
+        ['Ranolazine', '750 mg', [1, 1], 'Diltiazem', 'avoid'],
     ])('%s "%s" × %j with %s gives %s', (name, strength, amounts, other, expected) => {
         expect(level(entry(name, { strength, amounts }), entry(other))).toBe(expected);
         expect(level(entry(other), entry(name, { strength, amounts }))).toBe(expected);
@@ -52,6 +59,14 @@ describe('a daily limit', () => {
         [{ strength: '20 mg/5 ml', unit: 'ml', amounts: [5] }, 'expected'],
         [{ strength: '20 mg/5 ml', unit: 'ml', amounts: [10] }, 'avoid'],
         [{ unit: 'mg', amounts: [40] }, 'avoid'],
+        [
+            {
+                strength: '20 mg',
+                amounts: [null],
+                repeat: { kind: 'weekdayAmounts', amounts: [1, 2, 1, 1, 1, 1, 1] },
+            },
+            'avoid',
+        ],
         [{ strength: '10 mg', unit: 'handful' }, 'caution'],
         [{ strength: '10 mg or 40 mg' }, 'caution'],
         [{ strength: '10 mg', amounts: [], asNeeded: { amount: 1, dailyMax: null } }, 'caution'],
@@ -126,6 +141,16 @@ describe('a medicine by itself', () => {
         ['Metotrexato', weekdays(1, 3, 5), true],
         ['MTX', weekdays(1), false],
         ['Methotrexate', every(7), false],
+        [
+            'Methotrexate',
+            { repeat: { kind: 'cycle', on: 4, off: 24, firstDay: '2027-01-01' } },
+            true,
+        ],
+        [
+            'Methotrexate',
+            { repeat: { kind: 'weekdayAmounts', amounts: [1, 1, 1, 1, 1, 0, 0] } },
+            true,
+        ],
         ['Ozempic', {}, true],
         ['Semaglutide', { form: 'injection' }, true],
         ['Rybelsus (Semaglutide)', { form: 'injection' }, false],

@@ -33,8 +33,30 @@ test.each([
     ['ciprofloxacin', 'ivabradine', 'avoid'],
     ['Marcumar', 'Ibuflam 600', 'avoid'],
     ['Cosopt', 'bisoprolol', 'caution'],
+    ['Paxlovid', 'Plavix', 'avoid'],
+    ['Nizoral', 'Eliquis', 'avoid'],
+    ['Canesten 150 mg capsule', 'warfarin', 'avoid'],
+    ['Daktacort', 'warfarin', 'caution'],
+    ['Mavyret', 'atorvastatin', 'avoid'],
+    ['Propanolol', 'Ventolin', 'avoid'],
+    ['clonidine', 'moxonidine', 'caution'],
 ])('%s with %s gives %s', (one, other, level) => {
     expect(check(one, other).clashes).toMatchObject([{ level }]);
+});
+
+test.each([
+    ['Restasis', 'atorvastatin'],
+    ['Nizoral shampoo', 'Eliquis'],
+    ['Erythromycin eye ointment', 'simvastatin'],
+    ['Ibuleve', 'aspirin'],
+    ['Cetaphil', 'GTN'],
+])('%s, for the skin or eyes, gives no warning with %s', (one, other) => {
+    expect(check(one, other)).toMatchObject({ understood: 'whole', clashes: [] });
+    expect(check(other, one).clashes).toEqual([]);
+});
+
+test('a gel that is stored as a capsule is checked as swallowed', () => {
+    expect(identify({ name: 'Ibuprofen gel', form: 'capsule' }).classes).toContain('nsaid');
 });
 
 test.each([
@@ -72,6 +94,22 @@ test.each([
     ['Bisoprolol 1/2 tablet', 'Bisoprolol'],
     ['Humulin 70/30', 'Insulin'],
     ['NovoRapid (Insulin)', 'Insulin aspart'],
+    ['Advil gel', 'Ibuprofen'],
+    ['Ibuprofen gel 200 mg', 'Ibuprofen'],
+    ['Diclofenac 140 mg patch', 'Diclofenac gel'],
+    ['Diclofenac gel 11,6 mg/g', 'Diclofenac gel'],
+    ['Prednisolone 5 mg (eyes)', 'Prednisolone'],
+    ['Ciprofloxacin for ear infection', 'Ciprofloxacin'],
+    ['Lisinopril-HCTZ 20-12.5 mg', 'Lisinopril + Hydrochlorothiazide'],
+    ['ASS 100-1A Pharma 1-0-0', 'Aspirin'],
+    ['Paracetamol 1-2 every 4-6 hours', 'Acetaminophen'],
+    ['Diltiazem 24H ER', 'Diltiazem'],
+    ['Nitroglycerin 0.4 mg/hr', 'Nitroglycerin patch'],
+    ['Spironol_Tab 25mg', 'Spironolactone'],
+    ['Hydrocodone-Acetamin 5-325 mg', 'Hydrocodone + Acetaminophen'],
+    ['Piriton Allergy', 'Chlorpheniramine'],
+    ['Dolormin für Frauen', 'Naproxen'],
+    ['Motrin Arthritis Pain gel', 'Diclofenac gel'],
 ])('"%s" is checked as %s', (name, titles) => {
     expect(check(name).checkedAs.join(' + ')).toBe(titles);
 });
@@ -90,6 +128,12 @@ test.each([
     ['Sinvastatin', 'Sinvastatin'],
     ['Olmedipin', 'Olmedipin'],
     ['OlmeAmlodipin', 'OlmeAmlodipin'],
+    ['Diovan 160-12.5 mg', '160-12.5 mg'],
+    ['Lisinopril 1/2 tablet 20/12.5', '20/12.5'],
+    ['Losartan H', 'H'],
+    ['Nifidipine', 'Nifidipine'],
+    ['Tylenol Allergy', 'Allergy'],
+    ['Ramipril Hydroxy', 'Hydroxy'],
 ])('"%s" is partly checked, because of "%s"', (name, word) => {
     expect(check(name, 'Bisoprolol')).toMatchObject({
         understood: 'part',
@@ -100,9 +144,16 @@ test.each([
     expect(check('Bisoprolol', name).notCheckedWith).toEqual([name]);
 });
 
-test.each(['April', 'Exemplarine potassium', 'vitamin K antagonist', 'water tablet', '', '+'])(
-    '"%s" is no medicine that is known',
-    (name) => expect(identify({ name })).toMatchObject({ understood: 'none', ingredients: [] }),
+test.each([
+    'April',
+    'adrenal',
+    'Exemplarine potassium',
+    'vitamin K antagonist',
+    'water tablet',
+    '',
+    '+',
+])('"%s" is no medicine that is known', (name) =>
+    expect(identify({ name })).toMatchObject({ understood: 'none', ingredients: [] }),
 );
 
 test('a name with several meanings is checked only for what they share', () => {

@@ -63,5 +63,6 @@ export async function searchImported(
     const rows = sure.length
         ? sure
         : await withAnyKey(database).execute({ keys: words.flatMap(slipKeys), start });
+    if (!rows.length) return [];
     return searchLabels(rows.map(importedLabel), typed, bundled.tellingWords(typed));
 }

@@ -55,6 +55,9 @@ export const bloodPressureRules: Rule[] = [
         'Both widen blood vessels, so blood pressure can fall too far. Sit down to use a nitrate under the tongue.',
     ),
     caution(['dihydropyridine'], ['dihydropyridine'], SAME_KIND),
+    caution(['central-antihypertensive'], ['central-antihypertensive'], SAME_KIND),
+    caution(['hydralazine'], ['dihydralazine'], SAME_KIND),
+    caution(['short-acting-nitrate'], ['short-acting-nitrate'], SAME_KIND),
     caution(['long-acting-nitrate'], ['long-acting-nitrate'], SAME_KIND),
     caution(['alpha-blocker'], ['alpha-blocker'], 'Together they can make you faint on standing.'),
     caution(

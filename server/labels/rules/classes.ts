@@ -19,6 +19,8 @@ export const CLASS_WORDS = {
     antithyroid: [],
     arb: ['ARB', 'angiotensin receptor blocker', 'angiotensin II receptor'],
     azole: ['azole antifungal', 'azole anti-fungal'],
+    /** So little reaches the blood that the rules for its ingredient do not apply. */
+    'barely-absorbed': [],
     benzodiazepine: ['benzodiazepine'],
     'beta-agonist': ['beta agonist'],
     'beta-blocker': ['beta blocker', 'β-blocker', 'beta-blocking', 'beta-adrenergic blocker'],
@@ -156,6 +158,7 @@ const WIDER: Partial<Record<MedicineClass, MedicineClass[]>> = {
     diuretic: ['antihypertensive'],
     ergot: ['cyp3a-sensitive'],
     'glp1-agonist': ['diabetes-medicine'],
+    'heart-risk-nsaid': ['nsaid'],
     heparins: ['anticoagulant', 'potassium-raising'],
     insulins: ['diabetes-medicine'],
     'long-acting-nitrate': ['nitrate'],

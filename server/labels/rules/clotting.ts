@@ -31,6 +31,16 @@ export const clottingRules: Rule[] = [
     ),
     avoid(
         ['clopidogrel'],
+        ['ritonavir', 'cobicistat'],
+        'The antiviral stops clopidogrel from working, so a clot could form or a stent could block.',
+    ),
+    avoid(
+        ['ticagrelor'],
+        ['pain-strength-aspirin'],
+        'The painkiller holds more aspirin than the 100 mg a day that goes with ticagrelor. It makes ticagrelor protect less well, and adds to bleeding.',
+    ),
+    avoid(
+        ['clopidogrel'],
         ['enzyme-inducer'],
         'Clopidogrel can become stronger than intended, which raises the risk of bleeding.',
     ),
@@ -111,7 +121,7 @@ export const clottingRules: Rule[] = [
     ),
     caution(
         ['clopidogrel'],
-        ['cyp2c19-inhibitor', 'ritonavir', 'cobicistat'],
+        ['cyp2c19-inhibitor'],
         'Clopidogrel may protect less well against clots.',
     ),
     caution(

@@ -1,7 +1,10 @@
-import { avoid, caution, expected, type Rule } from './rule';
+import { avoid, caution, dailyLimit, expected, type Rule } from './rule';
 
 const BUILDS_UP =
     'One slows the clearing of the other, so side effects are more likely. The prescriber may need to make a change.';
+
+const LEVELS_RISE =
+    'Levels in the blood rise, so the prescriber may need to make a change or order a test.';
 
 export const levelRules: Rule[] = [
     avoid(
@@ -80,11 +83,14 @@ export const levelRules: Rule[] = [
         ['corticosteroid'],
         'Each can raise the level of the other, and seizures have been reported.',
     ),
-    caution(
-        ['ranolazine', 'eplerenone'],
-        ['moderate-cyp3a-inhibitor', 'cyclosporine'],
-        'Levels in the blood rise, so the prescriber may need to make a change or order a test.',
-    ),
+    caution(['ranolazine'], ['moderate-cyp3a-inhibitor'], LEVELS_RISE, {
+        limit: dailyLimit('ranolazine', 1000, 'It can upset the heart’s rhythm.'),
+    }),
+    caution(['eplerenone'], ['moderate-cyp3a-inhibitor'], LEVELS_RISE, {
+        limit: dailyLimit('eplerenone', 25, 'Potassium can rise dangerously.'),
+    }),
+    caution(['ranolazine', 'eplerenone'], ['cyclosporine'], LEVELS_RISE),
+    caution(['amiodarone', 'dronedarone', 'ticagrelor'], ['grapefruit'], BUILDS_UP),
     caution(
         ['cyclosporine'],
         [

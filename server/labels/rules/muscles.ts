@@ -33,13 +33,18 @@ export const muscleRules: Rule[] = [
     ),
     avoid(
         ['simvastatin', 'lovastatin', 'red yeast rice'],
-        ['strong-cyp3a-inhibitor', 'erythromycin', 'miconazole', 'danazol'],
+        ['strong-cyp3a-inhibitor', 'erythromycin', 'miconazole', 'danazol', 'grapefruit'],
         'The statin builds up many times over, which can break down muscle and harm the kidneys.',
     ),
     avoid(
         ['statin'],
         ['gemfibrozil', 'cyclosporine', 'oral-fusidate'],
         'The statin builds up in the body, which can cause serious muscle damage.',
+    ),
+    avoid(
+        ['atorvastatin', 'simvastatin', 'lovastatin'],
+        ['glecaprevir'],
+        'The hepatitis medicine makes the statin build up many times over, which can break down muscle.',
     ),
     statinLimit('simvastatin', 10, ['verapamil', 'diltiazem', 'dronedarone']),
     statinLimit('simvastatin', 20, ['amiodarone', 'ranolazine', 'bempedoic acid']),
@@ -49,7 +54,7 @@ export const muscleRules: Rule[] = [
     statinLimit('lovastatin', 40, ['amiodarone']),
     usualUpTo('lovastatin', 40, ['ticagrelor']),
     statinLimit('atorvastatin', 20, ['clarithromycin', 'itraconazole']),
-    statinLimit('pravastatin', 40, ['clarithromycin']),
+    statinLimit('pravastatin', 40, ['clarithromycin', 'bempedoic acid']),
     caution(
         ['atorvastatin'],
         ['strong-cyp3a-inhibitor', 'moderate-cyp3a-inhibitor', 'azole', 'amiodarone', 'ranolazine'],
@@ -69,7 +74,7 @@ export const muscleRules: Rule[] = [
         ['ticagrelor', 'dronedarone', 'ritonavir', 'febuxostat'],
         STATIN_RISES,
     ),
-    caution(['pravastatin'], ['macrolide', 'bempedoic acid'], STATIN_RISES),
+    caution(['pravastatin'], ['macrolide'], STATIN_RISES),
     caution(
         ['statin', 'fibrate'],
         ['fibrate', 'colchicine', 'niacin'],

@@ -16,11 +16,9 @@ export const STEMS = [
         pril: 'ace-inhibitor',
         prilat: 'ace-inhibitor',
         sartan: 'arb',
-        olol: 'beta-blocker',
-        dipin: 'dihydropyridine',
         tiacid: 'thiazide',
         afil: 'pde5-inhibitor',
-        coxib: 'nsaid',
+        coxib: 'heart-risk-nsaid',
         oxicam: 'nsaid',
         profen: 'nsaid',
         gliflocin: 'sglt2-inhibitor',
@@ -29,6 +27,8 @@ export const STEMS = [
     // "Sinvastatin" is a statin, but simvastatin has warnings that the other statins lack.
     ...stems(false, {
         vastatin: 'statin',
+        olol: 'beta-blocker',
+        dipin: 'dihydropyridine',
         fenac: 'nsaid',
         xaban: 'direct-anticoagulant',
         gatran: 'direct-anticoagulant',
