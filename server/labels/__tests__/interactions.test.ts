@@ -25,7 +25,7 @@ test.each([
     ['metoprolol', 'verapamil', 'avoid', /slow/],
     ['ticagrelor', 'simvastatin', 'caution', /statin can rise/],
     ['ticagrelor', 'clopidogrel', 'avoid', /replaces the other/],
-    ['ticagrelor', 'acetaminophen-aspirin-caffeine', 'caution', /bleeding/],
+    ['ticagrelor', 'acetaminophen-aspirin-caffeine', 'avoid', /bleeding/],
     ['aspirin', 'ibuprofen', 'caution', /aspirin’s protection/],
     ['aspirin', 'celecoxib', 'caution', /^Together they raise the risk of stomach bleeding/],
     ['sacubitril-valsartan', 'ramipril', 'avoid', /swell/],
