@@ -50,6 +50,7 @@ describe('a session guided by effort', () => {
         await gym.beat(145);
         expect(isTalkTestDue(gym.session())).toBe(true);
         await gym.send({ type: 'talkTest', answer: 'none' });
+        await gym.send({ type: 'resume' });
         await gym.beat(145, 30);
 
         expect(isTalkTestDue(gym.session())).toBe(false);
