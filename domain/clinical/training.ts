@@ -70,8 +70,8 @@ export const RESTING_READINGS = { least: 5, most: 20 } as const;
 /** The recovery reading is taken this long after Stop. */
 export const RECOVERY_AFTER = MINUTE;
 
-/** Reasons to rest before starting. The pressures are those of an urgent or a low reading. */
-export const BEFORE_START = { restingAbove: 100, chestPainWithin: 24 * HOUR } as const;
+/** Reasons to rest before starting. The pressures and the slow rate are those of an urgent or a low reading. */
+export const BEFORE_START = { restingAbove: 100, recentWithin: 24 * HOUR } as const;
 
 /** An effort from this up flags the patient. */
 export const FLAG_EFFORT_FROM = 8;

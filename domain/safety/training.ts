@@ -107,7 +107,9 @@ export function detectInSession(
 }
 
 function restingCautions(bpm: number | null | undefined): StartCaution[] {
-    return bpm && bpm > BEFORE_START.restingAbove ? [{ kind: 'resting-rate', bpm }] : [];
+    if (!bpm) return [];
+    const isUsual = bpm > URGENT_READING.restingRateUpTo && bpm <= BEFORE_START.restingAbove;
+    return isUsual ? [] : [{ kind: 'resting-rate', bpm }];
 }
 
 function pressureCautions(reading: Measurement | undefined): StartCaution[] {
@@ -135,7 +137,7 @@ export function startCautions(
     strapRestingBpm: number | null,
     now: Date,
 ): StartCaution[] {
-    const isRecent = (at: string): boolean => +now - Date.parse(at) < BEFORE_START.chestPainWithin;
+    const isRecent = (at: string): boolean => +now - Date.parse(at) < BEFORE_START.recentWithin;
     const typedRate = todaysReadings.map(restingRateOf).findLast((rate) => rate !== null);
     const cautions = [
         ...restingCautions(strapRestingBpm ?? typedRate),
@@ -144,8 +146,10 @@ export function startCautions(
     if (taken.some((dose) => isForChestPain(dose) && isRecent(dose.doneAt))) {
         cautions.push({ kind: 'nitrate' });
     }
-    const hadPain = ({ symptoms, startedAt, endedAt }: SessionFields): boolean =>
-        symptoms.includes('chestPain') && isRecent(endedAt ?? startedAt);
-    if (sessions.some(hadPain)) cautions.push({ kind: 'chest-pain' });
+    const recent = sessions.filter(({ startedAt, endedAt }) => isRecent(endedAt ?? startedAt));
+    if (recent.some(({ symptoms }) => symptoms.includes('chestPain'))) {
+        cautions.push({ kind: 'chest-pain' });
+    }
+    if (recent.some((session) => episodesOf(session).length)) cautions.push({ kind: 'episode' });
     return cautions;
 }

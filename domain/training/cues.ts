@@ -57,6 +57,13 @@ function alarmCue(before: LiveSession, { watch: { alarm }, status }: LiveSession
     return alarm.kind === 'above' && status !== 'running' ? null : alarm.kind;
 }
 
+function recoveryCue({ recovery: was }: Training, { recovery: is }: Training): Cue | null {
+    const alarm = is?.watch.alarm;
+    return !was || !alarm || alarm === was.watch.alarm || alarm.kind === 'above'
+        ? null
+        : alarm.kind;
+}
+
 function monitorCue(before: LiveSession, after: LiveSession): Cue | null {
     if (before.status === after.status) return null;
     if (after.status === 'stranded') return 'stranded';
@@ -86,7 +93,7 @@ function milestoneCue(before: LiveSession, after: LiveSession): Cue | null {
 /** The most pressing thing that one step of the machine brought about. */
 export function cueBetween(before: Training, after: Training): Cue | null {
     const [was, is] = [before.session, after.session];
-    if (!was || !is) return null;
+    if (!was || !is || is.status === 'stopped') return recoveryCue(before, after);
     return (
         alarmCue(was, is) ?? monitorCue(was, is) ?? strapCue(before, after) ?? milestoneCue(was, is)
     );

@@ -1,6 +1,6 @@
 import { EPISODES, REPEAT_ALARM_SECONDS, SLOW_DOWN_SECONDS } from 'domain/clinical/training';
 
-import { type Episode, EPISODE_KINDS, type EpisodeKind } from './records';
+import { type Episode, EPISODE_KINDS, type EpisodeKind, type SessionFields } from './records';
 import type { Sample } from './samples';
 import type { RateLimit } from './zone';
 
@@ -97,6 +97,8 @@ function withStretch(
 
 function isAlarmDue({ alarm, at }: RateWatch, kind: AlarmKind): boolean {
     if (!alarm || at - alarm.at >= REPEAT_ALARM_SECONDS) return true;
+    // A slow rate is news even straight after a very fast one.
+    if (kind === 'slow') return alarm.kind !== 'slow';
     return ALARM_KINDS.indexOf(kind) < ALARM_KINDS.indexOf(alarm.kind);
 }
 
@@ -143,6 +145,20 @@ export function watchUntil(
         .reduce((soFar, test) => countSeconds(soFar, held, test), watch);
 }
 
+/** A session, or the minute after it. */
+export interface Watched {
+    watch: RateWatch;
+    /** The gravest episode about which the patient has yet to say how they feel. */
+    unanswered: EpisodeKind | null;
+}
+
+/** Takes the watch as it now stands. An episode that it has just warned of needs an answer. */
+export function withWatch(before: Watched, watch: RateWatch): Watched {
+    const raised = watch.alarm === before.watch.alarm ? null : watch.alarm?.kind;
+    const unanswered = EPISODE_KINDS.find((kind) => kind === raised || kind === before.unanswered);
+    return { watch, unanswered: unanswered ?? null };
+}
+
 function overlap(a: WatchedEpisode, b: WatchedEpisode): number {
     const start = Math.max(a.lastAt - a.seconds, b.lastAt - b.seconds);
     return Math.max(0, Math.min(a.lastAt, b.lastAt) - start);
@@ -178,4 +194,10 @@ export function findEpisodes(readings: readonly Sample[], limit: RateLimit): Epi
 
 export function gravestEpisodeFirst(a: Episode, b: Episode): number {
     return EPISODE_KINDS.indexOf(a.kind) - EPISODE_KINDS.indexOf(b.kind) || b.seconds - a.seconds;
+}
+
+/** `maxBpm` is of the samples alone. An episode may have gone beyond them, or come in a pause. */
+export function highestRate({ maxBpm, episodes = [] }: SessionFields): number | null {
+    const fast = episodes.filter(({ kind }) => kind !== 'slow').map(({ bpm }) => bpm);
+    return Math.max(maxBpm ?? 0, ...fast) || null;
 }

@@ -5,7 +5,7 @@ import { put, remove, type Write } from 'domain/records/writes';
 import { SECOND } from 'domain/time/units';
 
 import { sessionMinutes } from './duration';
-import { episodesSeen, gravestEpisodeFirst } from './episodes';
+import { episodesSeen, gravestEpisodeFirst, type Watched } from './episodes';
 import type { Activity } from './fields';
 import { elapsedSeconds, type LiveSession } from './liveSession';
 import { phaseAt, spentInPhases } from './phases';
@@ -21,7 +21,7 @@ const EXERCISE_TYPE: Record<Activity, ExerciseType> = {
     other: 'other',
 };
 
-function episodesToStore({ watch }: LiveSession): Episode[] {
+export function episodesToStore({ watch }: Watched): Episode[] {
     return episodesSeen(watch)
         .sort(gravestEpisodeFirst)
         .slice(0, MOST_EPISODES)

@@ -1,19 +1,13 @@
 import { URGENT_IN_TRAINING } from 'domain/clinical/training';
 import { HOUR, MINUTE, SECOND } from 'domain/time/units';
 
-import { NEW_WATCH, type RateWatch, watchUntil } from './episodes';
+import { NEW_WATCH, type Watched, watchUntil, withWatch } from './episodes';
 import type { Activity } from './fields';
 import { midwaySeconds, type SessionShape } from './intervals';
 import { type Phase, phaseAt, totalOf } from './phases';
-import {
-    EPISODE_KINDS,
-    type EpisodeKind,
-    LONGEST_SESSION_SECONDS,
-    type SessionFields,
-    type TalkAnswer,
-} from './records';
+import { LONGEST_SESSION_SECONDS, type SessionFields, type TalkAnswer } from './records';
 import { EMPTY_LOG, logSample, type SampleLog } from './sampleLog';
-import type { HeartZone } from './zone';
+import type { HeartZone, RateLimit } from './zone';
 
 /** With no sign of life for this long past the end of its plan, a session was left on by mistake. */
 const FORGOTTEN_AFTER = HOUR;
@@ -32,6 +26,8 @@ export interface SessionSetup
     activity: Activity;
     /** Plays no part when there is a `stopBpm`. */
     zone: HeartZone;
+    /** The care team's, from the plan. */
+    instructions?: string;
     /** The Agenda task that it was started from. */
     task?: { taskId?: string; date?: string };
 }
@@ -50,7 +46,7 @@ export type SessionStatus =
     | 'stopped';
 
 /** The session's half of the training machine. Its clock moves only while it is running. */
-export interface LiveSession extends SessionSetup {
+export interface LiveSession extends SessionSetup, Watched {
     status: SessionStatus;
     statusMs: number;
     startedAt: number;
@@ -59,9 +55,6 @@ export interface LiveSession extends SessionSetup {
     pausedMs: number;
     /** A monitor has been heard, so its silence pauses the session. */
     monitored: boolean;
-    watch: RateWatch;
-    /** The gravest episode about which the patient has yet to say how they feel. */
-    unanswered: EpisodeKind | null;
     /** The longest that the strap has seemed stuck. */
     stuckMs: number;
     talkTest: TalkAnswer | null;
@@ -95,6 +88,10 @@ export function enter(session: LiveSession, status: SessionStatus): LiveSession 
 
 export function elapsedSeconds({ activeMs }: LiveSession): number {
     return Math.floor(activeMs / SECOND);
+}
+
+export function rateLimitOf({ stopBpm, zone }: LiveSession): RateLimit {
+    return stopBpm ? { stopBpm } : zone;
 }
 
 export function currentPhase(session: LiveSession): Phase {
@@ -146,16 +143,13 @@ function moveClock(session: LiveSession, ms: number): LiveSession {
 
 export function ageSession(before: LiveSession, ms: number): LiveSession {
     const session = moveClock(before, ms);
-    const { activeMs, pausedMs, stopBpm, zone } = session;
     const watch = watchUntil(
         before.watch,
-        Math.floor((activeMs + pausedMs) / SECOND),
-        stopBpm ? { stopBpm } : zone,
+        Math.floor((session.activeMs + session.pausedMs) / SECOND),
+        rateLimitOf(session),
         (at) => Math.min(elapsedSeconds(session), elapsedSeconds(before) + at - before.watch.at),
     );
-    const raised = watch.alarm === before.watch.alarm ? null : watch.alarm?.kind;
-    const unanswered = EPISODE_KINDS.find((kind) => kind === raised || kind === before.unanswered);
-    return { ...session, watch, unanswered: unanswered ?? null };
+    return { ...session, ...withWatch(before, watch) };
 }
 
 export function recordReading(session: LiveSession, bpm: number): LiveSession {

@@ -25,7 +25,7 @@ import {
 import type { ConnectionEvent, Monitor } from './monitor';
 import { type Phase, skipTo } from './phases';
 import type { TalkAnswer } from './records';
-import { ageRecovery, type Recovery } from './recovery';
+import { ageRecovery, beginRecovery, type Recovery } from './recovery';
 import { standingOf, type ZoneStanding } from './zone';
 
 /** All that is known about training on this device. A monitor and a session each work alone. */
@@ -104,12 +104,14 @@ function nextSession(session: LiveSession, event: TrainingEvent): LiveSession | 
         case 'pause':
             return enter(session, 'paused');
         case 'resume':
-            return { ...enter(session, 'running'), unanswered: null };
+            return enter(session, 'running');
         case 'feelFine':
             // They were told to rest, so the clock waits until they choose to go on.
             return { ...enter(session, 'paused'), unanswered: null };
-        case 'talkTest':
-            return { ...session, talkTest: event.answer };
+        case 'talkTest': {
+            const answered = { ...session, talkTest: event.answer };
+            return event.answer === 'none' ? enter(answered, 'paused') : answered;
+        }
         case 'connect':
             return session.status === 'stranded' ? enter(session, 'reconnecting') : session;
         case 'continueWithout':
@@ -143,34 +145,45 @@ function followMonitor(session: LiveSession, link: Link | null): LiveSession {
     return waitedOut ? enter(session, 'stranded') : session;
 }
 
-/** Every value counts towards an episode, also during a pause and when it is no sample. */
-function watchPacket(session: LiveSession, link: Link | null, event: TrainingEvent): LiveSession {
+/** What the patient's own strap has just sent, even if it is no sample. */
+function valueIn(event: TrainingEvent, link: Link | null): number | null {
     const isOurs = event.type === 'packet' && link?.confirmed && link.status === 'connected';
-    const packet = isOurs && isUnderWay({ session }) && decodeHeartRate(event.bytes);
-    if (!packet) return session;
-    const stuckMs = strapTrouble(link) === 'stuck' ? (link.repeated?.ms ?? 0) : 0;
+    return isOurs ? (decodeHeartRate(event.bytes)?.bpm ?? null) : null;
+}
+
+/** Every value counts towards an episode, also during a pause. */
+function watchPacket(session: LiveSession, link: Link | null, value: number | null): LiveSession {
+    if (value === null || !isUnderWay({ session })) return session;
+    const stuckMs = strapTrouble(link) === 'stuck' ? (link?.repeated?.ms ?? 0) : 0;
     return {
         ...session,
-        watch: watchValue(session.watch, packet.bpm),
+        watch: watchValue(session.watch, value),
         stuckMs: Math.max(session.stuckMs, stuckMs),
     };
 }
 
+/** After a pause the heart has recovered already, and the reading would mean nothing. */
+function startsRecovery({ session }: Training, event: TrainingEvent): boolean {
+    return event.type === 'stop' && event.measureRecovery === true && session?.status === 'running';
+}
+
 function nextRecovery(
-    { session, recovery }: Training,
+    recovery: Recovery,
     event: TrainingEvent,
-    elapsed: number,
-    bpm: number | null,
+    value: number | null,
 ): Recovery | null {
-    if (event.type === 'start' || event.type === 'skipRecovery') return null;
-    if (event.type === 'missRecovery') return recovery && { ...recovery, status: 'missed' };
-    // After a pause the heart has recovered already, and the reading would mean nothing.
-    const stopsNow =
-        event.type === 'stop' && event.measureRecovery && session?.status === 'running';
-    if (stopsNow && bpm !== null) {
-        return { sessionId: session.id, atStop: bpm, ms: 0, status: 'measuring' };
+    switch (event.type) {
+        case 'start':
+        case 'skipRecovery':
+            return null;
+        case 'missRecovery':
+            return { ...recovery, status: 'missed' };
+        case 'feelFine':
+            return { ...recovery, unanswered: null };
+        default:
+            if (value === null || recovery.status !== 'measuring') return recovery;
+            return { ...recovery, watch: watchValue(recovery.watch, value) };
     }
-    return recovery && ageRecovery(recovery, elapsed, bpm);
 }
 
 function isDoneWithMonitor(before: Training, after: Training, event: TrainingEvent): boolean {
@@ -186,13 +199,20 @@ export function advance(before: Training, event: TrainingEvent, now: number): Tr
     const link = nextLink(agedLink, event, elapsed);
     const newBpm = link?.reading === agedLink?.reading ? null : currentBpm(link);
 
+    const value = valueIn(event, link);
+
     const commanded = before.session
         ? nextSession(ageSession(before.session, elapsed), event)
         : firstSession(event, now);
-    const watched = commanded && watchPacket(followMonitor(commanded, link), link, event);
+    const watched = commanded && watchPacket(followMonitor(commanded, link), link, value);
     const session = watched && newBpm !== null ? recordReading(watched, newBpm) : watched;
 
-    const recovery = nextRecovery(before, event, elapsed, currentBpm(link));
+    const bpm = currentBpm(link);
+    const recovery =
+        session && bpm !== null && startsRecovery(before, event)
+            ? beginRecovery(session, bpm)
+            : before.recovery &&
+              nextRecovery(ageRecovery(before.recovery, elapsed, bpm), event, value);
     const after = { now, link, session, recovery };
     return link && isDoneWithMonitor(before, after, event)
         ? { ...after, link: switchOff(link) }

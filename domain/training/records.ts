@@ -50,7 +50,7 @@ const cautionFields = z.discriminatedUnion('kind', [
         systolic: z.int().positive(),
         diastolic: z.int().positive(),
     }),
-    z.object({ kind: z.enum(['nitrate', 'chest-pain']) }),
+    z.object({ kind: z.enum(['nitrate', 'chest-pain', 'episode']) }),
 ]);
 
 /** A reason to rest instead of starting. */

@@ -55,11 +55,17 @@ describe('before starting', () => {
         dose: { asNeeded },
         identity: { groups: ['nitrate', 'shortActingNitrate'] },
     });
+    const episode = (hours) =>
+        session({ startedAt: hoursAgo(hours), zone: ZONE, samples: steady(185) });
     const chestPain = (hours) => session({ startedAt: hoursAgo(hours), symptoms: ['chestPain'] });
 
     test.each([
         ['ordinary figures', { todaysReadings: [pressure(179, 109), pressure(90, 60)] }, 100, []],
         ['a fast resting rate', {}, 101, ['resting-rate']],
+        ['a very slow one', {}, 40, ['resting-rate']],
+        ['one that a beta-blocker has slowed', {}, 48, []],
+        ['an episode in the last session', { sessions: [episode(1)] }, 70, ['episode']],
+        ['an episode over a day ago', { sessions: [episode(25)] }, 70, []],
         [
             "a cuff's fast pulse",
             { todaysReadings: [pressure(120, 80, 108)] },

@@ -56,7 +56,7 @@ function ReadyScreen({ plan, signs }: Props): ReactNode {
             <Card
                 tab={{
                     label:
-                        position?.state === 'current'
+                        position && position.state !== 'complete'
                             ? positionWords(position)
                             : t('targets.today'),
                 }}

@@ -25,7 +25,7 @@ export function EpisodeBanner({ session }: Props): ReactNode {
     );
     if (!episodes.length) return null;
 
-    const advises = isPatient && isFresh(session.startedAt, now);
+    const advises = isPatient && isFresh(session.endedAt ?? session.startedAt, now);
     const help = { label: t('feedback.advice.action'), onPress: () => router.push('/help') };
     return (
         <Banner

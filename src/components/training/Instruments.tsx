@@ -5,6 +5,7 @@ import { conditionOf, currentBpm, type Link } from 'domain/training/link';
 import {
     currentPhase,
     elapsedSeconds,
+    hadUrgentEpisode,
     isTalkTestDue,
     type LiveSession,
 } from 'domain/training/liveSession';
@@ -12,6 +13,7 @@ import { Row, Text } from 'src/components/ui';
 import { useTraining } from 'src/features/training/useTrainer';
 
 import { EffortPanel } from './EffortPanel';
+import { EndTodayPanel } from './EndTodayPanel';
 import { EpisodePanel } from './EpisodePanel';
 import { MonitorAdvice } from './MonitorAdvice';
 import { MonitorRow } from './MonitorRow';
@@ -30,8 +32,10 @@ function Lead({ link, session }: { link: Link | null; session: LiveSession }): R
     const bpm = currentBpm(link);
 
     if (unanswered) return <EpisodePanel kind={unanswered} bpm={bpm} />;
+    if (status === 'paused' && hadUrgentEpisode(session)) return <EndTodayPanel bpm={bpm} />;
     if (stopBpm) {
-        const answer = currentPhase(session) === 'main' ? talkTest : null;
+        const hasRested = talkTest === 'none' && status === 'running';
+        const answer = currentPhase(session) === 'main' && !hasRested ? talkTest : null;
         return (
             <EffortPanel
                 bpm={bpm}
@@ -60,7 +64,8 @@ export function Instruments({ children }: Props): ReactNode {
     const traced = useDeferredValue(session);
     if (!session) return null;
 
-    const { status, phaseSeconds, intervals, activity, unanswered } = session;
+    const { status, phaseSeconds, intervals, activity, unanswered, instructions } = session;
+    const hasRate = expectsRate(link, session);
     const condition = link && conditionOf(link);
     // A silent strap can still accept a connection. To the patient it is simply lost.
     const isLost = status === 'reconnecting' || status === 'stranded';
@@ -78,13 +83,16 @@ export function Instruments({ children }: Props): ReactNode {
                     {...{ phaseSeconds, intervals, activity }}
                 />
             )}
+            {instructions && status === 'running' && !unanswered ? (
+                <Row
+                    icon="reader-outline"
+                    title={t('targets.instructions')}
+                    detail={instructions}
+                />
+            ) : null}
+            {hasRate && traced && <RecentTrace session={traced} />}
             {!isRowMoot && <MonitorRow />}
-            {expectsRate(link, session) && traced && (
-                <>
-                    <RecentTrace session={traced} />
-                    <Text variant="caption">{t('noEcg')}</Text>
-                </>
-            )}
+            {hasRate && <Text variant="caption">{t('noEcg')}</Text>}
         </>
     );
 }

@@ -38,11 +38,11 @@ export function LiveScreen({
             scrollRef={scrollRef}
             footer={!controlsScroll && controls}
         >
-            {status !== 'running' && (
+            {status !== 'running' && !shouldEnd && (
                 <Banner
-                    tone={status === 'paused' && !shouldEnd ? 'info' : 'warning'}
+                    tone={status === 'paused' ? 'info' : 'warning'}
                     title={t(`live.status.${status}`)}
-                    message={t(shouldEnd ? 'episode.endToday' : `live.explain.${status}`)}
+                    message={t(`live.explain.${status}`)}
                 />
             )}
             {atRisk && <Banner tone="warning" {...t('live.atRisk', { returnObjects: true })} />}

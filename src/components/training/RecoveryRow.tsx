@@ -16,7 +16,7 @@ export function RecoveryRow({ session }: Props): ReactNode {
     const { t } = useTranslation('training', { keyPrefix: 'recovery' });
     const { send } = useTrainer();
     const recovery = useTraining((state) => state.recovery);
-    if (recovery?.sessionId !== session.id) return null;
+    if (recovery?.session.id !== session.id) return null;
 
     if (session.recovery || recovery.status === 'missed') {
         const detail = session.recovery ? t('done', session.recovery) : t('missed');

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionStatus } from 'domain/training/liveSession';
-import { Button, Column, Grid, Text, useCommand } from 'src/components/ui';
+import { Button, Column, Grid, useCommand } from 'src/components/ui';
 import type { Ending } from 'src/features/training/trainer';
 import { useHadUrgentEpisode, useTrainer, useTraining } from 'src/features/training/useTrainer';
 
+import { EpisodeQuestion } from './EpisodeQuestion';
 import { NextPhaseButton } from './NextPhaseButton';
 import { StopButton } from './StopButton';
 
@@ -53,19 +54,7 @@ export function SessionControls({ status, onFinish }: Props): ReactNode {
     );
 
     if (awaitsAnswer && status !== 'stopped') {
-        return (
-            <Column gap="sm">
-                <Text variant="heading">{t('episode.question')}</Text>
-                <Grid minWidth={130} gap="sm">
-                    {unwell}
-                    <Button
-                        kind="secondary"
-                        label={t('episode.fine')}
-                        onPress={() => send({ type: 'feelFine' })}
-                    />
-                </Grid>
-            </Column>
-        );
+        return <EpisodeQuestion onUnwell={() => finish({ feltUnwell: true })} />;
     }
     switch (status) {
         case 'stopped':

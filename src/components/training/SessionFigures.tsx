@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isPartlyMeasured } from 'domain/training/duration';
+import { highestRate } from 'domain/training/episodes';
 import type { TrainingSession } from 'domain/training/records';
 import { Banner, Column, Grid, Stat, Text } from 'src/components/ui';
 import { briefPeakWords, coverageWords, lengthWords } from 'src/features/training/sessionWords';
@@ -15,9 +16,11 @@ interface Props {
 
 function HeartRateStats({ session }: Props): ReactNode {
     const { t } = useTranslation('training', { keyPrefix: 'summary' });
-    const { avgBpm, maxBpm, timeInZonePct, stuckSeconds, samples } = session;
+    const { avgBpm, timeInZonePct, stuckSeconds, samples, episodes } = session;
+    const maxBpm = highestRate(session);
     const length = briefPeakWords(session);
-    if (avgBpm === null) return samples.length ? null : <Banner title={t('noHeartRate')} />;
+    if (avgBpm === null)
+        return samples.length || episodes?.length ? null : <Banner title={t('noHeartRate')} />;
     return (
         <>
             <Grid minWidth={84} gap="sm">

@@ -5,6 +5,7 @@ import { useDevice } from 'src/context/device';
 import { createTrainer } from 'src/features/training/trainer';
 import { TrainerContext } from 'src/features/training/useTrainer';
 
+import { RecoveryWarning } from './RecoveryWarning';
 import { TrainingAnnouncer } from './TrainingAnnouncer';
 
 interface Props {
@@ -22,6 +23,7 @@ export function TrainingProvider({ children }: Props): ReactNode {
         <TrainerContext value={trainer}>
             {children}
             <TrainingAnnouncer />
+            <RecoveryWarning />
         </TrainerContext>
     );
 }

@@ -3,7 +3,7 @@ import type { EpisodeKind } from 'domain/training/records';
 import type { ZoneStanding } from 'domain/training/zone';
 import type { IconName } from 'src/components/ui';
 
-interface Look {
+export interface Look {
     fill: ColorName;
     ink: ColorName;
     icon: IconName;

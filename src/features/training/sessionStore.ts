@@ -1,6 +1,6 @@
 import { sessionRemovals, sessionWrites } from 'domain/training/finish';
 import type { SessionSetup } from 'domain/training/liveSession';
-import type { SessionFields, TrainingSession } from 'domain/training/records';
+import type { SessionFields, Symptom, TrainingSession } from 'domain/training/records';
 import type { OpenFolder } from 'src/context/folder';
 import { taskCompletion } from 'src/features/agenda/taskCompletion';
 import type { FolderRecords } from 'src/store/store';
@@ -20,15 +20,29 @@ export async function addSession(
     await folder.records.save(...sessionWrites(id, session), ...completion);
 }
 
+function changeSession(
+    records: FolderRecords,
+    id: string,
+    changesTo: (stored: TrainingSession) => Partial<SessionFields>,
+): Promise<void> {
+    return inTurn(async () => {
+        const stored = await records.get('training-sessions', id);
+        if (stored) await records.save(...sessionWrites(id, { ...stored, ...changesTo(stored) }));
+    });
+}
+
 export function updateSession(
     records: FolderRecords,
     id: string,
     changes: Partial<SessionFields>,
 ): Promise<void> {
-    return inTurn(async () => {
-        const stored = await records.get('training-sessions', id);
-        if (stored) await records.save(...sessionWrites(id, { ...stored, ...changes }));
-    });
+    return changeSession(records, id, () => changes);
+}
+
+export function addSymptom(records: FolderRecords, id: string, symptom: Symptom): Promise<void> {
+    return changeSession(records, id, ({ symptoms }) => ({
+        symptoms: [...new Set([...symptoms, symptom])],
+    }));
 }
 
 /** Also removes its exercise reading, and reopens the task that it completed. */

@@ -6,6 +6,7 @@ import {
     sessionMinutes,
     sessionSeconds,
 } from 'domain/training/duration';
+import { highestRate } from 'domain/training/episodes';
 import type { SessionFields, StartCaution } from 'domain/training/records';
 import { formatDuration, formatFacts, formatList, formatPercent } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -44,19 +45,22 @@ function caveatWords(session: SessionFields): string {
 /** A maximum that lasted less than this may be the strap's fault, so its length is given. */
 const BRIEF_PEAK_SECONDS = 10;
 
-export function briefPeakWords({ peakSeconds }: SessionFields): string | null {
-    return peakSeconds && peakSeconds < BRIEF_PEAK_SECONDS ? lengthWords(peakSeconds) : null;
+export function briefPeakWords(session: SessionFields): string | null {
+    const { peakSeconds, maxBpm } = session;
+    if (!peakSeconds || highestRate(session) !== maxBpm) return null;
+    return peakSeconds < BRIEF_PEAK_SECONDS ? lengthWords(peakSeconds) : null;
 }
 
 function factsOf(
     session: SessionFields,
 ): Record<'average' | 'highest' | 'inZone' | 'effort', string | false> {
-    const { avgBpm, maxBpm, timeInZonePct, effort, samples } = session;
+    const { avgBpm, timeInZonePct, effort, samples } = session;
+    const maxBpm = highestRate(session);
     const length = briefPeakWords(session);
     return {
         average:
             avgBpm === null
-                ? !samples.length && t('words.noHeartRate')
+                ? !samples.length && !session.episodes?.length && t('words.noHeartRate')
                 : t('words.average', { bpm: avgBpm }),
         highest:
             maxBpm !== null &&
@@ -89,10 +93,12 @@ function cautionWords(cautions: StartCaution[]): string {
     return formatList(cautions.map((caution) => t(`caution.${caution.kind}`, caution)));
 }
 
-/** A reading may be better in five minutes. Recent chest pain will not. */
+/** A reading may be better in five minutes. Recent chest pain or an episode will not. */
 export function cautionAdvice(cautions: StartCaution[]): string {
-    const hadPain = cautions.some(({ kind }) => kind === 'nitrate' || kind === 'chest-pain');
-    return t(hadPain ? 'caution.callFirst' : 'caution.measureAgain', {
+    const needsCall = cautions.some(({ kind }) =>
+        ['nitrate', 'chest-pain', 'episode'].includes(kind),
+    );
+    return t(needsCall ? 'caution.callFirst' : 'caution.measureAgain', {
         cautions: cautionWords(cautions),
     });
 }

@@ -9,7 +9,8 @@ import { driveWorkoutRuntime } from './driveWorkoutRuntime';
 import { followLink } from './followLink';
 import { createPairing, type Pairing } from './pairing';
 import { createMachine, keepTicking, type Machine } from './runMachine';
-import { addSession, updateSession } from './sessionStore';
+import { saveRecovery } from './saveRecovery';
+import { addSession, addSymptom } from './sessionStore';
 
 export interface Ending {
     feltUnwell: boolean;
@@ -29,7 +30,9 @@ export interface Trainer extends Machine {
     run: () => Unsubscribe;
     /** Stops the session and saves it. If that fails, the session is held for another try. */
     finish: (ending: Ending & { timeZone: string }) => Promise<void>;
-    /** Drops a session that was started by mistake. */
+    /** For a patient who feels unwell in the minute after Stop, when the session is saved already. */
+    reportUnwell: (sessionId: string) => Promise<void>;
+    /** Drops a session that was started by mistake, unless an episode has begun meanwhile. */
     discard: () => void;
 }
 
@@ -53,19 +56,6 @@ export function createTrainer(
         );
     }
 
-    function saveRecoveries(): Unsubscribe {
-        let saved: Training['recovery'] = null;
-        return state.subscribe(({ recovery }) => {
-            if (recovery?.status !== 'measured' || recovery === saved) return;
-            saved = recovery;
-            const { sessionId, atStop, after } = recovery;
-            // The summary shows the reading only once it is stored.
-            updateSession(records, sessionId, { recovery: { atStop, after } }).catch(() =>
-                send({ type: 'missRecovery' }),
-            );
-        });
-    }
-
     async function recover(): Promise<void> {
         const left = await checkpoints.read();
         if (!left) return;
@@ -87,7 +77,7 @@ export function createTrainer(
                 keepTicking(machine),
                 followLink(machine, monitors),
                 state.subscribe(checkpoint),
-                saveRecoveries(),
+                saveRecovery(machine, records),
                 ...driveWorkoutRuntime(state, workoutRuntime),
             ];
             void Promise.allSettled([pairing.recall(), recover()]).then(() => ready.set(true));
@@ -104,6 +94,12 @@ export function createTrainer(
             );
             send({ type: 'clear' });
         },
-        discard: () => send({ type: 'clear' }),
+        reportUnwell: (sessionId) => {
+            send({ type: 'skipRecovery' });
+            return addSymptom(records, sessionId, 'unwell');
+        },
+        discard: () => {
+            if (!state.current().session?.watch.episodes.length) send({ type: 'clear' });
+        },
     };
 }

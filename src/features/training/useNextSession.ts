@@ -50,6 +50,7 @@ export function useNextSession(
             stopBpm: plan?.stopBpm,
             phaseSeconds: mapPhases((phase) => phaseMinutes[phase] * 60),
             intervals: workout.intervals,
+            instructions: workout.instructions,
             plannedMinutes: plan && totalOf(phaseMinutes),
             task: followsTrack ? { ...from, taskId: planTaskId(patientId, track) } : from,
         },

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -84,6 +85,8 @@ export function useSavedAnswer<Field extends 'effort' | 'symptoms'>(
     const update = useUpdateSession(session.id);
     const [given, setGiven] = useState<TrainingSession[Field]>();
     const [failed, setFailed] = useState(false);
+    // Once it is stored, a change from another screen or device shows here too.
+    if (given !== undefined && dequal(given, session[field])) setGiven(undefined);
     return {
         value: given ?? session[field],
         failed,

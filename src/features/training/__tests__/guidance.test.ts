@@ -65,6 +65,13 @@ describe('a session guided by effort', () => {
         expect(sessionConcerns(saved)).toEqual([{ kind: 'training-effort', effort: null }]);
     });
 
+    test('waits for someone who is too breathless to talk', async () => {
+        const gym = await startWithStrap(BY_EFFORT);
+        await gym.beat(145, 120);
+        await gym.send({ type: 'talkTest', answer: 'none' });
+        expect([gym.session().status, gym.workoutRuntime.planned]).toEqual(['paused', []]);
+    });
+
     test('says to stop at its rate', async () => {
         const gym = await startWithStrap(BY_EFFORT);
         await gym.beat(150, 15);
@@ -102,6 +109,26 @@ describe('the recovery reading', () => {
         await gym.beat(94, 2);
         expect(await saved()).toMatchObject({ recovery: { atStop: 112, after: 94 }, avgBpm: 112 });
         expect([gym.strap.connection, gym.workoutRuntime.screenOn]).toEqual([null, false]);
+    });
+
+    test.each([
+        [228, 'very-fast'],
+        [34, 'slow'],
+    ])('goes on watching: %i is cued, and stored at once', async (bpm, kind) => {
+        const { gym, saved } = await stop();
+        await gym.beat(bpm, 30);
+        expect(gym.workoutRuntime.cues).toEqual(['Stop and sit down']);
+        expect(gym.trainer().state.current().recovery.unanswered).toBe(kind);
+        expect((await saved()).episodes).toMatchObject([{ kind, bpm, from: 60, to: 60 }]);
+
+        await gym.trainer().reportUnwell((await saved()).id);
+        expect(await saved()).toMatchObject({ episodes: [{ seconds: 30 }], symptoms: ['unwell'] });
+    });
+
+    test('does not tell someone who has stopped to slow down', async () => {
+        const { gym } = await stop();
+        await gym.beat(125, 61);
+        expect(gym.workoutRuntime.cues).toEqual([]);
     });
 
     test.each([

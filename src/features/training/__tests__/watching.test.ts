@@ -137,3 +137,29 @@ test('128 that touches the top of the zone every 12 s is told to slow down withi
     for (let second = 1; second <= 30; second += 1) await gym.beat(second % 12 ? 128 : 120);
     expect(gym.workoutRuntime).toMatchObject({ cues: ['Slow down'], signals: ['slowDown'] });
 });
+
+test('a slow rate straight after a very fast one is cued too', async () => {
+    const gym = await startWithStrap(LONG_WARM_UP);
+    await gym.beat(185, 15);
+    await gym.send({ type: 'feelFine' });
+    await gym.beat(34, 30);
+    expect([gym.workoutRuntime.signals, gym.session().unanswered]).toEqual([
+        ['stop', 'stop'],
+        'slow',
+    ]);
+});
+
+test('an episode that begins behind the question at Stop outlasts any answer to it', async () => {
+    const gym = await startWithStrap(LONG_WARM_UP);
+    await gym.beat(185, 15);
+    await gym.send({ type: 'resume' });
+    gym.trainer().discard();
+    expect(gym.session().unanswered).toBe('very-fast');
+});
+
+test('the highest rate that is shown never contradicts an episode', async () => {
+    const gym = await startWithStrap(LONG_WARM_UP);
+    await gym.beat(102, 3);
+    await gym.beat(228, 20);
+    expect(sessionDetail(await gym.finish())).toContain('Highest 228 ·');
+});
