@@ -1,18 +1,15 @@
 import type { Profile } from 'domain/account/records';
 import { FLAG_IDLE_DAYS, OWN_ZONE_MAX_PERCENT } from 'domain/clinical/training';
-import type { DescribedMedicine, Identify } from 'domain/labels/identify';
-import { changeKind } from 'domain/medicines/changes';
-import type { RegimenChange } from 'domain/medicines/records';
 import { addDays, datesFrom } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 import type { TrainingPlan } from 'domain/training/planFields';
 import { plannedSessions } from 'domain/training/workouts';
-import { estimatedMaximum, type HeartZone, targetZone } from 'domain/training/zone';
+import { estimatedMaximum, type HeartZone } from 'domain/training/zone';
 
 import type { Detection } from './detection';
 
-type MedicineMove = 'started' | 'stopped' | 'changed';
+export type MedicineMove = 'started' | 'stopped' | 'changed';
 
 export type TrainingPlanFinding =
     | { kind: 'training-idle'; days: number }
@@ -79,41 +76,6 @@ export function detectIdleness(
             at: new Date(since + days * DAY).toISOString(),
             recordId: plan.id,
             finding: { kind: 'training-idle', days },
-        },
-    ];
-}
-
-const MOVES: Record<ReturnType<typeof changeKind>, MedicineMove | null> = {
-    added: 'started',
-    restarted: 'started',
-    resumed: 'started',
-    paused: 'stopped',
-    stopped: 'stopped',
-    deleted: 'stopped',
-    changed: 'changed',
-    moved: null,
-};
-
-/** A zone was set for the heart on the medicines of that day. An estimate was set by nobody. */
-export function detectZoneToReview(
-    { plan, profile }: TrainingSetting,
-    change: RegimenChange,
-    medicine: DescribedMedicine,
-    identify: Identify,
-): Detection<TrainingPlanFinding>[] {
-    const move = MOVES[changeKind(change)];
-    const { origin, ...zone } = targetZone(plan, profile, localDate(change.from, profile.timeZone));
-    const setIn = { plan, profile, estimate: null }[origin];
-    if (!move || !setIn || plan?.stopBpm || change.from < setIn.createdAt) return [];
-    if (!identify(medicine).groups.includes('rateSlowing')) return [];
-    return [
-        {
-            key: `${change.medicineId}/training-zone-review`,
-            severity: 'notice',
-            at: change.from,
-            recordId: change.medicineId,
-            evidence: [change.id],
-            finding: { kind: 'training-zone-review', medicine: medicine.name, move, ...zone },
         },
     ];
 }

@@ -1,7 +1,13 @@
 import { DAY, HOUR } from 'domain/time/units';
+import { findEpisodes } from 'domain/training/episodes';
 import { startTestServer } from 'test/support/server';
 
 import { linkedPatient } from './linkedPatient';
+
+jest.mock('domain/training/episodes', () => {
+    const actual = jest.requireActual('domain/training/episodes');
+    return { ...actual, findEpisodes: jest.fn(actual.findEpisodes) };
+});
 
 let server;
 
@@ -101,4 +107,38 @@ test('a rate-slowing medicine that starts, changes or stops under a set zone ask
         ]);
         await linked.review(alerts);
     }
+});
+
+test('a medicine that was planned ahead asks for the review on its day, and once', async () => {
+    const linked = await patientWithPlan({ zoneLow: 75, zoneHigh: 105 });
+    const course = { startDate: '2027-03-03', endDate: '2027-03-05', times: ['20:00'] };
+    const medicine = {
+        name: 'Bisoprolol',
+        strength: '5 mg',
+        form: 'tablet',
+        dosePerIntake: '1 tablet',
+    };
+    await linked.save('medicines', { ...medicine, ...course }, linked.nurse);
+
+    const seen = [];
+    for (let day = 1; day <= 7; day += 1) {
+        const alerts = (await linked.alerts()).filter(
+            ({ kind }) => kind === 'training-zone-review',
+        );
+        seen.push(...alerts.map(({ move }) => `${day} March: ${move}`));
+        if (alerts.length) await linked.review(alerts);
+        later(DAY);
+    }
+    expect(seen).toEqual(['3 March: started', '6 March: stopped']);
+});
+
+test('a session is searched as it arrives, and not again when it is replaced or deleted', async () => {
+    const linked = await patientWithPlan();
+    const { id } = await linked.train({ samples: steady(125) });
+    later(HOUR);
+    jest.mocked(findEpisodes).mockClear();
+    await linked.train({ id, samples: steady(100) });
+    expect(await linked.alerts()).toEqual([]);
+    await linked.patient.api.delete(`${linked.folder}/training-sessions/${id}`);
+    expect(findEpisodes).toHaveBeenCalledTimes(1);
 });

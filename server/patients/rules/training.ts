@@ -1,18 +1,15 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import type { Assessment } from 'domain/patients/reconcile';
 import type { TypeName } from 'domain/records/registry';
-import { detectInSession, limitOf } from 'domain/safety/training';
-import {
-    detectIdleness,
-    detectOwnZone,
-    detectZoneToReview,
-    type TrainingSetting,
-} from 'domain/safety/trainingPlan';
+import { detectInSession } from 'domain/safety/training';
+import { detectIdleness, detectOwnZone, type TrainingSetting } from 'domain/safety/trainingPlan';
 import { rateLimitAt } from 'domain/training/zone';
-import { identifyOnServer } from 'server/labels/labelSource';
 import type { LockedFolder, StoredChange } from 'server/records/folder';
 import { readRecords } from 'server/records/readRecords';
 
 import { assessRecords, type RuleFamily, versionsIn } from './family';
+import { assessZoneAfter, assessZoneByClock } from './trainingZone';
 
 async function readSetting(folder: LockedFolder): Promise<TrainingSetting | undefined> {
     const [[profile], plans] = await Promise.all([
@@ -22,40 +19,34 @@ async function readSetting(folder: LockedFolder): Promise<TrainingSetting | unde
     return profile && { profile, plan: plans.at(-1) ?? null };
 }
 
+/** Searching this many samples for episodes costs about as much as writing one record. */
+const SAMPLES_PER_UNIT_OF_WORK = 20;
+
+/** What a change replaced is not searched again, so a deletion costs nothing however long the session. */
 async function assessSessions(
     folder: LockedFolder,
+    setting: TrainingSetting | undefined,
     changes: StoredChange[],
 ): Promise<Assessment[]> {
-    const needsPatientsZone = changes
-        .flatMap((change) => versionsIn(change, 'training-sessions'))
-        .some((session) => !session.episodes && session.samples.length && !limitOf(session));
-    const setting = needsPatientsZone ? await readSetting(folder) : undefined;
-    return assessRecords(changes, 'training-sessions', (session) =>
-        detectInSession(
-            session,
-            setting && rateLimitAt(session.startedAt, setting.plan, setting.profile),
-        ),
-    );
-}
-
-/** Each medicine is judged by its latest change, against the zone as it stands. */
-async function assessZone(folder: LockedFolder, changes: StoredChange[]): Promise<Assessment[]> {
-    const regimens = changes
-        .flatMap((change) => (change.existing ? [] : versionsIn(change, 'regimens')))
-        .sort((a, b) => a.from.localeCompare(b.from));
-    const setting = regimens.length ? await readSetting(folder) : undefined;
-    if (!setting || !(setting.plan || setting.profile.hrZoneHigh)) return [];
-
-    const latest = new Map(regimens.map((change) => [change.medicineId, change]));
-    const medicines = await readRecords(folder, 'medicines', { ids: [...latest.keys()] });
-    const identify = await identifyOnServer(folder.database, medicines);
-    return [...latest].flatMap(([medicineId, change]) => {
-        const medicine = medicines.find(({ id }) => id === medicineId) ?? {
-            name: change.deletedName ?? '',
-        };
-        const detections = detectZoneToReview(setting, change, medicine, identify);
-        return detections.length ? { topic: `training-zone/${medicineId}`, detections } : [];
-    });
+    const assessments: Assessment[] = [];
+    for (const { existing, ...change } of changes) {
+        if (change.type !== 'training-sessions') continue;
+        const [found] = assessRecords(
+            [{ ...change, existing: undefined }],
+            change.type,
+            (session) => {
+                if (!session.episodes)
+                    folder.countWork?.(session.samples.length / SAMPLES_PER_UNIT_OF_WORK);
+                const limit =
+                    setting && rateLimitAt(session.startedAt, setting.plan, setting.profile);
+                return detectInSession(session, limit);
+            },
+        );
+        const { id: topic, deleted } = change.record;
+        if (found ?? existing) assessments.push(found ?? { topic, deleted, detections: [] });
+        await letOthersRun();
+    }
+    return assessments;
 }
 
 const LAST_EXERCISE = `
@@ -64,10 +55,12 @@ const LAST_EXERCISE = `
         (SELECT max(at) FROM measurements WHERE patient_id = $1 AND group_key = 'exercise')
     ) AS at`;
 
-async function assessIdleness(folder: LockedFolder): Promise<Assessment[]> {
+async function assessIdleness(
+    folder: LockedFolder,
+    setting: TrainingSetting,
+): Promise<Assessment[]> {
     const { database, patientId, now } = folder;
-    const setting = await readSetting(folder);
-    if (!setting?.plan) return [];
+    if (!setting.plan) return [];
     const { rows } = await database.$client.query<{ at: Date | null }>(LAST_EXERCISE, [patientId]);
     const lastExerciseAt = rows[0]?.at?.toISOString() ?? null;
     return [{ topic: 'training-idle', detections: detectIdleness(setting, lastExerciseAt, now) }];
@@ -81,11 +74,25 @@ function mayEndIdleness(change: StoredChange): boolean {
 }
 
 export const trainingRules: RuleFamily = {
-    afterChanges: async (folder, changes) => [
-        ...(await assessSessions(folder, changes)),
-        ...assessRecords(changes, 'profiles', detectOwnZone),
-        ...(await assessZone(folder, changes)),
-        ...(changes.some(mayEndIdleness) ? await assessIdleness(folder) : []),
-    ],
-    byClock: assessIdleness,
+    async afterChanges(folder, changes) {
+        const regimens = changes.flatMap((change) =>
+            change.existing ? [] : versionsIn(change, 'regimens'),
+        );
+        const isAboutExercise = changes.some(mayEndIdleness);
+        const setting = regimens.length || isAboutExercise ? await readSetting(folder) : undefined;
+        return [
+            ...(await assessSessions(folder, setting, changes)),
+            ...assessRecords(changes, 'profiles', detectOwnZone),
+            ...(setting && regimens.length ? await assessZoneAfter(folder, setting, regimens) : []),
+            ...(setting && isAboutExercise ? await assessIdleness(folder, setting) : []),
+        ];
+    },
+    async byClock(folder) {
+        const setting = await readSetting(folder);
+        if (!setting) return [];
+        return [
+            ...(await assessIdleness(folder, setting)),
+            ...(await assessZoneByClock(folder, setting)),
+        ];
+    },
 };
