@@ -59,7 +59,10 @@ test('a patient registers, types the mailed code and is led through onboarding',
     await field(page, 'Highest at rest').fill('70');
     await press(page, 'Continue');
     await expect(field(page, 'Lowest in training')).toBeEmpty();
+    await field(page, 'Lowest in training').fill('120');
+    await field(page, 'Highest in training').fill('160');
     await press(page, 'Continue');
+    await press(page, 'Someone else: leave it out');
     await expectScreen(page, 'Reminders');
     await press(page, 'Allow reminders');
     await expect(page.getByText('Step 6 of 8')).toBeVisible();

@@ -7,6 +7,7 @@ import { expect, expectAccessible } from 'test/support/fixtures';
 import { setTime } from 'test/support/portal';
 import { seed } from 'test/support/seed';
 import {
+    heartRate,
     pairStrap,
     play,
     sessionsOnServer,
@@ -46,7 +47,10 @@ test('228 tells the patient to stop, heads the summary, and stays with the care 
     await expectAccessible(page);
 
     await play(page, strap, 100, 2);
-    await tap(page, 'I feel fine', 'Stop', 'Stop and save');
+    await tap(page, 'I feel fine');
+    await showing(page, 'No more today');
+    await expect(heartRate(page)).not.toContainText('In your zone');
+    await tap(page, 'Stop', 'Stop and save');
     const episode = /Very fast heart rate for .*, up to 228/;
     await showing(page, episode);
     await expect(page.getByText('Well done')).toBeHidden();
@@ -57,6 +61,30 @@ test('228 tells the patient to stop, heads the summary, and stays with the care 
     await showing(page, 'it stays with them, marked as deleted');
     await tap(page, 'Delete');
     await showing(portal, 'Record since deleted');
+});
+
+test('a slow rate in the minute after Stop is told on any screen, and cautions the next start', async ({
+    server,
+    open,
+    strap,
+}) => {
+    const patient = await newPatient(server, ZONE_90_TO_120);
+    const page = await open(patient, { path: '/training/start', prepare: strap.wearAt });
+    await pairStrap(page);
+    await startSession(page);
+    await play(page, strap, 100, 3);
+    await tap(page, 'Stop', 'Stop and save', 'Done');
+    await play(page, strap, 34, 26);
+    await showing(page, 'Stop and sit down');
+    await expectAccessible(page);
+    await tap(page, 'I feel unwell');
+    await showing(page, 'What do you feel?');
+    await expect
+        .poll(sessionsOnServer(patient))
+        .toMatchObject([{ episodes: [{ kind: 'slow', bpm: 34 }], symptoms: ['unwell'] }]);
+
+    await page.goto('/training/start');
+    await showing(page, 'an unusual heart rate in training');
 });
 
 test('a silent strap is lost, and not also connected', async ({ server, open, strap }) => {
