@@ -79,8 +79,15 @@ export const FLAG_EFFORT_FROM = 8;
 /** This many days of a plan without a session flag the patient. */
 export const FLAG_IDLE_DAYS = 7;
 
-/** How many sessions from each end are compared, and the least differences that count. */
-export const PROGRESS = { sessions: 3, minutes: 3, effort: 1 } as const;
+export const PROGRESS = {
+    /** The usual activity is the commonest among this many of the latest sessions. */
+    usualAmong: 12,
+    /** How many of its sessions from each end are compared. */
+    sessions: 3,
+    /** The least differences that count. */
+    minutes: 3,
+    effort: 1,
+} as const;
 
 /** More time above the zone than this, in one session, flags the patient. */
 export const FLAG_ABOVE_ZONE_SECONDS = 5 * 60;

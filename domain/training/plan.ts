@@ -26,6 +26,13 @@ export function parseTitleCode(title: string): { activity: Activity; minutes: nu
     return activity ? { activity, minutes: Number(minutes) } : null;
 }
 
+/** The length of each session on these dates. Release 1.0.0 wrote titles in words, with the same figure. */
+export function minutesPlannedBy(planTasks: Task[], dates: string[], zone: string): number[] {
+    return planTasks
+        .flatMap((task) => taskOccurrences(task, dates, zone))
+        .map(({ title }) => Number(/\d+/.exec(title)?.[0] ?? 0));
+}
+
 interface PlanContext {
     patientId: string;
     zone: string;

@@ -1,10 +1,12 @@
+import type { Task } from 'domain/agenda/task';
 import { PROGRESS } from 'domain/clinical/training';
 import type { Measurement } from 'domain/measurements/records';
 import { addDays, datesFrom, weekdayOf } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 
 import { sessionMinutes, sessionSeconds } from './duration';
-import { ACTIVITIES } from './fields';
+import { ACTIVITIES, type Activity } from './fields';
+import { minutesPlannedBy } from './plan';
 import type { TrainingPlan } from './planFields';
 import type { SessionFields } from './records';
 import { plannedSessions } from './workouts';
@@ -14,6 +16,8 @@ export interface TrainingWeek {
     monday: string;
     /** Of sessions, and of exercise typed in as a reading. */
     minutes: number;
+    /** The typed exercise alone. */
+    typedMinutes: number;
     sessions: number;
     planned: { minutes: number; sessions: number };
     effort: number | null;
@@ -24,6 +28,8 @@ export interface TrainingWeek {
 
 export interface TrainingHistory {
     plan: TrainingPlan | null;
+    /** Those of the plan, which remember what it asked for before it was last changed. */
+    planTasks: Task[];
     sessions: SessionFields[];
     readings: Measurement[];
     /** The dates that the lists cover, where those cut a week short. */
@@ -65,7 +71,7 @@ export function paceOf(sessions: SessionFields[]): number | null {
 /** The app sets no goal of its own, and a plan asks for nothing before it was made. */
 function plannedIn(
     monday: string,
-    { plan, range }: TrainingHistory,
+    { plan, planTasks, range }: TrainingHistory,
     zone: string,
 ): TrainingWeek['planned'] {
     if (!plan) return { minutes: 0, sessions: 0 };
@@ -73,8 +79,13 @@ function plannedIn(
     const dates = datesFrom(monday, addDays(monday, 6))
         .filter((date) => date >= madeOn)
         .filter((date) => !range || (date >= range.first && date <= range.last));
-    const planned = plannedSessions(plan, dates);
-    return { minutes: sum(planned.map(({ minutes }) => minutes)), sessions: planned.length };
+    const changedOn = localDate(plan.updatedAt, zone);
+    const earlier = planTasks.length ? dates.filter((date) => date <= changedOn) : [];
+    const lengths = [
+        ...minutesPlannedBy(planTasks, earlier, zone),
+        ...plannedSessions(plan, dates.slice(earlier.length)).map(({ minutes }) => minutes),
+    ];
+    return { minutes: sum(lengths), sessions: lengths.length };
 }
 
 export function trainingWeeks(
@@ -97,6 +108,7 @@ export function trainingWeeks(
         return {
             monday,
             minutes: sum([...own.map(sessionMinutes), ...extra]),
+            typedMinutes: sum(extra),
             sessions: own.length,
             planned: plannedIn(monday, history, zone),
             effort: mean(own.map(({ effort }) => effort)),
@@ -125,11 +137,21 @@ function changeBetween(first: number | null, latest: number | null, least: numbe
     return { first, latest, direction: Math.abs(latest - first) < least ? 'same' : way };
 }
 
+export function sessionsOf(activity: Activity, sessions: SessionFields[]): SessionFields[] {
+    return sessions.filter((session) => session.activity === activity);
+}
+
+/** The commonest of late: one that was given up months ago says nothing about today. */
+export function usualActivity(oldestFirst: SessionFields[]): Activity {
+    const recent = oldestFirst.slice(-PROGRESS.usualAmong);
+    return ACTIVITIES.reduce((usual, each) =>
+        sessionsOf(each, recent).length > sessionsOf(usual, recent).length ? each : usual,
+    );
+}
+
 /** The first sessions of the usual activity against the latest. `null` while the two overlap. */
 export function compareSessions(oldestFirst: SessionFields[]): Comparison | null {
-    const [alike = []] = ACTIVITIES.map((each) =>
-        oldestFirst.filter(({ activity }) => activity === each),
-    ).sort((a, b) => b.length - a.length);
+    const alike = sessionsOf(usualActivity(oldestFirst), oldestFirst);
     if (alike.length < 2 * PROGRESS.sessions) return null;
     const compare = (figure: (session: SessionFields) => number | null, least: number) =>
         changeBetween(

@@ -15,7 +15,11 @@ const session = (startedAt, minutes, more = {}) =>
     });
 
 const weeksOf = (history) =>
-    trainingWeeks({ plan: null, sessions: [], readings: [], ...history }, MONDAYS, zone);
+    trainingWeeks(
+        { plan: null, planTasks: [], sessions: [], readings: [], ...history },
+        MONDAYS,
+        zone,
+    );
 
 test("weeks run from Monday on the patient's clock, and count minutes without pauses", () => {
     const sessions = [
@@ -46,8 +50,9 @@ test("typed exercise and a corrected length count, and a session's own reading d
 });
 
 test('each week is planned by its own stage and the second activity, from when the plan was made', () => {
+    const createdAt = '2026-12-28T08:00:00Z';
     const planned = (fields) =>
-        weeksOf({ plan: { ...planFields.parse(fields), createdAt: '2026-12-28T08:00:00Z' } }).map(
+        weeksOf({ plan: { ...planFields.parse(fields), createdAt, updatedAt: createdAt } }).map(
             (week) => week.planned.minutes,
         );
     expect(planned({ weekdays: [1, 3, 5] })).toEqual([0, 120, 120]);

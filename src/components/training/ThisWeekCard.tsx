@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrainingWeek } from 'domain/training/progress';
 import { Card, Text } from 'src/components/ui';
-import { weekMinutesWords, weekSessionsWords } from 'src/features/training/progressWords';
+import {
+    typedMinutesWords,
+    weekMinutesWords,
+    weekSessionsWords,
+} from 'src/features/training/progressWords';
+import { formatFacts } from 'src/locales/format';
 
 import { PartsBar } from './PartsBar';
 
@@ -20,7 +25,9 @@ export function ThisWeekCard({ week }: Props): ReactNode {
             {planned.minutes > 0 && (
                 <PartsBar parts={[{ length: planned.minutes, done: minutes }]} />
             )}
-            <Text variant="caption">{weekSessionsWords(week)}</Text>
+            <Text variant="caption">
+                {formatFacts(weekSessionsWords(week), typedMinutesWords(week))}
+            </Text>
         </Card>
     );
 }

@@ -1,4 +1,5 @@
 import type { Profile } from 'domain/account/records';
+import type { Task } from 'domain/agenda/task';
 import type { AllergyList } from 'domain/allergies/allergies';
 import { type DateRange, instantsOf } from 'domain/folder/dateRange';
 import { type MedicineSummary, summariseMedicines } from 'domain/folder/summary';
@@ -11,7 +12,7 @@ import type { OpenFolder } from 'src/context/folder';
 import { readOccurrences } from '../agenda/readOccurrences';
 import { readAllergies } from '../allergies/readAllergies';
 import { readMedicinePlans } from '../medicines/useMedicinePlans';
-import { readPlan } from '../training/usePlan';
+import { readPlan, readPlanTasks } from '../training/usePlan';
 
 /** Everything in a printed summary. Lists are oldest first. */
 export interface Summary {
@@ -24,6 +25,7 @@ export interface Summary {
     readings: Measurement[];
     sessions: TrainingSession[];
     trainingPlan: TrainingPlan | null;
+    trainingTasks: Task[];
     /** Those from before the range too, since a result is read against the first. */
     walkTests: WalkTest[];
     answers: Answers[];
@@ -56,6 +58,7 @@ export async function readSummary(
         readings,
         sessions,
         trainingPlan,
+        trainingTasks: await readPlanTasks(records),
         walkTests,
         answers,
     };

@@ -20,8 +20,13 @@ export function weekSessionsWords({ sessions, planned }: TrainingWeek): string {
         : t('progress.sessionCount', { count: sessions });
 }
 
+/** Explains a total that is more than the week's sessions add up to. */
+export function typedMinutesWords({ typedMinutes: count }: TrainingWeek): string | null {
+    return count ? t('progress.typed', { count }) : null;
+}
+
 export function weekWords(week: TrainingWeek): string {
-    return formatFacts(weekSessionsWords(week), weekMinutesWords(week));
+    return formatFacts(weekSessionsWords(week), weekMinutesWords(week), typedMinutesWords(week));
 }
 
 const rounded = ({ first, latest }: Change): Record<'first' | 'latest', number> => ({

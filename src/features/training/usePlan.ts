@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { Task } from 'domain/agenda/task';
 import { planWrites } from 'domain/training/plan';
 import type { PlanFields, TrainingPlan } from 'domain/training/planFields';
 import { type TargetZone, targetZone } from 'domain/training/zone';
@@ -12,6 +13,12 @@ import type { FolderReader } from 'src/store/folderReader';
 export async function readPlan(records: FolderReader): Promise<TrainingPlan | null> {
     const [latest = null] = await records.list('training-plans', { newestFirst: true, limit: 1 });
     return latest;
+}
+
+export async function readPlanTasks(records: FolderReader): Promise<Task[]> {
+    return (await records.list('tasks')).filter(
+        ({ type, sourceId }) => type === 'training' && sourceId,
+    );
 }
 
 export function usePlan(): UseQueryResult<TrainingPlan | null> {

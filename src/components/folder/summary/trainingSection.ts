@@ -15,7 +15,15 @@ import { section, t as summaryWord } from './section';
 
 const t = i18n.getFixedT(null, 'training');
 
-function weeksTable({ range, profile, trainingPlan: plan, sessions, readings }: Summary): Content {
+function weeksTable(summary: Summary): Content {
+    const {
+        range,
+        profile,
+        trainingPlan: plan,
+        trainingTasks: planTasks,
+        sessions,
+        readings,
+    } = summary;
     const count = daysBetween(mondayOf(range.first), mondayOf(range.last)) / 7 + 1;
     const mondays = recentMondays(range.last, count);
     const figure = (value: number | null, decimals: number): string =>
@@ -28,7 +36,7 @@ function weeksTable({ range, profile, trainingPlan: plan, sessions, readings }: 
             [t('trend.restingBpm.name'), 15],
             [t('table.pace'), 15],
         ],
-        trainingWeeks({ plan, sessions, readings, range }, mondays, profile.timeZone)
+        trainingWeeks({ plan, planTasks, sessions, readings, range }, mondays, profile.timeZone)
             .filter(({ minutes, planned }) => minutes || planned.minutes)
             .map((week) => [
                 t('table.week', { date: formatDate(week.monday, 'medium') }),
