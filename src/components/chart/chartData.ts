@@ -8,6 +8,8 @@ export interface ChartLine {
     points: ChartPoint[];
     /** The line breaks between points that lie further apart than this. */
     maxGap?: number;
+    /** A recording, not separate readings: only a point that stands alone is marked. */
+    continuous?: boolean;
 }
 
 export interface ChartLabel {

@@ -111,7 +111,9 @@ export function layOutChart(data: ChartData, size: ChartSize): ChartLayout {
     function trace(line: ChartLine | undefined, mark: typeof disc): [string, string] {
         const runs = line ? unbrokenRuns(line).map((run) => run.map(place)) : [];
         const roomy = runs.flat().length * MARK_RADIUS * 2.5 <= right - left;
-        const marked = runs.filter((run) => roomy || run.length === 1).flat();
+        const marked = runs
+            .filter((run) => (roomy && !line?.continuous) || run.length === 1)
+            .flat();
         return [runs.map(polyline).join(''), marked.map((at) => mark(at, MARK_RADIUS)).join('')];
     }
     const [line, marks] = trace(lines?.[0], disc);

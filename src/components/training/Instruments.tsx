@@ -25,6 +25,10 @@ function expectsRate(link: Link | null, { monitored, status }: LiveSession): boo
     return (link?.confirmed && link.status === 'connected') || (monitored && status !== 'stranded');
 }
 
+function isToldToEnd(session: LiveSession): boolean {
+    return session.status === 'paused' && hadUrgentEpisode(session);
+}
+
 /** The one thing that the patient should see first. */
 function Lead({ link, session }: { link: Link | null; session: LiveSession }): ReactNode {
     const { t } = useTranslation('training');
@@ -32,7 +36,7 @@ function Lead({ link, session }: { link: Link | null; session: LiveSession }): R
     const bpm = currentBpm(link);
 
     if (unanswered) return <EpisodePanel kind={unanswered} bpm={bpm} />;
-    if (status === 'paused' && hadUrgentEpisode(session)) return <EndTodayPanel bpm={bpm} />;
+    if (isToldToEnd(session)) return <EndTodayPanel bpm={bpm} />;
     if (stopBpm) {
         const hasRested = talkTest === 'none' && status === 'running';
         const answer = currentPhase(session) === 'main' && !hasRested ? talkTest : null;
@@ -77,7 +81,7 @@ export function Instruments({ children }: Props): ReactNode {
             <Lead link={link} session={session} />
             {!isAdviceMoot && <MonitorAdvice about={condition} />}
             {children}
-            {!unanswered && (
+            {!unanswered && !isToldToEnd(session) && (
                 <PhaseCard
                     elapsed={elapsedSeconds(session)}
                     {...{ phaseSeconds, intervals, activity }}

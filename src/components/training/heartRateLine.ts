@@ -7,6 +7,7 @@ export function heartRateLine(samples: Sample[]): ChartLine {
     return {
         points: samples.map(({ t, bpm }) => ({ x: t, y: bpm })),
         maxGap: SECONDS_PER_STORED_SAMPLE,
+        continuous: true,
     };
 }
 
