@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import type { Medicine } from 'domain/medicines/records';
 import { Button, Card, Grid, makeStyles, Text, useCommand, useDialog } from 'src/components/ui';
@@ -9,6 +9,8 @@ import { useDevice } from 'src/context/device';
 import { useFolder } from 'src/context/folder';
 import { useMedicinePhoto, useSetMedicinePhoto } from 'src/features/medicines/useMedicinePhoto';
 import type { PhotoSource } from 'src/services/photos/photos';
+
+import { useWhiteBackground } from './useWhiteBackground';
 
 interface Props {
     medicine: Medicine;
@@ -22,9 +24,10 @@ export function PhotoCard({ medicine }: Props): ReactNode {
     const dialog = useDialog();
     const photo = useMedicinePhoto(medicine.id);
     const setPhoto = useSetMedicinePhoto(medicine.id);
+    const white = useWhiteBackground();
 
     const choose = useCommand(async (source: PhotoSource) => {
-        const chosen = await photos.choose(source);
+        const chosen = await photos.choose(source, white.draw);
         if (typeof chosen === 'object') {
             await setPhoto(chosen);
         } else if (chosen === 'unreadable') {
@@ -50,7 +53,9 @@ export function PhotoCard({ medicine }: Props): ReactNode {
                 ) : null
             }
         >
-            {photo ? (
+            {white.canvas ? (
+                <View style={[styles.photo, styles.canvas]}>{white.canvas}</View>
+            ) : photo ? (
                 <Image
                     source={photo}
                     accessibilityLabel={t('photo.alt', { name: medicine.name })}
@@ -89,4 +94,5 @@ const useStyles = makeStyles(({ colors, radius }) => ({
         borderRadius: radius.control,
         backgroundColor: colors.row,
     },
+    canvas: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 }));
