@@ -1,6 +1,6 @@
 import type { AsNeeded, Dosing, Repeat, Schedule, Step } from 'domain/medicines/regimen';
 import { amountOn, daysOf, nextDayOf } from 'domain/medicines/repeat';
-import { daysBetween } from 'domain/time/calendar';
+import { addDays, daysBetween } from 'domain/time/calendar';
 import { MINUTE } from 'domain/time/units';
 import { formatDate, formatDuration, formatList, formatWeekday } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -123,12 +123,22 @@ function newInstructionsWords(instructions: Step['instructions']): string | fals
         : t('schedule.noInstructions');
 }
 
+/** "One day" is read as the day that a stage begins, so amounts in turn are told from that day's. */
+function asBegun({ from, dosing }: Step): Dosing {
+    const { repeat } = dosing;
+    if (repeat.kind !== 'alternating') return dosing;
+    const amounts = repeat.amounts.flatMap(
+        (_, days) => amountOn(repeat, addDays(from, days)) ?? [],
+    );
+    return { ...dosing, repeat: { ...repeat, amounts, firstDay: from } };
+}
+
 /** A line for each: From 21 January, 1 capsule of 5 mg at 20:00, every day */
 export function stepsWords(steps: Step[], today?: string): string {
     const line = ({ from, dosing, instructions }: Step): string =>
         clauses(
             t('steps.from', { day: dayWords(from, today) }),
-            strengthAndDosingWords(dosing),
+            strengthAndDosingWords(asBegun({ from, dosing })),
             newInstructionsWords(instructions),
         );
     return steps.map(line).join('\n');
@@ -146,7 +156,7 @@ export function regimenSentence(regimen: Schedule, today: string): string {
     const words = strengthChanges ? strengthAndDosingWords : dosingWords;
     const stages = [{ from: startDate, dosing }, ...steps].map((stage: Step) =>
         clauses(
-            words(stage.dosing),
+            words(stage.from >= today ? asBegun(stage) : stage.dosing),
             stage.from >= today && t('schedule.from', { day: dayWords(firstDayOf(stage), today) }),
             newInstructionsWords(stage.instructions),
         ),

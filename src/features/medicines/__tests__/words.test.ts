@@ -2,7 +2,7 @@ import { at, MedicineDevice } from 'test/support/medicineDevice';
 
 import { changeWords, differencesBetween, differencesIn, reasonWords } from '../changeWords';
 import { amountWords } from '../doseWords';
-import { nextDoseWords, regimenSentence } from '../scheduleWords';
+import { nextDoseWords, regimenSentence, stepsWords } from '../scheduleWords';
 
 const TODAY = '2027-01-11';
 
@@ -118,4 +118,16 @@ test.each([
     const phone = new MedicineDevice();
     await phone.enter(typed);
     expect(nextDoseWords(phone.regimen, '2027-01-14')).toBe(words);
+});
+
+test('amounts in turn from a later day are told from the amount that that day has', async () => {
+    const phone = new MedicineDevice();
+    await phone.enter({ repeat: 'alternating', alternatingAmounts: ['1', '2'] });
+    const changeFrom = '2027-01-14';
+    await phone.enter({ alternatingAmounts: ['1', '3'], changeLater: true, changeFrom });
+
+    const told = '3 tablets at 08:00 one day, 1 tablet at 08:00 the next, in turn';
+    expect(phone.doses(changeFrom)).toEqual(['08:00 3']);
+    expect(regimenSentence(phone.regimen, TODAY)).toContain(`then ${told}, from 14 January.`);
+    expect(stepsWords(phone.regimen.steps, TODAY)).toBe(`From 14 January, ${told}`);
 });
