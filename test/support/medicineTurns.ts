@@ -76,6 +76,7 @@ export const turn = fc.record({
     answers: fc.record({
         laterSteps: fc.constantFrom('keep', 'drop'),
         replacesStep: fc.constant(true),
+        skipsRound: fc.constant(true),
         fewerTimes: fc.constantFrom('now', 'tomorrow'),
         addedToday: fc.constantFrom('now', 'tomorrow'),
         shorterGap: fc.constantFrom('keep', 'leaveOut'),

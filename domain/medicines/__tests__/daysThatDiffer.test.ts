@@ -2,6 +2,7 @@ import { at, MEDICINE_ID, MedicineDevice } from 'test/support/medicineDevice';
 
 import { blankValues, medicineForm } from '../editor/medicineForm';
 import { moveLaterDoses } from '../moveLaterDoses';
+import { skippedByPause } from '../skippedRound';
 import { countSupply, supplyOutlook } from '../supply';
 
 const MONDAY = '2027-01-11';
@@ -138,4 +139,26 @@ test.each([
     };
     const { error } = medicineForm(MONDAY, false).safeParse(values);
     expect(error?.issues.map(({ path }) => path.join('.'))).toEqual([field]);
+});
+
+describe('an injection every six months', () => {
+    beforeEach(() => phone.enter({ repeat: 'months', every: '6' }));
+
+    test('restarted after its time of day, asks before it waits another six', async () => {
+        phone.on('2027-02-01 12:00').stop();
+        expect(await phone.on('2027-09-01 15:00').enter({}, { skipsRound: false })).toBeUndefined();
+        expect(phone.asked.skipsRound).toEqual([{ date: '2027-09-01', next: '2028-03-01' }]);
+
+        await phone.enter(at('16:00'));
+        expect(dates('2027-09-01', '2028-03-01')).toEqual(['2027-09-01', '2028-03-01']);
+    });
+
+    test.each([
+        ['2027-07-10', '2027-07-12', { date: '2027-07-11', next: '2028-01-11' }],
+        ['2027-07-09', '2027-07-11', undefined],
+        [MONDAY, '2027-01-13', undefined],
+    ])('paused at noon on its day, from %s until %s, loses %j', (from, resumeOn, skipped) => {
+        const { plan, now } = phone.on(`${MONDAY} 12:00`);
+        expect(skippedByPause(plan, { from, resumeOn }, now)).toEqual(skipped);
+    });
 });

@@ -12,6 +12,7 @@ import { currentRegimen } from '../plan';
 import type { Regimen } from '../regimen';
 import { revise, type Revision, type RevisionOptions } from '../revise';
 import { scheduleIn, seenOn } from '../schedule';
+import { skippedByChange } from '../skippedRound';
 import { continuing, laterSteps, movesOnlyTimes, scheduleOf } from './draftSchedule';
 import type { MedicineDraft } from './medicineForm';
 import { dosesToday, type SaveQuestions, type Saving } from './saving';
@@ -132,7 +133,11 @@ export async function saveChange(
     const adds = added.length && mode === 'edit' ? await ask.addedToday(added) : unasked;
     if (!adds) return undefined;
 
-    const { shortened, crowded } = changedGaps(plan, revised({ adds }).plan, now);
+    const changed = revised({ adds }).plan;
+    const skipped = skippedByChange(plan, changed, now);
+    if (skipped && !(await ask.skipsRound(skipped))) return undefined;
+
+    const { shortened, crowded } = changedGaps(plan, changed, now);
     const answer = shortened ? await ask.shorterGap(shortened, crowded) : 'keep';
     return answer && [revised({ adds, leftOut: answer === 'leaveOut' ? crowded : [] }).write];
 }

@@ -7,6 +7,7 @@ import type { GapQuestion } from '../gaps';
 import type { MedicinePlan } from '../plan';
 import type { Reason, RegimenChange } from '../records';
 import type { Dosing, Regimen, Schedule, Step } from '../regimen';
+import type { SkippedRound } from '../skippedRound';
 import type { MedicineDraft } from './medicineForm';
 
 /** What saving may have to ask. No answer means that the person went back to the form. */
@@ -18,6 +19,7 @@ export interface SaveQuestions {
     fewerTimes(today: PlannedDose[]): Promise<'now' | 'tomorrow' | undefined>;
     addedToday(doses: PlannedDose[]): Promise<'now' | 'tomorrow' | undefined>;
     shorterGap: GapQuestion;
+    skipsRound(skipped: SkippedRound): Promise<boolean>;
     /** A change from a later day would replace what a step has brought in by then. */
     replacesStep(planned: Step, wanted: Step): Promise<boolean>;
     /** Someone else changed the schedule while the editor was open. */

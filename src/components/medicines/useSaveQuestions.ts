@@ -12,7 +12,7 @@ import { differencesBetween, gapWords } from 'src/features/medicines/changeWords
 import { amountWords, unitWords } from 'src/features/medicines/doseWords';
 import { stepsWords } from 'src/features/medicines/scheduleWords';
 import { useToday } from 'src/features/records/useToday';
-import { formatList, formatTime } from 'src/locales/format';
+import { formatDate, formatList, formatTime } from 'src/locales/format';
 
 /**
  * Puts the questions that saving raises, each as a dialog. When several medicines are saved,
@@ -116,6 +116,11 @@ export function useSaveQuestions(): (kind: Medicine['kind'], subject?: string) =
         },
         addedToday: (doses) =>
             choose(t('ask.added.title', timesOf(doses)), t('ask.added.message'), whenToStart),
+        skipsRound: ({ next }) =>
+            dialog.confirm({
+                ...t('ask.skipsRound', { returnObjects: true, next: formatDate(next) }),
+                cancel,
+            }),
         shorterGap: (gap, crowded) => {
             const now = new Date();
             const moments = formatList(crowded.map(({ dueAt }) => formatWhen(dueAt, zone, now)));

@@ -22,6 +22,7 @@ import { useToday } from 'src/features/records/useToday';
 import { CutBackWarning } from '../CutBackWarning';
 import { ReasonFields } from '../ReasonFields';
 import { useSaveQuestions } from '../useSaveQuestions';
+import { SkippedRoundWarning } from './SkippedRoundWarning';
 
 interface Props {
     plan: MedicinePlan;
@@ -85,6 +86,7 @@ export function PauseSheet({ plan, pause, onClose }: Props): ReactNode {
                 min={addDays(today, 1)}
             />
             <FormProvider {...form}>
+                <SkippedRoundWarning plan={plan} />
                 <ReasonFields action="pause" />
             </FormProvider>
             <Text variant="caption">{t('stopOrPause.pause.effect')}</Text>
