@@ -24,6 +24,10 @@ const MODULES = [
     sampleMessages,
 ];
 
+export function sampleHistory(patient: SamplePatient): Change[] {
+    return MODULES.flatMap((sample) => sample(patient));
+}
+
 /** Makes up `days` of a patient's recovery, up to now, and stores it on the server. */
 export async function storeHistory(
     context: DataContext,
@@ -36,7 +40,7 @@ export async function storeHistory(
         today: localDate(now, who.zone),
         random: seededRandom(who.days),
     };
-    const changes = MODULES.flatMap((sample) => sample(patient));
+    const changes = sampleHistory(patient);
     await withFolder(context, who.patientId, (folder) => storeChanges(folder, changes));
     return changes;
 }

@@ -32,8 +32,8 @@ async function tapSockets(page: Page) {
 /** The portal in a browser of its own, signed in unless `account` is null. */
 export async function openPortal(
     browser: Browsers,
-    server: TestServer,
-    account: TestAccount | null,
+    server: { url: string; clock: { now: () => Date } },
+    account: Omit<TestAccount, 'api'> | null,
     { path = '/', width = 390, zone = 'Europe/Madrid', ...options }: PortalOptions = {},
 ) {
     const value = JSON.stringify(account && { user: account.user, clinic: account.clinic });
