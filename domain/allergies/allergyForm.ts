@@ -9,7 +9,7 @@ import { allergyFields, LONGEST_SUBSTANCE } from './records';
 
 export type AllergyValues = Pick<Allergy, 'substance' | 'kind' | 'reaction'>;
 
-const MEANS_NONE = /^(no|none|nil|nkd?a|n\/a|(no|none) known.*|ninguna|keine)\.?$/;
+const MEANS_NONE = /^(no|none|nothing|nil|nk[fd]*a|n\/a|ninguna|sin alergias?|keine)(\.| .*)?$/;
 
 /** `others` are the rest of the patient's list. */
 export function allergyForm(others: Allergy[]): z.ZodType<AllergyValues, AllergyValues> {

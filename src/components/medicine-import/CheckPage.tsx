@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LabelSource } from 'domain/labels/identify';
 import type { ImportRow } from 'domain/medicine-import/importRows';
+import { UncheckedAllergies } from 'src/components/allergies/UncheckedAllergies';
 import { Button, Screen, Text, useCommand } from 'src/components/ui';
 import { useCheckedRows } from 'src/features/medicine-import/useCheckedRows';
 
@@ -62,6 +63,7 @@ export function CheckPage({ rows, labels, onChange, onBack, onSaved }: Props): R
                     <LeftOutRow key={row.id} row={row} onChange={onChange} />
                 );
             })}
+            <UncheckedAllergies />
             {editing && (
                 <RowSheet row={editing} onChange={onChange} onClose={() => setEditing(undefined)} />
             )}

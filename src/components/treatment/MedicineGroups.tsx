@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MedicinePlan } from 'domain/medicines/plan';
 import { treatmentList } from 'domain/medicines/treatmentList';
+import { UncheckedAllergies } from 'src/components/allergies/UncheckedAllergies';
 import { InteractionNote } from 'src/components/labels/InteractionNote';
 import { ReviewTable } from 'src/components/medicine-review/ReviewTable';
 import { MedicineRow } from 'src/components/medicines/MedicineRow';
@@ -59,6 +60,7 @@ export function MedicineGroups({ plans }: { plans: MedicinePlan[] }): ReactNode 
                 />
             )}
             {sections}
+            <UncheckedAllergies />
             <InteractionNote checks={checks} />
         </>
     );

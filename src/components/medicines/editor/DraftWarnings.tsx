@@ -5,6 +5,7 @@ import { medicineToCheck } from 'domain/labels/medicinesToCheck';
 import { scheduleOf } from 'domain/medicines/editor/draftSchedule';
 import { medicineForm, type MedicineValues } from 'domain/medicines/editor/medicineForm';
 import { AllergyWarnings } from 'src/components/allergies/AllergyWarnings';
+import { UncheckedAllergies } from 'src/components/allergies/UncheckedAllergies';
 import { InteractionWarnings } from 'src/components/labels/InteractionWarnings';
 import { useFolder } from 'src/context/folder';
 import { useMedicineChecks } from 'src/features/medicines/useMedicineChecks';
@@ -36,6 +37,7 @@ export function DraftWarnings({ medicineId, seriousOnly }: Props): ReactNode {
     return (
         <>
             <AllergyWarnings medicine={named} stage={seriousOnly ? 'listed' : 'new'} />
+            {named.name !== '' && !seriousOnly && <UncheckedAllergies />}
             {(isSerious || !seriousOnly) && <InteractionWarnings check={check} />}
         </>
     );
