@@ -7,7 +7,7 @@ import {
 
 import { type LineQuestion, questionOf } from './lineQuestions';
 import { lineValues } from './lineValues';
-import { readLine, type ReadLine } from './readLine';
+import { readEntry, type ReadLine } from './readLine';
 import { type ListEntry, splitList } from './splitList';
 
 /** One entry of a pasted list, while it is being checked. */
@@ -22,6 +22,9 @@ export interface ImportRow extends ListEntry {
     isSecondEntry?: boolean;
 }
 
+const wordsAround = ({ typed, notTakenUnder, remarks }: ListEntry): string =>
+    [typed, notTakenUnder, ...remarks].join('\n');
+
 /** A row among `earlier` whose words have not changed keeps its answers. */
 export function importRows(
     text: string,
@@ -31,12 +34,10 @@ export function importRows(
 ): ImportRow[] {
     const unclaimed = new Set(earlier);
     return splitList(text, (words) => labels.read(words).found.length > 0).map((entry) => {
-        const same = [...unclaimed].find(
-            (row) => row.typed === entry.typed && row.notTakenUnder === entry.notTakenUnder,
-        );
+        const same = [...unclaimed].find((row) => wordsAround(row) === wordsAround(entry));
         if (same && unclaimed.delete(same)) return same;
         const isLeftOut = entry.isHeading || entry.notTakenUnder !== null;
-        return { ...entry, id: newId(), line: readLine(entry.typed, labels), isLeftOut };
+        return { ...entry, id: newId(), line: readEntry(entry, labels), isLeftOut };
     });
 }
 

@@ -4,7 +4,8 @@ import type { StatedDirections } from './directions/readDirections';
 import { isMeasured, type ReadLine, SWALLOWED_FORMS } from './readLine';
 
 export interface LineQuestion {
-    about: 'directions' | 'name' | 'amount' | 'form' | 'firstDay';
+    about:
+        'remark' | 'directions' | 'name' | 'amount' | 'form' | 'strength' | 'together' | 'firstDay';
     /** The likely answers, each as the line that it makes. Any other is given in the editor. */
     answers: ReadLine[];
 }
@@ -15,7 +16,11 @@ function needsFirstDay({ everyDays, weekdays }: StatedDirections): boolean {
 
 /** The next thing that the line leaves open, if there is any. */
 export function questionOf(line: ReadLine, today: string): LineQuestion | null {
-    const { directions, forms } = line;
+    const { directions, forms, remark, otherStrength } = line;
+    if (remark) {
+        const readings = [remark.applied, { ...line, remark: null }];
+        return { about: 'remark', answers: readings.filter((one) => one.directions) };
+    }
     if (!directions) return { about: 'directions', answers: [] };
     if (!line.isNameSure) return { about: 'name', answers: [{ ...line, isNameSure: true }] };
 
@@ -34,6 +39,14 @@ export function questionOf(line: ReadLine, today: string): LineQuestion | null {
         const likely = forms.filter((form) => directions.unit ?? !isMeasured(form));
         return { about: 'form', answers: likely.map((form) => ({ ...line, forms: [form] })) };
     }
+    if (otherStrength) {
+        const settled = { ...line, otherStrength: null };
+        return {
+            about: 'strength',
+            answers: [settled, { ...settled, strength: otherStrength, isStrengthUnusual: false }],
+        };
+    }
+    if (line.mayBeSpread) return { about: 'together', answers: [{ ...line, mayBeSpread: false }] };
     if (needsFirstDay(directions) && !line.firstDay) {
         return {
             about: 'firstDay',

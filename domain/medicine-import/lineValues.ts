@@ -40,10 +40,10 @@ export function lineValues(line: ReadLine, today: string): MedicineValues {
     const {
         name,
         labelSetId,
-        strength,
-        directions,
         forms: [form = BLANK_DOSING.form],
     } = line;
+    const strength = line.otherStrength ? '' : line.strength;
+    const directions = line.remark || line.mayBeSpread ? null : line.directions;
     const startDate = line.firstDay ?? today;
     const dosing = {
         ...BLANK_DOSING,
@@ -59,6 +59,8 @@ export function lineValues(line: ReadLine, today: string): MedicineValues {
         firstDay: '',
         reason: withCapital(directions?.reason),
         instructions: withCapital(directions?.instructions),
-        endDate: directions?.forDays ? addDays(startDate, directions.forDays - 1) : '',
+        endDate: directions?.forDays
+            ? addDays(startDate, directions.forDays - 1)
+            : (directions?.until ?? ''),
     };
 }

@@ -1,12 +1,16 @@
 import { identifyMedicine, type LabelSource, medicineNamed } from 'domain/labels/identify';
 import { typedStrength } from 'domain/labels/query';
+import { distinct } from 'domain/labels/words';
 import { type Form, FORMS, isForm, unitsOf } from 'domain/medicines/forms';
 
 import { countDoses } from './directions/parseDirections';
+import { isInPieces, milligramsOf } from './directions/quantities';
 import { readDirections, type StatedDirections } from './directions/readDirections';
-import { fold } from './directions/terms';
+import { scan } from './directions/scan';
+import { type Term, termsOf } from './directions/terms';
+import { asDirections, saysNotTaken } from './headings';
 import { type LineParts, splitLine } from './splitLine';
-import { NOT_TAKEN } from './splitList';
+import type { ListEntry } from './splitList';
 
 /** A line, as far as it is certain. Whatever is `null` has to be asked for. */
 export interface ReadLine {
@@ -17,6 +21,12 @@ export interface ReadLine {
     strength: string;
     /** The label has no such strength, so the line may give the dose instead. */
     isStrengthUnusual: boolean;
+    /** In "1 g, 2 tablets" the weight may be the whole dose. This is each tablet's strength if so. */
+    otherStrength: string | null;
+    /** "2 tablets daily" does not say that they are taken together. */
+    mayBeSpread: boolean;
+    /** Words beside the line that may belong to it, with the line as it reads if they do. */
+    remark: { words: string[]; applied: ReadLine } | null;
     /** The forms that it could be. It is certain when there is one. */
     forms: Form[];
     directions: StatedDirections | null;
@@ -70,7 +80,7 @@ function isInDoubt(
     const isCounted = !amounts.includes(null);
     const isNotOne = amounts.some((amount) => (amount ?? 1) !== 1);
     return [
-        !parts.name || NOT_TAKEN.test(fold(parts.name)),
+        !parts.name || saysNotTaken(parts.name),
         // Tablets that are taken in puffs.
         !forms.length,
         // "10-0-8" of an injection may be units or millilitres.
@@ -99,6 +109,37 @@ function countedIn(
     return isPossible || !stated.amounts.includes(null) ? counted : null;
 }
 
+/** A scheme counts tablets of the strength before it, and so does "40 mg tablets, 2 daily". */
+function otherStrengthOf(
+    { strength, form }: LineParts,
+    terms: Term[],
+    listed: string[],
+): string | null {
+    const [count, another] = termsOf(terms, 'amount');
+    if (form || !count || another || count.upTo || count.amount === 1) return null;
+    if (termsOf(terms, 'weight').length || !isInPieces(count)) return null;
+    const each = milligramsOf(strength) / count.amount;
+    return listed.find((one) => Math.abs(milligramsOf(one) - each) < 1e-9) ?? null;
+}
+
+function mayBeSpread(terms: Term[]): boolean {
+    const [count] = termsOf(terms, 'amount');
+    const isPlaced = terms.some(({ kind }) =>
+        ['time', 'timesADay', 'gap', 'asNeeded', 'weight'].includes(kind),
+    );
+    const isDaily = termsOf(terms, 'everyDays')[0]?.count === 1;
+    return count !== undefined && count.amount >= 2 && isInPieces(count) && isDaily && !isPlaced;
+}
+
+/** "Aspirin and clopidogrel 75 mg": one strength cannot be that of two medicines. */
+function namesSeveral({ name, strength }: LineParts, labels: LabelSource): boolean {
+    if (!strength || strength.includes('/')) return false;
+    const titles = name
+        .split(/[ +/]/)
+        .flatMap((word) => labels.read(word).found.map(({ title }) => title));
+    return distinct(titles).length > 1 && identifyMedicine({ name }, labels).ingredients.length > 1;
+}
+
 export function readLine(typed: string, labels: LabelSource): ReadLine {
     const parts = splitLine(typed);
     const label = medicineNamed(parts.name, labels);
@@ -106,10 +147,12 @@ export function readLine(typed: string, labels: LabelSource): ReadLine {
     const forms = possibleForms(parts, stated?.unit ?? null, label?.forms ?? []);
     const isSure =
         stated &&
+        !namesSeveral(parts, labels) &&
         !isInDoubt(stated, parts, forms) &&
         !mayBeginWithStrength(parts, stated.unit, label?.strengths ?? []);
     const directions = isSure ? countedIn(stated, parts.strength, forms) : null;
 
+    const terms = (directions && scan(parts.directions)) ?? [];
     const strength = parts.strength || (directions?.weight?.typed ?? '');
     const ofLabel = label && typedStrength(strength, label.strengths);
     return {
@@ -119,8 +162,20 @@ export function readLine(typed: string, labels: LabelSource): ReadLine {
         // The label's spelling would lose the "per 5 ml" of a liquid.
         strength: ofLabel && !/[a-z] ?(\/|per)/.test(strength + ofLabel) ? ofLabel : strength,
         isStrengthUnusual: Boolean(strength && label?.strengths.length && !ofLabel),
+        otherStrength: otherStrengthOf(parts, terms, label?.strengths ?? []),
+        mayBeSpread: mayBeSpread(terms),
+        remark: null,
         forms: forms.length ? forms : possibleForms(parts, null, []),
         directions,
         firstDay: null,
     };
+}
+
+/** Remarks are asked about, unless they only repeat what the line says. */
+export function readEntry({ typed, remarks }: ListEntry, labels: LabelSource): ReadLine {
+    const line = readLine(typed, labels);
+    if (!remarks.length) return line;
+    const applied = readLine([typed, ...remarks.map(asDirections)].join(', '), labels);
+    const isSame = JSON.stringify(applied.directions) === JSON.stringify(line.directions);
+    return isSame ? line : { ...line, remark: { words: remarks, applied } };
 }

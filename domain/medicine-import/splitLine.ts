@@ -1,6 +1,6 @@
 import type { Form } from 'domain/medicines/forms';
 
-import { UNITS, WEIGHT_UNIT, wordList } from './directions/quantities';
+import { COMMA, NUMBER, UNITS, WEIGHT_UNIT, wordList } from './directions/quantities';
 import { phraseAt } from './directions/scan';
 import { fold, matchAt, patternOf, tidy } from './directions/terms';
 
@@ -56,7 +56,8 @@ const VARIANT = patternOf(
 
 const MEANINGLESS = patternOf(
     'film[ -]coated|hard|oral(?= tab| cap)|recubiertos(?: con pelicula)?|duras|efg',
-    '[,;:|"“”-]',
+    COMMA,
+    '[;:|"“”-]',
 );
 
 /** One word of a name, up to a strength that is joined to it. A few names hold a number. */
@@ -66,6 +67,12 @@ const NAME_WORD = new RegExp(
 );
 
 const LEAD_IN = patternOf('new|start|continue|take|tomar|neu');
+
+/** "Take 1 tablet of atorvastatin at night" has its amount before the name. */
+const AMOUNT_OF = patternOf(`(${NUMBER} (${UNITS.pattern})) (?:of|de) (?=[a-z])`);
+
+/** "Tab. Aspirin 75 mg" */
+const FORM_FIRST = patternOf('(tab|tablet|cap|capsule)\\.? (?=[a-z])');
 
 const LONGEST_NAME = 200;
 
@@ -113,11 +120,15 @@ export function splitLine(line: string): LineParts {
     }
 
     take(LEAD_IN);
+    const [, amount, unit] = matchAt(AMOUNT_OF, folded, at) ?? [];
+    take(AMOUNT_OF);
+    const [, formFirst] = matchAt(FORM_FIRST, folded, at) ?? [];
+    take(FORM_FIRST);
     for (let before = -1; at > before && at < LONGEST_NAME; takeNext()) before = at;
     return {
         name: nameWords.filter(Boolean).join(' ').slice(0, LONGEST_NAME),
         strength: spaced(strength),
-        form,
-        directions: typed.slice(at),
+        form: form ?? FORMS.meaningOf(unit ?? formFirst),
+        directions: amount ? `${amount} ${typed.slice(at)}` : typed.slice(at),
     };
 }

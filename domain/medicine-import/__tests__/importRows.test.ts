@@ -41,6 +41,15 @@ describe('a line', () => {
         ['Vitamin D3 1000 IU 1 capsule daily', 'Vitamin D3 | 1000 IU | 1 capsule 08:00'],
         ['**Clopidogrel** 1 daily', 'Clopidogrel |  | 1 tablet 08:00'],
         ['Furosemide 40 mg 1-0-0', 'Furosemide | 40 mg | 1 tablet 08:00'],
+        ['Take 1 tablet of atorvastatin 80mg at night', 'Atorvastatin | 80 mg | 1 tablet 22:00'],
+        ['Atorvastatin 2 x 40mg nocte - cholesterol', 'Atorvastatin | 40 mg | 2 tablet 22:00'],
+        ['Cap. Omeprazole 20mg 1-0-0 before breakfast', 'Omeprazole | 20 mg | 1 capsule 08:00'],
+        ['Ramipril 5mg 1 tablet AM (increased from 2.5mg)', 'Ramipril | 5 mg | 1 tablet 08:00'],
+        [
+            'Digoxin 125 mcg Tablet Sig: One (1) PO DAILY (Daily).',
+            'Digoxin | 125 mcg | 1 tablet 08:00',
+        ],
+        ['Lactulose syrup 2x5ml spoons at night', 'Lactulose syrup |  | 10 ml 22:00'],
         ['Insulin glargine 12 units at night', 'Insulin glargine |  | 12 unit 22:00'],
         ['Bisoprolol ½ tablet of 5 mg at 08:00, every day', 'Bisoprolol | 5 mg | 0.5 tablet 08:00'],
     ])('"%s" is %s', (text, expected) => {
@@ -54,6 +63,22 @@ describe('a line', () => {
             startDate: day(),
             endDate: day(6),
         });
+    });
+
+    it.each([
+        'until 28 January 2028',
+        'until Jan 28, 2028',
+        'until 28/01/2028',
+        'until 1/28/2028',
+        'bis 28.01.2028',
+        'hasta el 28 de enero de 2028',
+    ])('ends a course "%s"', (words) => {
+        expect(outcome(`Ticagrelor 90 mg 1-0-1 ${words}`).draft.endDate).toBe('2028-01-28');
+    });
+
+    it('takes a bare daily limit to count tablets', () => {
+        const { draft } = outcome('Paracetamol 500mg 1-2 tabs q4-6h prn max 8 in 24 hours');
+        expect(draft.dosing.asNeeded).toMatchObject({ dailyMax: 4, minGapMinutes: 240 });
     });
 
     it('keeps a range that is taken when needed', () => {

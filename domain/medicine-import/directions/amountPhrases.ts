@@ -6,7 +6,7 @@ const NOT_A_DATE = '(?![\\d-]*(?:\\d{4}|\\b0\\d))';
 const AT_MOST =
     '(?:max(?:imum|imo|imal)?\\.?:?(?: of| de)?|(?:up to )?a maximum of|at most|up to|no more than|not to exceed|do not (?:exceed|take more than)|hasta|bis zu|hochstens)';
 const IN_A_DAY =
-    '(?: in(?: any)? 24 ?h(?:ours|rs)?| ?/ ?(?:24 ?h|day|dia|tag)| (?:a|per|in a|in one) day| daily| al dia| (?:pro|am) tag| taglich)';
+    '(?: (?:in(?: any)?|per) (?:24|twenty[ -]four) ?h(?:ours|rs)?| ?/ ?(?:24 ?h|day|dia|tag)| (?:a|per|in a|in one) day| daily| al dia| (?:pro|am) tag| taglich)';
 
 function amount(value: number, unit?: string, upTo: number | null = null): Term {
     return { kind: 'amount', amount: value, upTo, unit: UNITS.meaningOf(unit) };
@@ -27,6 +27,10 @@ export const AMOUNT_PHRASES: Phrase[] = [
     phrase(`(${NUMBER}) ?\\((${NUMBER})\\)(?: ${UNIT})?`, ([number, again, unit]) =>
         numberOf(number) === numberOf(again) ? [amount(numberOf(number), unit)] : null,
     ),
+    // British labels say "Spray one or two doses".
+    phrase(`(?<=spray )(${COUNT})(?: (?:or|to) (${COUNT}))? doses?`, ([low, high]) => [
+        amount(numberOf(low), 'puff', high ? numberOf(high) : null),
+    ]),
     phrase(`an? ${UNIT}`, ([unit]) => [amount(1, unit)]),
     phrase(`(i{1,3}) ${UNIT}`, ([strokes = '', unit]) => [amount(strokes.length, unit)]),
     phrase(
@@ -52,7 +56,20 @@ export const AMOUNT_PHRASES: Phrase[] = [
             amount(numberOf(number), unit),
         ],
     ),
-    phrase(`(${WEIGHT})(?: total)?`, ([typed = '']) => [{ kind: 'weight', typed, of: 'dose' }]),
+    phrase(`(${WEIGHT})(?: total(?=\\)))?`, ([typed = '']) => [
+        { kind: 'weight', typed, of: 'dose' },
+    ]),
+    // In German "2 x 40 mg" is twice a day, so only English words after it make it two tablets.
+    phrase(
+        `([1-4]) ?x ?(${WEIGHT})(?: (tablets?|tabs?|capsules?|caps?)|(?= (?:mane|nocte|at night|in the|once|twice|od|bd)\\b))`,
+        ([count, typed = '', unit]) => [
+            amount(numberOf(count), unit),
+            { kind: 'weight', typed, of: 'each' },
+        ],
+    ),
+    phrase(`(${COUNT})(?: ?x ?| )5 ?ml spoon(?:s?ful)?s?`, ([count]) => [
+        amount(5 * numberOf(count), 'ml'),
+    ]),
     phrase(`(?:of|de|zu) (${WEIGHT})`, ([typed = '']) => [{ kind: 'weight', typed, of: 'each' }]),
     phrase(
         `${AT_MOST} (${COUNT}) ?(?:times|doses|x|veces|tomas|mal|${UNIT}\\.?)${IN_A_DAY}`,
@@ -66,6 +83,12 @@ export const AMOUNT_PHRASES: Phrase[] = [
             return unit ? [limit, { kind: 'note', typed }] : [limit];
         },
     ),
+    // A bare number is taken to count tablets, which is the lower of the two limits it could be.
+    phrase(`${AT_MOST} (${COUNT})${IN_A_DAY}`, ([count], typed) => [
+        { kind: 'dailyMax', count: numberOf(count), unit: null, isBare: true },
+        { kind: 'note', typed },
+    ]),
+    phrase(`${AT_MOST} ${WEIGHT}${IN_A_DAY}`, (_, typed) => [{ kind: 'note', typed }]),
     phrase(`${AT_MOST} (once|twice)${IN_A_DAY}`, ([word]) => [
         { kind: 'dailyMax', count: word === 'once' ? 1 : 2, unit: null },
     ]),

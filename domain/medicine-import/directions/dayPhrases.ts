@@ -123,8 +123,10 @@ export const DAY_PHRASES: Phrase[] = [
         `(?:for (?:a total of )?|x ?|durante |por |fu?e?r |uber )(${COUNT}|a) ?${PERIOD}(?: only| lang)?(?:,? (?:and )?then stop)?`,
         ([count, period]) => lasting(count === 'a' ? 1 : numberOf(count), period),
     ),
-    phrase(`(${COUNT}) ${PERIOD}(?: lang|(?=[.)]?$))`, ([count, period]) =>
-        lasting(numberOf(count), period),
+    // In English a bare "28 days" is as likely the supply that was handed over.
+    phrase(
+        `(${COUNT}) (?!day|week|wk|month|year|d\\b)${PERIOD}(?: lang|(?=\\.?$))`,
+        ([count, period]) => lasting(numberOf(count), period),
     ),
     phrase('continue', [{ kind: 'noEnd' }]),
     // British shorthand: 5/7 is five days, 2/52 two weeks and 3/12 three months.

@@ -32,6 +32,8 @@ function withoutRestatements(terms: Term[]): Term[] {
         const restates =
             term.kind === 'time' &&
             last?.kind === 'time' &&
+            // The same word twice is more likely a slip for another.
+            term.typed.toLowerCase() !== last.typed.toLowerCase() &&
             (term.time === last.time || (term.isClock !== last.isClock && areClose(term, last)));
         if (!restates) kept.push(term);
         else if (term.isClock) kept.splice(-1, 1, term);
@@ -94,7 +96,7 @@ export function dosesOfDay(terms: Term[]): TimedDose[] | null {
     const [scheme] = termsOf(terms, 'scheme');
     const amounts = termsOf(terms, 'amount');
     const namesTimes = termsOf(terms, 'time').length > 0;
-    if (counted === null || (scheme && (namesTimes || amounts.length))) return null;
+    if (counted === null || (scheme && amounts.length)) return null;
 
     if (scheme || namesTimes) {
         const doses = scheme
@@ -103,6 +105,11 @@ export function dosesOfDay(terms: Term[]): TimedDose[] | null {
                   amount: scheme.amounts[place] ?? 0,
               })).filter(({ amount }) => amount !== 0)
             : namedDoses(terms);
+        // "1-0-0 before breakfast" names the scheme's own time again.
+        const named = termsOf(terms, 'time')
+            .map(({ time }) => time)
+            .join();
+        if (scheme && namesTimes && named !== doses?.map(({ time }) => time).join()) return null;
         const agrees = doses?.length && doses.length === (counted ?? doses).length;
         return agrees ? doses.sort((a, b) => a.time.localeCompare(b.time)) : null;
     }

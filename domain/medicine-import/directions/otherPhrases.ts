@@ -1,10 +1,13 @@
+import { COMMA, WEIGHT } from './quantities';
 import { type Phrase, phrase, type Term } from './terms';
+import { SOME_TIME } from './timePhrases';
 
 /** Only these make up a reason. Free text could hide an instruction: "for pain, double if bad". */
 const CONDITION_WORDS = [
     'high|low|mild|moderate|severe|acute|chronic|muscle|joint|back|nerve|leg|ankle|your|the',
     'chest|pains?|tightness|angina|heart|failure|rate|rhythm|attack|stent|blood|pressure|bp|clots?',
     'hypertension|htn|cholesterol|hyperlipida?emia|cad|acs|chf|af|afib|atrial|fibrillation',
+    'thinner|antiplatelet|anticoagulant|post|mi|n?stemi|pci|ihd|lvsd|hfref|lipids|prophylaxis',
     'secondary|stroke|prevention|protection|stomach|gastroprotection|reflux|gerd|heartburn|acid',
     'indigestion|diabetes|sugar|thyroid|gout|infection|uti|fluid|water|retention|swelling|o?edema',
     'sleep|insomnia|anxiety|depression|mood|nausea|vomiting|sickness|constipation|diarrho?ea|cough',
@@ -35,8 +38,11 @@ function reason([words = '']: (string | undefined)[], typed: string): Term {
 
 /** How to take it. These are kept, in the words that were typed. */
 const NOTES = [
-    '(?:with or (?:just )?after|with or without|with|after|before) (?:food|a meal)|on an empty stomach',
+    `${SOME_TIME}(?:with or (?:just )?after|with or without|with|after|before) (?:food|a meal)|on an empty stomach`,
+    '(?:gp|doctor|clinic) to (?:up-?)?titrate(?: as tolerated)?|(?<=daily |day |night |morning )as directed',
     'with (?:a (?:full )?glass of |plenty of )?water|swallow(?:ed)? whole|do not (?:crush|chew)(?: or (?:crush|chew))?',
+    'do not stop(?: taking(?: (?:it|this medicine))?)?(?: unless (?:your doctor tells you to(?: stop)?|advised)| without (?:medical|cardiology) advice)?',
+    'avoid (?:grapefruit(?: juice)?|alcohol)|rinse (?:your )?mouth after use|shake well|at the same time(?= e(?:ach|very) day)',
     'chew(?:ed)?(?: and swallow)?|(?:dissolved?|dispersed?|mixed)(?: (?:in|with) water)?|in water',
     'under (?:the |your )?(?:tongue|skin)|into the (?:skin|lungs)|sublingual(?:ly)?|s/?l|subcutaneous(?:ly)?|sub-?(?:cut|q)|s/?c|sq',
     'inhaled|by inhalation|topically|transdermal(?:ly)?|(?:in|into|to) (?:each|both|(?:the )?(?:left|right|affected)) (?:eye|ear|nostril|area)s?',
@@ -48,10 +54,13 @@ const NOTES = [
 const FILLERS = [
     'take|give|use|inhale|inject|apply|place|instill?|insert|spray|(?:to be )?(?:taken|used)|sig|directions|dose',
     'by mouth|by oral route|oral(?:ly)?|po|from today',
-    '(?:qty|quantity|disp(?:ense)?|refills?):? #?\\d+(?: (?:tablet|capsule)s?)?|\\d+ refills?|new|unchanged',
+    '(?:qty|quantity|disp(?:ense)?|refills?):? #?\\d+(?: (?:tablet|capsule)s?)?|\\d+ refills?',
+    'new(?:ly started)?|unchanged|no change|as before|started (?:in hospital|this admission)|nuevo|neu',
+    `\\((?:dose )?(?:increased|reduced|decreased)(?: from ${WEIGHT})?\\)|dose (?:increased|reduced)$`,
     'tomar|tome|tomara|aplicar|inyectar|(?:por )?via oral|vo',
     '(?:ein)?nehmen(?: sie)?|je(?:weils)?',
-    '[,;:.()|"“”-]',
+    COMMA,
+    '[;:.()|"“”-]',
 ];
 
 export const OTHER_PHRASES: Phrase[] = [
@@ -64,6 +73,8 @@ export const OTHER_PHRASES: Phrase[] = [
         `to (?:help )?(?:prevent|lower|reduce|protect|treat|control|relieve|thin) ${CONDITION}`,
         (_, typed) => [{ kind: 'reason', typed }],
     ),
+    // "1 at night - cholesterol", "1 daily (blood pressure)"
+    phrase(`(?<=- |\\()${CONDITION}(?=[).]*$)`, (...match) => [reason(...match)]),
     phrase(NOTES, (_, typed) => [{ kind: 'note', typed }]),
     phrase('and|y|und|[&+]', [{ kind: 'and' }]),
     phrase(FILLERS, []),

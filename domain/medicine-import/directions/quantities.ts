@@ -42,6 +42,9 @@ export const COUNT = `(?:\\d{1,3}|${WHOLE_WORDS.pattern})`;
 
 export const FIGURE = '(?:(?:\\d ?)?[¼½¾]|(?:\\d )?(?:1/[24]|3/4)|\\d+(?:[.,]\\d+)?|\\.\\d+)';
 
+/** One that parts words. That of " ,5" may be a decimal comma without its nought. */
+export const COMMA = '(?<=\\S),|,(?!\\d)';
+
 export const NUMBER = `(?:${PART_WORDS.pattern}|${FIGURE}|${WHOLE_WORDS.pattern})`;
 
 /** `NaN` for a number that can be read two ways, such as "1,000". */
@@ -60,7 +63,7 @@ export const UNITS = wordList({
     ml: 'mls?|millilit(?:re|er)s?|mililitros?',
     drop: `(?:drop|gtt)${PLURAL}|gotas?|tropfen`,
     injection: `(?:injection|pen|syringe)${PLURAL}|inyeccion(?:es)?|spritzen?|injektion(?:en)?`,
-    unit: `unit${PLURAL}|unidad(?:es)?|iu|ui|einheiten|ie`,
+    unit: `unit${PLURAL}|unidad(?:es)?|i?u|ui|einheiten|ie`,
     patch: 'patch(?:es)?|parches?|pflaster',
     application: 'applications?|aplicacion(?:es)?',
     sachet: `(?:sachet|packet)${PLURAL}|sobres?|beutel|btl`,
@@ -68,6 +71,11 @@ export const UNITS = wordList({
     lozenge: 'lozenges?|lutschtabletten?',
     suppository: 'suppositor(?:y|ies)|supositorios?|zapfchen',
 });
+
+/** Whether an amount counts tablets or capsules, as a bare number does. */
+export function isInPieces({ unit }: { unit: string | null }): boolean {
+    return unit === null || unit === 'tablet' || unit === 'capsule';
+}
 
 const WEIGHTS = wordList({
     '1': 'mg|milligram(?:s|m)?|miligramos?',

@@ -1,6 +1,7 @@
 import { distinct } from 'domain/labels/words';
 
 import { dosesOfDay } from './dosesOfDay';
+import { isInPieces } from './quantities';
 import { scan } from './scan';
 import { type Term, type TermOf, termsOf } from './terms';
 
@@ -27,8 +28,9 @@ interface Doses {
 
 /** Everything that directions say, which need not include how many tablets make a dose. */
 export interface StatedDirections extends Days, Doses {
-    /** `null` when there is no end. */
+    /** The length of a course, or its last day. Both are `null` when there is no end. */
     forDays: number | null;
+    until: string | null;
     /** What the amounts count, if the text says. */
     unit: string | null;
     weight: Pick<TermOf<'weight'>, 'typed' | 'of'> | null;
@@ -41,7 +43,14 @@ export interface StatedDirections extends Days, Doses {
 const REPEATABLE: Term['kind'][] = ['amount', 'time', 'note', 'and', 'asNeeded'];
 
 function saysEachThingOnce(terms: Term[]): boolean {
-    const kinds = terms.map(({ kind }) => kind).filter((kind) => !REPEATABLE.includes(kind));
+    // "BID (2 times a day)" says the same twice in a row.
+    const kinds = terms
+        .filter(
+            (term, at) =>
+                !('count' in term) || JSON.stringify(term) !== JSON.stringify(terms[at - 1]),
+        )
+        .map(({ kind }) => kind)
+        .filter((kind) => !REPEATABLE.includes(kind));
     return distinct(kinds).length === kinds.length;
 }
 
@@ -85,6 +94,29 @@ function daysOf(terms: Term[]): Days | null {
     return { everyDays, everyMonths: months?.count ?? null, weekdays };
 }
 
+const IN_THE_DAY: Term['kind'][] = ['time', 'timesADay', 'gap', 'scheme'];
+
+/** "2 a day" may be one dose or two, and "2 daily, morning and night" may be 2 or 4 in all. */
+function mayBeDailyTotal(terms: Term[], doses: number): boolean {
+    const [daily] = termsOf(terms, 'everyDays');
+    const amounts = termsOf(terms, 'amount');
+    if (!daily || amounts.length > 1) return false;
+    const at = terms.indexOf(daily);
+    const placedAt = terms.findIndex(({ kind }) => IN_THE_DAY.includes(kind));
+    if (doses > 1) return at < placedAt || ['amount', 'weight'].includes(terms[at - 1]?.kind ?? '');
+    const isSpread = daily.isTotal ?? termsOf(terms, 'withMeals').length > 0;
+    return isSpread && placedAt < 0 && (amounts[0]?.amount ?? 1) > 1;
+}
+
+/** More than this after the timing, as in "bd 56 tablets", may be the number that was dispensed. */
+const MOST_PIECES_AT_END = 2;
+
+function mayEndWithSupply(terms: Term[]): boolean {
+    const [count, another] = termsOf(terms, 'amount');
+    if (!count || another || !isInPieces(count) || count.amount <= MOST_PIECES_AT_END) return false;
+    return terms.slice(0, terms.indexOf(count)).some(({ kind }) => kind !== 'weight');
+}
+
 function atSetTimes(terms: Term[], days: Days): Doses | null {
     const doses = dosesOfDay(terms);
     const amounts = termsOf(terms, 'amount');
@@ -92,14 +124,7 @@ function atSetTimes(terms: Term[], days: Days): Doses | null {
         return null;
     // The days of "1 in the morning and 2 at night on Mondays" may belong to its second half only.
     if (amounts.length > 1 && days.everyDays !== 1) return null;
-
-    // "2 a day" may be one dose or two, and "2 daily, morning and night" may be 2 or 4 in all.
-    const [daily] = termsOf(terms, 'everyDays');
-    const before = daily && terms[terms.indexOf(daily) - 1]?.kind;
-    const mayBeTotal = amounts.length < 2 && (before === 'amount' || before === 'weight');
-    const isUnplaced =
-        daily?.isTotal && !termsOf(terms, 'time').length && (amounts[0]?.amount ?? 1) > 1;
-    if (isUnplaced || (mayBeTotal && doses.length > 1)) return null;
+    if (mayBeDailyTotal(terms, doses.length)) return null;
 
     return {
         asNeeded: false,
@@ -123,7 +148,7 @@ function whenNeeded(terms: Term[], days: Days): Doses | null {
     const [gap] = termsOf(terms, 'gap');
     const mostAtOnce = dose?.upTo ?? dose?.amount ?? NaN;
     const limits = [
-        limit && (limit.unit ? Math.floor(limit.count / mostAtOnce) : limit.count),
+        limit && (limit.unit || limit.isBare ? Math.floor(limit.count / mostAtOnce) : limit.count),
         timesADay?.count ?? (!gap && (daily ?? times[0]) ? 1 : undefined),
     ].filter((most) => most !== undefined);
     return {
@@ -163,9 +188,10 @@ export function readDirections(text: string): StatedDirections | null {
     const [unit = null, otherUnit] = distinct(
         terms.flatMap((term) => ('unit' in term && term.unit) || []),
     );
-    const forDays = termsOf(terms, 'forDays')[0]?.count ?? null;
-    if (!days || !doses || otherUnit || !joinsOnlyTimes(terms)) return null;
-    if (forDays && termsOf(terms, 'noEnd').length) return null;
+    if (!days || !doses || otherUnit || !joinsOnlyTimes(terms) || mayEndWithSupply(terms))
+        return null;
+    if (terms.filter(({ kind }) => ['forDays', 'until', 'noEnd'].includes(kind)).length > 1)
+        return null;
     // With drops, "OD" may be the right eye.
     if (unit === 'drop' && /\bo\.?d\b/i.test(text)) return null;
 
@@ -176,7 +202,8 @@ export function readDirections(text: string): StatedDirections | null {
     const read = {
         ...days,
         ...doses,
-        forDays,
+        forDays: termsOf(terms, 'forDays')[0]?.count ?? null,
+        until: termsOf(terms, 'until')[0]?.date ?? null,
         unit,
         weight: weight ? { typed: weight.typed, of: weight.of } : null,
         reason: termsOf(said, 'reason')[0]?.typed ?? '',

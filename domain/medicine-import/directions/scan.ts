@@ -1,11 +1,18 @@
 import { AMOUNT_PHRASES } from './amountPhrases';
 import { DAY_PHRASES } from './dayPhrases';
+import { END_PHRASES } from './endPhrases';
 import { OTHER_PHRASES } from './otherPhrases';
 import { fold, matchAt, type Term, tidy } from './terms';
 import { TIME_PHRASES } from './timePhrases';
 
 /** Of two that match the same words, the earlier is meant. */
-const PHRASES = [...AMOUNT_PHRASES, ...TIME_PHRASES, ...DAY_PHRASES, ...OTHER_PHRASES];
+const PHRASES = [
+    ...AMOUNT_PHRASES,
+    ...TIME_PHRASES,
+    ...DAY_PHRASES,
+    ...END_PHRASES,
+    ...OTHER_PHRASES,
+];
 
 /** No label's directions are longer. */
 const LONGEST_DIRECTIONS = 400;

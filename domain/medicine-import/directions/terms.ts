@@ -14,9 +14,10 @@ export type Term =
     /** `isTotal` is for "3 a day", which does not say whether they are taken together. */
     | { kind: 'everyDays'; count: number; isTotal?: boolean }
     | { kind: 'everyMonths' | 'forDays'; count: number }
+    | { kind: 'until'; date: string }
     | { kind: 'weekdays'; days: number[] }
-    /** The most in 24 hours: of uses or, with a unit, of tablets. */
-    | { kind: 'dailyMax'; count: number; unit: string | null }
+    /** The most in 24 hours: of uses or, with a unit or as a bare number, of tablets. */
+    | { kind: 'dailyMax'; count: number; unit: string | null; isBare?: boolean }
     | { kind: 'reason' | 'note'; typed: string }
     | { kind: 'asNeeded' | 'withMeals' | 'noEnd' | 'and' };
 

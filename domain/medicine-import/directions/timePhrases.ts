@@ -10,16 +10,19 @@ const POR_LA = '(?:(?:por|en|a) las?|cada|todas las)';
 
 const DAY_PARTS: Record<DayPart, string[]> = {
     morning: [
-        `${IN_THE}mornings?|(?:in the |every |q ?)am|mane|om`,
+        `${IN_THE}mornings?|(?:in the |every |q ?)am|(?<=(?:tab|tablet|cap|capsule)s? )am(?=[.,;]|$| \\(| (?:and|&) pm)|mane|om`,
         // By itself, "mañana" can mean tomorrow.
         `${POR_LA} mananas?|manana(?= y (?:noche|tarde))`,
         'morgens|fruh|(?:am|jeden) morgen',
     ],
-    noon: [`${IN_THE}(?:noon|midday)`],
+    noon: [`${IN_THE}(?:noon|midday)|midi`],
     lunch: [`${IN_THE}lunch ?time`, '(?:al? )?mediodia', 'mittags'],
     afternoon: [`${IN_THE}afternoons?`, `(?:${POR_LA} )?tardes?`, 'nachmittags'],
     teatime: [`${IN_THE}tea ?time`],
-    evening: [`${IN_THE}evenings?|(?:in the |every |q ?)pm`, 'abends|(?:am|jeden) abend'],
+    evening: [
+        `${IN_THE}evenings?|(?:in the |every |q ?)pm|(?<=(?:tab|tablet|cap|capsule)s? |am (?:and|&) )pm`,
+        'abends|(?:am|jeden) abend',
+    ],
     night: [
         `${IN_THE}(?:night(?: ?time)?|bed ?time)|nightly|before (?:going to )?bed(?:time)?|nocte|(?:q ?|at )?hs`,
         // "ON" (omni nocte), where it cannot be the English word.
@@ -29,7 +32,7 @@ const DAY_PARTS: Record<DayPart, string[]> = {
     ],
 };
 
-const SOME_TIME = `(?:(?:at least )?${NUMBER} ?(?:min(?:ute[sn]?|utos|s)?|hours?|horas?|stunden?) )?`;
+export const SOME_TIME = `(?:(?:at least )?${NUMBER} ?(?:min(?:ute[sn]?|utos|s)?|hours?|horas?|stunden?) )?`;
 const AROUND = `${SOME_TIME}(?:with|before|after|at|con|en|(?:antes|despues) del?|tras|zum|(?:vor|nach|mit) dem)`;
 
 const MEALS: [DayPart, string][] = [

@@ -4,7 +4,7 @@ import type { ReadLine } from 'domain/medicine-import/readLine';
 import { unitsOf } from 'domain/medicines/forms';
 import { amountWords, formWords, strengthWords } from 'src/features/medicines/doseWords';
 import { strengthAndDosingWords } from 'src/features/medicines/scheduleWords';
-import { formatRelativeDay } from 'src/locales/format';
+import { formatList, formatRelativeDay } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import type { CheckedRow } from './useCheckedRows';
@@ -17,13 +17,23 @@ interface QuestionWords {
     answers: { label: string; row: ImportRow }[];
 }
 
-/** `line` is as the answer would leave it. */
-function answerWords(about: LineQuestion['about'], line: ReadLine, today: string): string {
+/** `line` is what the answer would make of the `asked` one. */
+function answerWords(
+    about: LineQuestion['about'],
+    line: ReadLine,
+    asked: ReadLine,
+    today: string,
+): string {
     const [form = 'other'] = line.forms;
     if (about === 'firstDay') return formatRelativeDay(line.firstDay ?? today, today);
     if (about === 'form') return formWords(form);
-    if (about === 'name') return t('answer.name');
-    const amount = amountWords({ amount: 1, unit: unitsOf(form)[0] });
+    if (about === 'name' || about === 'together') return t(`answer.${about}`);
+    if (about === 'remark')
+        return t(line === asked.remark?.applied ? 'answer.applies' : 'answer.doesNotApply');
+    const amount = amountWords({
+        amount: line.directions?.amounts[0] ?? 1,
+        unit: unitsOf(form)[0],
+    });
     const strength = strengthWords(line.strength);
     return strength ? i18n.t('medicines:schedule.ofStrength', { amount, strength }) : amount;
 }
@@ -47,12 +57,13 @@ export function questionWords(
     }
     if (!question) return null;
     const { about, answers } = question;
-    const { name, strength } = row.line;
+    const { name, strength, remark } = row.line;
+    const words = formatList(remark?.words.map((typed) => t('row.typed', { typed })) ?? []);
     const wording = about === 'amount' && strength ? 'amountOfStrength' : about;
     return {
-        question: t(`question.${wording}`, { name, strength: strengthWords(strength) }),
+        question: t(`question.${wording}`, { name, words, strength: strengthWords(strength) }),
         answers: answers.map((line) => ({
-            label: answerWords(about, line, today),
+            label: answerWords(about, line, row.line, today),
             row: { ...row, line },
         })),
     };
