@@ -61,7 +61,8 @@ describe('routes', () => {
 
     test.each(Object.entries(ROUTES))('%s is open to %j', async (route, allowed) => {
         const [method, pattern] = route.split(' ');
-        const url = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+        const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+        const url = path.startsWith('/') ? server.url + path : path;
         const data = method === 'GET' ? undefined : { refreshToken: spare.refreshToken };
         const denials = pattern.includes(':linkId') ? [401, 403, 404] : [401, 403];
 

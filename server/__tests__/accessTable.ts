@@ -10,6 +10,8 @@ export const ANYONE = [...SIGNED_IN, 'nobody'];
 
 /** Who gets past the guard of each route. `:patientId` and `:linkId` are the owner's. */
 export const ROUTES = {
+    'GET /.well-known/apple-app-site-association': ANYONE,
+    'GET /.well-known/assetlinks.json': ANYONE,
     'GET health': ANYONE,
     'GET socket': ANYONE,
     'POST auth/register': ANYONE,

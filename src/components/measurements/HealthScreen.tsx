@@ -2,11 +2,11 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DateRange, daysUpTo } from 'domain/folder/dateRange';
-import { isFresh } from 'domain/safety/readings';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
 import { type KindOverview, useKindOverviews } from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
+import { useIsFresh } from 'src/features/records/useIsFresh';
 import { useNow } from 'src/features/records/useNow';
 
 import { Button, Grid, Loaded, Row, Screen } from '../ui';
@@ -26,6 +26,7 @@ export function HealthScreen(): ReactNode {
     const { viewer, zone } = useFolder();
     const router = useFolderRouter();
     const now = useNow();
+    const isFresh = useIsFresh();
     const range = daysUpTo(localDate(now, zone), CARD_DAYS);
     const overview = useKindOverviews(range);
 
@@ -40,7 +41,7 @@ export function HealthScreen(): ReactNode {
 
     const fresh = overview.data
         ?.flatMap(({ newest }) => newest)
-        .filter(({ takenAt }) => isFresh(takenAt, now));
+        .filter(({ takenAt }) => isFresh(takenAt));
     const add = (): void => router.push('/measurements/new');
     return (
         <Screen
