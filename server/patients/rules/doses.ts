@@ -116,18 +116,25 @@ async function assessFrom(
     };
 }
 
+/** PostgreSQL reads one medicine's doses while another's are judged. More would only use memory. */
+const MEDICINES_AT_A_TIME = 4;
+
 async function assess(folder: LockedFolder, touched: Touched[]): Promise<Assessment[]> {
-    const assessments: Assessment[] = [];
-    for (const medicineId of new Set(touched.map((one) => one.medicineId))) {
-        const history = {
+    const assessOne = (medicineId: string): Promise<Assessment[]> =>
+        assessHistory(folder, {
             topic: TOPIC + medicineId,
             changedAt: touched.filter((one) => one.medicineId === medicineId).map(({ at }) => at),
             reach: LOOK_BACK,
-            assess: (from: string) => assessFrom(folder, medicineId, from),
-        };
-        assessments.push(...(await assessHistory(folder, history)));
+            assess: (from) => assessFrom(folder, medicineId, from),
+        });
+
+    const waiting = [...new Set(touched.map(({ medicineId }) => medicineId))];
+    const assessments: Assessment[][] = [];
+    while (waiting.length) {
+        const some = waiting.splice(0, MEDICINES_AT_A_TIME);
+        assessments.push(...(await Promise.all(some.map(assessOne))));
     }
-    return assessments;
+    return assessments.flat();
 }
 
 function touchedByPlan(change: StoredChange): Touched[] {
