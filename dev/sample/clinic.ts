@@ -41,6 +41,7 @@ interface Story {
     scenario?: Scenario;
     /** Has confirmed nothing since that sync. */
     silent?: boolean;
+    daysDiffer?: boolean;
 }
 
 const STORIES: Story[] = [
@@ -48,7 +49,7 @@ const STORIES: Story[] = [
     { letter: 'B', birthYear: 1948, days: 17, syncedAgo: 4 * MINUTE, scenario: urgentPressure },
     { letter: 'C', birthYear: 1961, days: 4, syncedAgo: 26 * HOUR, silent: true },
     { letter: 'D', birthYear: 1952, days: 38, syncedAgo: 50 * MINUTE, scenario: addedIbuprofen },
-    { letter: 'E', birthYear: 1944, days: 59, syncedAgo: 2 * HOUR },
+    { letter: 'E', birthYear: 1944, days: 59, syncedAgo: 2 * HOUR, daysDiffer: true },
     { letter: 'F', birthYear: 1967, days: 26, syncedAgo: 3 * HOUR },
     { letter: 'G', birthYear: 1950, days: 21, syncedAgo: HOUR, scenario: ranOutOfTicagrelor },
     { letter: 'H', birthYear: 1958, days: 8, syncedAgo: 12 * MINUTE, scenario: secondSpray },
@@ -97,7 +98,13 @@ async function loadPatient(clinic: Clinic, person: (typeof PATIENTS)[number]): P
     const at = new Date(clinic.context.clock.now().getTime() - person.syncedAgo);
     const context = person.silent ? asOf(clinic.context, at) : clinic.context;
     const patientId = await enrol({ ...clinic, context }, person);
-    const who = { patientId, professionalId, zone, days: person.days };
+    const who = {
+        patientId,
+        professionalId,
+        zone,
+        days: person.days,
+        daysDiffer: person.daysDiffer,
+    };
     const history = await storeHistory(context, who);
     const lastWritten = Math.max(...history.map(({ record }) => Date.parse(record.updatedAt)));
     await context.database

@@ -31,7 +31,7 @@ export function sampleHistory(patient: SamplePatient): Change[] {
 /** Makes up `days` of a patient's recovery, up to now, and stores it on the server. */
 export async function storeHistory(
     context: DataContext,
-    who: Pick<SamplePatient, 'patientId' | 'professionalId' | 'zone' | 'days'>,
+    who: Pick<SamplePatient, 'patientId' | 'professionalId' | 'zone' | 'days' | 'daysDiffer'>,
 ): Promise<Change[]> {
     const now = context.clock.now();
     const patient = {

@@ -12,6 +12,8 @@ export interface SamplePatient {
     today: string;
     /** The history starts this many days before `today`. */
     days: number;
+    /** Also takes medicines that are not the same every day. */
+    daysDiffer?: boolean;
     /** Seeded, from 0 up to 1. */
     random: () => number;
 }
