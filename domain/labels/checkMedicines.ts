@@ -17,8 +17,10 @@ import {
     warningsBetween,
 } from './interactions';
 import type { LabelWarning } from './label';
+import { spareStrengths } from './names/unexplained';
 import { ownWarnings } from './ownWarnings';
 import { type OwnWarning, subjectsOf } from './vocabulary';
+import { distinct } from './words';
 
 /** An id and a name are enough. `medicinesToCheck` adds what the dose and time rules go by. */
 export interface NamedMedicine extends DescribedMedicine {
@@ -75,8 +77,13 @@ export function haveSameIngredients(
 
 function checkAlone(medicine: NamedMedicine, source: LabelSource): Checked {
     const reading = readMedicine(medicine, source);
-    const { found, unknownWords, couldBe } = reading;
-    const understood = howUnderstood(reading);
+    const { found, couldBe } = reading;
+    const { dosings = [] } = medicine;
+    const unknownWords = distinct([
+        ...reading.unknownWords,
+        ...dosings.flatMap(({ strength }) => spareStrengths(strength, found)),
+    ]);
+    const understood = howUnderstood({ found, unknownWords, couldBe });
     const titles = found.map(({ title }) => title);
     const check: MedicineCheck = {
         name: medicine.name,
@@ -86,7 +93,7 @@ function checkAlone(medicine: NamedMedicine, source: LabelSource): Checked {
         unknownWords,
         couldBe,
         notCheckedWith: [],
-        warnings: ownWarnings(found.flatMap(subjectsOf), medicine.dosings ?? [], source.ownRules),
+        warnings: ownWarnings(found.flatMap(subjectsOf), dosings, source.ownRules),
         clashes: [],
     };
     return { ...medicine, found, check };

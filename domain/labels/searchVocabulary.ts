@@ -1,6 +1,7 @@
 import type { Lexicon } from './names/lexicon';
 import { type Part, partsOf } from './names/parts';
-import type { ReadName } from './names/readName';
+import type { NameReading, ReadName } from './names/readName';
+import { isNumber } from './names/tokens';
 import { LONGEST_QUERY } from './query';
 import { indexNames, type LabelMatch, onePerLabel } from './search';
 import type { Entry } from './vocabulary';
@@ -12,6 +13,8 @@ function namesOf({ names, brands, sharedNames = [] }: Entry): string[] {
 
 /** The common medicines are those with a leaflet and many brands. */
 const popularityOf = (entry: Entry): number => namesOf(entry).length + (entry.leaflet ? 100 : 0);
+
+const isCombination = ({ label }: LabelMatch<Entry>): boolean => label.ingredients.length > 1;
 
 function tellingText(parts: Part[]): string {
     return parts
@@ -37,8 +40,10 @@ export function createVocabularySearch(
     );
 
     /** The one medicine that a text names, under the name that was typed for it. */
-    function named(typed: string): LabelMatch<Entry>[] {
-        const { found, unknownWords, couldBe } = read(typed);
+    function named(
+        typed: string,
+        { found, unknownWords, couldBe }: NameReading,
+    ): LabelMatch<Entry>[] {
         const [label] = found;
         if (!label || found.length > 1 || couldBe.length || !listed.has(label)) return [];
         const phrase = ` ${phraseOf(typed)} `;
@@ -50,15 +55,17 @@ export function createVocabularySearch(
 
     return (text) => {
         const typed = text.slice(0, LONGEST_QUERY);
-        const own = named(typed);
+        const reading = read(typed);
+        const own = named(typed, reading);
+        // Someone who typed "Diovan 160/12.5" or "Ramipril comp" must not be led to the plain medicine.
+        const hasTwoStrengths = reading.found.length > 0 && reading.unknownWords.some(isNumber);
         const sure = [...own.filter(({ near }) => !near), ...index.beginning(typed)];
-        if (sure.length) return onePerLabel(sure);
+        if (sure.length) return onePerLabel(hasTwoStrengths ? sure.filter(isCombination) : sure);
 
-        // Someone who typed "Ramipril comp" must not be led to tap plain ramipril.
         const parts = partsOf(typed, lexicon);
-        const isCombined = parts.some(({ kind }) => kind === 'joiner');
+        const isCombined = hasTwoStrengths || parts.some(({ kind }) => kind === 'joiner');
         return onePerLabel([...index.alike(tellingText(parts)), ...own]).filter(
-            ({ label }) => !isCombined || label.ingredients.length > 1,
+            (match) => !isCombined || isCombination(match),
         );
     };
 }

@@ -82,7 +82,7 @@ export function unlisted(title: string, ingredients: string[], classes: string[]
     return { title, subtitle: '', labelSetId: null, ingredients, classes, names: [], brands: [] };
 }
 
-type Composition = Pick<Entry, 'ingredients' | 'classes'>;
+export type Composition = Pick<Entry, 'ingredients' | 'classes'>;
 
 /** Everything by which a medicine can be named. */
 export function subjectsOf({ ingredients, classes }: Composition): string[] {

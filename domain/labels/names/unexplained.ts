@@ -1,4 +1,4 @@
-import type { Entry } from '../vocabulary';
+import type { Composition, Entry } from '../vocabulary';
 import { distinct } from '../words';
 import type { Part } from './parts';
 
@@ -39,7 +39,7 @@ function isStrayHct(part: Part, found: Entry[]): boolean {
 }
 
 /** Two strengths mean two ingredients, except in a mixed insulin. */
-function spareStrengths(text: string, found: Entry[]): string[] {
+export function spareStrengths(text: string, found: Composition[]): string[] {
     if (found.some(({ classes }) => classes.includes('insulins'))) return [];
     const ingredients = distinct(found.flatMap((entry) => entry.ingredients));
     return (text.match(SEVERAL_STRENGTHS) ?? []).filter(

@@ -179,3 +179,24 @@ describe('a medicine by itself', () => {
         );
     });
 });
+
+describe('a second amount in the strength', () => {
+    test('leaves a medicine of one ingredient partly checked', () => {
+        expect(
+            check(entry('Diovan', { strength: '160/12.5 mg' }), entry('Bisoprolol')),
+        ).toMatchObject({
+            understood: 'part',
+            unknownWords: ['160/12.5 mg'],
+            clashes: [],
+        });
+    });
+
+    test('is never seen in a strength that a leaflet offers', () => {
+        const doubted = bundled.labels.flatMap(({ title, strengths }) =>
+            strengths.filter(
+                (strength) => check(entry(title, { strength })).understood !== 'whole',
+            ),
+        );
+        expect(doubted).toEqual([]);
+    });
+});

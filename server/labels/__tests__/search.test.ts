@@ -105,3 +105,9 @@ test.each([
 ])('"%s" chooses the strength %s', (typed, strength) => {
     expect(typedStrength(typed, bundled.search(typed)[0].label.strengths)).toBe(strength);
 });
+
+test('two strengths lead only to combinations', () => {
+    expect(bundled.search('Diovan 160/12.5').map(({ label }) => label.title)).toEqual([
+        'Valsartan/hydrochlorothiazide',
+    ]);
+});
