@@ -47,15 +47,15 @@ test('228 tells the patient to stop, heads the summary, and stays with the care 
     await expectAccessible(page);
 
     await play(page, strap, 100, 2);
+    const episode = /Very fast heart rate for .*, up to 228/;
+    const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
+    await showing(portal, episode);
     await tap(page, 'I feel fine');
     await showing(page, 'No more today');
     await expect(heartRate(page)).not.toContainText('In your zone');
     await tap(page, 'Stop', 'Stop and save');
-    const episode = /Very fast heart rate for .*, up to 228/;
     await showing(page, episode);
     await expect(page.getByText('Well done')).toBeHidden();
-    const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
-    await showing(portal, episode);
 
     await tap(page, 'Delete this session');
     await showing(page, 'it stays with them, marked as deleted');

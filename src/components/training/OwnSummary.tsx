@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +28,7 @@ import {
     useUpdateSession,
 } from 'src/features/training/useSavedSessions';
 import { useSessionFindings } from 'src/features/training/useSessionFindings';
+import { useTraining } from 'src/features/training/useTrainer';
 import { useTrainingOptions } from 'src/features/training/useTrainingOptions';
 
 import { RecoveryRow } from './RecoveryRow';
@@ -91,6 +92,10 @@ export function OwnSummary({ session }: Props): ReactNode {
         await deleteSession(session);
         goBack('/training');
     });
+
+    // An episode puts a session in the list before it is over. Answers given now would be overwritten.
+    const isUnderWay = useTraining((training) => training.session?.id === session.id);
+    if (isUnderWay && session.state === 'running') return <Redirect href="/training/start" />;
 
     const details = (
         <>

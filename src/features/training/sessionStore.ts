@@ -1,3 +1,4 @@
+import { put } from 'domain/records/writes';
 import { sessionRemovals, sessionWrites } from 'domain/training/finish';
 import type { SessionSetup } from 'domain/training/liveSession';
 import type { SessionFields, Symptom, TrainingSession } from 'domain/training/records';
@@ -10,14 +11,27 @@ import { createQueue } from 'src/utils/queue';
 const inTurn = createQueue();
 
 /** Saves it with its exercise reading, and completes the training task of its day. */
-export async function addSession(
+export function addSession(
     folder: Pick<OpenFolder, 'records' | 'zone'>,
     { id, task }: Pick<SessionSetup, 'id' | 'task'>,
     session: SessionFields,
 ): Promise<void> {
     const logged = { recordId: id, at: session.startedAt, what: 'training', ...task } as const;
-    const completion = await taskCompletion(folder, logged);
-    await folder.records.save(...sessionWrites(id, session), ...completion);
+    return inTurn(async () => {
+        const completion = await taskCompletion(folder, logged);
+        await folder.records.save(...sessionWrites(id, session), ...completion);
+    });
+}
+
+/** A session that is still under way. `addSession` replaces it at the end. */
+export function saveUnfinished(
+    records: FolderRecords,
+    id: string,
+    session: SessionFields,
+): Promise<void> {
+    return inTurn(() =>
+        records.save(put('training-sessions', id, { ...session, state: 'running' })),
+    );
 }
 
 function changeSession(

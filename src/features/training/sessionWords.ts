@@ -37,6 +37,7 @@ export function coverageWords(session: SessionFields): string {
 function caveatWords(session: SessionFields): string {
     const { stuckSeconds } = session;
     return formatFacts(
+        session.state === 'running' && t('words.unfinished'),
         isPartlyMeasured(session) && coverageWords(session),
         stuckSeconds ? t('words.stuck', { length: lengthWords(stuckSeconds) }) : null,
     );

@@ -1,4 +1,5 @@
 import { summariseSession } from 'domain/training/finish';
+import type { LiveSession } from 'domain/training/liveSession';
 import type { Training } from 'domain/training/machine';
 import type { Device } from 'src/services/device';
 import type { Store } from 'src/store/store';
@@ -10,7 +11,7 @@ import { followLink } from './followLink';
 import { createPairing, type Pairing } from './pairing';
 import { createMachine, keepTicking, type Machine } from './runMachine';
 import { saveRecovery } from './saveRecovery';
-import { addSession, addSymptom } from './sessionStore';
+import { addSession, addSymptom, saveUnfinished } from './sessionStore';
 
 export interface Ending {
     feltUnwell: boolean;
@@ -56,11 +57,29 @@ export function createTrainer(
         );
     }
 
+    /** Someone who is taken ill may never tap Stop, and the care team must still hear of it. */
+    function saveAtEachEpisode(): Unsubscribe {
+        let saved: LiveSession['watch']['alarm'] = null;
+        return state.subscribe(({ session }) => {
+            if (
+                !session?.unanswered ||
+                session.status === 'stopped' ||
+                session.watch.alarm === saved
+            )
+                return;
+            saved = session.watch.alarm;
+            saveUnfinished(records, session.id, summariseSession(session)).catch(() =>
+                atRisk.set(true),
+            );
+        });
+    }
+
     async function recover(): Promise<void> {
         const left = await checkpoints.read();
         if (!left) return;
         // The app can be killed between saving a session and removing its checkpoint.
-        if (await records.get('training-sessions', left.session.id)) {
+        const stored = await records.get('training-sessions', left.session.id);
+        if (stored?.state === 'saved') {
             await checkpoints.write(null, Date.now());
         } else {
             send({ type: 'recover', ...left });
@@ -77,6 +96,7 @@ export function createTrainer(
                 keepTicking(machine),
                 followLink(machine, monitors),
                 state.subscribe(checkpoint),
+                saveAtEachEpisode(),
                 saveRecovery(machine, records),
                 ...driveWorkoutRuntime(state, workoutRuntime),
             ];

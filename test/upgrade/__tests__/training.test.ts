@@ -9,6 +9,7 @@ import { planForm, planFormValues } from 'src/features/training/planForm';
 import { taskTitle } from 'src/features/training/planWords';
 import { sessionDetail, sessionTitle } from 'src/features/training/sessionWords';
 import { createTrainer } from 'src/features/training/trainer';
+import { readPlanTasks } from 'src/features/training/usePlan';
 import { createFakeDevice } from 'test/fakes/device';
 
 import { expected, NOW, upgradeDevice } from '../released';
@@ -31,9 +32,14 @@ test('sessions read as they did, and count against their plan', async () => {
         /^Average \d+ bpm · Highest \d+ · \d+% in zone · Effort \d of 10$/,
     );
     expect(sessions.flatMap((session) => episodesOf(session))).toEqual([]);
-    expect(trainingWeeks({ plan, sessions, readings: [] }, ['2026-11-09'], zone)).toMatchObject([
-        { planned: { minutes: 80, sessions: 2 } },
-    ]);
+
+    const history = { planTasks: await readPlanTasks(records), sessions, readings: [] };
+    const changedSince = { ...plan, weekdays: [], updatedAt: '2027-01-01T09:00:00.000Z' };
+    for (const latest of [plan, changedSince]) {
+        expect(trainingWeeks({ ...history, plan: latest }, ['2026-11-09'], zone)).toMatchObject([
+            { planned: { minutes: 80, sessions: 2 } },
+        ]);
+    }
 });
 
 test('a plan that is opened and saved again keeps its fields, and its days on the Agenda', async () => {

@@ -163,3 +163,19 @@ test('the highest rate that is shown never contradicts an episode', async () => 
     await gym.beat(228, 20);
     expect(sessionDetail(await gym.finish())).toContain('Highest 228 ·');
 });
+
+test('an episode is in the folder before any tap, and its session can still be resumed and finished', async () => {
+    const gym = await startWithStrap(LONG_WARM_UP);
+    await gym.beat(100, 30);
+    await gym.beat(34, 30);
+    const [unfinished] = await gym.records.list('training-sessions');
+    expect(flagsOf(unfinished)).toEqual(['urgent: Slow heart rate for 24 seconds, down to 34']);
+    expect(sessionBrief(unfinished)).toContain('Session not finished');
+
+    await gym.launch(600);
+    expect(gym.session().status).toBe('interrupted');
+    await gym.finish(true);
+    expect(await gym.records.list('training-sessions')).toMatchObject([
+        { id: unfinished.id, state: 'saved', symptoms: ['unwell'], episodes: [{ kind: 'slow' }] },
+    ]);
+});
