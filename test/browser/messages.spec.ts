@@ -35,6 +35,10 @@ test('a conversation counts what is unread, keeps drafts, and keeps what it cann
     await expect(phone.getByText('Use 4000 characters or fewer')).toBeVisible();
     await box(phone).fill('Yes, 128');
     await portal.getByRole('link', { name: 'Overview' }).click();
+    // Coming back reads the draft from the disk, so the reload cannot overtake its write.
+    await press(phone, 'Back');
+    await phone.getByRole('button', { name: /Sample Nurse/ }).click();
+    await expect(box(phone)).toHaveValue('Yes, 128');
     await phone.reload();
     await expect(box(phone)).toHaveValue('Yes, 128');
     await phone.getByRole('button', { name: 'Send', exact: true }).click();

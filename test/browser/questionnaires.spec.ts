@@ -64,6 +64,10 @@ test('answers outlast a restart, and help stays when the questionnaire expires o
         await expect(page.getByText(`Question ${question} of 9`)).toBeVisible();
         if (question === 7) {
             await expectAccessible(page);
+            // Coming back reads the draft from the disk, so the reload cannot overtake its write.
+            await press(page, 'Back');
+            await listed(page, 'Pending').click();
+            await expect(page.getByText('Question 7 of 9')).toBeVisible();
             await page.reload();
             await expect(page.getByText('Question 7 of 9')).toBeVisible();
         }
