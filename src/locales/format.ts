@@ -5,7 +5,7 @@ import { addDays, daysBetween } from 'domain/time/calendar';
 import { DAY, HOUR, MINUTE } from 'domain/time/units';
 import { localDate, localTime } from 'domain/time/zone';
 
-import { i18n } from './i18n';
+import { i18n, remembered } from './i18n';
 
 // Hermes has neither `Intl.ListFormat` nor `Intl.RelativeTimeFormat`, so these use our own strings.
 dayjs.extend(utc);
@@ -14,9 +14,13 @@ const { t } = i18n;
 type Instant = Date | string;
 type DateStyle = 'full' | 'medium' | 'day' | 'dayMonth' | 'short' | 'month';
 
+const datePattern = remembered((style: DateStyle) => t(`date.${style}`));
+const decimalMark = remembered(() => t('number.decimalMark'));
+const comma = remembered(() => t('list.comma'));
+
 /** `full` 7 January 2027, `medium` 7 Jan 2027, `day` Thursday 7 January, `dayMonth` 7 January, `short` 7 Jan, `month` January 2027 */
 export function formatDate(date: string, style: DateStyle = 'full'): string {
-    return dayjs.utc(date).format(t(`date.${style}`));
+    return dayjs.utc(date).format(datePattern(style));
 }
 
 /** Today, Yesterday, Tomorrow, Monday 4 January or, in another year, 4 January 2026 */
@@ -73,7 +77,7 @@ export function formatStopwatch(ms: number): string {
 
 /** Never groups thousands, since `1,000` is one in much of the world. */
 export function formatNumber(value: number, maxDecimals = 3): string {
-    return String(Number(value.toFixed(maxDecimals))).replace('.', t('number.decimalMark'));
+    return String(Number(value.toFixed(maxDecimals))).replace('.', decimalMark());
 }
 
 /** From 0 to 100. */
@@ -84,7 +88,7 @@ export function formatPercent(percent: number): string {
 /** 08:00, 14:00 and 20:00 */
 export function formatList(items: readonly string[]): string {
     if (items.length < 2) return items.join('');
-    return t('list.and', { first: items.slice(0, -1).join(t('list.comma')), last: items.at(-1) });
+    return t('list.and', { first: items.slice(0, -1).join(comma()), last: items.at(-1) });
 }
 
 /** 07:30 · 124/78, leaving out the facts that are absent. */

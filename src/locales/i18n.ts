@@ -27,6 +27,22 @@ void i18next.use(initReactI18next).init({
 export { i18next as i18n };
 
 /**
+ * i18next resolves a key anew on every call, which adds up over the rows of a list. This keeps each
+ * answer, so it is only for words whose arguments have few values.
+ */
+export function remembered<Args extends (string | number | boolean)[]>(
+    words: (...args: Args) => string,
+): (...args: Args) => string {
+    const answers = new Map<string, string>();
+    return (...args) => {
+        const key = [i18next.language, ...args].join('/');
+        const answer = answers.get(key) ?? words(...args);
+        answers.set(key, answer);
+        return answer;
+    };
+}
+
+/**
  * A schema's or the server's error in the reader's language. Translations go in the `errors`
  * namespace, by code. English needs none: its wording is in each area's `domain/AREA/errors.ts`.
  */

@@ -1,11 +1,10 @@
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { byDate, countByStatus } from 'domain/agenda/day';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import type { Status } from 'domain/agenda/status';
 import { MonthGrid, type Tone } from 'src/components/ui';
-import { statusLabel } from 'src/features/agenda/words';
+import { statusCountWords, statusLabel } from 'src/features/agenda/words';
 import { formatList } from 'src/locales/format';
 
 interface Props extends Omit<ComponentProps<typeof MonthGrid>, 'marksOf' | 'legend'> {
@@ -21,13 +20,12 @@ const USUAL_DOTS = 3;
 
 /** A month with a dot for each occurrence. On a full day, every kind of dot still shows. */
 export function StatusMonth({ occurrences, dots, ofDrug, now, ...grid }: Props): ReactNode {
-    const { t } = useTranslation('agenda');
     const days = useMemo(() => byDate(occurrences ?? []), [occurrences]);
 
     function marksOf(date: string): { dots: Tone[]; label: string } | undefined {
         const marks = countByStatus(days.get(date) ?? [], now).flatMap(([status, total]) => {
             const tone = dots.find(([, ...statuses]) => statuses.includes(status))?.[0];
-            const words = t('statusCount', { status: statusLabel(status, ofDrug), total });
+            const words = statusCountWords(status, ofDrug, total);
             return tone ? { tone, total, words } : [];
         });
         if (!marks.length) return undefined;

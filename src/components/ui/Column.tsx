@@ -22,7 +22,8 @@ export function Column({
     ...props
 }: FlowProps): ReactNode {
     const placed = (align ?? justify) && { alignItems: align, justifyContent: justify };
-    return <View {...props} style={[gaps[gap], placed, grow && { flex: 1 }, style]} />;
+    return <View {...props} style={[gaps[gap], placed, grow && styles.grow, style]} />;
 }
 
+const styles = StyleSheet.create({ grow: { flex: 1 } });
 const gaps = StyleSheet.create(styleEach(space, (gap) => ({ gap })));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { type Tone, tones } from 'designs/colors';
 
-import { makeStyles, useTheme } from './theme';
+import { makeStyles, styleEach } from './theme';
 
 interface Props {
     tone?: Tone;
@@ -13,13 +13,17 @@ interface Props {
 /** A tinted square behind a small picture. Screen readers skip it. */
 export function Tile({ tone = 'brand', children }: Props): ReactNode {
     const styles = useStyles();
-    const { colors } = useTheme();
+    const fill = useFills()[tone];
     return (
-        <View aria-hidden style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
+        <View aria-hidden style={[styles.tile, fill]}>
             {children}
         </View>
     );
 }
+
+const useFills = makeStyles(({ colors }) =>
+    styleEach(tones, ({ fill }) => ({ backgroundColor: colors[fill] })),
+);
 
 const useStyles = makeStyles(({ radius, size }) => ({
     tile: {

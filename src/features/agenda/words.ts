@@ -15,7 +15,7 @@ import {
     formatTime,
     formatWeekday,
 } from 'src/locales/format';
-import { i18n } from 'src/locales/i18n';
+import { i18n, remembered } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'agenda');
 
@@ -71,6 +71,11 @@ export function statusLabel(status: Status, ofDrug: boolean): string {
     const isTaken = ofDrug && (status === 'done' || status === 'late');
     return t(isTaken ? `status.${status}_drug` : `status.${status}`);
 }
+
+/** Taken: 8 */
+export const statusCountWords = remembered((status: Status, ofDrug: boolean, total: number) =>
+    t('statusCount', { status: statusLabel(status, ofDrug), total }),
+);
 
 /** The clock by which someone reads the times on their screen. */
 export interface Clock {

@@ -1,6 +1,6 @@
 import { isForm, isUnit } from 'domain/medicines/forms';
 import { formatNumber } from 'src/locales/format';
-import { i18n } from 'src/locales/i18n';
+import { i18n, remembered } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'medicines');
 
@@ -24,12 +24,16 @@ interface Amount {
     unit: string;
 }
 
+const withUnit = remembered((number: string, unit: string, count: number) =>
+    t('amount', { number, unit: unitWords(unit, count) }).trim(),
+);
+
 /** ½ tablet, 1–2 puffs, 2.5 ml. A treatment has no amount, and gives an empty string. */
 export function amountWords({ amount, upTo, unit }: Amount): string {
     if (amount === null) return unit;
     const least = numberWords(amount, unit);
     const number = upTo ? t('range', { least, most: numberWords(upTo, unit) }) : least;
-    return t('amount', { number, unit: unitWords(unit, Math.ceil(upTo ?? amount)) }).trim();
+    return withUnit(number, unit, Math.ceil(upTo ?? amount));
 }
 
 export function unitWords(unit: string, count = 2): string {
