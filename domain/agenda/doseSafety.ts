@@ -16,9 +16,11 @@ import {
     isUrgentEpisode,
     type NitrateClash,
     nitrateClash,
+    relievesChestPain,
     type Taken,
     takenAmong,
 } from 'domain/safety/nitrates';
+import { detectOtherAmounts } from 'domain/safety/otherAmounts';
 import { addDays } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
 
@@ -154,8 +156,7 @@ export function recentClash(
 
 /** An unplanned dose of a short-acting nitrate is asked about, and any other is left as it is. */
 export function withChestPainQuestions(dose: Occurrence, context: DoseContext): Occurrence {
-    const isNitrate = identityOf(dose, context).groups.includes('shortActingNitrate');
-    return isNitrate ? { ...dose, chestPain: {} } : dose;
+    return relievesChestPain(identityOf(dose, context), dose) ? { ...dose, chestPain: {} } : dose;
 }
 
 export interface CallToday {
@@ -197,7 +198,12 @@ export function callsToday(context: DoseContext): CallToday[] {
 export function raisedUrgentAlert(dose: Occurrence, context: DoseContext): boolean {
     if (!dose.doneAt)
         return callsAbout([dose], context).some(({ reason }) => reason !== 'dose-skipped');
+    const own = context.nearby.filter(({ taskId }) => taskId === dose.taskId);
+    const isInUrgentRun = detectOtherAmounts(own, identityOf(dose, context).groups).some(
+        ({ severity, since = '', at }) =>
+            severity === 'urgent' && since <= dose.dueAt && dose.dueAt <= at,
+    );
     const episode = episodeOf(dose.id, takenIn(context));
-    if (episode && isUrgentEpisode(episode)) return true;
+    if (isInUrgentRun || (episode && isUrgentEpisode(episode))) return true;
     return clashAt(dose, new Date(dose.doneAt), context) !== undefined;
 }

@@ -22,9 +22,10 @@ export function mergeOccurrence(
 ): LogEntry {
     if (incoming.deleted) return existing;
     if (existing.deleted) return incoming;
-    // It is too late to remove what was taken, and the record stays the patient's own.
+    const removals = Math.max(existing.removals ?? 0, incoming.removals ?? 0);
+    // What was taken stays the patient's own record. The removal counts only if they undo that.
     if (existing.status === 'done' && incoming.status === 'removed' && !incoming.undone.length) {
-        return existing;
+        return removals > (existing.removals ?? 0) ? { ...existing, removals } : existing;
     }
 
     const undone = union(existing.undone, incoming.undone);
@@ -39,7 +40,6 @@ export function mergeOccurrence(
         ? { ...kept, confirmations, undone }
         : { ...later, ...UNANSWERED, undone };
 
-    const removals = Math.max(existing.removals ?? 0, incoming.removals ?? 0);
     if (removals > 0) {
         const isAnswered = merged.status === 'done' || merged.status === 'skipped';
         merged.removals = removals;

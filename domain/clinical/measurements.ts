@@ -36,6 +36,8 @@ export const LAB_LIMITS = {
     glucose: {
         'mmol/L': { urgentUpTo: 2.8, warningBelow: 3.9, urgentAbove: 22.2 },
         'mg/dL': { urgentUpTo: 50, warningBelow: 70, urgentAbove: 400 },
+        /** A value without a unit, as the API allows, is read as mg/dL from here on. */
+        milligramsFrom: 35,
     },
     egfr: { urgentBelow: 15, warningBelow: 30 },
 } as const;

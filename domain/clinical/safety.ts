@@ -28,5 +28,8 @@ export const KEEP_FROM_NITRATE = { usual: 24 * HOUR, tadalafil: 48 * HOUR } as c
 /** A medicine without set times has no first dose, so its entry can be corrected for this long. */
 export const CORRECT_AS_NEEDED_WITHIN = HOUR;
 
+/** Any further change to a new entry is judged like a change to an old one. */
+export const MOST_CORRECTIONS = 10;
+
 /** A phone can be offline this long, so the care team may prescribe without knowing what it holds. */
 export const UNSEEN_FOR = 7 * DAY;

@@ -19,25 +19,17 @@ export const LAB_TESTS = [
     { name: 'HbA1c', otherNames: ['A1c'], likely: { '%': [3, 18], 'mmol/mol': [15, 180] } },
     {
         name: 'Glucose',
-        otherNames: [
-            'Blood glucose',
-            'Fasting glucose',
-            'Blood sugar',
-            'Sugar',
-            'Glucosa',
-            'Glukose',
-            'Blutzucker',
-        ],
+        otherNames: ['Sugar', 'Glucosa', 'Glukose', 'Blutzucker'],
         likely: { 'mg/dL': [25, 900], 'mmol/L': [1.2, 45] },
     },
     { name: 'Creatinine', likely: { 'mg/dL': [0.2, 15], 'µmol/L': [20, 1400] } },
     { name: 'eGFR', otherNames: ['GFR'], likely: { 'mL/min/1.73 m²': [3, 160] } },
     {
         name: 'Potassium',
-        otherNames: ['K', 'K+', 'Serum potassium', 'Potasio', 'Kalium'],
+        otherNames: ['K', 'Potasio', 'Kalium'],
         likely: { 'mmol/L': [1.5, 9], 'mEq/L': [1.5, 9] },
     },
-    { name: 'INR', otherNames: ['PT/INR', 'PT-INR'], likely: { '': [0.6, 10] } },
+    { name: 'INR', otherNames: ['PT/INR'], likely: { '': [0.6, 10] } },
 ] as const satisfies readonly LabTest[];
 
 type UsualTest = LabTest & { name: (typeof LAB_TESTS)[number]['name'] };
@@ -47,14 +39,33 @@ function spelling(typed: string): string {
     return typed.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/μ/g, 'u');
 }
 
+/** Words that reports and patients put beside a test's name, and that do not make it another test. */
+const QUALIFIERS = new Set(
+    `serum plasma blood s p level levels test result fasting random capillary finger prick
+    fingerprick warfarin estimated ckd epi mdrd`.split(/\s+/),
+);
+
+function tellingWords(name: string): string[] {
+    const words = name
+        .replaceAll('.', '')
+        .split(/[\s()[\],:/+-]+/)
+        .map(spelling);
+    return words.filter((word) => word && !QUALIFIERS.has(word));
+}
+
 const TESTS_BY_SPELLING = new Map(
     LAB_TESTS.flatMap((test: UsualTest) =>
-        [test.name, ...(test.otherNames ?? [])].map((name) => [spelling(name), test] as const),
+        [test.name, ...(test.otherNames ?? [])].map(
+            (name) => [tellingWords(name).join(''), test] as const,
+        ),
     ),
 );
 
+/** "Potassium (K)" and "S-Potassium" are potassium. "Urine potassium" and "Vitamin K" are not. */
 export function findLabTest(typed: string): UsualTest | undefined {
-    return TESTS_BY_SPELLING.get(spelling(typed));
+    const words = tellingWords(typed);
+    const [named, ...others] = new Set(words.map((word) => TESTS_BY_SPELLING.get(word)));
+    return TESTS_BY_SPELLING.get(words.join('')) ?? (others.length ? undefined : named);
 }
 
 /** The same for two results only when they are of one test in one unit, and so can be compared. */
@@ -70,7 +81,10 @@ export function usualUnits(test: string): string[] {
 /** A result's unit as `LAB_TESTS` spells it. A test with only one unit needs no telling. */
 export function usualUnitOf({ test, unit }: LabResult): string | undefined {
     const units = Object.keys(findLabTest(test)?.likely ?? {});
-    return units.length === 1 ? units[0] : units.find((one) => spelling(one) === spelling(unit));
+    // People leave off the volume, as in "mmol" and "mg%".
+    const typed = spelling(unit).replace(/^mg%$/, 'mg');
+    const isMeant = (one: string): boolean => `${spelling(one)}/`.startsWith(`${typed}/`);
+    return units.length === 1 ? units[0] : units.find(isMeant);
 }
 
 /**

@@ -3,6 +3,7 @@ import { SEVERITIES, type Severity } from 'domain/safety/detection';
 import type { MedicineChangeFinding } from 'domain/safety/medicineChanges';
 import type { MissedDosesFinding } from 'domain/safety/missedDoses';
 import type { NitrateClashFinding, NitrateUseFinding } from 'domain/safety/nitrates';
+import type { OtherAmountFinding } from 'domain/safety/otherAmounts';
 import type { TrendFinding } from 'domain/safety/readingTrends';
 import type { TrainingConcern } from 'domain/safety/training';
 import type { TrainingPlanFinding } from 'domain/safety/trainingPlan';
@@ -13,6 +14,7 @@ export type MedicineFinding =
     | AddedMedicineFinding
     | MedicineChangeFinding
     | MissedDosesFinding
+    | OtherAmountFinding
     | NitrateUseFinding
     | NitrateClashFinding;
 

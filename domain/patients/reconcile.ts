@@ -38,6 +38,29 @@ export interface KeptAlert {
 
 type Claim = Pick<KeptAlert, 'severity' | 'evidence' | 'finding'>;
 
+interface AlertIndex {
+    withId: (id: string) => KeptAlert | undefined;
+    /** Those that hold one of this alert's facts, or did when they were reviewed. */
+    relatedTo: (alert: Claim) => KeptAlert[];
+}
+
+/** A topic can have thousands of alerts, which is too many to compare each with each. */
+function indexOf(alerts: KeptAlert[]): AlertIndex {
+    const byId = new Map(alerts.map((alert) => [alert.id, alert]));
+    const byFact = new Map<string, Set<KeptAlert>>();
+    for (const alert of alerts) {
+        for (const fact of [alert, ...alert.overtaken].flatMap(({ evidence }) => evidence)) {
+            byFact.set(fact, (byFact.get(fact) ?? new Set<KeptAlert>()).add(alert));
+        }
+    }
+    return {
+        withId: (id) => byId.get(id),
+        relatedTo: ({ evidence }) => [
+            ...new Set(evidence.flatMap((fact) => [...(byFact.get(fact) ?? [])])),
+        ],
+    };
+}
+
 /** Whether `others` between them say all that `alert` says, at least as gravely. */
 function isCovered({ severity, evidence, finding }: Claim, others: Claim[]): boolean {
     const told = new Set(
@@ -79,7 +102,7 @@ function reviewsOf(alert: Claim, kept: KeptAlert[]): Pick<KeptAlert, 'reviews' |
 function raise(
     { key, since, evidence, ...detection }: Detection<Finding>,
     topic: string,
-    kept: KeptAlert[],
+    kept: AlertIndex,
     now: Date,
 ): KeptAlert {
     const id = derivedId(key);
@@ -90,12 +113,13 @@ function raise(
         since: since ?? detection.at,
         evidence: evidence ?? [id],
     };
-    const former = kept.find((one) => one.id === id);
+    const former = kept.withId(id);
     const { revision, raisedAt } =
         former && isCovered(alert, [former])
             ? former
             : { revision: (former?.revision ?? 0) + 1, raisedAt: now.toISOString() };
-    return { ...alert, revision, raisedAt, retracted: null, ...reviewsOf(alert, kept) };
+    const reviews = reviewsOf(alert, kept.relatedTo(alert));
+    return { ...alert, revision, raisedAt, retracted: null, ...reviews };
 }
 
 /**
@@ -103,13 +127,15 @@ function raise(
  * has gone goes too, unless it is urgent: that stays, marked, since someone may still need to ask.
  */
 export function reconcile(kept: KeptAlert[], assessment: Assessment, now: Date): KeptAlert[] {
-    const raised = assessment.detections.map((one) => raise(one, assessment.topic, kept, now));
+    const before = indexOf(kept);
+    const raised = assessment.detections.map((one) => raise(one, assessment.topic, before, now));
+    const after = indexOf(raised);
     const disproved = new Set(assessment.disproved);
     const retracted = kept
-        .filter((alert) => alert.severity === 'urgent' && !isCovered(alert, raised))
+        .filter((alert) => alert.severity === 'urgent' && !isCovered(alert, after.relatedTo(alert)))
         .filter(({ evidence }) => !evidence.some((fact) => disproved.has(fact)))
         .flatMap((alert): KeptAlert[] => {
-            const successor = raised.find(({ id }) => id === alert.id);
+            const successor = after.withId(alert.id);
             if (successor?.severity === 'urgent') return [];
             const id = successor
                 ? derivedId(alert.id, 'retracted', String(alert.revision))

@@ -6,6 +6,7 @@ import type { Identify, MedicineIdentity } from 'domain/labels/identify';
 import type { OwnWarning } from 'domain/labels/vocabulary';
 import { changeKind } from 'domain/medicines/changes';
 import { currentState, type MedicinePlan, type Period } from 'domain/medicines/plan';
+import type { RegimenChange } from 'domain/medicines/records';
 import { isActive } from 'domain/medicines/schedule';
 
 import type { Detection } from './detection';
@@ -39,12 +40,13 @@ export interface MedicineList {
     check: (plans: MedicinePlan[], at: Date) => Map<string, MedicineCheck>;
 }
 
-function startsOf({ periods }: MedicinePlan): Period[] {
-    return periods.filter(({ change }) => ['added', 'restarted'].includes(changeKind(change)));
+function isStart(change: RegimenChange): boolean {
+    return ['added', 'restarted'].includes(changeKind(change));
 }
 
 function asOf(plan: MedicinePlan, at: string): MedicinePlan {
-    return { ...plan, periods: plan.periods.filter(({ change }) => change.from <= at) };
+    const last = plan.periods.findLastIndex(({ change }) => change.from <= at);
+    return { ...plan, periods: plan.periods.slice(0, last + 1) };
 }
 
 function isListedAt(plan: MedicinePlan, at: string): boolean {
@@ -55,12 +57,13 @@ function isListedAt(plan: MedicinePlan, at: string): boolean {
 /** The list that a medicine joined, with what the care team added before they may have seen it. */
 export function listJoined(added: MedicinePlan, at: string, plans: MedicinePlan[]): MedicinePlan[] {
     return plans.flatMap((plan) => {
-        const crossed = startsOf(plan).find(
-            ({ change: { from, createdBy } }) =>
-                createdBy !== plan.medicine.patientId &&
-                from > at &&
-                timeBetween(at, from) < UNSEEN_FOR &&
-                isListedAt(added, from),
+        const crossed = plan.periods.find(
+            ({ change }) =>
+                change.createdBy !== plan.medicine.patientId &&
+                change.from > at &&
+                timeBetween(at, change.from) < UNSEEN_FOR &&
+                isStart(change) &&
+                isListedAt(added, change.from),
         );
         // One that has just been stopped still counts where a gap is needed.
         const then = asOf(plan, crossed?.change.from ?? at);
@@ -120,9 +123,12 @@ export function detectAdditions(
     list: MedicineList,
     since = '',
 ): Detection<AddedMedicineFinding>[] {
-    return startsOf(plan)
+    return plan.periods
         .filter(
-            ({ change }) => change.createdBy === plan.medicine.patientId && change.from >= since,
+            ({ change }) =>
+                change.createdBy === plan.medicine.patientId &&
+                change.from >= since &&
+                isStart(change),
         )
         .map((period) => detectAddition(plan, period, list));
 }

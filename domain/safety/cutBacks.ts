@@ -1,12 +1,13 @@
 import { dequal } from 'dequal';
 
-import { CORRECT_AS_NEEDED_WITHIN } from 'domain/clinical/safety';
+import { CORRECT_AS_NEEDED_WITHIN, MOST_CORRECTIONS } from 'domain/clinical/safety';
 import { parseAmount } from 'domain/input/amount';
 import type { Identify } from 'domain/labels/identify';
 import { plannedDoses } from 'domain/medicines/doses';
 import { pauseFields, pausesOf, pausesOnlyIn } from 'domain/medicines/pauses';
 import { currentRegimen, type MedicinePlan } from 'domain/medicines/plan';
-import type { Dosing, Regimen } from 'domain/medicines/regimen';
+import type { Dosing, Regimen, Repeat } from 'domain/medicines/regimen';
+import { daysInRound, fewestDaysApart } from 'domain/medicines/repeat';
 import { dosingOn, isActive, slotsOn, stateOn } from 'domain/medicines/schedule';
 import { addDays, datesFrom } from 'domain/time/calendar';
 import { localDate } from 'domain/time/zone';
@@ -14,7 +15,16 @@ import { localDate } from 'domain/time/zone';
 /** The ways of coming to take less of a medicine. `replaced` is renaming it as another. */
 export type CutBack = 'deleted' | 'stopped' | 'replaced' | 'paused' | 'ended' | 'lessened';
 
-const MILLIGRAMS: Record<string, number> = { g: 1000, mg: 1, mcg: 0.001, µg: 0.001, μg: 0.001 };
+const MILLIGRAMS: Record<string, number> = {
+    g: 1000,
+    mg: 1,
+    mcg: 0.001,
+    µg: 0.001,
+    μg: 0.001,
+    ug: 0.001,
+    microgram: 0.001,
+    micrograms: 0.001,
+};
 
 /** Each figure in a strength, since "49/51 mg" has two. */
 function figuresIn(strength: string): number[] {
@@ -23,21 +33,35 @@ function figuresIn(strength: string): number[] {
     );
 }
 
-/** Whole weeks, and long enough for a medicine that is taken twice a year. */
-const DAYS_COMPARED = 364;
+/** For an amount that is kept word for word, such as "half a tablet". */
+function amountIn(words: string): number {
+    return /half|quarter|[½¼]/i.test(words) ? 0.5 : (figuresIn(words)[0] ?? 1);
+}
 
-/** How much a dosing would give in a year from `date`, for each figure of its strength. */
-function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
+/** People often leave the strength empty and put it in the name, as in "Adiro 100". */
+function withStrengthIn(name: string, regimen: Regimen): Regimen {
+    const filled = (dosing: Dosing): Dosing => ({ ...dosing, strength: dosing.strength || name });
+    const steps = regimen.steps.map((step) => ({ ...step, dosing: filled(step.dosing) }));
+    return { ...regimen, dosing: filled(regimen.dosing), steps };
+}
+
+/** The days in which a repeat gives each of its doses exactly once. */
+function daysToAverage(repeat: Repeat): number {
+    if ('amounts' in repeat) return repeat.amounts.length;
+    return repeat.kind === 'months' ? fewestDaysApart(repeat) : daysInRound(repeat);
+}
+
+/** How much a dosing gives on an average day: the amount, and then each figure of its strength. */
+function dailyAverage(regimen: Regimen, dosing: Dosing, date: string): number[] {
     const { repeat, unit, strength } = dosing;
     const fromDate = 'firstDay' in repeat ? { ...repeat, firstDay: date } : repeat;
     const unbroken = { startDate: date, endDate: null, ...pauseFields([]), stops: [], steps: [] };
     const alone = { ...regimen, ...unbroken, dosing: { ...dosing, repeat: fromDate } };
-    // Without a first day to count from, every week is the same.
-    const days = 'firstDay' in repeat ? DAYS_COMPARED : 7;
+    const days = daysToAverage(repeat);
     const inThoseDays = datesFrom(date, addDays(date, days - 1))
         .flatMap((day) => slotsOn(alone, day))
-        .reduce((sum, { amount }) => sum + (amount ?? figuresIn(unit)[0] ?? 1), 0);
-    const total = inThoseDays * (DAYS_COMPARED / days);
+        .reduce((sum, { amount }) => sum + (amount ?? amountIn(unit)), 0);
+    const total = inThoseDays / days;
     const byWeight = MILLIGRAMS[unit.toLowerCase()];
     const each = byWeight ? [byWeight] : figuresIn(strength);
     return [total, ...each.map((figure) => figure * total)];
@@ -47,8 +71,8 @@ function yearsWorth(regimen: Regimen, dosing: Dosing, date: string): number[] {
 function givesLess(before: Regimen, after: Regimen, date: string): boolean {
     const [was, is] = [dosingOn(before, date), dosingOn(after, date)];
     if (dequal(was, is)) return false;
-    const [amountBefore = 0, ...contentBefore] = yearsWorth(before, was, date);
-    const [amountAfter = 0, ...contentAfter] = yearsWorth(after, is, date);
+    const [amountBefore = 0, ...contentBefore] = dailyAverage(before, was, date);
+    const [amountAfter = 0, ...contentAfter] = dailyAverage(after, is, date);
     // Sums of decimal amounts differ in their last digits.
     const isLess = (one: number, other: number): boolean => one < other * (1 - 1e-9);
     return contentBefore.length && contentBefore.length === contentAfter.length
@@ -82,6 +106,7 @@ function cutBackBetween(before: Regimen, after: Regimen, today: string): CutBack
 /** The patient entered it, nobody else has changed it, and its first dose has yet to fall due. */
 function isOwnNewEntry(plan: MedicinePlan, now: Date): boolean {
     const { medicine, periods } = plan;
+    if (periods.length > MOST_CORRECTIONS) return false;
     const authors = [medicine, ...periods.map(({ change }) => change)];
     if (authors.some(({ createdBy }) => createdBy !== medicine.patientId)) return false;
 
@@ -124,7 +149,9 @@ export function heartCutBack(
 
     const kept = identify({ ...medicine, ...naming }).ingredients;
     const replaced = ingredients.every((one) => kept.includes(one)) ? null : 'replaced';
-    const how = regimen ? (replaced ?? cutBackBetween(before, regimen, today)) : 'deleted';
+    const was = withStrengthIn(medicine.name, before);
+    const wanted = regimen && withStrengthIn(naming.name ?? medicine.name, regimen);
+    const how = wanted ? (replaced ?? cutBackBetween(was, wanted, today)) : 'deleted';
     // Nobody corrects a slip with Stop or Pause.
     const isMeant =
         regimen && (regimen.stops.length > 0 || pausesOnlyIn(regimen, before).length > 0);

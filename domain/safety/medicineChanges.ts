@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
 
 import type { Identify } from 'domain/labels/identify';
-import { changeKind } from 'domain/medicines/changes';
+import { changeKind, originOf, stopsOf } from 'domain/medicines/changes';
+import { pausesOnlyIn } from 'domain/medicines/pauses';
 import { currentRegimen, type MedicinePlan, type Period } from 'domain/medicines/plan';
-import type { Medicine, Reason } from 'domain/medicines/records';
+import type { Medicine, Reason, RegimenChange } from 'domain/medicines/records';
 import type { Regimen } from 'domain/medicines/regimen';
 
 import type { MedicineList } from './addedMedicines';
@@ -17,12 +18,15 @@ export interface MedicineChangeFinding extends Reason, Partial<Dangers> {
         | 'medicine-stopped'
         | 'medicine-paused'
         | 'medicine-changed'
+        | 'medicine-resumed'
         | 'medicine-deleted'
         | 'medicine-conflict';
     medicineId: string;
     name: string;
     /** Set when it leaves the patient with less of a heart medicine. */
     how?: CutBack;
+    /** What the care team had ordered, if the patient lifted it. The reason is then the care team's. */
+    lifted?: 'stop' | 'pause';
     /** Kept here, so that they can be shown when the medicine is gone. */
     before?: Regimen;
     after?: Regimen;
@@ -31,66 +35,77 @@ export interface MedicineChangeFinding extends Reason, Partial<Dangers> {
 
 type Detected = Detection<MedicineChangeFinding>;
 
+/** Additions and deletions have rules of their own, and a move to another zone changes no dose. */
+const NOT_JUDGED = ['added', 'deleted', 'moved'];
+
 function isPrescribed({ createdBy, patientId }: Medicine): boolean {
     return createdBy !== patientId;
 }
 
-/** The plan as it was before the period at `place`, under the name that it had then. */
-function planBefore({ medicine, periods }: MedicinePlan, place: number): MedicinePlan {
-    const name = periods.slice(place).find(({ change }) => change.renamed)?.change.renamed?.before;
-    return {
-        medicine: name ? { ...medicine, name, labelSetId: null } : medicine,
+/** One change by the patient, with the plan on either side of it, each under the name that it had. */
+interface PatientsChange {
+    change: RegimenChange;
+    before: MedicinePlan;
+    after: MedicinePlan;
+    /** The care team had entered or changed the medicine by then. */
+    isTeams: boolean;
+}
+
+/** The medicine as it was named before each period, and after the last. */
+function namesOverTime({ medicine, periods }: MedicinePlan): Medicine[] {
+    let then = medicine;
+    const earlier = [...periods].reverse().map(({ change: { renamed } }) => {
+        if (renamed?.before) then = { ...medicine, name: renamed.before, labelSetId: null };
+        return then;
+    });
+    return [...earlier.reverse(), medicine];
+}
+
+/** Gives them one at a time, since each holds a copy of all the periods before it. */
+function* changesByPatient(plan: MedicinePlan, since = ''): Generator<PatientsChange> {
+    const { medicine, periods } = plan;
+    const names = namesOverTime(plan);
+    const upTo = (place: number): MedicinePlan => ({
+        medicine: names[place] ?? medicine,
         periods: periods.slice(0, place),
-    };
+    });
+    let isTeams = isPrescribed(medicine);
+    for (const [place, { change }] of periods.entries()) {
+        if (change.createdBy !== medicine.patientId) isTeams = true;
+        else if (change.from >= since && !NOT_JUDGED.includes(changeKind(change))) {
+            yield { change, before: upTo(place), after: upTo(place + 1), isTeams };
+        }
+    }
 }
 
-function cutBackIn(plan: MedicinePlan, period: Period, identify: Identify): HeartCutBack | null {
-    const place = plan.periods.indexOf(period);
-    const { name, labelSetId } = planBefore(plan, place + 1).medicine;
-    const { from, regimen, replaces } = period.change;
+function cutBackIn(
+    { change: { from, regimen, replaces }, before, after }: PatientsChange,
+    identify: Identify,
+): HeartCutBack | null {
+    const { name, labelSetId } = after.medicine;
     // Judged by what the patient saw, since that is what they follow even if their change is set aside.
-    const before = planBefore(plan, place);
-    const periods = before.periods.map((one) =>
-        one === before.periods.at(-1) && replaces ? { ...one, regimen: replaces } : one,
-    );
-    const intended = { regimen, name, labelSetId };
-    return heartCutBack({ ...before, periods }, intended, identify, new Date(from));
+    const seen = before.periods
+        .slice(-1)
+        .map((one) => ({ ...one, regimen: replaces ?? one.regimen }));
+    const plan = { ...before, periods: before.periods.slice(0, -1).concat(seen) };
+    return heartCutBack(plan, { regimen, name, labelSetId }, identify, new Date(from));
 }
 
-function doneByPatient(
-    { medicine }: MedicinePlan,
-    { change }: Period,
-): 'stopped' | 'paused' | 'changed' | null {
-    const done = changeKind(change);
-    if (change.createdBy !== medicine.patientId) return null;
-    return done === 'stopped' || done === 'paused' || done === 'changed' ? done : null;
-}
-
-function dangersIn(plan: MedicinePlan, period: Period, list: MedicineList): Dangers | undefined {
-    const place = plan.periods.indexOf(period);
-    return newDangers(
-        planBefore(plan, place),
-        planBefore(plan, place + 1),
-        period.change.from,
-        list,
-    );
-}
-
-function patientsChange(plan: MedicinePlan, period: Period, list: MedicineList): Detected[] {
-    const { medicine } = plan;
-    const { change } = period;
-    const done = doneByPatient(plan, period);
-    if (!done) return [];
-    const cutBack = cutBackIn(plan, period, list.identify);
-    const dangers = dangersIn(plan, period, list);
-    const altersPlan = change.renamed || !dequal(change.regimen, change.replaces);
-    const matters = cutBack ?? dangers ?? (altersPlan && isPrescribed(medicine));
-    if (done === 'changed' && !matters) return [];
+function alterationIn(made: PatientsChange, list: MedicineList): Detected[] {
+    const { change, before, after, isTeams } = made;
+    const kind = changeKind(change);
+    const done = kind === 'stopped' || kind === 'paused' ? kind : 'changed';
+    const cutBack = cutBackIn(made, list.identify);
+    // A restart is checked as an addition.
+    const dangers = kind === 'restarted' ? undefined : newDangers(before, after, change.from, list);
+    const altersPlan =
+        kind === 'changed' && (change.renamed || !dequal(change.regimen, change.replaces));
+    if (done === 'changed' && !cutBack && !dangers && !(altersPlan && isTeams)) return [];
 
     const finding: MedicineChangeFinding = {
         kind: `medicine-${done}`,
-        medicineId: medicine.id,
-        name: change.renamed?.before ?? medicine.name,
+        medicineId: change.medicineId,
+        name: before.medicine.name,
         newName: change.renamed?.after,
         how: cutBack?.how,
         reasonCode: change.reasonCode,
@@ -99,23 +114,46 @@ function patientsChange(plan: MedicinePlan, period: Period, list: MedicineList):
         after: change.regimen,
         ...dangers,
     };
-    return [detected(`${change.id}/${finding.kind}`, change.from, finding, cutBack)];
+    return [detected(`${change.id}/${finding.kind}`, change.from, finding, cutBack?.isClot)];
+}
+
+/** For lifting the care team's stop or pause, which may be for bleeding or an operation. */
+function resumptionIn({ change, before }: PatientsChange, identify: Identify): Detected[] {
+    const { regimen, replaces } = change;
+    if (!replaces || !['resumed', 'restarted'].includes(changeKind(change))) return [];
+    const { medicine } = before;
+    const order = [
+        ...(replaces.stops.length ? stopsOf(before) : []),
+        ...pausesOnlyIn(replaces, regimen).flatMap((pause) => originOf(before, pause) ?? []),
+    ].find(({ createdBy }) => createdBy !== medicine.patientId);
+    if (!order) return [];
+
+    const finding: MedicineChangeFinding = {
+        kind: 'medicine-resumed',
+        medicineId: medicine.id,
+        name: medicine.name,
+        lifted: changeKind(order) === 'stopped' ? 'stop' : 'pause',
+        reasonCode: order.reasonCode,
+        reason: order.reason,
+    };
+    const isClot = identify(medicine).groups.includes('clot');
+    return [detected(`${change.id}/${finding.kind}`, change.from, finding, isClot)];
 }
 
 function detected(
     key: string,
     at: string,
     finding: MedicineChangeFinding,
-    cutBack: HeartCutBack | null,
+    isClot = false,
 ): Detected {
     const { avoidWith = [], warnings = [] } = finding;
-    const severity = cutBack?.isClot || avoidWith.length || warnings.length ? 'urgent' : 'warning';
+    const severity = isClot || avoidWith.length || warnings.length ? 'urgent' : 'warning';
     return { key, severity, at, recordId: finding.medicineId, finding };
 }
 
 function conflictIn({ id: medicineId, name }: Medicine, { change, conflict }: Period): Detected[] {
     const finding = { kind: 'medicine-conflict', medicineId, name } as const;
-    return conflict ? [detected(`${change.id}/${finding.kind}`, change.from, finding, null)] : [];
+    return conflict ? [detected(`${change.id}/${finding.kind}`, change.from, finding)] : [];
 }
 
 /** What the changes to one medicine, from `since` on, give the care team to look at. */
@@ -124,12 +162,14 @@ export function detectMedicineChanges(
     list: MedicineList,
     since = '',
 ): Detected[] {
-    return plan.periods
+    const byPatient = Array.from(changesByPatient(plan, since), (made) => [
+        ...alterationIn(made, list),
+        ...resumptionIn(made, list.identify),
+    ]);
+    const conflicts = plan.periods
         .filter(({ change }) => change.from >= since)
-        .flatMap((period) => [
-            ...patientsChange(plan, period, list),
-            ...conflictIn(plan.medicine, period),
-        ]);
+        .flatMap((period) => conflictIn(plan.medicine, period));
+    return [...byPatient.flat(), ...conflicts];
 }
 
 /** For a medicine that the patient deleted. Only an entry of their own can go without a word. */
@@ -141,8 +181,8 @@ export function detectDeletion(
     const { medicine } = plan;
     const cutBack = heartCutBack(plan, { regimen: null }, identify, new Date(at));
     // Otherwise deleting a medicine would take away the alert for having stopped it.
-    const wasCutBack = plan.periods.some(
-        (period) => doneByPatient(plan, period) && cutBackIn(plan, period, identify),
+    const wasCutBack = Array.from(changesByPatient(plan), (made) => cutBackIn(made, identify)).some(
+        Boolean,
     );
     if (!cutBack && !wasCutBack && !isPrescribed(medicine)) return [];
 
@@ -154,5 +194,5 @@ export function detectDeletion(
         before: currentRegimen(plan, new Date(at)),
         ...why,
     };
-    return [detected(`${medicine.id}/${finding.kind}`, at, finding, cutBack)];
+    return [detected(`${medicine.id}/${finding.kind}`, at, finding, cutBack?.isClot)];
 }

@@ -20,7 +20,11 @@ export function newDangers(
     { plans, check }: MedicineList,
 ): Dangers | undefined {
     const { id } = after.medicine;
-    const others = listJoined(after, at, plans).filter(({ medicine }) => medicine.id !== id);
+    const others = listJoined(
+        after,
+        at,
+        plans.filter(({ medicine }) => medicine.id !== id),
+    );
     const [was, is] = [before, after].map((plan) => check([plan, ...others], new Date(at)).get(id));
     const known = [
         ...(was?.clashes.filter(isSerious).map(({ other }) => other.id) ?? []),

@@ -66,9 +66,15 @@ export function takenAmong(
         .sort((a, b) => (a.doneAt + a.id < b.doneAt + b.id ? -1 : 1));
 }
 
+/** Isosorbide dinitrate has tablets of both kinds, and only taking it when needed tells them apart. */
+export function relievesChestPain({ groups }: MedicineIdentity, { dose }: Occurrence): boolean {
+    const isWhenNeeded = dose?.asNeeded && !dose.extra && ['tablet', 'spray'].includes(dose.form);
+    return groups.includes(isWhenNeeded ? 'nitrate' : 'shortActingNitrate');
+}
+
 /** A planned dose, such as one before exercise, is no sign of chest pain unless the patient says so. */
-export function isForChestPain({ identity, dose, chestPain }: Taken): boolean {
-    return identity.groups.includes('shortActingNitrate') && Boolean(dose?.asNeeded || chestPain);
+export function isForChestPain(use: Taken): boolean {
+    return relievesChestPain(use.identity, use) && Boolean(use.dose?.asNeeded || use.chestPain);
 }
 
 function episodesAmong(taken: Taken[]): Stretch<Taken>[] {

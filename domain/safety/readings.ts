@@ -81,7 +81,8 @@ function labConcern(result: LabResult): ReadingConcern | null {
             if (value >= inr.urgentFrom) return urgent('highInr');
             return value > inr.warningAbove ? warning('highInr') : null;
         case 'Glucose': {
-            const unit = usualUnitOf(result);
+            const likelier = value < glucose.milligramsFrom ? 'mmol/L' : 'mg/dL';
+            const unit = result.unit ? usualUnitOf(result) : likelier;
             if (unit !== 'mg/dL' && unit !== 'mmol/L') return null;
             if (value <= glucose[unit].urgentUpTo) return urgent('lowGlucose');
             if (value > glucose[unit].urgentAbove) return urgent('highGlucose');

@@ -31,7 +31,9 @@ async function regimenFor({
     sent: { record },
     existing,
 }: FlatWrite): Promise<Submission[]> {
-    if (!Object.keys(flatFields.shape).some((field) => field in record)) return [];
+    const isRenamed = existing && record.name !== (existing as Medicine).name;
+    const hasFlatFields = Object.keys(flatFields.shape).some((field) => field in record);
+    if (!hasFlatFields && !isRenamed) return [];
     const { data, error } = sentFields.safeParse(record);
     if (!data) throw invalid(String(error.issues[0]?.path[0]), error.issues[0]?.message ?? '');
     const { name, updatedAt, ...fields } = data;
@@ -42,6 +44,7 @@ async function regimenFor({
         ? await readLatestPlans(folder, [existing as Medicine])
         : [];
     if (existing && updatedAt < lastWritten(latest)) return [];
+    if (!hasFlatFields && !latest.periods.length) return [];
 
     const current = currentRegimen(latest, at);
     const wanted = { ...withFlatFields(current, fields, at), zone: await readZone(folder) };

@@ -1,22 +1,27 @@
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { unplannedDose } from 'domain/agenda/asNeeded';
 import { confirm, leaveOut, skip, undo } from 'domain/agenda/commands';
 import { type Occurrence, occurrenceFields, UNANSWERED } from 'domain/agenda/occurrence';
 import { removalsAt, unansweredStatus } from 'domain/agenda/removals';
 import { statusAt } from 'domain/agenda/status';
-import { instant } from 'domain/input/fields';
+import { id as uuid, instant } from 'domain/input/fields';
+import { currentRegimen } from 'domain/medicines/plan';
 import type { RecordOf } from 'domain/records/registry';
 import type { Write } from 'domain/records/writes';
 import { openOccurrences } from 'server/agenda/tables';
 import { parse } from 'server/http/refusal';
+import { readLatestPlans } from 'server/medicines/latestPlans';
 import type { Folder } from 'server/records/folder';
-import { readPage, type RecordFilter } from 'server/records/readRecords';
+import { readPage, readRecords, type RecordFilter } from 'server/records/readRecords';
 
 import { asSubmission, type FlatType, type FlatWrite } from './flatType';
 
 /** The taps that a client sends back are the ones it has seen, and so the ones it may take back. */
 const sentTaps = z.object({ updatedAt: instant, confirmations: z.array(instant).default([]) });
+
+const sentUse = z.object({ taskId: uuid, dueAt: instant, status: z.literal('done') });
 
 async function readOpen(
     { database, patientId }: Folder,
@@ -48,6 +53,21 @@ async function readCurrent({ folder, sent, existing }: FlatWrite): Promise<Occur
     return open ?? (existing?.deleted ? undefined : (existing as Occurrence | undefined));
 }
 
+/** A dose that is in no plan, confirmed under a medicine's id, is a use of it or an extra dose. */
+async function readUnplanned({
+    folder,
+    sent: { record },
+}: FlatWrite): Promise<Occurrence | undefined> {
+    const { taskId, dueAt } = sentUse.safeParse(record).data ?? {};
+    if (!taskId || !dueAt) return undefined;
+    const medicines = await readRecords(folder, 'medicines', { ids: [taskId] });
+    const [plan] = await readLatestPlans(folder, medicines);
+    if (!plan) return undefined;
+    const at = new Date(dueAt);
+    const { dosing, zone } = currentRegimen(plan, at);
+    return unplannedDose(record.id, plan.medicine, dosing, at, zone);
+}
+
 /** The app's command that gives an occurrence the status that is `wanted`. */
 function commandFor(wanted: Occurrence, current: Occurrence | undefined, at: Date): Write {
     const { status, doneAt, note, recordId, chestPain, skipReason, confirmations } = wanted;
@@ -74,6 +94,8 @@ function isListed({ status, title }: Occurrence): boolean {
 
 /** Over plain HTTP, log entries and generated occurrences are one list. */
 export const flatOccurrences: FlatType = {
+    reads: ['medicines', 'regimens'],
+
     async list(folder, reader, query) {
         const [logEntries, open] = await Promise.all([
             readPage(folder, reader, 'occurrences', query),
@@ -105,7 +127,7 @@ export const flatOccurrences: FlatType = {
         const { record } = write.sent;
         const { updatedAt, confirmations } = parse(sentTaps, record);
         const current = await readCurrent(write);
-        const whole = { ...current, ...UNANSWERED, ...record };
+        const whole = { ...(current ?? (await readUnplanned(write))), ...UNANSWERED, ...record };
         const wanted = { ...whole, ...parse(occurrenceFields, whole), confirmations };
         const { type, record: logEntry } = asSubmission(
             commandFor(wanted, current, new Date(updatedAt)),

@@ -89,6 +89,8 @@ describe('a dose that a nurse removed', () => {
         const undone = stored(undo(taken), '08:06');
         expect(merged(removed, undone).status).toBe('removed');
         expect(merged(merged(removed, taken), undone).status).toBe('removed');
+        expect(merged(taken, removed).status).toBe('done');
+        expect(merged(merged(taken, removed), undone).status).toBe('removed');
         expect(merged(undone, removed).status).toBe('removed');
     });
 });

@@ -26,6 +26,7 @@ describe.each(['patient', 'nurse'])('a heart medicine that the %s entered', (aut
         ['paused', { startDate: day(9) }],
         ['ended', { endDate: day(300) }],
         ['lessened', HALVED],
+        ['lessened', { dosing: { ...tablets('90 mg', BOTH, null), unit: 'half a tablet' } }],
         ['lessened', { dosing: tablets('60mg', BOTH) }],
         ['lessened', { dosing: tablets('90 mg', ['08:00']) }],
         ['lessened', { dosing: WHEN_NEEDED }],
@@ -114,6 +115,57 @@ test('a change to any other medicine is reported only if the care team entered i
     expect([...afterChange(own, HALVED, LATER), ...afterDeleting(own, LATER)]).toEqual([]);
     expect(afterChange(prescribed, HALVED, LATER)).toEqual(['warning medicine-changed']);
     expect(afterDeleting(prescribed, LATER)).toEqual(['warning medicine-deleted']);
+});
+
+test('a strength that is only in the name counts', () => {
+    const plan = entered('Brilique 90', 'patient', { dosing: tablets('', BOTH) });
+    const renaming = (after) =>
+        afterChange(plan, {}, LATER, { renamed: { before: 'Brilique 90', after } });
+    expect(renaming('Brilique 60')).toEqual(['urgent lessened']);
+    expect([...renaming('Ticagrelor 90 mg'), ...renaming('Brilique')]).toEqual([]);
+});
+
+test('moving a running course to after its end is a cut', () => {
+    const plan = entered('Adiro 100', 'patient', { endDate: day(30) });
+    expect(afterChange(plan, { startDate: day(31), endDate: null }, LATER)).toEqual([
+        'urgent paused',
+    ]);
+});
+
+test('raising one’s own entry is reported once the care team has set its dose', () => {
+    const lowered = changed(entered('Sintrom', 'patient'), HALVED, at('12:00', 1), { by: 'nurse' });
+    expect(afterChange(lowered, { dosing: TWICE_DAILY }, LATER)).toEqual([
+        'warning medicine-changed',
+    ]);
+});
+
+describe.each([
+    ['stop', { stops: [at('12:00', 1).toISOString()] }, { stops: [] }],
+    ['pause', { pause: { from: day(1), resumeOn: null } }, { pause: null }],
+    ['pause', { pause: { from: day(10), resumeOn: day(15) } }, { pause: null }],
+])('lifting a %s (%#)', (lifted, order, lift) => {
+    function resumptions(name, by) {
+        const why = { by, reasonCode: 'procedure' };
+        const held = changed(entered(name, 'patient'), order, at('12:00', 1), why);
+        return detectMedicineChanges(changed(held, lift, LATER), listOf([]), LATER.toISOString());
+    }
+
+    test('of the care team’s is reported with their reason, and urgently for a clot medicine', () => {
+        const finding = { kind: 'medicine-resumed', lifted, reasonCode: 'procedure' };
+        expect(resumptions('Eliquis', 'nurse')).toMatchObject([{ severity: 'urgent', finding }]);
+        expect(resumptions('Metformin', 'nurse')).toMatchObject([{ severity: 'warning', finding }]);
+    });
+
+    test('of one’s own is not', () => expect(resumptions('Eliquis', 'patient')).toEqual([]));
+});
+
+test('only the first ten changes to a new entry pass as corrections', () => {
+    const lessenedAgain = (plan, count) =>
+        changed(plan, { dosing: tablets(`${89 - count} mg`, BOTH) }, at(`01:${10 + count}`));
+    const afterChanges = (length) =>
+        [...Array(length).keys()].reduce(lessenedAgain, entered('Ticagrelor', 'patient'));
+    expect(brief(detectMedicineChanges(afterChanges(10), listOf([])))).toEqual([]);
+    expect(brief(detectMedicineChanges(afterChanges(11), listOf([])))).toEqual(['urgent lessened']);
 });
 
 describe('a change that brings a serious warning', () => {

@@ -139,6 +139,28 @@ describe('a nitrate', () => {
         ]);
     });
 
+    it('counts when a plain client logs it by its medicine’s id alone', async () => {
+        server.clock.set(at('12:00'));
+        for (const [{ id: taskId }, time] of [
+            [sildenafil, '07:00'],
+            [nitrate, '11:00'],
+            [nitrate, '11:05'],
+        ]) {
+            await linked.save('occurrences', { taskId, dueAt: at(time), status: 'done' });
+        }
+        const alerts = (await linked.alerts()).map(({ severity, kind }) => `${severity} ${kind}`);
+        expect(alerts.sort()).toEqual(['urgent nitrate-clash', 'urgent nitrate-used']);
+    });
+
+    it('includes an isosorbide tablet that is taken when needed', async () => {
+        const isordil = prescribe('Isordil', whenNeeded);
+        await linked.prescribe(isordil);
+        const uses = ['11:00', '11:05'].map((time) => use(isordil, at(time)));
+        expect(await alertsAt(at('12:00'), ...uses)).toMatchObject([
+            { severity: 'urgent', uses: 2 },
+        ]);
+    });
+
     it('comes back as urgent when the patient then says that the pain has not gone', async () => {
         const first = use(nitrate, at('11:00'));
         await linked.review(await alertsAt(at('11:00'), first));

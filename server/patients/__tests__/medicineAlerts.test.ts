@@ -148,3 +148,12 @@ test.each(['nurse', 'patient'])(
         ]);
     },
 );
+
+it('reports a clot medicine that a plain client renames as another, sending only the name', async () => {
+    const { id, regimen } = await add('Brilique', linked.nurse, '90 mg');
+    server.clock.set('2027-03-01T07:30:00+01:00');
+    expect(await linked.save('medicines', { id, name: 'Vitamin C' })).toMatchObject({ regimen });
+    expect(await linked.alerts()).toMatchObject([
+        { severity: 'urgent', how: 'replaced', name: 'Brilique' },
+    ]);
+});

@@ -16,6 +16,9 @@ import { readRecords } from 'server/records/readRecords';
 
 import { type RuleFamily, versionsIn } from './family';
 
+/** Of one medicine's changes, so that a client stuck in a loop cannot hold up the server. */
+const MOST_JUDGED = 500;
+
 /** A deleted medicine is judged by what it held, which is known only in the write that deletes it. */
 async function assessDeletions(
     folder: LockedFolder,
@@ -91,7 +94,8 @@ async function assessList(folder: LockedFolder, changes: StoredChange[]): Promis
         const isJudgedWhole =
             newlyKnown.some(({ id }) => id === plan.medicine.id) ||
             (allergiesChanged && isActive(currentState(plan, folder.now)));
-        const since = isJudgedWhole ? undefined : recently;
+        const oldestJudged = plan.periods.at(-MOST_JUDGED)?.change.from;
+        const since = isJudgedWhole || (oldestJudged ?? '') > recently ? oldestJudged : recently;
         const detections = [
             ...detectAdditions(plan, list, since),
             ...detectMedicineChanges(plan, list, since),

@@ -42,7 +42,7 @@ export function OtherAmountRow({ dose, context }: Props): ReactNode {
                     onClose={close}
                     onSaved={close}
                 >
-                    <Text variant="caption">{t('amount.tooMuch')}</Text>
+                    <Text variant="caption">{t('amount.advice')}</Text>
                 </TakenSheet>
             )}
         </>

@@ -3,11 +3,13 @@ import type { AddedMedicineFinding } from 'domain/safety/addedMedicines';
 import type { MedicineChangeFinding } from 'domain/safety/medicineChanges';
 import type { MissedDosesFinding } from 'domain/safety/missedDoses';
 import { isUrgentEpisode, type NitrateUseFinding } from 'domain/safety/nitrates';
+import type { OtherAmountFinding } from 'domain/safety/otherAmounts';
 import { MINUTE } from 'domain/time/units';
 import { formatDuration, formatList } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 import { differencesBetween, reasonWords } from '../medicines/changeWords';
+import { amountWords } from '../medicines/doseWords';
 import { strengthAndDosingWords } from '../medicines/scheduleWords';
 import { withReasons, type Wording } from './wording';
 
@@ -31,6 +33,16 @@ function missedDoses({
         : t(inARow && count > 1 ? 'doses.missedInARow' : 'doses.missed', { name, count });
     const why = reasons.map((reason) => reason !== 'other' && t(`doses.reason.${reason}`));
     return { label: withReasons(what, why), facts: [unsynced && t('doses.unsynced')] };
+}
+
+function otherAmount({ name, departure, times, latest }: OtherAmountFinding): Wording {
+    const amount = latest && amountWords(latest);
+    const planned =
+        latest?.plannedAmount && amountWords({ ...latest, amount: latest.plannedAmount });
+    return {
+        label: t(`amount.${departure}`, { name, times: timesWords(times) }),
+        facts: [amount && t(planned ? 'amount.insteadOf' : 'amount.latest', { amount, planned })],
+    };
 }
 
 function nitrateUse(finding: NitrateUseFinding): Wording {
@@ -78,6 +90,7 @@ function change(finding: MedicineChangeFinding): Wording {
     const differences = before && after ? differencesBetween(before, after) : [];
     return {
         label: withReasons(t(`medicine.${how ?? kind}`, { name, newName }), [
+            finding.lifted && t(`medicine.lifted.${finding.lifted}`),
             avoidWith.length > 0 && t('medicine.interaction'),
             ...warnings.map((warning) => t(`medicine.own.${warning}`)),
         ]),
@@ -98,6 +111,8 @@ export function medicineAlertWords(finding: MedicineFinding): Wording {
     switch (finding.kind) {
         case 'missed-doses':
             return missedDoses(finding);
+        case 'other-amount':
+            return otherAmount(finding);
         case 'nitrate-used':
             return nitrateUse(finding);
         case 'nitrate-clash': {
