@@ -67,9 +67,12 @@ export function takenAmong(
 }
 
 /** Isosorbide dinitrate has tablets of both kinds, and only taking it when needed tells them apart. */
-export function relievesChestPain({ groups }: MedicineIdentity, { dose }: Occurrence): boolean {
-    const isWhenNeeded = dose?.asNeeded && !dose.extra && ['tablet', 'spray'].includes(dose.form);
-    return groups.includes(isWhenNeeded ? 'nitrate' : 'shortActingNitrate');
+export function relievesChestPain(
+    { groups, ingredients }: MedicineIdentity,
+    { dose }: Occurrence,
+): boolean {
+    if (groups.includes('shortActingNitrate')) return true;
+    return ingredients.includes('isosorbide dinitrate') && dose?.asNeeded === true && !dose.extra;
 }
 
 /** A planned dose, such as one before exercise, is no sign of chest pain unless the patient says so. */

@@ -25,6 +25,11 @@ function phoneStates({ phones }: Delivered, planStamp: number): string[] {
 
 const hasOutdatedPhone = ({ phones }: Delivered): boolean => phones.some((one) => one.outdated);
 
+/** The time of a patient's sync is written at most once a minute. */
+export function isJustNoted({ lastSyncAt }: FolderRow, now: Date): boolean {
+    return lastSyncAt !== null && Math.abs(now.getTime() - lastSyncAt.getTime()) < MINUTE;
+}
+
 /** Notes how far a patient's device has got. Most syncs show nothing new, and write nothing. */
 export async function noteProgress(
     folder: Folder,
@@ -36,9 +41,8 @@ export async function noteProgress(
     const differs = (view: typeof shownToCareTeam | typeof phoneStates): boolean =>
         !dequal(view(row, row.planStamp), view(after, row.planStamp));
 
-    const justNoted = row.lastSyncAt && Math.abs(now.getTime() - row.lastSyncAt.getTime()) < MINUTE;
     // An outdated app holds its writes back, so it has not synced.
-    const lastSyncAt = justNoted || report.outdated ? undefined : now;
+    const lastSyncAt = isJustNoted(row, now) || report.outdated ? undefined : now;
     if (!lastSyncAt && !differs(shownToCareTeam) && !differs(phoneStates)) return;
 
     const isFolder = eq(folders.patientId, patientId);

@@ -16,6 +16,10 @@ const DUE = `
         AND (has_missed OR coalesce(checked_at, '-infinity') <= $1::timestamptz - interval '1 day')
     ORDER BY has_missed DESC`;
 
+const HAS_MISSED = `
+    SELECT FROM folders LEFT JOIN alert_checks USING (patient_id)
+    WHERE patient_id = $1 AND care_team <> '{}' AND EXISTS (${NEWLY_MISSED('$2')})`;
+
 const NOTE_CHECK = `
     INSERT INTO alert_checks SELECT patient_id, $2, last_sync_at FROM folders WHERE patient_id = $1
     ON CONFLICT (patient_id) DO UPDATE SET checked_at = $2, synced_at = excluded.synced_at`;
@@ -54,4 +58,14 @@ export async function checkBeforeReading(
     await extendOccurrences(context, AHEAD - DAY);
     // The job meets the same failures within a minute, and logs them.
     await checkDue(context, patientIds);
+}
+
+/** A sync that leaves a missed dose unconfirmed makes it certain, and two of those can be urgent. */
+export async function checkAfterSync(context: DataContext, patientId: string): Promise<void> {
+    const { rowCount } = await context.database.$client.query({
+        name: 'has_missed',
+        text: HAS_MISSED,
+        values: [patientId, context.clock.now()],
+    });
+    if (rowCount) await withFolder(context, patientId, check);
 }

@@ -1,11 +1,12 @@
 import type { ServerModule } from 'server/module';
 
-import { checkByClock } from './checkByClock';
+import { checkAfterSync, checkByClock } from './checkByClock';
 import { raiseAlerts } from './raiseAlerts';
 import { patientRoutes } from './routes';
 
 export const patientsModule: ServerModule = {
     routes: patientRoutes,
     afterWrite: raiseAlerts,
+    afterSync: checkAfterSync,
     job: checkByClock,
 };

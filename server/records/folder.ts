@@ -42,6 +42,8 @@ export interface WriteHooks {
     beforeWrite?(folder: LockedFolder, change: StoredChange): Version;
     /** Runs once the rows are stored and the hooks of the modules before it have finished. */
     afterWrite?(folder: LockedFolder, changes: StoredChange[]): Promise<void>;
+    /** Runs after the transaction, when a patient's sync has moved the folder's `lastSyncAt` on. */
+    afterSync?(context: FolderContext, patientId: string): Promise<void>;
 }
 
 interface FolderContext {

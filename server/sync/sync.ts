@@ -6,7 +6,7 @@ import type { Change } from 'domain/records/registry';
 import { type Rejection, SYNC_BATCH, type SyncReply, type SyncRequest } from 'domain/records/sync';
 import type { Caller } from 'server/account/caller';
 import type { DataContext } from 'server/context';
-import { noteProgress } from 'server/delivery/progress';
+import { isJustNoted, noteProgress } from 'server/delivery/progress';
 import { showChanges } from 'server/flat/show';
 import { submitFlat } from 'server/flat/submitFlat';
 import { noAccess } from 'server/http/refusal';
@@ -117,6 +117,14 @@ export async function sync(
         : { outcomes: [], own: { after: stamp, until: stamp } };
     const faults = outcomes.flatMap(({ refusal }) => refusal?.cause ?? []);
     if (faults.length) log.error({ err: faults[0], count: faults.length }, 'changes not stored');
+    if (caller.role === 'patient' && !isJustNoted(folder, unlocked.now)) {
+        // The changes are stored, so a fault here must not fail the sync.
+        for (const module of context.modules) {
+            await module
+                .afterSync?.(context, patientId)
+                .catch((err: unknown) => log.error({ err }));
+        }
+    }
 
     const isBehind = since < own.after;
     const page = isBehind ? await pull(database, patientId, caller, since, own) : NOTHING_NEW;

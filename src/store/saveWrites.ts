@@ -41,7 +41,9 @@ function changeFor(
         throw new Error(`A ${owner.role} may not make this change to ${type}`);
     }
     const kept = resolveConflict({ type, record }, existing);
-    return kept === existing ? [] : [{ type, record: kept }];
+    // A removal that meets a confirmation leaves a record that only the patient may send.
+    const hasLost = kept === existing || !mayWrite(owner, { type, record: kept }, existing);
+    return hasLost ? [] : [{ type, record: kept }];
 }
 
 /** Stores writes and their places in the outbox in one transaction: all of them, or none. */

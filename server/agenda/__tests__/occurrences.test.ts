@@ -142,6 +142,13 @@ it('takes a removed dose out again when its confirmation is undone, as the app d
     expect(await statusOfDose()).toBeUndefined();
 });
 
+it('takes it out too when the removal arrived after the confirmation', async () => {
+    const done = bodyOf(await send(patient, { status: 'done' }));
+    await nurse.api.delete(`${path}/${dose.id}`);
+    bodyOf(await send(patient, { ...done, status: 'scheduled' }));
+    expect(await statusOfDose()).toBeUndefined();
+});
+
 it('generates a large, backdated plan in pieces to just what it gives at once', async () => {
     const times = ['01:00', '05:00', '09:00', '13:00', '17:00', '21:00', '23:30'];
     const others = Array.from({ length: 13 }, (_, n) =>

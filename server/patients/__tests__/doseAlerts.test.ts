@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { recordUse } from 'domain/agenda/asNeeded';
-import { confirm, skip, undo } from 'domain/agenda/commands';
+import { confirm, skip, undo, withAmount } from 'domain/agenda/commands';
 import { remove } from 'domain/records/writes';
 import { at, day, MADRID, planTask, prescribe, tablets } from 'test/support/agenda';
 import { startTestServer } from 'test/support/server';
@@ -55,6 +55,16 @@ describe('a missed dose', () => {
         expect(await linked.alerts()).toMatchObject([{ severity: 'urgent', unsynced: false }]);
     });
 
+    it('twice in a row is stored as urgent by that very sync, before anyone reads the list', async () => {
+        await alertsAt(at('11:00', 1));
+        await linked.sync();
+        const { rows } = await server.database.$client.query(
+            'SELECT severity FROM alerts WHERE patient_id = $1',
+            [linked.patient.user.id],
+        );
+        expect(rows).toEqual([{ severity: 'urgent' }]);
+    });
+
     it('goes, even when urgent, if it turns out to have been taken', async () => {
         expect(await alertsAt(at('09:00', 2), take(2))).toMatchObject([{ severity: 'urgent' }]);
         expect(await alertsAt(at('09:05', 2), take(0))).toMatchObject([
@@ -90,6 +100,35 @@ describe('a missed dose', () => {
         expect(await alertsAt(at('14:00'), take(0))).toEqual([]);
         expect(await alertsAt(at('15:00'), undo(take(0).fields))).toMatchObject([{ count: 1 }]);
     });
+});
+
+it('reports a clot medicine that is confirmed at half its amount, urgently the second time', async () => {
+    await linked.prescribe(aspirin);
+    const half = (count) => confirm(withAmount(dose(count), 0.5), at('08:05', count));
+    const less = {
+        kind: 'other-amount',
+        departure: 'less',
+        latest: { amount: 0.5, plannedAmount: 1 },
+    };
+    expect(await alertsAt(at('08:05'), half(0))).toMatchObject([{ ...less, severity: 'warning' }]);
+    expect(await alertsAt(at('08:05', 1), half(1))).toMatchObject([
+        { ...less, severity: 'urgent', times: 2 },
+    ]);
+});
+
+it('reports an extra dose of a heart medicine, until it is taken back', async () => {
+    await linked.prescribe(aspirin);
+    const extra = recordUse(
+        randomUUID(),
+        aspirin.plan.medicine,
+        tablets('100 mg', ['08:00']),
+        at('09:00'),
+        MADRID,
+    );
+    expect(await alertsAt(at('09:00'), take(0), extra)).toMatchObject([
+        { severity: 'warning', departure: 'extra' },
+    ]);
+    expect(await alertsAt(at('09:01'), undo(extra.fields))).toEqual([]);
 });
 
 describe('a clot medicine skipped because it ran out', () => {

@@ -7,6 +7,7 @@ import { LOOK_BACK } from 'domain/clinical/safety';
 import { currentRegimen, planOf } from 'domain/medicines/plan';
 import type { Assessment } from 'domain/patients/reconcile';
 import { detectMissedDoses } from 'domain/safety/missedDoses';
+import { departureOf, detectOtherAmounts } from 'domain/safety/otherAmounts';
 import { DAY } from 'domain/time/units';
 import { AHEAD, FURTHEST_BACK } from 'server/agenda/generate';
 import { identifyOnServer } from 'server/labels/labelSource';
@@ -109,7 +110,10 @@ async function assessFrom(
     const doses = occurrencesOf({ medicines: [plan], tasks: [], zone }, logEntries, start, last);
     folder.countWork?.(doses.length);
     return {
-        detections: detectMissedDoses(doses, { groups, now, lastSyncAt: synced?.at ?? null }),
+        detections: [
+            ...detectMissedDoses(doses, { groups, now, lastSyncAt: synced?.at ?? null }),
+            ...detectOtherAmounts(doses, groups),
+        ],
         disproved: doses
             .filter((dose) => dose.status === 'done' || statusAt(dose, now) === 'withdrawn')
             .map(({ id }) => id),
@@ -148,17 +152,17 @@ function touchedByPlan(change: StoredChange): Touched[] {
     ];
 }
 
-/** A confirmation can only clear an alert, and one that arrives in time cannot even do that. */
+/** A dose taken as planned can only clear an alert, and one that arrives in time not even that. */
 async function touchedByAnswers(folder: LockedFolder, changes: StoredChange[]): Promise<Touched[]> {
-    const unconfirmed: Touched[] = [];
+    const offPlan: Touched[] = [];
     const confirmedLate: Touched[] = [];
     for (const dose of changes.flatMap((change) => versionsIn(change, 'occurrences'))) {
-        if (dose.type !== 'dose' || dose.dose?.asNeeded) continue;
+        if (dose.type !== 'dose' || (dose.dose?.asNeeded && !dose.dose.extra)) continue;
         const touched = { medicineId: dose.taskId, at: dose.dueAt };
-        if (dose.status !== 'done') unconfirmed.push(touched);
+        if (dose.status !== 'done' || departureOf(dose)) offPlan.push(touched);
         else if (+folder.now - Date.parse(dose.dueAt) >= OVERDUE_FROM) confirmedLate.push(touched);
     }
-    if (!confirmedLate.length) return unconfirmed;
+    if (!confirmedLate.length) return offPlan;
 
     const topics = [...new Set(confirmedLate.map(({ medicineId }) => TOPIC + medicineId))];
     const [earliest] = confirmedLate.map(({ at }) => at).sort();
@@ -170,7 +174,7 @@ async function touchedByAnswers(folder: LockedFolder, changes: StoredChange[]): 
     );
     const mayClear = ({ medicineId, at }: Touched): boolean =>
         alerted.some((last) => last.medicineId === medicineId && last.at >= at);
-    return [...unconfirmed, ...confirmedLate.filter(mayClear)];
+    return [...offPlan, ...confirmedLate.filter(mayClear)];
 }
 
 export const doseRules: RuleFamily = {
