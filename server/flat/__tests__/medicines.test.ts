@@ -67,14 +67,17 @@ test('writing other values makes a new regimen, and leaves the past as it was', 
     ]);
 });
 
-test('a repeat, a rename and an older write make no regimen', async () => {
+test('a repeat and an older write make no regimen, and a rename one that only records it', async () => {
     const { put, list } = await newFolder();
     await put(TICAGRELOR);
     await put(TICAGRELOR);
     await put({ name: 'Brilique' });
     const stale = await put({ ...TICAGRELOR, times: ['12:00'], updatedAt: '2027-01-10T00:00:00Z' });
     expect(stale.data).toMatchObject({ ...TICAGRELOR, name: 'Brilique' });
-    expect(await list('regimens')).toHaveLength(1);
+    const [first, ...later] = await list('regimens');
+    expect(later).toMatchObject([
+        { regimen: first.regimen, renamed: { before: 'Ticagrelor', after: 'Brilique' } },
+    ]);
 });
 
 test('`active` stops a medicine and restarts it', async () => {
