@@ -78,7 +78,12 @@ function detectAddition(
 ): Detection<AddedMedicineFinding> {
     const medicine = { ...plan.medicine, form: regimen.dosing.form };
     const checked = check(listJoined(plan, change.from, plans), new Date(change.from));
-    const { clashes: all = [], warnings = [], unknownWords } = checked.get(medicine.id) ?? {};
+    const {
+        clashes: all = [],
+        warnings = [],
+        unknownWords,
+        understood = identify(medicine).understood,
+    } = checked.get(medicine.id) ?? {};
     const clashes = all.filter(({ level }) => level !== 'expected');
     const concerns = [...clashes, ...warnings];
     const toAvoid = clashes.filter(({ level }) => level === 'avoid');
@@ -110,7 +115,7 @@ function detectAddition(
             clashesWith: namesIn(clashes),
             avoidWith: namesIn(toAvoid),
             allergies: conflicts.map(({ allergy }) => allergy.substance),
-            understood: medicine.kind === 'drug' ? identify(medicine).understood : undefined,
+            understood: medicine.kind === 'drug' ? understood : undefined,
             unknownWords,
             warnings: warnings.map(({ kind }) => kind),
         },

@@ -19,6 +19,7 @@ import { skipReasonWords, wordedFor } from 'src/features/agenda/words';
 
 import { CallTodayBanner } from './safety/CallTodayBanner';
 import { MissedDoseAdvice } from './safety/MissedDoseAdvice';
+import { useUndoAskingFirst } from './safety/useRetractionQuestion';
 
 interface Props {
     occurrences: Occurrence[];
@@ -32,11 +33,13 @@ export function SkipSheet({ occurrences, context, onClose, onSaved }: Props): Re
     const { t } = useTranslation('agenda');
     const toast = useToast();
     const skip = useSkipOccurrences();
+    const askingFirst = useUndoAskingFirst();
     const form = useSaveForm({
         schema: skipForm,
         defaultValues: { reason: '', note: '' },
         onSave: async ({ reason, note }) => {
-            toast(t('skip.saved'), { undo: await skip(occurrences, reason, note) });
+            const undo = askingFirst(occurrences, await skip(occurrences, reason, note));
+            toast(t('skip.saved'), { undo });
             onSaved();
         },
     });

@@ -11,6 +11,8 @@ import { localClock } from 'src/features/agenda/localClock';
 import { formatWhen, occurrenceTitle, wordedFor } from 'src/features/agenda/words';
 import { formatDate, formatDuration, formatList } from 'src/locales/format';
 
+import { useUndoAskingFirst } from './safety/useRetractionQuestion';
+
 /** Without `takenAt` it is now. Resolves to whether anything was saved. */
 type Confirm = (doses: Occurrence[], nearby: Occurrence[], takenAt?: Date) => Promise<boolean>;
 
@@ -20,6 +22,7 @@ export function useConfirm(): Confirm {
     const confirmDoses = useConfirmDoses();
     const offerMove = useMoveLaterDoses();
     const logShown = useLogShown();
+    const askingFirst = useUndoAskingFirst();
     const dialog = useDialog();
     const toast = useToast();
 
@@ -72,7 +75,7 @@ export function useConfirm(): Confirm {
             if (!(await dialog.confirm(question))) return false;
         }
 
-        const undo = await confirmDoses(doses, takenAt, now);
+        const undo = askingFirst(doses, await confirmDoses(doses, takenAt, now));
         // The dose is saved, whether or not the device can vibrate.
         notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
         // Undoing a correction would take back the whole confirmation.

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, Column, Icon, type IconName, IconTile, Inline, Text } from 'src/components/ui';
+import { useLargeText } from 'src/components/ui/useWindow';
 import type { FolderPath } from 'src/features/navigation/path';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
@@ -16,15 +17,16 @@ interface Props {
 
 export function FigureCard({ icon, title, caption, figure, lines = [], path }: Props): ReactNode {
     const router = useFolderRouter();
+    const cramped = useLargeText();
     return (
         <Card grow onPress={() => router.push(path)}>
             <Inline gap="md">
-                <IconTile icon={icon} />
+                {!cramped && <IconTile icon={icon} />}
                 <Column grow gap="none">
                     <Text variant="strong">{title}</Text>
                     <Text variant="caption">{caption}</Text>
                 </Column>
-                <Icon name="chevron-forward" size="small" color="body" />
+                {!cramped && <Icon name="chevron-forward" size="small" color="body" />}
             </Inline>
             {figure ? (
                 <Column gap="xs">
