@@ -56,6 +56,10 @@ test('ticagrelor skipped 14 times as run out is one urgent alert', async ({ meet
     await choose(phone, 'I have run out');
     await isTold(phone.getByRole('dialog'), 'Ticagrelor prevents blood clots');
     await press(phone.getByRole('dialog'), 'Skip this dose');
+    await expect(phone).toHaveURL('/agenda');
+    await press(phone, 'Undo');
+    await expect(phone.getByText('This raised an urgent alert')).toBeVisible();
+    await press(phone, 'Cancel');
 
     await expect(listed).toContainText('Ticagrelor skipped 14 times: ran out');
     await listed.click();

@@ -56,6 +56,19 @@ test('a nitrate is followed through offline: sit down, at rest, and has it gone'
     expect(await stored()).toContain('"amount":2');
 });
 
+test('a device that could never fetch the labels says so, with the advice for chest pain', async ({
+    server,
+    open,
+}) => {
+    const page = await open(await patientOn(server, at('14:00'), spray()), {
+        prepare: (opening) => opening.route('**/labels/catalogue*', (route) => route.abort()),
+    });
+    await expect(alert(page, 'if you miss a heart medicine')).toBeVisible();
+    await page.goto('/treatment');
+    await expect(button(alert(page, 'For chest pain, sit down'), /^Call \d/)).toBeVisible();
+    await expect(button(page, 'Log 1 puff of Nitroglycerin')).toBeEnabled();
+});
+
 test('a nitrate after sildenafil warns on its row, and says to call once it is logged', async ({
     server,
     open,

@@ -22,6 +22,7 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { CautionBanner } from './safety/CautionBanner';
 import { ChestPainNotice } from './safety/ChestPainNotice';
+import { NoAdviceBanner } from './safety/NoAdviceBanner';
 
 interface Props {
     plan: MedicinePlan;
@@ -95,6 +96,7 @@ export function LogUse({ plan, limits, now, limitBanner }: Props): ReactNode {
     return (
         <>
             <ChestPainNotice occurrences={own} now={now} />
+            {medicine.kind === 'drug' && <NoAdviceBanner about="chestPain" />}
             {caution ? <CautionBanner dose={next} caution={caution} now={now} /> : limitBanner}
             <Grid minWidth={130} gap="sm">
                 {choices.map((amount) => (

@@ -26,6 +26,12 @@ export function useCatalogue(): Catalogue | undefined {
     return isFetched ? shared(data ?? NEVER_FETCHED) : undefined;
 }
 
+/** True on a device that has tried to fetch it, and has never been able to. */
+export function useLacksCatalogue(): boolean {
+    const { data, isFetched } = useQuery(catalogueCopy(useSession()));
+    return isFetched && !data;
+}
+
 /** The device's copy, for work that is done with no screen open. */
 export async function readCatalogue(store: Session['store']): Promise<Catalogue> {
     return shared((await store.values.get<KeptCatalogue>(CATALOGUE_KEY)) ?? NEVER_FETCHED);

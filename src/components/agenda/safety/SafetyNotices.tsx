@@ -6,6 +6,7 @@ import { useDoseContext } from 'src/features/agenda/useDoseContext';
 import { CallTodayBanner } from './CallTodayBanner';
 import { ChestPainNotice } from './ChestPainNotice';
 import { ClashBanner } from './ClashBanner';
+import { NoAdviceBanner } from './NoAdviceBanner';
 
 /** What stands first on the patient's Agenda, whichever day it shows. Ordinarily it is nothing. */
 export function SafetyNotices({ today, now }: { today: string; now: Date }): ReactNode {
@@ -20,6 +21,7 @@ export function SafetyNotices({ today, now }: { today: string; now: Date }): Rea
                 <ChestPainNotice occurrences={context.nearby} now={now} />
             )}
             <CallTodayBanner calls={callsToday(context)} />
+            {context.plans.length > 0 && <NoAdviceBanner about="doses" />}
         </>
     );
 }
