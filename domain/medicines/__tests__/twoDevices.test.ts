@@ -216,6 +216,9 @@ const SHORTER_ONLY_TOGETHER = [
 /** For a long run: `RUNS=2000 npx jest twoDevices`. */
 const numRuns = Number(process.env.RUNS ?? 40);
 
+/** Shrinking a failure takes so many minutes that it looks like a hang. */
+const endOnFailure = true;
+
 test.each(['patient', 'professional'] as const)(
     'random edits, pauses, zone moves and confirmations on a phone and a %s’s device stay safe',
     (role) =>
@@ -224,7 +227,7 @@ test.each(['patient', 'professional'] as const)(
                 fc.array(turn, { minLength: 1, maxLength: 24, size: 'max' }),
                 (turns) => play(role, turns),
             ),
-            { seed: 20270324, numRuns, examples: [[SHORTER_ONLY_TOGETHER]] },
+            { seed: 20270324, numRuns, endOnFailure, examples: [[SHORTER_ONLY_TOGETHER]] },
         ),
     numRuns * 3000,
 );
