@@ -27,6 +27,7 @@ export const medicineError = defineErrors('medicines', {
     repeatedStep: 'Another step has this date',
     stepsInOrder: 'Each step must start after the one before it',
     stepsWithinCourse: 'Each step must begin after the start date, and by the end date',
+    endBeforeFirstDay: 'This comes before the first day on which it is due',
     resumeDay: 'Choose a day after the pause begins',
     ownReason: 'Type the reason',
     recommendation: 'Type the recommendation',

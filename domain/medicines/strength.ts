@@ -12,9 +12,13 @@ export function splitStrength(typed: string): { name: string; strength: string }
         : { name: typed, strength: '' };
 }
 
-/** What `aspirin 162 mg tablets` says. A strength or form that it doesn't give is left empty. */
-export function readPack(typed: string): { name: string; strength: string; form: Form | null } {
-    return { ...splitStrength(typed), form: formNamedIn(typed) };
+/** The plain words after a strength, unless they belong to it, as "per ml" does. */
+const WORDS_AFTER_STRENGTH = /(\d\s*[a-zµμ/]+)(?: +(?!per\b)[a-z-]+)+$/i;
+
+/** What `aspirin 162 mg chewable tablets` says. A strength or form that it doesn't give is left empty. */
+export function readPack(typed: string): { strength: string; form: Form | null } {
+    const { strength } = splitStrength(typed.trim().replace(WORDS_AFTER_STRENGTH, '$1'));
+    return { strength, form: formNamedIn(typed) };
 }
 
 /** Whether `typed` is `strength`, however it is spaced, or just its number. */

@@ -162,3 +162,13 @@ describe('an injection every six months', () => {
         expect(skippedByPause(plan, { from, resumeOn }, now)).toEqual(skipped);
     });
 });
+
+test.each([
+    [{ repeat: 'weekdays', weekdays: [5], endDate: '2027-01-14' }, [['endDate']]],
+    [{ repeat: 'weekdays', weekdays: [5], endDate: '2027-01-15' }, undefined],
+    [{ repeat: 'weeks', every: '2', firstDay: '2027-03-01', endDate: '2027-02-01' }, [['endDate']]],
+])('a course must have a dose in it: %j is refused at %j', (typed, paths) => {
+    const values = { ...blankValues(MONDAY), name: 'Iron', amount: '1', ...at('08:00'), ...typed };
+    const { error } = medicineForm(MONDAY, false).safeParse(values);
+    expect(error?.issues.map(({ path }) => path)).toEqual(paths);
+});

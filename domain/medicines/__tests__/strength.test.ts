@@ -48,6 +48,9 @@ const SPRAYS = { strength: null, forms: ['spray', 'tablet'] };
 
 test.each([
     ['aspirin 162 mg', TABLETS, false, { strength: '162 mg', form: 'tablet' }],
+    ['aspirin 162mg chewable tablets', TABLETS, false, { strength: '162 mg', form: 'tablet' }],
+    ['GTN 0.6 mg sublingual tablet', SPRAYS, false, { strength: '0.6 mg', form: 'tablet' }],
+    ['furosemide 10 mg per ml liquid', TABLETS, false, { strength: '', form: 'liquid' }],
     ['nitroglycerin tablet', SPRAYS, false, { strength: '', form: 'tablet' }],
     ['nitro', SPRAYS, false, { strength: '', form: 'spray' }],
     ['Nitroglycerin spray', null, false, { form: 'spray' }],

@@ -8,6 +8,7 @@ import type { DeletedMedicine } from '../deletion';
 import { medicineError } from '../errors';
 import { medicineFields } from '../records';
 import { type Dosing, regimen, type Regimen, type Schedule } from '../regimen';
+import { nextDayOf } from '../repeat';
 import { seenOn } from '../schedule';
 import { namesStrength, splitStrength } from '../strength';
 import { dosingAnswers, dosingOf, optionalDate, withoutHiddenFields } from './dosingForm';
@@ -132,11 +133,16 @@ export function medicineForm(
             medicineAnswers.superRefine((answers, context) => checkDates(answers, today, context)),
         )
         .transform(withStrengthApart)
-        .transform((answers) => {
+        .transform((answers, context) => {
             const { instructions, startDate, endDate, changeFrom, steps } = answers;
             const startsOn = changeFrom ?? (isUnderWay && today > startDate ? today : startDate);
             const details = medicineFields.parse(answers);
             const dosing = dosingOf(answers, startsOn);
+            const isPlainCourse = !isUnderWay && endDate && !steps.length;
+            if (isPlainCourse && nextDayOf(dosing.repeat, startDate) > endDate) {
+                const message = medicineError('endBeforeFirstDay');
+                context.addIssue({ code: 'custom', path: ['endDate'], message });
+            }
             return { details, dosing, instructions, startDate, endDate, changeFrom, steps };
         });
 }
