@@ -25,6 +25,7 @@ test.each([
     ['Fimasartán potásico', 'ramipril', 'avoid'],
     ['Udenafilo', 'GTN', 'avoid'],
     ['Isosorbide', 'Viagra', 'avoid'],
+    ['My angina spray', 'Viagra', 'avoid'],
     ['tramadol', 'amiodarone', 'caution'],
     ['tramadol', 'dronedarone', 'caution'],
     ['tramadol', 'sotalol', 'caution'],
