@@ -27,13 +27,14 @@ export function useConfirm(): Confirm {
     const toast = useToast();
 
     function questionAbout(dose: Occurrence, nearby: Occurrence[], takenAt: Date, now: Date) {
+        const clock = { ...localClock(dose.timeZone), now };
         const close = takenTooClose(dose, takenAt, nearby);
         if (close?.doneAt) {
-            const when = formatWhen(close.doneAt, close.timeZone, now, localClock(close.timeZone));
+            const when = formatWhen(close.doneAt, close.timeZone, now, clock);
             return t('take.close', { returnObjects: true, name: occurrenceTitle(dose), when });
         }
         if (!isEarly(dose, takenAt)) return [];
-        const when = formatWhen(dose.dueAt, dose.timeZone, now, localClock(dose.timeZone));
+        const when = formatWhen(dose.dueAt, dose.timeZone, now, clock);
         const span = formatDuration(Date.parse(dose.dueAt) - takenAt.getTime());
         return t('take.early', { returnObjects: true, when, span });
     }

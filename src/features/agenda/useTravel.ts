@@ -26,7 +26,7 @@ export function useClock(now: Date): Clock {
     const { viewer, zone } = useFolder();
     const awayZone = useAwayZone(now);
     const isLocal = viewer.role === 'patient';
-    return { zone: isLocal ? (awayZone ?? zone) : zone, isLocal };
+    return { zone: isLocal ? (awayZone ?? zone) : zone, isLocal, now };
 }
 
 export function useMoveToZone(): (

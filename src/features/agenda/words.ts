@@ -82,6 +82,8 @@ export interface Clock {
     zone: string;
     /** It is that of the place where they are. A professional reads by the patient's instead. */
     isLocal: boolean;
+    /** When they are reading. A notification is worded ahead, and so has none. */
+    now?: Date;
 }
 
 /** New York, for America/New_York */
@@ -89,10 +91,19 @@ export function placeOf(zone: string): string {
     return zone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
+/** 17:00 or, when the plan's "today" is not the reader's, tomorrow at 17:00 */
+function timeHere(instant: Date | string, planZone: string, { zone, now }: Clock): string {
+    if (!now) return formatTime(instant, zone);
+    const daysAway = (on: string): number =>
+        daysBetween(localDate(now, on), localDate(instant, on));
+    const isSameDay = daysAway(zone) === daysAway(planZone);
+    return isSameDay ? formatTime(instant, zone) : formatWhen(instant, zone, now);
+}
+
 /** 20:00 or, on another clock than the reader's, 20:00 Madrid time (14:00 here) */
 export function clockTime(instant: Date | string, zone: string, clock?: Clock): string {
     const time = formatTime(instant, zone);
-    const here = clock && clock.zone !== zone ? formatTime(instant, clock.zone) : time;
+    const here = clock && clock.zone !== zone ? timeHere(instant, zone, clock) : time;
     if (here === time) return time;
     return t(clock?.isLocal ? 'clock.timeAndHere' : 'clock.time', {
         time,

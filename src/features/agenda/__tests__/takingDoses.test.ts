@@ -273,3 +273,16 @@ describe('between two clocks', () => {
         expect(after('11:00')).toEqual(['14:00', '20:00', '08:00']);
     });
 });
+
+it.each([
+    ['00:20', 0, 'Yesterday, 23:00 Madrid time (today at 17:00 here)'],
+    ['00:20', 1, '23:00 Madrid time (tomorrow at 17:00 here)'],
+    ['14:00', 1, '23:00 Madrid time (17:00 here)'],
+])(
+    'in New York when it is %s in Madrid, says which day the dose of day %i is here',
+    (time, count, words) => {
+        const [dose] = prescribe('Warfarin', tablets('5 mg', ['23:00'])).dosesOn(day(count));
+        const clock = { zone: 'America/New_York', isLocal: true, now: at(time, 1) };
+        expect(dueWords(dose, day(1), clock)).toBe(words);
+    },
+);
