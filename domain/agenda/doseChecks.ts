@@ -73,6 +73,10 @@ export function isPartOf({ dose }: Occurrence, dosing: Dosing): boolean {
     return dose.amount === null || amountsOf(dosing).includes(dose.amount);
 }
 
+export function isMoreThanPlanned({ dose }: Occurrence): boolean {
+    return (dose?.amount ?? 0) > (dose?.plannedAmount ?? Infinity);
+}
+
 /** As in the editor, an amount such as 40 tablets is more likely a strength typed by mistake. */
 export function isUnusualAmount({ amount, ...pack }: NonNullable<Occurrence['dose']>): boolean {
     const slots = [{ id: 0, time: '00:00', amount }];

@@ -184,9 +184,14 @@ test('half a dose and an extra dose are recorded', async ({ server, open }) => {
     const amount = page.getByLabel('How much did you take?');
     await button(page, /^Furosemide/).click();
     await button(page, 'I took another amount').click();
+    await amount.fill('2');
+    await button(page, 'Save').click();
+    await expect(page.getByText('That is more than planned')).toBeVisible();
+    await button(page, 'Change the amount').click();
     await amount.fill('1/2');
     await expectAccessible(page);
     await button(page, 'Save').click();
+    await expect(page.getByText('That is more than planned')).toBeHidden();
     await expect(page.getByText('Instead of 1 tablet', { exact: true })).toBeVisible();
 
     await button(page, 'About Furosemide').click();

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from 'domain/agenda/day';
-import { canConfirm } from 'domain/agenda/doseChecks';
+import { canConfirm, isMoreThanPlanned } from 'domain/agenda/doseChecks';
 import { callsToday, cautionFor, type DoseContext, recentClash } from 'domain/agenda/doseSafety';
 import { isOpen, isUnanswered } from 'domain/agenda/status';
+import { CallClinicButton } from 'src/components/help/CallButton';
 import { Banner } from 'src/components/ui';
 import { wordedFor } from 'src/features/agenda/words';
 
@@ -42,6 +43,11 @@ export function DoseAdvice({ doses, context }: Props): ReactNode {
     return (
         <>
             {clash && <ClashBanner pair={clash} />}
+            {doses.some(isMoreThanPlanned) && (
+                <Banner tone="warning" {...t('amount.more', { returnObjects: true })}>
+                    <CallClinicButton />
+                </Banner>
+            )}
             {withdrawn.length > 0 && <Banner tone="warning" message={withdrawn.join('\n')} />}
             {doses.map((dose) => (
                 <CautionBanner
