@@ -1,1 +1,3 @@
-export { SyncScreen as default } from 'src/components/sync/SyncScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('SyncScreen');

@@ -1,1 +1,3 @@
-export { CareTeamScreen as default } from 'src/components/care-links/CareTeamScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('CareTeamScreen');

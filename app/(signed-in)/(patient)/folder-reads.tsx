@@ -1,1 +1,3 @@
-export { FolderReadsScreen as default } from 'src/components/folder-reads/FolderReadsScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('FolderReadsScreen');

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from 'src/components/account/DeleteAccountScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('DeleteAccountScreen');

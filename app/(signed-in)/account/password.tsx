@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from 'src/components/account/ChangePasswordScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('ChangePasswordScreen');

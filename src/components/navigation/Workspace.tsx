@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Column, Inline, useIsWide } from 'src/components/ui';
 
 import { InsetTaken } from './InsetTaken';
+import { LazyScreenPrefetch } from './lazyScreen';
+import { OnceIdle } from './OnceIdle';
 import { Pages } from './Pages';
 import { SideBar } from './SideBar';
 
@@ -17,6 +19,9 @@ export function Workspace(): ReactNode {
                     <Pages />
                 </InsetTaken>
             </Column>
+            <OnceIdle>
+                <LazyScreenPrefetch />
+            </OnceIdle>
         </Inline>
     );
 }

@@ -1,1 +1,3 @@
-export { PermissionsScreen as default } from 'src/components/account/PermissionsScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('PermissionsScreen');

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from 'src/components/account/ProfileScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('ProfileScreen');

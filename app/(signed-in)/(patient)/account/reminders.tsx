@@ -1,1 +1,3 @@
-export { ReminderHelpScreen as default } from 'src/components/reminders/ReminderHelpScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('ReminderHelpScreen');

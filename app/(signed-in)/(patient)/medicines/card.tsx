@@ -1,1 +1,3 @@
-export { MedicineCardScreen as default } from 'src/components/medicine-card/MedicineCardScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('MedicineCardScreen');

@@ -1,1 +1,3 @@
-export { PillBoxScreen as default } from 'src/components/pill-box/PillBoxScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('PillBoxScreen');

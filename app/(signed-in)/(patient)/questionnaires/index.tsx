@@ -1,1 +1,3 @@
-export { QuestionnairesScreen as default } from 'src/components/questionnaires/QuestionnairesScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('QuestionnairesScreen');

@@ -1,1 +1,3 @@
-export { SummaryScreen as default } from 'src/components/folder/SummaryScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('SummaryScreen');

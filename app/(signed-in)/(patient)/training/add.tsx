@@ -1,1 +1,3 @@
-export { AddSessionScreen as default } from 'src/components/training/AddSessionScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AddSessionScreen');

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from 'src/components/training/ProgressScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('ProgressScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from 'src/components/messages/InboxScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('InboxScreen');

@@ -1,1 +1,3 @@
-export { AccountTab as default } from 'src/components/account/AccountScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AccountTab');

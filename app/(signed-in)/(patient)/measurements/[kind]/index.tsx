@@ -1,1 +1,3 @@
-export { TrendScreen as default } from 'src/components/measurements/TrendScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('TrendScreen');

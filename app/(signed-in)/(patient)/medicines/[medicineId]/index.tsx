@@ -1,1 +1,3 @@
-export { MedicineScreen as default } from 'src/components/medicines/MedicineScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('MedicineScreen');

@@ -1,1 +1,3 @@
-export { TaskEditorScreen as default } from 'src/components/agenda/TaskEditorScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('TaskEditorScreen');

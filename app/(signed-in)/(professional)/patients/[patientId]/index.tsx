@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from 'src/components/patients/OverviewScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('OverviewScreen');

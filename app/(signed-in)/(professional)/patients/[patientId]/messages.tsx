@@ -1,1 +1,3 @@
-export { PatientThreadScreen as default } from 'src/components/messages/PatientThreadScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('PatientThreadScreen');

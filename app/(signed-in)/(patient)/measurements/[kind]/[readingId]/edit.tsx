@@ -1,1 +1,3 @@
-export { CorrectReadingScreen as default } from 'src/components/measurements/CorrectReadingScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('CorrectReadingScreen');

@@ -1,1 +1,3 @@
-export { AllergiesScreen as default } from 'src/components/allergies/AllergiesScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AllergiesScreen');

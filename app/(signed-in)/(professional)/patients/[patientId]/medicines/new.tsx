@@ -1,1 +1,3 @@
-export { AddMedicineScreen as default } from 'src/components/medicines/AddMedicineScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AddMedicineScreen');

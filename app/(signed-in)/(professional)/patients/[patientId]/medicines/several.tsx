@@ -1,1 +1,3 @@
-export { AddSeveralScreen as default } from 'src/components/medicine-import/AddSeveralScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AddSeveralScreen');

@@ -1,1 +1,3 @@
-export { AssignmentScreen as default } from 'src/components/questionnaires/AssignmentScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('AssignmentScreen');

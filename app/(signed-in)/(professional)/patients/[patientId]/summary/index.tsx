@@ -1,1 +1,3 @@
-export { SummaryRangeScreen as default } from 'src/components/folder/SummaryRangeScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('SummaryRangeScreen');

@@ -1,1 +1,3 @@
-export { PlanScreen as default } from 'src/components/training/PlanScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('PlanScreen');

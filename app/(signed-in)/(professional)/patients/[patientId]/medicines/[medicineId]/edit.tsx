@@ -1,1 +1,3 @@
-export { EditMedicineScreen as default } from 'src/components/medicines/EditMedicineScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('EditMedicineScreen');

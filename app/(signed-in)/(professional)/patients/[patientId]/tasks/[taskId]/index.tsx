@@ -1,1 +1,3 @@
-export { TaskScreen as default } from 'src/components/agenda/TaskScreen';
+import { lazyScreen } from 'src/components/navigation/lazyScreen';
+
+export default lazyScreen('TaskScreen');

@@ -1,0 +1,33 @@
+// The portal fetches these once its first screen is up. The tabs, doses, new readings, a training
+// session and Get help are not among them: those must open even if that fetch fails.
+export { AccountScreen } from '../account/AccountScreen';
+export { AccountTab } from '../account/AccountScreen';
+export { ChangePasswordScreen } from '../account/ChangePasswordScreen';
+export { DeleteAccountScreen } from '../account/DeleteAccountScreen';
+export { PermissionsScreen } from '../account/PermissionsScreen';
+export { ProfileScreen } from '../account/ProfileScreen';
+export { TaskEditorScreen } from '../agenda/TaskEditorScreen';
+export { TaskScreen } from '../agenda/TaskScreen';
+export { AllergiesScreen } from '../allergies/AllergiesScreen';
+export { CareTeamScreen } from '../care-links/CareTeamScreen';
+export { FolderReadsScreen } from '../folder-reads/FolderReadsScreen';
+export { SummaryRangeScreen } from '../folder/SummaryRangeScreen';
+export { SummaryScreen } from '../folder/SummaryScreen';
+export { CorrectReadingScreen } from '../measurements/CorrectReadingScreen';
+export { TrendScreen } from '../measurements/TrendScreen';
+export { MedicineCardScreen } from '../medicine-card/MedicineCardScreen';
+export { AddSeveralScreen } from '../medicine-import/AddSeveralScreen';
+export { AddMedicineScreen } from '../medicines/AddMedicineScreen';
+export { EditMedicineScreen } from '../medicines/EditMedicineScreen';
+export { MedicineScreen } from '../medicines/MedicineScreen';
+export { InboxScreen } from '../messages/InboxScreen';
+export { PatientThreadScreen } from '../messages/PatientThreadScreen';
+export { OverviewScreen } from '../patients/OverviewScreen';
+export { PillBoxScreen } from '../pill-box/PillBoxScreen';
+export { AssignmentScreen } from '../questionnaires/AssignmentScreen';
+export { QuestionnairesScreen } from '../questionnaires/QuestionnairesScreen';
+export { ReminderHelpScreen } from '../reminders/ReminderHelpScreen';
+export { SyncScreen } from '../sync/SyncScreen';
+export { AddSessionScreen } from '../training/AddSessionScreen';
+export { PlanScreen } from '../training/PlanScreen';
+export { ProgressScreen } from '../training/ProgressScreen';
