@@ -1,9 +1,11 @@
 import type { NavigationProp } from '@react-navigation/native';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { startTransition, useEffect, useOptimistic, useRef } from 'react';
 
 import { calendarDate } from 'domain/input/fields';
 import { MINUTE } from 'domain/time/units';
+
+import { afterPaint } from './afterPaint';
 
 const PUT_AWAY_FOR = 15 * MINUTE;
 
@@ -13,7 +15,7 @@ export function useAgendaDate(
     now: Date,
 ): [string | undefined, (date: string) => void] {
     const navigation = useNavigation<NavigationProp<{ agenda: { date?: string } }>>();
-    const asked = useLocalSearchParams().date;
+    const [asked, showAtOnce] = useOptimistic(useLocalSearchParams().date);
 
     // Whoever comes back to yesterday's ticks could take them for today's.
     const lastSeen = useRef(now);
@@ -23,9 +25,15 @@ export function useAgendaDate(
         if (asked && away > PUT_AWAY_FOR) navigation.setParams({ date: undefined });
     }, [asked, navigation, now]);
 
-    return [
-        calendarDate.safeParse(asked ?? today).data,
+    function show(day: string): void {
         // Today stays out of the address, so that the screen moves on at midnight.
-        (date) => navigation.setParams({ date: date === today ? undefined : date }),
-    ];
+        const date = day === today ? undefined : day;
+        // A new address renders every navigator again, so it waits until the day is drawn.
+        startTransition(async () => {
+            showAtOnce(date);
+            await afterPaint();
+            navigation.setParams({ date });
+        });
+    }
+    return [calendarDate.safeParse(asked ?? today).data, show];
 }

@@ -11,6 +11,8 @@ import { useFolder } from 'src/context/folder';
 import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import { changesTo } from 'src/features/records/useStoreQuery';
 
+import { afterPaint, nextTask } from './afterPaint';
+
 interface Span {
     from: string;
     to: string;
@@ -65,8 +67,6 @@ export function useReadAhead({ from, to }: Span, trigger: string): void {
     }, [from, patientId, queries, records, to, trigger]);
 }
 
-const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
-
 /** Resolves once the log entries that were just saved have been read again and drawn. */
 export function useLogShown(): () => Promise<void> {
     const { patientId } = useFolder();
@@ -77,7 +77,6 @@ export function useLogShown(): () => Promise<void> {
             readsOfLog(queries, patientId).flatMap(({ promise }) => promise ?? []),
         );
         await nextTask();
-        await new Promise(requestAnimationFrame);
-        await nextTask();
+        await afterPaint();
     };
 }
