@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calendarDate } from 'domain/input/fields';
-import { type TimelineFilter, useTimeline } from 'src/features/folder/useTimeline';
+import {
+    PAGE,
+    THE_BEGINNING,
+    type TimelineFilter,
+    useTimeline,
+} from 'src/features/folder/useTimeline';
 
 import { Button, EmptyState, Loaded } from '../ui';
 import { TimelineDays } from './TimelineDays';
-
-/** In records. The first page is about two screens, so that it shows at once. */
-const PAGE = { first: 24, further: 60 };
-
-const THE_BEGINNING = '1900-01-01';
 
 interface Props {
     /** A date that is empty, or still being typed, sets no limit. */

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type DateRange, daysUpTo } from 'domain/folder/dateRange';
 import { localDate } from 'domain/time/zone';
 import { useFolder } from 'src/context/folder';
-import { type KindOverview, useKindOverviews } from 'src/features/measurements/useReadings';
+import {
+    CARD_DAYS,
+    type KindOverview,
+    useKindOverviews,
+} from 'src/features/measurements/useReadings';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { useIsFresh } from 'src/features/records/useIsFresh';
 import { useNow } from 'src/features/records/useNow';
@@ -13,8 +17,6 @@ import { Button, Grid, Loaded, Row, Screen } from '../ui';
 import { KindCard } from './KindCard';
 import { ReadingNotice } from './ReadingNotice';
 import { WeightGainNotice } from './WeightGainNotice';
-
-const CARD_DAYS = 30;
 
 const LINKS = [
     { to: 'training', icon: 'walk-outline' },

@@ -6,6 +6,9 @@ import { HealthStoreCopier } from '../measurements/HealthStoreCopier';
 import { Reminders } from '../reminders/Reminders';
 import { TrainingProvider } from '../training/TrainingProvider';
 
+import { OnceIdle } from './OnceIdle';
+import { TabPrefetch } from './TabPrefetch';
+
 interface Props {
     children: ReactNode;
 }
@@ -17,6 +20,9 @@ export function PatientServices({ children }: Props): ReactNode {
     return (
         <Reminders>
             <HealthStoreCopier />
+            <OnceIdle>
+                <TabPrefetch />
+            </OnceIdle>
             <TrainingProvider>{children}</TrainingProvider>
         </Reminders>
     );

@@ -19,6 +19,11 @@ export interface TimelineFilter extends DateRange {
     subject: Subject | 'all';
 }
 
+/** In records. The first page is about two screens, so that it shows at once. */
+export const PAGE = { first: 24, further: 60 };
+
+export const THE_BEGINNING = '1900-01-01';
+
 export interface Timeline {
     items: TimelineItem[];
     /** For the names of the medicines that the items speak of. */

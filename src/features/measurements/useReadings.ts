@@ -25,6 +25,9 @@ export interface KindOverview {
     newest: Measurement[];
 }
 
+/** How many days the charts on the Health tab span. */
+export const CARD_DAYS = 30;
+
 /** Enough to hold all the entries of one day. */
 const LAST_ENTRIES = 12;
 
