@@ -7,7 +7,7 @@ import { plansOf } from 'domain/medicines/plan';
 import { DAY } from 'domain/time/units';
 import { QUOTA } from 'server/limits';
 import type { LockedFolder } from 'server/records/folder';
-import { readRecords, readZone } from 'server/records/readRecords';
+import { readRecords, readPatientZone } from 'server/records/readRecords';
 
 import { idsIn, partsOf, type Span, spansOf } from './pieces';
 import { openOccurrences } from './tables';
@@ -37,7 +37,7 @@ async function readCarePlan(folder: LockedFolder, only: Scope['only']): Promise<
         readRecords(folder, 'medicines', { ids: medicineIds }),
         readRecords(folder, 'regimens', { groupKeys: medicineIds }),
         readRecords(folder, 'tasks', { ids: taskIds }),
-        readZone(folder),
+        readPatientZone(folder),
     ]);
     return { medicines: plansOf(medicines, regimens), tasks, zone };
 }

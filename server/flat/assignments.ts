@@ -3,7 +3,7 @@ import { dequal } from 'dequal';
 import type { Assignment } from 'domain/questionnaires/records';
 import { statusOf } from 'domain/questionnaires/status';
 import { notAllowed } from 'server/http/refusal';
-import { readRecords, readZone } from 'server/records/readRecords';
+import { readRecords, readPatientZone } from 'server/records/readRecords';
 import type { Submission } from 'server/records/validateChange';
 
 import type { FlatType, FlatWrite } from './flatType';
@@ -27,7 +27,7 @@ export const flatAssignments: FlatType = {
     async show(folder, assignments: Assignment[]) {
         const ids = assignments.map(({ id }) => id);
         const [zone, sheets] = await Promise.all([
-            readZone(folder),
+            readPatientZone(folder),
             readRecords(folder, 'answers', { ids }),
         ]);
         const sheetById = new Map(sheets.map((sheet) => [sheet.id, sheet]));

@@ -8,7 +8,7 @@ import { revise } from 'domain/medicines/revise';
 import { invalid } from 'server/http/refusal';
 import { readLatestPlans } from 'server/medicines/latestPlans';
 import type { Folder } from 'server/records/folder';
-import { readRecords, readZone } from 'server/records/readRecords';
+import { readRecords, readPatientZone } from 'server/records/readRecords';
 import type { Submission } from 'server/records/validateChange';
 
 import { asSubmission, type FlatType, type FlatWrite } from './flatType';
@@ -47,7 +47,7 @@ async function regimenFor({
     if (!hasFlatFields && !latest.periods.length) return [];
 
     const current = currentRegimen(latest, at);
-    const wanted = { ...withFlatFields(current, fields, at), zone: await readZone(folder) };
+    const wanted = { ...withFlatFields(current, fields, at), zone: await readPatientZone(folder) };
     const before = latest.medicine.name;
     const renamed = existing && name !== before ? { before, after: name } : null;
     if (!renamed && dequal(wanted, current)) return [];

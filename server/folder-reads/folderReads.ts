@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { FolderReadsPage } from 'domain/folder-reads/folderRead';
 import { localDate } from 'domain/time/zone';
 import type { Folder } from 'server/records/folder';
-import { readZone } from 'server/records/readRecords';
+import { readPatientZone } from 'server/records/readRecords';
 
 import { folderReads } from './tables';
 
@@ -15,7 +15,7 @@ const RECORD = `
     ON CONFLICT DO NOTHING`;
 
 export async function recordRead(folder: Folder, professionalId: string): Promise<void> {
-    const day = localDate(folder.now, await readZone(folder));
+    const day = localDate(folder.now, await readPatientZone(folder));
     await folder.database.$client.query(RECORD, [folder.patientId, day, professionalId]);
 }
 

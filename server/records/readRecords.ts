@@ -74,7 +74,7 @@ export async function readRecords<Name extends TypeName>(
 }
 
 /** The zone whose clocks the patient's plan follows. */
-export async function readZone(folder: Omit<Folder, 'now'>): Promise<string> {
+export async function readPatientZone(folder: Omit<Folder, 'now'>): Promise<string> {
     const [profile] = await readRecords(folder, 'profiles');
     return profile?.timeZone ?? 'UTC';
 }

@@ -2,7 +2,7 @@ import type { MeasurementKind } from 'domain/measurements/readings';
 import { detectInReading } from 'domain/patients/findings';
 import { readingTrends } from 'domain/safety/readingTrends';
 import { DAY } from 'domain/time/units';
-import { readRecords, readZone } from 'server/records/readRecords';
+import { readRecords, readPatientZone } from 'server/records/readRecords';
 
 import { assessHistory, assessRecords, type RuleFamily, versionsIn } from './family';
 
@@ -26,7 +26,7 @@ export const readingRules: RuleFamily = {
                 async assess(from) {
                     const [series, zone] = await Promise.all([
                         readRecords(folder, 'measurements', { groupKeys: kinds, from }),
-                        readZone(folder),
+                        readPatientZone(folder),
                     ]);
                     return { detections: readingTrends(series, zone) };
                 },

@@ -98,7 +98,7 @@ function wholeNumber(typed: string): number {
     return amount !== null && Number.isInteger(amount) ? amount : NaN;
 }
 
-function readZone({ zoneLow, zoneHigh }: TypedZone): Pick<Stage, keyof TypedZone> {
+function parseZoneFields({ zoneLow, zoneHigh }: TypedZone): Pick<Stage, keyof TypedZone> {
     const read = (typed: string): number | null => (typed.trim() ? wholeNumber(typed) : null);
     return { zoneLow: read(zoneLow), zoneHigh: read(zoneHigh) };
 }
@@ -123,7 +123,7 @@ function readWorkout(typed: TypedWorkout): Workout {
 function readStage(typed: TypedStage, byEffort: boolean): z.input<typeof stageFields> {
     return {
         ...readWorkout(typed),
-        ...(!byEffort && readZone(typed)),
+        ...(!byEffort && parseZoneFields(typed)),
         days: wholeNumber(typed.days),
     };
 }
@@ -148,7 +148,7 @@ function readPlan(typed: TypedPlan): z.input<typeof planFields> {
     const stages = programme.stages.map((stage) => readStage(stage, byEffort));
     return {
         time: typed.time,
-        ...(byEffort ? { stopBpm: wholeNumber(typed.stopBpm) } : readZone(typed)),
+        ...(byEffort ? { stopBpm: wholeNumber(typed.stopBpm) } : parseZoneFields(typed)),
         ...(typed.hasProgramme
             ? { ...FIRST_WORKOUT, programme: { ...programme, stages } }
             : readWorkout(typed)),
