@@ -1,5 +1,5 @@
-import { Link, usePathname, useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Link } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 
@@ -11,15 +11,18 @@ import { addressOf, type Destination } from './destinations';
 interface Props {
     destination: Destination;
     place: 'tab' | 'side';
+    /** The page in view belongs to it. */
+    current: boolean;
+    /** The page in view is one of the tabs. */
+    onATab: boolean;
     unread: number;
 }
 
-export function NavLink({ destination, place, unread }: Props): ReactNode {
-    const { name, icon, roots, sideBarOnly } = destination;
+export const NavLink = memo(function NavLink(props: Props): ReactNode {
+    const { destination, place, current, onATab, unread } = props;
+    const { name, icon, sideBarOnly } = destination;
     const { t } = useTranslation();
     const styles = useStyles();
-    const current = roots.includes(usePathname().split('/')[1] ?? '');
-    const onATab = (useSegments() as string[]).includes('(tabs)');
     const closesPages = sideBarOnly ? current : !onATab;
     // Closing pages rewinds a browser's history, so there it is done only to ask about unsaved work.
     const hasUnsavedWork = useHasUnsavedWork();
@@ -75,7 +78,7 @@ export function NavLink({ destination, place, unread }: Props): ReactNode {
             </Pressable>
         </Link>
     );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     tabLink: { flexGrow: 1, borderRadius: radius.control },

@@ -1,3 +1,4 @@
+import { usePathname, useSegments } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { useSession } from 'src/context/account/AccountProvider';
@@ -11,9 +12,15 @@ export function NavLinks({ place }: Pick<ComponentProps<typeof NavLink>, 'place'
     const { user } = useSession();
     // A request for access waits on the Messages screen too.
     const unread = useUnreadCount() + usePendingInvitationCount();
+    const root = usePathname().split('/')[1] ?? '';
+    const onATab = (useSegments() as string[]).includes('(tabs)');
     return DESTINATIONS[user.role]
         .filter(({ sideBarOnly }) => place === 'side' || !sideBarOnly)
         .map((destination) => (
-            <NavLink key={destination.name} {...{ destination, place, unread }} />
+            <NavLink
+                key={destination.name}
+                current={destination.roots.includes(root)}
+                {...{ destination, place, onATab, unread }}
+            />
         ));
 }
