@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -59,7 +59,7 @@ function Taken({
     );
 }
 
-export function ReviewRow(props: Props): ReactNode {
+export const ReviewRow = memo(function ReviewRow(props: Props): ReactNode {
     const { plan, check, allergyConflicts, counted, addedBy, usage, isChanged, now } = props;
     const { t } = useTranslation('medicine-review');
     const styles = useTableStyles();
@@ -129,4 +129,4 @@ export function ReviewRow(props: Props): ReactNode {
             </View>
         </View>
     );
-}
+});

@@ -15,7 +15,7 @@ import { COLUMNS, useTableStyles } from './tableStyles';
 const LEAST_WIDTH = 880;
 
 /** About a window's worth is drawn in the first frame, and the rest straight after. */
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 5;
 
 interface Props {
     medicines: ListedMedicine[];

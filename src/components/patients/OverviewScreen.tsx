@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReviewPrefetch } from 'src/components/medicine-review/ReviewPrefetch';
+import { ReviewReadAhead } from 'src/components/treatment/ReadAhead';
 import { Loaded, Screen } from 'src/components/ui';
 import { useOverview } from 'src/features/patients/usePatients';
 
@@ -25,7 +25,7 @@ export function OverviewScreen(): ReactNode {
                     </>
                 )}
             </Loaded>
-            <ReviewPrefetch />
+            <ReviewReadAhead />
         </Screen>
     );
 }

@@ -1,9 +1,9 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { distinct } from 'domain/labels/words';
 import { type Filling, progressOf, tick, untick } from 'domain/pill-box/filling';
-import { lastDayOfBox, rowsOf } from 'domain/pill-box/pillBox';
+import { lastDayOfBox, type PillBoxRow, rowsOf } from 'domain/pill-box/pillBox';
 import { addDays, datesFrom } from 'domain/time/calendar';
 import { PrintButton } from 'src/components/print/PrintButton';
 import {
@@ -28,10 +28,14 @@ import { useNow } from 'src/features/records/useNow';
 import { useToday } from 'src/features/records/useToday';
 import { formatDate, formatList } from 'src/locales/format';
 
+import { BoxRow } from './BoxRow';
 import { CompartmentCard } from './CompartmentCard';
 import { pillBoxPage } from './pillBoxPage';
 
 const MOST_DAYS_AHEAD = 14;
+
+/** About a window's worth is drawn in the first frame, and the rest straight after. */
+const FIRST_ROWS = 5;
 
 interface Props {
     filling: Filling;
@@ -63,8 +67,12 @@ function FirstDay({ filling, change }: Props): ReactNode {
 function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }): ReactNode {
     const { t } = useTranslation('pill-box');
     const { filled, outdated } = progressOf(filling, week);
-    // The first frame has the first compartment, and those below it follow straight after.
-    const drawn = useDeferredValue(Infinity, 1);
+    const drawn = new Set(rowsOf(week).slice(0, useDeferredValue(Infinity, FIRST_ROWS)));
+    const onTick = useCallback(
+        (row: PillBoxRow, isFilled: boolean) =>
+            change((latest) => (isFilled ? tick(latest, row) : untick(latest, [row]))),
+        [change],
+    );
     const all = rowsOf(week).length;
     const names = outdated.map(({ name, strength, time }) =>
         t('outdated.row', { name: medicineTitle(name, strength), time }),
@@ -88,17 +96,25 @@ function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }):
             ) : (
                 <EmptyState icon="grid-outline" {...t('empty', { returnObjects: true })} />
             )}
-            {week.compartments.slice(0, drawn).map((compartment) => (
-                <CompartmentCard
-                    key={compartment.name}
-                    {...{ compartment, week, filled }}
-                    onToggle={(row) =>
-                        change((latest) =>
-                            filled.has(row.key) ? untick(latest, [row]) : tick(latest, row),
-                        )
-                    }
-                />
-            ))}
+            {week.compartments
+                .filter(({ rows }) => rows.some((row) => drawn.has(row)))
+                .map((compartment) => (
+                    <CompartmentCard
+                        key={compartment.name}
+                        compartment={compartment}
+                        days={week.dayNames.short}
+                    >
+                        {compartment.rows
+                            .filter((row) => drawn.has(row))
+                            .map((row) => (
+                                <BoxRow
+                                    key={row.key}
+                                    {...{ row, compartment, week, onTick }}
+                                    isFilled={filled.has(row.key)}
+                                />
+                            ))}
+                    </CompartmentCard>
+                ))}
             {all > 0 && filled.size === all && !outdated.length ? (
                 <Banner
                     tone="success"
@@ -156,8 +172,10 @@ export function PillBoxScreen(): ReactNode {
     const router = useFolderRouter();
     const toast = useToast();
     const [read, changeFilling] = useFilling();
-    const change: Props['change'] = (how) =>
-        void changeFilling(how).catch(() => toast(t('notKept')));
+    const change = useCallback<Props['change']>(
+        (how) => void changeFilling(how).catch(() => toast(t('notKept'))),
+        [changeFilling, t, toast],
+    );
     return (
         <Screen title={t('title')} onBack={() => router.back('/treatment')}>
             <Loaded query={read}>

@@ -1,6 +1,5 @@
 import type { Profile } from 'domain/account/records';
 import type { Compartment } from 'domain/pill-box/pillBox';
-import { weekdayOf } from 'domain/time/calendar';
 import { remark, table } from 'src/components/print/blocks';
 import { type Content, html } from 'src/components/print/html';
 import { printedPage } from 'src/components/print/printedPage';
@@ -13,7 +12,7 @@ import {
     weekWords,
 } from 'src/features/pill-box/pillBoxWords';
 import type { PillBoxWeek } from 'src/features/pill-box/usePillBox';
-import { formatDateTime, formatWeekday } from 'src/locales/format';
+import { formatDateTime } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
 
 const t = i18n.getFixedT(null, 'pill-box');
@@ -53,10 +52,7 @@ const STYLES = html`<style>
 </style>`;
 
 function compartmentTable(compartment: Compartment, week: PillBoxWeek): Content {
-    const days = week.dates.map((date): [string, number] => [
-        formatWeekday(weekdayOf(date), 'short'),
-        7,
-    ]);
+    const days = week.dayNames.short.map((day): [string, number] => [day, 7]);
     return table(
         [[compartmentWords(compartment), 51], ...days],
         compartment.rows.map((row) => [

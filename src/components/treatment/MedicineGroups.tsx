@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicinePlan } from 'domain/medicines/plan';
@@ -27,6 +27,8 @@ export function MedicineGroups({ plans }: { plans: MedicinePlan[] }): ReactNode 
     const checks = useMedicineChecks();
     const conflictsOf = useAllergyCheck();
     const supplies = useSupplies().data;
+    // The notes are below the window's edge, so they follow the first frame.
+    const showsNotes = useDeferredValue(true, false);
     const [pastShown, setPastShown] = useState(PAST_AT_A_TIME);
 
     const listed = (plan: MedicinePlan): ListedMedicine => ({
@@ -61,7 +63,7 @@ export function MedicineGroups({ plans }: { plans: MedicinePlan[] }): ReactNode 
             )}
             {sections}
             <UncheckedAllergies />
-            <InteractionNote checks={checks} />
+            {showsNotes && <InteractionNote checks={checks} />}
         </>
     );
 }

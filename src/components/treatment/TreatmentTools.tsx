@@ -7,6 +7,8 @@ import { Icon, makeStyles, Tappable, Text, useIsWide } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
+import { ToolsReadAhead } from './ReadAhead';
+
 const TOOLS = [
     { name: 'card', icon: 'id-card-outline', path: '/medicines/card' },
     { name: 'pillBox', icon: 'grid-outline', path: '/medicines/pill-box' },
@@ -29,6 +31,7 @@ export function TreatmentTools(): ReactNode {
                     <Icon name="chevron-forward" size="small" color="body" />
                 </Tappable>
             ))}
+            <ToolsReadAhead />
             {showsAllergies && (
                 <View style={[styles.allergies, !isWide && [styles.across, styles.ruled]]}>
                     <AllergiesLink lines={2} />

@@ -13,7 +13,7 @@ import { useFolderQuery } from 'src/features/records/useFolderQuery';
 import { useNow } from 'src/features/records/useNow';
 
 import { cardWords, type MedicineCard } from './cardWords';
-import { readLastTaken } from './readLastTaken';
+import { readLastTakenOfEach } from './readLastTaken';
 
 /** Made from the device's own copy, so it needs no connection. */
 export function useMedicineCard(): Read<MedicineCard> {
@@ -29,12 +29,8 @@ export function useMedicineCard(): Read<MedicineCard> {
     const reads = [
         plansRead,
         useAllergies(),
-        useFolderQuery(['last-taken', ids], ['occurrences'], async (records) =>
-            Object.fromEntries(
-                await Promise.all(
-                    ids.map(async (id) => [id, await readLastTaken(records, id)] as const),
-                ),
-            ),
+        useFolderQuery(['last-taken', ids], ['occurrences'], (records) =>
+            readLastTakenOfEach(records, ids, new Date()),
         ),
     ] as const;
     const [{ data: plans }, { data: allergies }, { data: lastTaken }] = reads;

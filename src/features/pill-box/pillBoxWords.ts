@@ -7,7 +7,7 @@ import {
     type PillBoxRow,
     weekTotal,
 } from 'domain/pill-box/pillBox';
-import { amountWords, medicineTitle } from 'src/features/medicines/doseWords';
+import { amountWords, medicineTitle, numberWords } from 'src/features/medicines/doseWords';
 import { capitalised, dosingWords } from 'src/features/medicines/scheduleWords';
 import { formatDate, formatFacts, formatList } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -33,6 +33,14 @@ export function compartmentWords(compartment: Compartment): string {
 export function rowDetail(row: PillBoxRow, compartment: Compartment): string {
     const amount = amountWords({ amount: weekTotal(row), unit: row.unit });
     return formatFacts(timesIn(compartment).length > 1 && row.time, t('total', { amount }));
+}
+
+/** Friday 1, Saturday ½ and so on, for a screen reader. */
+export function spokenWeek({ amounts, unit }: PillBoxRow, { dayNames }: PillBoxWeek): string {
+    const words = new Map(
+        distinct(amounts).map((one) => [one, one ? numberWords(one, unit) : t('none')]),
+    );
+    return formatList(amounts.map((amount, day) => `${dayNames.long[day]} ${words.get(amount)}`));
 }
 
 export function rowCaution(row: PillBoxRow, compartment: Compartment, week: PillBoxWeek): string {

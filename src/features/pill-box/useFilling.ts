@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import { currentFilling, type Filling } from 'domain/pill-box/filling';
 import { useSession } from 'src/context/account/AccountProvider';
@@ -20,19 +21,22 @@ export function useFilling(): [Read<Filling>, ChangeFilling] {
     const values = viewer.role === 'patient' ? store.values : undefined;
     const today = useToday();
     const queries = useQueryClient();
-    const queryKey = ['folder', patientId, NAME];
+    const queryKey = useMemo(() => ['folder', patientId, NAME], [patientId]);
     const kept = useQuery({
         queryKey,
         queryFn: () => values?.get<Filling>(NAME) ?? null,
         staleTime: Infinity,
     });
 
-    const changeFilling: ChangeFilling = async (change) => {
-        const filling = queries.setQueryData<Filling | null>(queryKey, (latest = null) =>
-            change(currentFilling(latest, today)),
-        );
-        await values?.set(NAME, filling);
-    };
+    const changeFilling = useCallback<ChangeFilling>(
+        async (change) => {
+            const filling = queries.setQueryData<Filling | null>(queryKey, (latest = null) =>
+                change(currentFilling(latest, today)),
+            );
+            await values?.set(NAME, filling);
+        },
+        [queries, queryKey, today, values],
+    );
     const filling = kept.data === undefined ? undefined : currentFilling(kept.data, today);
     return [combineReads([kept], filling), changeFilling];
 }

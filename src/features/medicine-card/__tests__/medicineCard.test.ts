@@ -10,7 +10,7 @@ import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 import { openTestStore } from 'test/support/store';
 
 import { cardGroups, cardWords } from '../cardWords';
-import { readLastTaken } from '../readLastTaken';
+import { readLastTakenOfEach } from '../readLastTaken';
 
 const now = at('12:00', 1);
 const profile = { displayName: 'Ana', birthYear: 1950, eventDate: '2027-01-02', timeZone: MADRID };
@@ -80,8 +80,8 @@ describe('the last dose taken', () => {
         const id = randomUUID();
         const records = (await openTestStore({ id, role: 'patient' })).folder(id);
         await records.save(...writes);
-        const taken = await readLastTaken(records, ticagrelor.id);
-        return cardOf([ticagrelor], { [ticagrelor.id]: taken }).medicines[0].lastTaken;
+        const taken = await readLastTakenOfEach(records, [ticagrelor.id], at('23:00'));
+        return cardOf([ticagrelor], taken).medicines[0].lastTaken;
     }
 
     it('is found behind a month of skips', async () => {
@@ -99,5 +99,15 @@ describe('the last dose taken', () => {
         expect(
             await lastTakenAfter(confirm(evening, at('19:30')), confirm(half, at('22:10'))),
         ).toBe('11 Jan 2027, 22:10 (½ tablet)');
+    });
+
+    it('takes one read for all the medicines that are taken daily', async () => {
+        const log = ['a', 'b'].flatMap((taskId) =>
+            ['08:00', '21:00', '14:00'].map((time) => ({ taskId, doneAt: at(time).toISOString() })),
+        );
+        const list = jest.fn().mockResolvedValue(log);
+        const taken = await readLastTakenOfEach({ list } as never, ['a', 'b'], at('23:00'));
+        expect(taken).toEqual({ a: log[1], b: log[4] });
+        expect(list).toHaveBeenCalledTimes(1);
     });
 });
