@@ -6,6 +6,8 @@ import { lastDayOfBox, type PillBox, type PillBoxRow, rowsOf } from './pillBox';
 export interface Filling {
     first: string;
     ticked: PillBoxRow[];
+    /** The keys of all the rows that there were at the last tick. */
+    listed?: string[];
 }
 
 /** The kept one until its week is over. A new box starts tomorrow. */
@@ -48,6 +50,15 @@ export function untick(filling: Filling, rows: PillBoxRow[]): Filling {
     };
 }
 
-export function tick(filling: Filling, row: PillBoxRow): Filling {
-    return { ...filling, ticked: [...untick(filling, [row]).ticked, row] };
+/** The doses that joined the plan after the box was filled: a new medicine, or a further time of day. */
+export function addedSince({ listed }: Filling, box: PillBox): PillBoxRow[] {
+    return listed ? rowsOf(box).filter(({ key }) => !listed.includes(key)) : [];
+}
+
+export function tick(filling: Filling, row: PillBoxRow, box: PillBox): Filling {
+    return {
+        ...filling,
+        ticked: [...untick(filling, [row]).ticked, row],
+        listed: rowsOf(box).map(({ key }) => key),
+    };
 }

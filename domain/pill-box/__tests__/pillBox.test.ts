@@ -3,7 +3,7 @@ import { pauseFields } from 'domain/medicines/pauses';
 import { revise } from 'domain/medicines/revise';
 import { at, day, MADRID, prescribe, tablets } from 'test/support/agenda';
 
-import { currentFilling, progressOf, tick } from '../filling';
+import { addedSince, currentFilling, progressOf, tick } from '../filling';
 import { isSecondDose, pillBoxOf, rowsOf, weekTotal } from '../pillBox';
 
 const weekOf = (...medicines) =>
@@ -98,7 +98,7 @@ describe('the week', () => {
 describe('filling it', () => {
     const bisoprolol = prescribe('Bisoprolol', tablets('5 mg', ['08:00']));
     const [row] = rowsOf(boxOf(bisoprolol));
-    const filling = tick({ first: day(), ticked: [] }, row);
+    const filling = tick({ first: day(), ticked: [] }, row, boxOf(bisoprolol));
     const wednesday = at('12:00', 2);
     const progressWith = (...medicines) =>
         progressOf(filling, pillBoxOf(weekOf(...medicines), day(), wednesday));
@@ -121,6 +121,20 @@ describe('filling it', () => {
 
     it('says so when the medicine is deleted, too', () => {
         expect(progressWith().outdated).toEqual([row]);
+    });
+
+    it('says what is missing when a medicine or a time of day is added', () => {
+        const twice = revise(
+            bisoprolol.plan,
+            { dosing: tablets('5 mg', ['08:00', '20:00']) },
+            wednesday,
+        );
+        const box = boxOf(twice, prescribe('Ticagrelor', tablets('90 mg', ['09:00'])));
+        expect(addedSince(filling, box).map(({ name, time }) => `${name} ${time}`)).toEqual([
+            'Ticagrelor 09:00',
+            'Bisoprolol 20:00',
+        ]);
+        expect(addedSince(filling, boxOf(bisoprolol))).toEqual([]);
     });
 
     it('starts afresh from tomorrow once the week is over', () => {

@@ -18,10 +18,20 @@ const PAGE = { width: 510, height: 707 };
 const TYPE_SIZES = [12, 11, 10, 9, 8, 7];
 const SMALLEST_TYPE = 6;
 
+/** Words are shortened only if they would not fit in type of this size. */
+const SMALLEST_TYPE_IN_FULL = 8;
+
+function runOn(line: CardLine): CardLine {
+    const [reason = '', instructions = ''] = [line.reason, line.instructions].map((text) =>
+        text.replace(/\s+/g, ' '),
+    );
+    return { ...line, reason, instructions };
+}
+
 /** A reason may be cut short. Half an instruction could mislead, so a long one is only pointed to. */
 function shortened(line: CardLine): CardLine {
-    const reason = [...line.reason.replace(/\s+/g, ' ')];
-    const instructions = line.instructions.replace(/\s+/g, ' ');
+    const reason = [...line.reason];
+    const { instructions } = line;
     return {
         ...line,
         reason:
@@ -70,7 +80,13 @@ function row(line: CardLine): Content[] {
 
 /** The card on paper, in the largest type that keeps it to one page. */
 export function cardPage(whole: MedicineCard): string {
-    const card = { ...whole, medicines: whole.medicines.map(shortened) };
+    const fitsInFull = likelyHeight(whole, SMALLEST_TYPE_IN_FULL) <= PAGE.height;
+    const card = {
+        ...whole,
+        medicines: whole.medicines.map((line) =>
+            fitsInFull ? runOn(line) : shortened(runOn(line)),
+        ),
+    };
     const typeSize =
         TYPE_SIZES.find((size) => likelyHeight(card, size) <= PAGE.height) ?? SMALLEST_TYPE;
     const tables = cardGroups(card).map(({ title, lines }) =>

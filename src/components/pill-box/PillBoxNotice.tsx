@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { distinct } from 'domain/labels/words';
-import { type Filling, progressOf } from 'domain/pill-box/filling';
+import { addedSince, type Filling, progressOf } from 'domain/pill-box/filling';
 import { Row } from 'src/components/ui';
 import { useFilling } from 'src/features/pill-box/useFilling';
 import { usePillBox } from 'src/features/pill-box/usePillBox';
@@ -14,7 +14,9 @@ function Outdated({ filling }: { filling: Filling }): ReactNode {
     const { t } = useTranslation('pill-box');
     const router = useFolderRouter();
     const week = usePillBox(filling.first, useNow()).data;
-    const outdated = week ? progressOf(filling, week).outdated : [];
+    const outdated = week
+        ? [...progressOf(filling, week).outdated, ...addedSince(filling, week)]
+        : [];
     if (!outdated.length) return null;
     return (
         <Row

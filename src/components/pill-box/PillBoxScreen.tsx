@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { distinct } from 'domain/labels/words';
-import { type Filling, progressOf, tick, untick } from 'domain/pill-box/filling';
+import { addedSince, type Filling, progressOf, tick, untick } from 'domain/pill-box/filling';
 import { lastDayOfBox, type PillBoxRow, rowsOf } from 'domain/pill-box/pillBox';
 import { addDays, datesFrom } from 'domain/time/calendar';
 import { PrintButton } from 'src/components/print/PrintButton';
@@ -70,13 +70,17 @@ function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }):
     const drawn = new Set(rowsOf(week).slice(0, useDeferredValue(Infinity, FIRST_ROWS)));
     const onTick = useCallback(
         (row: PillBoxRow, isFilled: boolean) =>
-            change((latest) => (isFilled ? tick(latest, row) : untick(latest, [row]))),
-        [change],
+            change((latest) => (isFilled ? tick(latest, row, week) : untick(latest, [row]))),
+        [change, week],
     );
     const all = rowsOf(week).length;
-    const names = outdated.map(({ name, strength, time }) =>
-        t('outdated.row', { name: medicineTitle(name, strength), time }),
-    );
+    const added = filling.ticked.length ? addedSince(filling, week) : [];
+    const namesOf = (rows: PillBoxRow[]): string =>
+        formatList(
+            rows.map(({ name, strength, time }) =>
+                t('outdated.row', { name: medicineTitle(name, strength), time }),
+            ),
+        );
     const nextWeek = { first: addDays(lastDayOfBox(filling.first), 1), ticked: [] };
     return (
         <>
@@ -84,11 +88,17 @@ function Compartments({ week, filling, change }: Props & { week: PillBoxWeek }):
                 <Banner
                     tone="warning"
                     title={t('outdated.title')}
-                    message={t('outdated.message', { names: formatList(names) })}
+                    message={t('outdated.message', { names: namesOf(outdated) })}
                     action={{
                         label: t('outdated.action'),
                         onPress: () => change((latest) => untick(latest, outdated)),
                     }}
+                />
+            )}
+            {added.length > 0 && (
+                <Banner
+                    tone="warning"
+                    {...t('added', { returnObjects: true, names: namesOf(added) })}
                 />
             )}
             {all ? (
