@@ -59,6 +59,7 @@ export function namesColumns(typed: string): boolean {
 /** Whether it can only be about what follows it, and not about the line above. */
 export function looksAhead(typed: string): boolean {
     const words = plain(typed);
+    if (/\b(this (medic|drug|tablet)|above)/.test(words)) return false;
     return (
         words.endsWith(':') ||
         ABOUT_SEVERAL.test(words) ||

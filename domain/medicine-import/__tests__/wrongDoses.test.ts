@@ -92,6 +92,7 @@ describe('the words around a line', () => {
         'Only on Mondays',
         'STOPPED',
         'This medicine was stopped',
+        'This medication was stopped',
         'Restart on 20 January',
         'For one week, then reduce methotrexate to 10mg',
     ])('are asked about when %j stands below it', (words) => {
