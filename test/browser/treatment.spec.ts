@@ -96,15 +96,16 @@ test('the card opens offline from Treatment and Get help, with clot medicines fi
     await expectAccessible(page);
 });
 
-for (const [wording, name, words] of [
-    ['short', 'Medicine', 'Heart'],
+for (const [wording, leastPixels, name, words] of [
+    ['short', 12, 'Medicine', 'Heart'],
     [
         'long',
+        8,
         'Isosorbide mononitrate prolonged-release (Chemydur XL) <b>',
         'Swallow whole with plenty of water. ',
     ],
-    ['overlong', 'Medicine', 'Word\n'.repeat(30)],
-]) {
+    ['overlong', 10, 'Medicine', 'Word\n'.repeat(30)],
+] as const) {
     test(`the card prints 15 medicines with ${wording} wording on one page`, async ({
         server,
         open,
@@ -138,6 +139,10 @@ for (const [wording, name, words] of [
             paper.getByRole('cell', { name: /60\smg$/ }).filter({ hasText: name }),
         ).toHaveCount(15);
         expect(await pageCount(paper)).toBe(1);
+        const typeSize = await paper.evaluate(
+            'parseFloat(getComputedStyle(document.body).fontSize)',
+        );
+        expect(typeSize).toBeGreaterThanOrEqual(leastPixels);
     });
 }
 

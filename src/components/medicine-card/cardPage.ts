@@ -11,15 +11,18 @@ const LONGEST_REASON = 50;
 const LONGEST_INSTRUCTIONS = 100;
 
 /** Each column's share of the width, in per cent. */
-const WIDTHS = { title: 25, schedule: 38, reason: 18, lastTaken: 19 };
+const WIDTHS = { title: 23, schedule: 43, reason: 21, lastTaken: 13 };
 
 /** In points: the narrower of A4 and US Letter and the shorter, within the margins. */
 const PAGE = { width: 510, height: 707 };
-const TYPE_SIZES = [12, 11, 10, 9, 8, 7];
+const TYPE_SIZES = [12, 11, 10, 9, 8.5, 8, 7.5, 7, 6.5];
 const SMALLEST_TYPE = 6;
 
 /** Words are shortened only if they would not fit in type of this size. */
-const SMALLEST_TYPE_IN_FULL = 8;
+const SMALLEST_TYPE_IN_FULL = 7.5;
+
+/** Of an average letter, in ems, with room for the ragged ends of lines. */
+const LETTER_WIDTH = { plain: 0.5, bold: 0.56, remark: 0.45 };
 
 function runOn(line: CardLine): CardLine {
     const [reason = '', instructions = ''] = [line.reason, line.instructions].map((text) =>
@@ -28,41 +31,56 @@ function runOn(line: CardLine): CardLine {
     return { ...line, reason, instructions };
 }
 
-/** A reason may be cut short. Half an instruction could mislead, so a long one is only pointed to. */
-function shortened(line: CardLine): CardLine {
-    const reason = [...line.reason];
-    const { instructions } = line;
+function withShortReason(line: CardLine): CardLine {
+    const letters = [...line.reason];
+    if (letters.length <= LONGEST_REASON) return line;
     return {
         ...line,
-        reason:
-            reason.slice(0, LONGEST_REASON).join('') + (reason.length > LONGEST_REASON ? '…' : ''),
-        instructions:
-            instructions.length > LONGEST_INSTRUCTIONS ? t('print.longInstructions') : instructions,
+        reason: `${letters.slice(0, LONGEST_REASON).join('').replace(/ \S*$/, '')}…`,
     };
+}
+
+/** Half an instruction could mislead, so a long one is only pointed to. */
+function withShortInstructions(line: CardLine): CardLine {
+    const isLong = line.instructions.length > LONGEST_INSTRUCTIONS;
+    return isLong ? { ...line, instructions: t('print.longInstructions') } : line;
 }
 
 /** Errs on the tall side. The page runs no script, so it cannot measure itself. */
 function likelyHeight(card: MedicineCard, typeSize: number): number {
-    const perLine = PAGE.width / (0.62 * typeSize);
-    const linesOf = (share: number, ...texts: (string | null)[]): number =>
-        texts.reduce(
-            (sum, text) => sum + Math.ceil((100 * (text?.length ?? 0)) / (share * perLine)),
-            0,
-        );
+    const linesOf = (
+        share: number,
+        weight: keyof typeof LETTER_WIDTH,
+        ...texts: string[]
+    ): number => {
+        const perLine = (PAGE.width * share) / (100 * LETTER_WIDTH[weight] * typeSize);
+        return texts.reduce((sum, { length }) => sum + Math.ceil(length / perLine), 0);
+    };
     const rows = card.medicines.map(
         ({ title, status, schedule, outlook, instructions, reason, lastTaken }) =>
             Math.max(
-                linesOf(WIDTHS.title, title),
-                linesOf(WIDTHS.schedule, status, schedule, instructions, ...outlook),
-                linesOf(WIDTHS.reason, reason),
-                linesOf(WIDTHS.lastTaken, lastTaken),
+                linesOf(WIDTHS.title, 'bold', title),
+                linesOf(WIDTHS.schedule, 'plain', status, schedule) +
+                    linesOf(WIDTHS.schedule, 'remark', instructions, ...outlook),
+                linesOf(WIDTHS.reason, 'plain', reason),
+                linesOf(WIDTHS.lastTaken, 'plain', lastTaken ?? t('neverTaken')),
             ),
     );
     const around =
         8 +
-        2 * linesOf(50, card.name) +
-        linesOf(100, formatFacts(...card.about), card.allergies, card.made);
+        2 * linesOf(50, 'bold', card.name) +
+        linesOf(100, 'bold', formatFacts(...card.about), card.allergies, card.made);
     return 1.3 * typeSize * rows.reduce((sum, lines) => sum + lines + 0.6, around);
+}
+
+/** Reasons give way first, since instructions matter more. */
+function shortenedToFit(card: MedicineCard): MedicineCard {
+    let medicines = card.medicines.map(runOn);
+    for (const shorten of [withShortReason, withShortInstructions]) {
+        if (likelyHeight({ ...card, medicines }, SMALLEST_TYPE_IN_FULL) > PAGE.height)
+            medicines = medicines.map(shorten);
+    }
+    return { ...card, medicines };
 }
 
 function row(line: CardLine): Content[] {
@@ -80,13 +98,7 @@ function row(line: CardLine): Content[] {
 
 /** The card on paper, in the largest type that keeps it to one page. */
 export function cardPage(whole: MedicineCard): string {
-    const fitsInFull = likelyHeight(whole, SMALLEST_TYPE_IN_FULL) <= PAGE.height;
-    const card = {
-        ...whole,
-        medicines: whole.medicines.map((line) =>
-            fitsInFull ? runOn(line) : shortened(runOn(line)),
-        ),
-    };
+    const card = shortenedToFit(whole);
     const typeSize =
         TYPE_SIZES.find((size) => likelyHeight(card, size) <= PAGE.height) ?? SMALLEST_TYPE;
     const tables = cardGroups(card).map(({ title, lines }) =>

@@ -38,8 +38,11 @@ const STYLES = html`<style>
         font-size: 1.3em;
     }
     td p {
-        display: inline;
-        margin-left: 0.6em;
+        display: inline-block;
+        margin-left: 1.9em;
+    }
+    td p + p {
+        font-weight: bold;
     }
     .tick {
         display: inline-block;
