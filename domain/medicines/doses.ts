@@ -6,6 +6,7 @@ import { datesFrom } from 'domain/time/calendar';
 import { DAY } from 'domain/time/units';
 import { instantAt, localDate } from 'domain/time/zone';
 
+import { covers, pausesOf } from './pauses';
 import type { MedicinePlan, Period } from './plan';
 import { daysOf } from './repeat';
 import { dosingOn, instructionsOn, slotsOn, stateOn } from './schedule';
@@ -107,7 +108,7 @@ function afterChange(doses: PlannedDose[], wanted: PlannedDose[], period: Period
 
 /** A day that was paused to its end stays so, even if a move westwards brings its date back. */
 function endedPaused(date: string, { regimen }: Period, next: Period | undefined): boolean {
-    if (!next || stateOn(regimen, date) !== 'paused') return false;
+    if (!next || !pausesOf(regimen).some((pause) => covers(pause, date))) return false;
     return localDate(next.change.from, regimen.zone) > date;
 }
 
