@@ -38,7 +38,7 @@ export type TrainingConcern =
     | { kind: 'training-caution'; cautions: StartCaution[] };
 
 /** What a session was held against, if it says. */
-export function limitOf({ stopBpm, zone }: SessionFields): RateLimit | null {
+function limitOf({ stopBpm, zone }: SessionFields): RateLimit | null {
     return stopBpm ? { stopBpm } : zone;
 }
 
