@@ -2,10 +2,10 @@ import { dequal } from 'dequal';
 
 import type { Identify } from 'domain/labels/identify';
 import { changeKind, originOf, stopsOf } from 'domain/medicines/changes';
-import { pausesOnlyIn } from 'domain/medicines/pauses';
+import { pausesOf } from 'domain/medicines/pauses';
 import { currentRegimen, type MedicinePlan, type Period } from 'domain/medicines/plan';
 import type { Medicine, Reason, RegimenChange } from 'domain/medicines/records';
-import type { Regimen } from 'domain/medicines/regimen';
+import type { Pause, Regimen } from 'domain/medicines/regimen';
 
 import type { MedicineList } from './addedMedicines';
 import { type CutBack, type HeartCutBack, heartCutBack } from './cutBacks';
@@ -91,10 +91,26 @@ function cutBackIn(
     return heartCutBack(plan, { regimen, name, labelSetId }, identify, new Date(from));
 }
 
+/** The care team's stop or pause that a change ends, cancels or shortens. */
+function orderLifted({ change, before }: PatientsChange): RegimenChange | undefined {
+    const { regimen, replaces } = change;
+    if (!replaces || regimen.stops.length) return undefined;
+    const stillHolds = ({ from, resumeOn }: Pause): boolean =>
+        pausesOf(regimen).some(
+            (one) => one.from <= from && (!one.resumeOn || (resumeOn && one.resumeOn >= resumeOn)),
+        );
+    const orders = replaces.stops.length
+        ? stopsOf(before)
+        : pausesOf(replaces).flatMap(
+              (pause) => (!stillHolds(pause) && originOf(before, pause)) || [],
+          );
+    return orders.find(({ createdBy }) => createdBy !== before.medicine.patientId);
+}
+
 function alterationIn(made: PatientsChange, list: MedicineList): Detected[] {
     const { change, before, after, isTeams } = made;
     const kind = changeKind(change);
-    const done = kind === 'stopped' || kind === 'paused' ? kind : 'changed';
+    const done = kind === 'stopped' || (kind === 'paused' && !orderLifted(made)) ? kind : 'changed';
     const cutBack = cutBackIn(made, list.identify);
     // A restart is checked as an addition.
     const dangers = kind === 'restarted' ? undefined : newDangers(before, after, change.from, list);
@@ -117,15 +133,11 @@ function alterationIn(made: PatientsChange, list: MedicineList): Detected[] {
     return [detected(`${change.id}/${finding.kind}`, change.from, finding, cutBack?.isClot)];
 }
 
-/** For lifting the care team's stop or pause, which may be for bleeding or an operation. */
-function resumptionIn({ change, before }: PatientsChange, identify: Identify): Detected[] {
-    const { regimen, replaces } = change;
-    if (!replaces || !['resumed', 'restarted'].includes(changeKind(change))) return [];
+/** The care team may have stopped or paused it for bleeding, or for an operation. */
+function resumptionIn(made: PatientsChange, identify: Identify): Detected[] {
+    const { change, before } = made;
     const { medicine } = before;
-    const order = [
-        ...(replaces.stops.length ? stopsOf(before) : []),
-        ...pausesOnlyIn(replaces, regimen).flatMap((pause) => originOf(before, pause) ?? []),
-    ].find(({ createdBy }) => createdBy !== medicine.patientId);
+    const order = orderLifted(made);
     if (!order) return [];
 
     const finding: MedicineChangeFinding = {
@@ -135,6 +147,8 @@ function resumptionIn({ change, before }: PatientsChange, identify: Identify): D
         lifted: changeKind(order) === 'stopped' ? 'stop' : 'pause',
         reasonCode: order.reasonCode,
         reason: order.reason,
+        before: change.replaces ?? undefined,
+        after: change.regimen,
     };
     const isClot = identify(medicine).groups.includes('clot');
     return [detected(`${change.id}/${finding.kind}`, change.from, finding, isClot)];

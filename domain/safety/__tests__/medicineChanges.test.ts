@@ -159,6 +159,16 @@ describe.each([
     test('of one’s own is not', () => expect(resumptions('Eliquis', 'patient')).toEqual([]));
 });
 
+test('shortening the care team’s pause resumes the medicine, and lengthening it is a cut', () => {
+    const until = (count) => ({ pause: { from: day(1), resumeOn: day(count) } });
+    const held = changed(entered('Eliquis', 'nurse'), until(10), at('12:00', 1), { by: 'nurse' });
+    expect(afterChange(held, until(9), LATER)).toEqual(['urgent medicine-resumed']);
+    expect(afterChange(held, until(11), LATER)).toEqual(['urgent paused']);
+    expect(afterChange(held, { instructions: 'With food' }, at('12:00', 12))).toEqual([
+        'warning medicine-changed',
+    ]);
+});
+
 test('only the first ten changes to a new entry pass as corrections', () => {
     const lessenedAgain = (plan, count) =>
         changed(plan, { dosing: tablets(`${89 - count} mg`, BOTH) }, at(`01:${10 + count}`));

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { checkTimeOf, stageOf } from 'domain/agenda/chestPain';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { NITRATE_WORKS_WITHIN } from 'domain/clinical/safety';
+import { CallButton } from 'src/components/help/CallButton';
 import { Banner, Button, Card, Column, Text } from 'src/components/ui';
+import { useShortWindow } from 'src/components/ui/useWindow';
 import { type Clock, clockTime } from 'src/features/agenda/words';
 import { formatDuration } from 'src/locales/format';
 
@@ -20,6 +22,7 @@ interface Props {
 /** The one thing to do at this point after using a nitrate. */
 export function ChestPainStep({ use, now, clock, mayWait, onAnswer }: Props): ReactNode {
     const { t } = useTranslation('agenda');
+    const isShort = useShortWindow();
     const stage = stageOf(use, now);
     const { title, message } = t(`chestPain.${stage}`, {
         returnObjects: true,
@@ -32,7 +35,10 @@ export function ChestPainStep({ use, now, clock, mayWait, onAnswer }: Props): Re
         const gone = stage === 'gone';
         return (
             <Column gap="none">
-                <Banner tone={gone ? 'success' : 'urgent'} title={title} message={message} />
+                <Banner tone={gone ? 'success' : 'urgent'} title={title} message={message}>
+                    {/* In a short window, the screen's own button has scrolled away by now. */}
+                    {!gone && isShort && <CallButton kind="pill" />}
+                </Banner>
                 <Button
                     kind="link"
                     label={t(`chestPain.takeBack.${stage}`)}
