@@ -22,31 +22,69 @@ async function linkedPair(server) {
 
 test.beforeEach(({ server }) => server.clock.set(at('08:05')));
 
+async function openOneOfSixDoses(server, open, options?) {
+    const patient = await newPatient(server);
+    const names = ['Aspirin', 'Atorvastatin', 'Bisoprolol', 'Eplerenone', 'Ramipril', 'Ticagrelor'];
+    await seed(
+        patient,
+        patient.user.id,
+        ...names.flatMap((name) => prescribe(name, tablets('', ['08:00'])).writes),
+    );
+    const page = await open(patient, options);
+
+    await button(page, /^Aspirin/).click();
+    return page;
+}
+
 for (const gap of [150, 400]) {
     test(`two taps ${gap} ms apart take the doses that one tap takes`, async ({ server, open }) => {
-        const patient = await newPatient(server);
-        const names = [
-            'Aspirin',
-            'Atorvastatin',
-            'Bisoprolol',
-            'Eplerenone',
-            'Ramipril',
-            'Ticagrelor',
-        ];
-        await seed(
-            patient,
-            patient.user.id,
-            ...names.flatMap((name) => prescribe(name, tablets('', ['08:00'])).writes),
-        );
-        const page = await open(patient);
-
-        await button(page, /^Aspirin/).click();
+        const page = await openOneOfSixDoses(server, open);
         await tapRepeatedly(button(page, 'taking it now'), gap);
         await tapRepeatedly(button(page, 'Take the other 5'), gap);
         await expect(button(page, 'Undo')).toBeVisible();
         await expect(page.getByText('08:00 · Taken')).toBeVisible();
     });
 }
+
+test('on a touch screen, a second tap that rests a while takes nothing', async ({
+    server,
+    open,
+}) => {
+    const page = await openOneOfSixDoses(server, open, { hasTouch: true });
+    await button(page, 'taking it now').tap({ trial: true });
+    const { x, y, width, height } = await button(page, 'taking it now').boundingBox();
+    const spot = { x: x + width * 0.75, y: y + height / 2 };
+    const screen = await page.context().newCDPSession(page);
+    await page.evaluate(
+        'window.clicked = []; addEventListener("click", (e) => clicked.push(e.target.textContent), true)',
+    );
+
+    await onHeldClock(page, async () => {
+        await page.touchscreen.tap(spot.x, spot.y);
+        await expect.poll(() => page.evaluate('clicked.length')).toBe(1);
+        await page.clock.runFor(400);
+        // The times are given, so that a slow machine cannot turn this into a long press.
+        const timestamp = Date.now() / 1000;
+        await screen.send('Input.dispatchTouchEvent', {
+            type: 'touchStart',
+            touchPoints: [spot],
+            timestamp,
+        });
+        await page.clock.runFor(250);
+        await screen.send('Input.dispatchTouchEvent', {
+            type: 'touchEnd',
+            touchPoints: [],
+            timestamp: timestamp + 0.25,
+        });
+    });
+
+    await button(page, 'Take the other 5').tap();
+    await expect(page.getByText('08:00 · Taken')).toBeVisible();
+    expect(await page.evaluate('clicked.filter(Boolean)')).toEqual([
+        "I'm taking it now",
+        'Take the other 5',
+    ]);
+});
 
 test('two taps review one alert', async ({ server, open }) => {
     const { patient, professional } = await linkedPair(server);

@@ -12,6 +12,7 @@ export interface PortalOptions {
     width?: number;
     zone?: string;
     colorScheme?: 'light' | 'dark';
+    hasTouch?: boolean;
     /** Leaves the browser's clock and sockets alone, for timing. `setTime` and `cutOff` need them. */
     untouched?: boolean;
     /** Runs before the first page loads. */
@@ -43,6 +44,7 @@ export async function openPortal(
         timezoneId: zone,
         locale: 'en-GB',
         colorScheme: options.colorScheme,
+        hasTouch: options.hasTouch,
         storageState: {
             cookies: [],
             origins: [{ origin: server.url, localStorage: [{ name: 'mendbeat-sign-in', value }] }],

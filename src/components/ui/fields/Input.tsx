@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, TextInput, type TextInputProps, View } from 'react-native';
+import { Keyboard, Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Inline } from '../Inline';
+import { raiseShield } from '../TapShield';
 import { Text } from '../Text';
 import { makeStyles, useTheme } from '../theme';
 import { useBoxStyles } from './boxStyles';
@@ -37,6 +38,8 @@ export function Input(props: InputProps): ReactNode {
                             ref={focusRef}
                             accessibilityHint={error ?? hint ?? unit}
                             onChangeText={onChange}
+                            // A phone's keyboard is about to lift the Save button, maybe to this spot.
+                            onPress={(event) => Keyboard.isVisible() || raiseShield(event)}
                             placeholderTextColor={colors.muted}
                             style={[
                                 box.box,

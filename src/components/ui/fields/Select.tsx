@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SelectList } from 'react-native-dropdown-select-list';
 
 import { Icon } from '../Icon';
+import { SHIELD_TAPS } from '../TapShield';
 import { makeStyles } from '../theme';
 import { useScreenReader } from '../useScreenReader';
 import { useBoxStyles } from './boxStyles';
@@ -30,22 +31,28 @@ export function Select<Value>(props: PickOneProps<Value>): ReactNode {
     return (
         <FieldFrame {...props}>
             {() => (
-                <SelectList
-                    // It keeps its own copy of the choice, and would go on showing a cleared one.
-                    key={String(value)}
-                    data={items}
-                    defaultOption={items.find(({ key }) => key === String(value))}
-                    setSelected={pick}
-                    search={false}
-                    maxHeight={290}
-                    placeholder={t('form.choose')}
-                    arrowicon={<Icon name="chevron-down" />}
-                    boxStyles={StyleSheet.flatten([box.box, box.line, error ? box.invalid : null])}
-                    inputStyles={{ ...box.text, flex: 1 }}
-                    dropdownStyles={styles.list}
-                    dropdownItemStyles={styles.item}
-                    dropdownTextStyles={box.text}
-                />
+                <View {...SHIELD_TAPS}>
+                    <SelectList
+                        // It keeps its own copy of the choice, and would go on showing a cleared one.
+                        key={String(value)}
+                        data={items}
+                        defaultOption={items.find(({ key }) => key === String(value))}
+                        setSelected={pick}
+                        search={false}
+                        maxHeight={290}
+                        placeholder={t('form.choose')}
+                        arrowicon={<Icon name="chevron-down" />}
+                        boxStyles={StyleSheet.flatten([
+                            box.box,
+                            box.line,
+                            error ? box.invalid : null,
+                        ])}
+                        inputStyles={{ ...box.text, flex: 1 }}
+                        dropdownStyles={styles.list}
+                        dropdownItemStyles={styles.item}
+                        dropdownTextStyles={box.text}
+                    />
+                </View>
             )}
         </FieldFrame>
     );

@@ -2,21 +2,18 @@ import type { ReactNode } from 'react';
 import { Platform, Switch, View } from 'react-native';
 
 import { Tappable } from '../Tappable';
-import { raiseShield } from '../TapShield';
+import { SHIELD_TAPS } from '../TapShield';
 import { Text } from '../Text';
 import { makeStyles, useTheme } from '../theme';
 import type { ControlProps } from './control';
 
 type Props = Pick<ControlProps<boolean>, 'label' | 'hint' | 'value' | 'onChange'>;
 
-/** A switch does not say where it was tapped, so its row listens. */
-const AFTER_A_TAP = { [Platform.OS === 'web' ? 'onClick' : 'onTouchEnd']: raiseShield };
-
 export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
     const styles = useStyles();
     const { colors } = useTheme();
     return (
-        <View style={styles.row} {...AFTER_A_TAP}>
+        <View style={styles.row} {...SHIELD_TAPS}>
             <Tappable
                 role="none"
                 accessible={false}
