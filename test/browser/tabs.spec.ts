@@ -87,6 +87,50 @@ test('signing out counts another tab’s unsent writes, and every tab follows it
     await expect(first.getByRole('log')).not.toContainText('Never sent');
 });
 
+/** All that the browser holds on disk for the portal, as text. */
+async function onDisk(page) {
+    const files = await page.evaluate(async () =>
+        Array.fromAsync((await navigator.storage.getDirectory()).keys()),
+    );
+    expect(files).toEqual([]);
+    return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+test('tabs left alone all sign out, and keep an unsent write but nothing of the folder', async ({
+    server,
+    open,
+}) => {
+    const { nurse, folder } = await clinic(server);
+    const first = await open(nurse, { path: `${folder}/messages`, width: 1280 });
+    await write(first, 'Good morning');
+    await expect(first.getByRole('log')).toContainText('Sent');
+    const list = await newTab(first, '/patients');
+    const opening = first.context().waitForEvent('page');
+    await list
+        .getByRole('button', { name: /Sample Patient/ })
+        .click({ modifiers: ['ControlOrMeta'] });
+    const second = await opening;
+    await expect(second.getByRole('link', { name: 'Overview' })).toBeVisible();
+    await expect(list).toHaveURL('/patients');
+    const reconnect = await cutOff(first);
+    await first.context().setOffline(true);
+    await write(first, 'Please call us');
+
+    await first.clock.fastForward(HOUR);
+    for (const tab of [first, list, second]) await expect(field(tab, 'Password')).toBeVisible();
+    const kept = await onDisk(first);
+    expect(kept).toContain('Please call us');
+    expect(kept).not.toMatch(/Sample Patient|Good morning|label-catalogue/);
+
+    await first.context().setOffline(false);
+    await reconnect();
+    await field(second, 'Password').fill(nurse.password);
+    await press(second, 'Sign in');
+    await expect(first.getByRole('log')).toContainText(/Please call us.*Sent/);
+    await expect(first.getByText('Please call us')).toHaveCount(1);
+    await expect.poll(() => onDisk(first)).not.toContain('Please call us');
+});
+
 async function askedToDelete(server, open) {
     const { patient, nurse, careLink, folder } = await clinic(server);
     const startDate = addDays(localDate(server.clock.now(), MADRID), -1);
@@ -104,9 +148,13 @@ test('a question about a folder closes when the patient ends the access', async 
     server,
     open,
 }) => {
-    const { portal, revoke } = await askedToDelete(server, open);
+    const { portal, path, revoke } = await askedToDelete(server, open);
+    const second = await newTab(portal, path);
+    await expect(second.getByRole('heading', { name: 'Ramipril' }).first()).toBeVisible();
     await revoke();
-    await expect(portal.getByText('You don’t have access to this folder')).toBeVisible();
+    for (const tab of [portal, second]) {
+        await expect(tab.getByText('You don’t have access to this folder')).toBeVisible();
+    }
     await expect(portal.getByText('Delete Ramipril?')).toBeHidden();
 });
 

@@ -57,6 +57,7 @@ export const PatientTableRow = memo(function PatientTableRow({ patient, now }: P
         <Tappable
             aria-label={formatFacts(name, facts, ...chips.map(({ label }) => label))}
             onPress={open}
+            newTab={`/patients/${patient.id}`}
             style={[styles.line, styles.row]}
         >
             <Text variant="label" numberOfLines={2} style={styles.name}>

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+    type GestureResponderEvent,
     Pressable,
     type PressableProps,
     type StyleProp,
@@ -15,8 +16,15 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
     onPress: () => void;
     /** For a control that people tap several times on purpose, such as the next day's arrow. */
     repeatable?: boolean;
+    /** The address that a click with Ctrl or Cmd opens in a new browser tab. */
+    newTab?: string;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<View>;
+}
+
+function asksForNewTab(event?: GestureResponderEvent): boolean {
+    const { ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+    return Boolean(ctrlKey || metaKey);
 }
 
 /** The base of every control: a button unless told otherwise, which shows a hover and a press. */
@@ -24,6 +32,7 @@ export function Tappable({
     role = 'button',
     onPress,
     repeatable,
+    newTab,
     style,
     ...props
 }: Props): ReactNode {
@@ -34,7 +43,8 @@ export function Tappable({
             role={role}
             onPress={(event) => {
                 if (!repeatable) raiseShield(event);
-                onPress();
+                if (newTab && asksForNewTab(event)) window.open(newTab, '_blank', 'noopener');
+                else onPress();
             }}
             style={({ pressed, hovered }) => [
                 style,

@@ -10,7 +10,13 @@ import type { Device } from 'src/services/device';
 import { createQueue } from 'src/utils/queue';
 import { createObservable, type Observable } from 'src/utils/signal';
 
-import { eraseCopy, isWorthKeeping, OpenInAnotherTab, setKept, wipeDevice } from './deviceCopies';
+import {
+    closeAndKeepUnsent,
+    eraseCopy,
+    OpenInAnotherTab,
+    setKept,
+    wipeDevice,
+} from './deviceCopies';
 import { openSession, type Session } from './session';
 import { createSharedTokens } from './sharedTokens';
 
@@ -104,9 +110,11 @@ export function createAccount(device: Device): Account {
         state.set({ status: 'loading' });
         try {
             await first?.(user);
-            const keeps = !wipes && (await isWorthKeeping(store).catch(() => true));
+            if (!wipes) return await closeAndKeepUnsent(device, store, closing.close);
             await closing.close();
-            await (keeps ? setKept(device, user, true) : wipeDevice(device, user));
+            // A tab that was asleep may hear of a sign-out only after the next sign-in.
+            const saved = await credentials.load();
+            if (saved?.user.id !== user.id || saved.leaving) await wipeDevice(device, user);
         } finally {
             state.set({ status: 'signed-out', reason, email: wipes ? undefined : user.email });
             tidyUp();

@@ -2,7 +2,7 @@ import type { Actor } from 'domain/records/recordType';
 import type { Device } from 'src/services/device';
 import { DRAFT } from 'src/store/deviceValues';
 import { openStore, type Store } from 'src/store/store';
-import { adoptDatabaseFile, openTabStore } from 'src/store/tabs/tabStore';
+import { adoptDatabaseFile, eraseAllButUnsent, openTabStore } from 'src/store/tabs/tabStore';
 
 /** Another tab of this browser has the files that hold patients' folders. */
 export class OpenInAnotherTab extends Error {}
@@ -29,8 +29,7 @@ export async function openCopy(device: Device, owner: Actor): Promise<Store> {
     });
 }
 
-/** A shared computer keeps nothing of a professional's that it need not. */
-export async function isWorthKeeping({ owner, countUnsent, values }: Store): Promise<boolean> {
+async function isWorthKeeping({ owner, countUnsent, values }: Store): Promise<boolean> {
     if (owner.role === 'patient') return true;
     return (await countUnsent()) + (await values.namesFrom(DRAFT)).length > 0;
 }
@@ -64,4 +63,22 @@ export async function wipeDevice(device: Device, owner: Actor): Promise<void> {
         device.backgroundTask?.disable(),
     ]);
     device.documents.erase();
+}
+
+/** For a sign-in that ended by itself. A shared device keeps no more of a professional's than it must. */
+export async function closeAndKeepUnsent(
+    device: Device,
+    store: Store,
+    close: () => Promise<void>,
+): Promise<void> {
+    const { owner } = store;
+    if (device.tabs && owner.role === 'professional') {
+        await close();
+        await device.pictures.erase(owner.id);
+        device.documents.erase();
+        return setKept(device, owner, await eraseAllButUnsent(device.tabs.valuesOf(owner.id)));
+    }
+    const keeps = await isWorthKeeping(store).catch(() => true);
+    await close();
+    await (keeps ? setKept(device, owner, true) : wipeDevice(device, owner));
 }

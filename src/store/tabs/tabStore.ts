@@ -1,6 +1,6 @@
 import type { Actor } from 'domain/records/recordType';
 import type { SqliteFiles } from 'src/services/sqlite/sqlite';
-import type { Tabs } from 'src/services/tabs/tabs';
+import type { SharedValues, Tabs } from 'src/services/tabs/tabs';
 
 import { shareConnection } from '../database';
 import { deviceValues, DRAFT } from '../deviceValues';
@@ -34,6 +34,12 @@ export async function openTabStore(
     const store = await storeOn(database, values, owner, deviceTime);
 
     const readCopy = async (name: string): Promise<Unsent[]> => (await values.get(name)) ?? [];
+    // A copy that moved while the copies were being counted would be missed.
+    const aloneWithCopies = <Result>(job: () => Promise<Result>): Promise<Result> =>
+        tabs.withLock(OUTBOX + owner.id, job);
+    const countCopies = async (): Promise<number> =>
+        (await Promise.all((await values.namesFrom(OUTBOX)).map(readCopy))).flat().length;
+
     const awaited = new Set([own.name]);
     function adoptOnceFree(name: string): void {
         if (awaited.has(name)) return;
@@ -43,20 +49,32 @@ export async function openTabStore(
             await values.set(name, null);
         };
         // After a failure the copy stays, for the next tab that opens.
-        tabs.withLock(name, adopt).catch(() => undefined);
+        tabs.withLock(name, () => aloneWithCopies(adopt)).catch(() => undefined);
     }
     const stopAdopting = newCopies.subscribe(adoptOnceFree);
     (await values.namesFrom(OUTBOX)).forEach(adoptOnceFree);
 
     return {
         ...store,
-        countUnsent: async () =>
-            (await Promise.all((await values.namesFrom(OUTBOX)).map(readCopy))).flat().length,
+        countUnsent: () => aloneWithCopies(countCopies),
         close: async () => {
             stopAdopting();
             await store.close().finally(own.release);
         },
     };
+}
+
+/**
+ * Returns whether anything is left. It removes only what it has seen, because another tab may be
+ * saving or adopting a write at this moment.
+ */
+export async function eraseAllButUnsent(values: SharedValues): Promise<boolean> {
+    const isUnsent = (name: string): boolean => name.startsWith(OUTBOX) || name.startsWith(DRAFT);
+    const names = await values.namesFrom('');
+    await Promise.all(
+        names.filter((name) => !isUnsent(name)).map((name) => values.set(name, null)),
+    );
+    return names.some(isUnsent);
 }
 
 const FILE_ADOPTED = 'file-adopted';
