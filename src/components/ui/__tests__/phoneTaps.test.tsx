@@ -1,12 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { Input } from '../fields/Input';
-import { Select } from '../fields/Select';
-import { Toggle } from '../fields/Toggle';
+import { Input, Select, Toggle } from '..';
 import { TapShield } from '../TapShield';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.useFakeTimers();
 
 const TAP = { nativeEvent: { pageX: 100, pageY: 300 } };
@@ -31,7 +30,7 @@ test('a list, a switch and a field that brings up the keyboard each take a secon
     const field = screen.getByDisplayValue('Walk');
     for (const [control, event] of [
         [await screen.findByText('Daily'), 'touchEnd'],
-        [screen.getByRole('switch'), 'touchEnd'],
+        [screen.getByLabelText('Remind me'), 'touchEnd'],
         [field, 'press'],
     ]) {
         fireEvent(control, event, TAP);
