@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LabelSource } from 'domain/labels/identify';
@@ -20,12 +20,16 @@ interface Props {
     onSaved: () => void;
 }
 
+/** More than a window has in view. They are drawn first, and the others a moment later. */
+const FIRST_ROWS = 8;
+
 export function CheckPage({ rows, labels, onChange, onBack, onSaved }: Props): ReactNode {
     const { t } = useTranslation('medicine-import');
     const checked = useCheckedRows(rows, labels);
     const [editing, setEditing] = useState<ImportRow>();
     const saveRows = useSaveRows();
     const save = useCommand(async () => (await saveRows(checked)) && onSaved());
+    const shown = useDeferredValue(Math.max(rows.length, FIRST_ROWS), FIRST_ROWS);
     const open = checked.filter(({ question, twin }) => question ?? twin).length;
 
     return (
@@ -50,7 +54,7 @@ export function CheckPage({ rows, labels, onChange, onBack, onSaved }: Props): R
             }
         >
             <Text>{t('check.compare')}</Text>
-            {rows.map((row) => {
+            {rows.slice(0, shown).map((row) => {
                 const entry = checked.find((one) => one.row === row);
                 return entry ? (
                     <RowCard
