@@ -140,7 +140,7 @@ function namesSeveral({ name, strength }: LineParts, labels: LabelSource): boole
     return distinct(titles).length > 1 && identifyMedicine({ name }, labels).ingredients.length > 1;
 }
 
-export function readLine(typed: string, labels: LabelSource): ReadLine {
+function readLine(typed: string, labels: LabelSource): ReadLine {
     const parts = splitLine(typed);
     const label = medicineNamed(parts.name, labels);
     const stated = readDirections(parts.directions);

@@ -38,7 +38,7 @@ export function useSupplies(): UseQueryResult<Map<string, CountedSupply>> {
 }
 
 /** Every log entry that may have drawn on a count. */
-export function readLogSinceCount(records: FolderReader, supply: Supply): Promise<Occurrence[]> {
+function readLogSinceCount(records: FolderReader, supply: Supply): Promise<Occurrence[]> {
     const from = new Date(Date.parse(supply.countedAt) - LATEST_DOSE).toISOString();
     return records.list('occurrences', { groupKey: supply.id, from });
 }
