@@ -22,7 +22,7 @@ const TIMEOUT = 8 * SECOND;
  * the usual words of a server that gives no status. "Relay access denied" is the clinic's to mend.
  */
 const NO_SUCH_ADDRESS =
-    /^5\d\d[ -](5\.1\.(?![78]\b)|(?!5\.).*(no such|unknown|unrouteable|unavailable))/i;
+    /^5\d\d[ -](5\.1\.(?![78]\b)|(?!5\.).*(no such|unrouteable|unknown (user|recipient)|(user|recipient|mailbox) (unknown|unavailable)))/i;
 
 function refusalFor(cause: { command?: string; response?: string }): Refusal {
     return cause.command === 'RCPT TO' && NO_SUCH_ADDRESS.test(cause.response ?? '')

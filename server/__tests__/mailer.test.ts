@@ -29,9 +29,13 @@ test.each([
     [554, '5.7.1 <ana@example.org>: Relay access denied', 503],
     [550, 'relay not permitted', 503],
     [550, '5.7.1 Service unavailable; client host blocked', 503],
+    [554, 'Service unavailable; client host blocked', 503],
+    [550, 'Relaying denied for unknown host', 503],
     [553, '5.1.8 Sender address rejected: Domain not found', 503],
     [450, '4.1.1 Recipient address rejected: unverified address', 503],
     [550, '5.1.1 <ana@example.org>: Recipient address rejected: User unknown', 422],
+    [550, 'Requested action not taken: mailbox unavailable', 422],
+    [550, 'Unknown user', 422],
     [550, 'No such user here', 422],
 ])('the reply %i %s is a %i', async (code, text, status) => {
     expect((await failureAfter(code, text)).status).toBe(status);
