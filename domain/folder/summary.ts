@@ -66,18 +66,19 @@ export function summariseMedicines(
         const entered = periods.filter(({ change }) => change.from < period.to);
         // One that was entered after the period may have been taken during it all the same.
         const begun = periods
-            .slice(0, 1)
-            .filter(({ regimen }) => regimen.startDate <= localDate(end, regimen.zone));
+            .filter(({ regimen }) => regimen.startDate <= localDate(end, regimen.zone))
+            .slice(0, 1);
         const plan = { medicine, periods: entered.length ? entered : begun };
         const own = occurrences.filter(({ taskId }) => taskId === medicine.id);
         const changes = entered
             .map(({ change }) => change)
             .filter(({ from }) => from >= period.from);
         const state = currentState(plan, end);
-        if (!plan.periods.length || !(isActive(state) || own.length || changes.length)) return [];
+        const regimen = currentRegimen(plan, end);
+        const wasInUse = isActive(currentState(plan, new Date(period.from)));
+        if (!plan.periods.length || !(wasInUse || own.length || changes.length)) return [];
 
         const uses = own.filter(({ dose, status }) => dose?.asNeeded && status === 'done');
-        const regimen = currentRegimen(plan, end);
         return {
             medicine,
             regimen,

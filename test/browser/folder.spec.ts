@@ -88,7 +88,8 @@ test('a summary leaves out the parts that were not chosen', async ({ server, ope
     await page.getByRole('button', { name: 'Show the summary' }).click();
 
     const summary = page.getByTitle('PDF summary').contentFrame().locator('body');
-    await expect(summary).toContainText('Weekly check-in');
+    await expect(summary.getByRole('heading', { name: 'Weekly check-ins' })).toBeVisible();
+    await expect(summary).toContainText('How have you felt overall?');
     await expect(summary).toContainText('Blood pressure');
     await expect(summary).not.toContainText(/PHQ-9|GAD-7|Aspirin/);
 });

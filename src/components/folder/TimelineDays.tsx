@@ -35,7 +35,7 @@ export const TimelineDays = memo(function TimelineDays({ timeline, today }: Prop
     for (const item of timeline.items) {
         const { type, record, at } = item;
         const { fact, text, path, ...row } = wordsOf(item);
-        const date = localDate(at, zone);
+        const date = type === 'assignments' ? record.dueDate : localDate(at, zone);
         days.set(date, [
             ...(days.get(date) ?? []),
             <Row

@@ -2,7 +2,7 @@ import type { SummarySection } from 'domain/folder/summary';
 import { CHECK_IN } from 'domain/questionnaires/bundled/checkIn';
 import { outcomeOf } from 'domain/questionnaires/outcome';
 import { remark, table } from 'src/components/print/blocks';
-import { type Html, html } from 'src/components/print/html';
+import { type Content, html } from 'src/components/print/html';
 import type { Summary } from 'src/features/folder/readSummary';
 import { formatDateTime, formatFacts } from 'src/locales/format';
 import { i18n } from 'src/locales/i18n';
@@ -12,7 +12,13 @@ import { section, t } from './section';
 export function questionnairesSection(
     { answers, profile }: Summary,
     chosen: SummarySection[],
-): Html {
+): Content {
+    const [part, otherPart] = (['checkIns', 'mood'] as const).filter((one) => chosen.includes(one));
+    if (!part) return false;
+    // "Nothing was recorded" must not seem to cover a part that was left out.
+    const heading = otherPart
+        ? t('questionnaires.title')
+        : i18n.t(`folder:summary.sections.${part}`);
     const included = answers.filter(({ questionnaireId }) =>
         chosen.includes(questionnaireId === CHECK_IN.id ? 'checkIns' : 'mood'),
     );
@@ -37,5 +43,5 @@ export function questionnairesSection(
             ${remark(credit)}
         </article>`;
     });
-    return section(t('questionnaires.title'), articles.length > 0 && articles);
+    return section(heading, articles.length > 0 && articles);
 }

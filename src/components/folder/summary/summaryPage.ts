@@ -38,7 +38,7 @@ export function summaryPage(
         has('medicines') && medicinesSection(summary),
         has('readings') && readingsSection(summary, words),
         has('training') && trainingSection(summary),
-        (has('checkIns') || has('mood')) && questionnairesSection(summary, chosen),
+        questionnairesSection(summary, chosen),
         has('readings') && diarySection(summary, words),
     ];
     return printedPage(i18n.t('folder:summary.name', { ...summary.range }), sections);

@@ -10,13 +10,15 @@ import { openTestStore } from 'test/support/store';
 import { readSummary } from '../readSummary';
 
 const zone = 'Europe/Madrid';
+const ramiprilId = crypto.randomUUID();
 let records;
 
 const summary = (first, last) =>
     readSummary({ records, zone }, { first, last }, new Date('2027-03-01T12:00Z'));
 
-async function changeOn(date, regimen) {
-    const [plan] = (await readCarePlan(records, zone)).medicines;
+async function changeOn(date, regimen, id = ramiprilId) {
+    const { medicines } = await readCarePlan(records, zone);
+    const plan = medicines.find(({ medicine }) => medicine.id === id);
     await records.save(revise(plan, regimen, new Date(`${date}T01:00Z`)).write);
 }
 
@@ -32,7 +34,7 @@ const daily = (strength) => ({
 beforeAll(async () => {
     const id = crypto.randomUUID();
     records = (await openTestStore({ id, role: 'patient' })).folder(id);
-    await records.save(put('medicines', crypto.randomUUID(), { name: 'Ramipril' }));
+    await records.save(put('medicines', ramiprilId, { name: 'Ramipril' }));
     await changeOn('2026-12-31', { dosing: daily('5 mg'), startDate: '2027-01-01', zone });
     await changeOn('2027-01-11', { dosing: daily('10 mg') });
     await changeOn('2027-01-21', { stops: ['2027-01-21T01:00:00.000Z'] });
@@ -107,4 +109,15 @@ test('a medicine that was entered after the period is listed if it had begun by 
         { state: 'taking', regimen: { startDate: '2025-12-05' }, changes: [], doses: { due: 0 } },
     ]);
     expect((await summary('2025-11-01', '2025-12-04')).medicines).toEqual([]);
+});
+
+test('so is a finished course whose dates were corrected afterwards', async () => {
+    const id = crypto.randomUUID();
+    await records.save(put('medicines', id, { name: 'Amoxicillin' }));
+    await changeOn('2025-03-01', { dosing: daily('500 mg'), startDate: '2025-03-01', zone }, id);
+    await changeOn('2025-03-02', { startDate: '2025-02-03', endDate: '2025-02-10' }, id);
+    expect((await summary('2025-02-10', '2025-02-28')).medicines).toMatchObject([
+        { state: 'finished', regimen: { startDate: '2025-02-03' } },
+    ]);
+    expect((await summary('2025-02-11', '2025-02-28')).medicines).toEqual([]);
 });
