@@ -94,7 +94,7 @@ test('a change is undelivered until the patient’s device shows that it holds i
 });
 
 test('the inbox holds the caller’s own threads with linked patients, unread first', async () => {
-    const waiting = await linkedPatient(server, named('A'));
+    const waiting = await linkedPatient(server, { ...named('A'), birthYear: 1948 });
     const { nurse } = waiting;
     const answered = await linkedPatient(server, named('B'), nurse);
     const left = await linkedPatient(server, named('C'), nurse);
@@ -108,7 +108,12 @@ test('the inbox holds the caller’s own threads with linked patients, unread fi
     await left.patient.api.delete(`care-links/${left.careLink.id}`);
 
     expect(bodyOf(await nurse.api.get('inbox')).threads).toMatchObject([
-        { ...named('A'), unread: 1, lastMessage: { body: 'Is a bath all right?' } },
+        {
+            ...named('A'),
+            birthYear: 1948,
+            unread: 1,
+            lastMessage: { body: 'Is a bath all right?' },
+        },
         { ...named('B'), unread: 0, lastMessage: { senderId: nurse.user.id } },
     ]);
 });
