@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { inputError } from 'domain/input/errors';
 import { calendarDate } from 'domain/input/fields';
 import { derivedId } from 'domain/records/derivedId';
-import { put, type Write } from 'domain/records/writes';
+import { put, remove, type Write } from 'domain/records/writes';
 import { addDays, daysBetween } from 'domain/time/calendar';
 
 import { questionnaireError } from './errors';
-import { questionnaireId } from './records';
+import { type Assignment, questionnaireId } from './records';
 
 const WEEK = 7;
 const MOST_REPEATS = 52;
@@ -37,8 +37,15 @@ export function assignmentForm(today: string): z.ZodType<AssignmentRequest, Assi
         );
 }
 
-/** Each week is an assignment of its own, which opens the day after the one before was due. */
-export function assign(id: string, request: AssignmentRequest): Write[] {
+/**
+ * Each week is an assignment of its own, which opens the day after the one before was due. A repeat
+ * replaces those of its questionnaire that are `waiting` for answers, so no week is asked twice.
+ */
+export function assign(
+    id: string,
+    request: AssignmentRequest,
+    waiting: Assignment[] = [],
+): Write[] {
     const { questionnaireId, dueDate: firstDue, weekly } = request;
     const seriesId = weekly ? id : undefined;
     const repeats = Array.from({ length: repeatsOf(request) }, (_, week) => {
@@ -53,5 +60,10 @@ export function assign(id: string, request: AssignmentRequest): Write[] {
             seriesId,
         });
     });
-    return [put('assignments', id, { questionnaireId, dueDate: firstDue, seriesId }), ...repeats];
+    const replaced = waiting.filter((one) => weekly && one.questionnaireId === questionnaireId);
+    return [
+        put('assignments', id, { questionnaireId, dueDate: firstDue, seriesId }),
+        ...repeats,
+        ...replaced.map((one) => remove('assignments', one.id)),
+    ];
 }

@@ -65,7 +65,8 @@ function checkTask(task: Task, folder: FolderView): Violation | undefined {
     // A training plan that is called off before its first day ends its task in just this way.
     if (task.sourceId) return undefined;
     const existing = folder.find({ type: 'tasks', record: task }) as Task | undefined;
-    if (existing?.startAt === task.startAt && existing.endDate === task.endDate) return undefined;
+    const days = ['startAt', 'endDate', 'repeatRule'] as const;
+    if (days.every((field) => existing?.[field] === task[field])) return undefined;
     const { date } = startOf(task, zoneOf(task.patientId, folder));
     if (!hasNoDay(task.repeatRule, date, task.endDate)) return undefined;
     return (
@@ -120,6 +121,8 @@ export function checkWrite({ type, record }: Entry, folder: FolderView): Violati
             return checkTask(record, folder);
         case 'regimens':
             return checkRegimen(record);
+        case 'assignments':
+            return checkEnd('dueDate', record.opensOn ?? record.dueDate, record.dueDate);
         case 'answers':
             return checkAnswers(record, folder);
         default:

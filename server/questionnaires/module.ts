@@ -4,6 +4,8 @@ import { id } from 'domain/input/fields';
 import { QUESTIONNAIRES } from 'domain/questionnaires/catalogue';
 import type { ServerModule } from 'server/module';
 
+import { endUnreadRepeats } from './endUnreadRepeats';
+
 const question = z.object({
     id: z.string(),
     text: z.string(),
@@ -14,6 +16,7 @@ const question = z.object({
 const questionnaire = z.object({ id, title: z.string(), questions: z.array(question).readonly() });
 
 export const questionnairesModule: ServerModule = {
+    afterWrite: endUnreadRepeats,
     routes(api) {
         api.get('/questionnaires', {
             schema: {

@@ -27,12 +27,21 @@ test('a weekly questionnaire asks one week at a time, until it is withdrawn', as
     const openPortal = () =>
         open(nurse, { path: `/patients/${patient.user.id}/questionnaires`, width: 1280 });
     const portal = await openPortal();
-    await press(portal, 'Assign a questionnaire');
-    await portal.getByRole('radio', { name: 'Weekly check-in' }).click();
-    await portal.getByRole('switch', { name: 'Repeat every week' }).click();
+    async function chooseWeekly() {
+        await press(portal, 'Assign a questionnaire');
+        await portal.getByRole('radio', { name: 'Weekly check-in' }).click();
+        await portal.getByRole('switch', { name: 'Repeat every week' }).click();
+    }
+    await chooseWeekly();
+    await press(portal, 'Assign');
+    await expect(listed(phone, 'Coming up')).toHaveText([/until 5 Apr/]);
+
+    await chooseWeekly();
+    await expect(portal.getByText('This replaces the one that is already assigned')).toBeVisible();
     await field(portal, 'Until').fill(day(28));
     await expectAccessible(portal);
     await press(portal, 'Assign');
+    await expect(listed(phone, 'Coming up')).toHaveText([/until 8 Feb/]);
     await expect(listed(phone, 'Pending')).toHaveText([/Due 18 Jan/]);
     await expect(listed(portal, 'Coming up')).toHaveText([/Every week from 19 Jan until 8 Feb/]);
 

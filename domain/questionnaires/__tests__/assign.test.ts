@@ -1,5 +1,6 @@
 import { assign, assignmentForm } from '../assign';
 import { CHECK_IN } from '../bundled/checkIn';
+import { PHQ_9 } from '../bundled/screeners';
 
 const request = { questionnaireId: CHECK_IN.id, dueDate: '2027-01-14', weekly: true };
 
@@ -23,4 +24,18 @@ test.each([
     expect(assignmentForm('2027-01-07').safeParse({ ...request, ...fields }).success).toBe(
         accepted,
     );
+});
+
+test('a weekly repeat replaces what waits of the same questionnaire, and a single one nothing', () => {
+    const waiting = [
+        { id: 'this week', questionnaireId: CHECK_IN.id },
+        { id: 'next week', questionnaireId: CHECK_IN.id },
+        { id: 'mood', questionnaireId: PHQ_9.id },
+    ];
+    const withdrawnBy = (weekly) =>
+        assign(crypto.randomUUID(), { ...request, weekly, until: '2027-02-03' }, waiting)
+            .filter(({ fields }) => fields === null)
+            .map(({ id }) => id);
+    expect(withdrawnBy(true)).toEqual(['this week', 'next week']);
+    expect(withdrawnBy(false)).toEqual([]);
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { assign } from 'domain/questionnaires/assign';
 import { remove } from 'domain/records/writes';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
 import { syncAs } from 'test/support/changes';
 import { seed } from 'test/support/seed';
 import { startTestServer } from 'test/support/server';
 
-let server, patient, nurse, assignment, answers;
+let server, patient, nurse, careLink, assignment, answers;
 
 const path = () => `patients/${patient.user.id}/assignments`;
 const save = ({ api }, record) =>
@@ -18,7 +19,7 @@ afterAll(() => server.stop());
 beforeEach(async () => {
     server.clock.set('2027-03-01T09:00:00Z');
     [patient, nurse] = await Promise.all([newPatient(server), newProfessional(server)]);
-    await link(patient, nurse);
+    careLink = await link(patient, nurse);
     const { questionnaires } = bodyOf(await nurse.api.get('questionnaires'));
     const { id: questionnaireId, questions } = questionnaires.find(({ title }) =>
         /GAD-7/.test(title),
@@ -78,4 +79,28 @@ test('answers outlast a professional’s edit and withdrawal', async () => {
     await seed(nurse, patient.user.id, remove('assignments', assignment.id));
     const kept = bodyOf(await nurse.api.get(`patients/${patient.user.id}/answers`));
     expect(kept.records).toMatchObject([{ answers }]);
+});
+
+test('one that would be due before it opens is refused', async () => {
+    expect(await save(nurse, { ...assignment, opensOn: '2027-03-03' })).toMatchObject({
+        status: 422,
+        data: { field: 'dueDate' },
+    });
+});
+
+test('a repeat’s later weeks are withdrawn once nobody is left to read the answers', async () => {
+    const all = ['2027-03-02', '2027-03-08', '2027-03-15', '2027-03-22'];
+    const dueDates = async () =>
+        bodyOf(await patient.api.get(path()))
+            .records.map(({ dueDate }) => dueDate)
+            .sort();
+    const request = { ...assignment, dueDate: all[1], weekly: true, until: all[3] };
+    await seed(nurse, patient.user.id, ...assign(randomUUID(), request));
+    const colleagueLink = await link(patient, await newProfessional(server));
+
+    server.clock.set('2027-03-09T09:00:00Z');
+    await patient.api.delete(`care-links/${careLink.id}`);
+    expect(await dueDates()).toEqual(all);
+    await patient.api.delete(`care-links/${colleagueLink.id}`);
+    expect(await dueDates()).toEqual(all.slice(0, 3));
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { intervalRule, MONDAY_TO_FRIDAY, weeklyRule } from 'domain/agenda/repeatRule';
 import { GAD_7 } from 'domain/questionnaires/bundled/screeners';
 import { afterRestore } from 'server/clinic/afterRestore';
 import { bodyOf, link, newPatient, newProfessional } from 'test/support/accounts';
@@ -162,4 +163,21 @@ test('a weekly medicine that is sent back after a restore does not become a dail
     const after = await sync(patient, 0);
     expect(pulled(after, 'regimens')).toEqual(pulled(before, 'regimens'));
     expect(pulled(after, 'medicines')).toEqual(pulled(before, 'medicines'));
+});
+
+test('a task that falls on no day is refused, whether it is new or only its repeat changes', async () => {
+    const path = `patients/${patient.user.id}/tasks/${randomUUID()}`;
+    const overWeekend = (repeatRule) =>
+        patient.api.put(path, {
+            type: 'other',
+            title: 'Stretch',
+            startAt: '2027-01-09T10:00:00Z',
+            endDate: '2027-01-10',
+            repeatRule,
+            updatedAt: server.clock.now(),
+        });
+    const refusal = { status: 422, data: { field: 'endDate' } };
+    expect(await overWeekend(weeklyRule(MONDAY_TO_FRIDAY))).toMatchObject(refusal);
+    bodyOf(await overWeekend(intervalRule(1)));
+    expect(await overWeekend(weeklyRule(MONDAY_TO_FRIDAY))).toMatchObject(refusal);
 });

@@ -5,6 +5,7 @@ import { assignmentForm } from 'domain/questionnaires/assign';
 import { QUESTIONNAIRES } from 'domain/questionnaires/catalogue';
 import { addDays } from 'domain/time/calendar';
 import {
+    Banner,
     DateField,
     RadioField,
     SaveButton,
@@ -14,10 +15,10 @@ import {
     useToast,
 } from 'src/components/ui';
 import { useFolder } from 'src/context/folder';
-import { usePendingAssignments } from 'src/features/questionnaires/useAssignments';
+import { useAssignmentLists } from 'src/features/questionnaires/useAssignments';
 import { useAssign } from 'src/features/questionnaires/useAssignmentWrites';
 import { useToday } from 'src/features/records/useToday';
-import { formatFacts } from 'src/locales/format';
+import { formatDate, formatFacts } from 'src/locales/format';
 
 interface Props {
     onClose: () => void;
@@ -29,7 +30,7 @@ export function AssignSheet({ onClose }: Props): ReactNode {
     const assign = useAssign();
     const toast = useToast();
     const today = useToday();
-    const pending = usePendingAssignments().data?.map((one) => one.questionnaireId) ?? [];
+    const { pending = [], planned = [] } = useAssignmentLists(1).data ?? {};
     const form = useSaveForm({
         schema: assignmentForm(today),
         defaultValues: {
@@ -47,6 +48,13 @@ export function AssignSheet({ onClose }: Props): ReactNode {
     });
     const weekly = form.watch('weekly');
 
+    function alreadyAssigned(id: string): string {
+        const repeat = planned.find(({ next }) => next.questionnaireId === id);
+        if (repeat) return t('assign.repeating', { until: formatDate(repeat.until, 'medium') });
+        return pending.some((one) => one.questionnaireId === id) ? t('assign.pending') : '';
+    }
+    const replaces = weekly && alreadyAssigned(form.watch('questionnaireId')) !== '';
+
     return (
         <Sheet
             title={t('assign.open')}
@@ -62,7 +70,7 @@ export function AssignSheet({ onClose }: Props): ReactNode {
                     label: title,
                     detail: formatFacts(
                         t('questions', { count: questions.length }),
-                        pending.includes(id) && t('assign.pending'),
+                        alreadyAssigned(id),
                     ),
                 }))}
             />
@@ -86,6 +94,7 @@ export function AssignSheet({ onClose }: Props): ReactNode {
                     min={today}
                 />
             )}
+            {replaces && <Banner message={t('assign.replaces')} />}
         </Sheet>
     );
 }

@@ -5,16 +5,21 @@ import type { Assignment } from 'domain/questionnaires/records';
 import { remove } from 'domain/records/writes';
 import { useFolder } from 'src/context/folder';
 
+import { useToday } from '../records/useToday';
+import { readWaiting } from './useAssignments';
+
 export function useAssign(): (request: AssignmentRequest) => Promise<void> {
     const { records } = useFolder();
-    return (request) => records.save(...assign(randomUUID(), request));
+    const today = useToday();
+    return async (request) =>
+        records.save(...assign(randomUUID(), request, await readWaiting(records, today)));
 }
 
-/** `series` also withdraws the later weeks of a repeat. */
+/** `series` also withdraws the later weeks of a repeat. One that has been answered stays. */
 export function useWithdraw(): (assignment: Assignment, scope: 'one' | 'series') => Promise<void> {
     const { records } = useFolder();
     return async ({ id, seriesId, dueDate }, scope) => {
-        const ahead = await records.list('assignments', { from: dueDate });
+        const ahead = await readWaiting(records, dueDate);
         const withdrawn = ahead.filter(
             (one) => one.id === id || (scope === 'series' && seriesId && one.seriesId === seriesId),
         );

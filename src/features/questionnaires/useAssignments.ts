@@ -19,17 +19,17 @@ interface AssignmentLists {
 }
 
 async function unanswered(records: FolderReader, assignments: Assignment[]): Promise<Assignment[]> {
-    const answers = await Promise.all(assignments.map(({ id }) => records.get('answers', id)));
-    return assignments.filter((_, index) => !answers[index]);
+    const answered = new Set(await records.ids('answers'));
+    return assignments.filter(({ id }) => !answered.has(id));
 }
 
 /** Assignments are listed by their due date, so a date slices them as an instant would. */
+export async function readWaiting(records: FolderReader, dueFrom: string): Promise<Assignment[]> {
+    return unanswered(records, await records.list('assignments', { from: dueFrom }));
+}
+
 async function readPending(records: FolderReader, today: string): Promise<Assignment[]> {
-    const ahead = await records.list('assignments', { from: today });
-    return unanswered(
-        records,
-        ahead.filter((assignment) => hasOpened(assignment, today)),
-    );
+    return (await readWaiting(records, today)).filter((one) => hasOpened(one, today));
 }
 
 async function readPlanned(
@@ -37,7 +37,7 @@ async function readPlanned(
     today: string,
 ): Promise<AssignmentLists['planned']> {
     const series = new Map<string | undefined, AssignmentLists['planned'][number]>();
-    for (const week of await records.list('assignments', { from: today })) {
+    for (const week of await readWaiting(records, today)) {
         if (hasOpened(week, today)) continue;
         series.set(week.seriesId, {
             next: week,
