@@ -23,6 +23,7 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 import { CautionBanner } from './safety/CautionBanner';
 import { ChestPainNotice } from './safety/ChestPainNotice';
 import { NoAdviceBanner } from './safety/NoAdviceBanner';
+import { useUndoAskingFirst } from './safety/useRetractionQuestion';
 
 interface Props {
     plan: MedicinePlan;
@@ -39,6 +40,7 @@ export function LogUse({ plan, limits, now, limitBanner }: Props): ReactNode {
     const router = useFolderRouter();
     const dialog = useDialog();
     const toast = useToast();
+    const askingFirst = useUndoAskingFirst();
     const confirmDoses = useConfirmDoses();
     const context = useDoseContext(localDate(now, zone), now).data;
     // Until the labels have been read, a nitrate would be logged without its advice.
@@ -62,7 +64,7 @@ export function LogUse({ plan, limits, now, limitBanner }: Props): ReactNode {
         const undo = await confirmDoses([dose], at, at);
         if (dose.chestPain ?? clashAt(dose, at, context)) return router.push(occurrencePath(dose));
 
-        toast(t('asNeeded.saved', worded), { undo });
+        toast(t('asNeeded.saved', worded), { undo: askingFirst([dose], undo) });
         if (!atMaximum && !waitUntil) return;
         const wantsHelp = await dialog.confirm({
             title: t(atMaximum ? 'asNeeded.overMaximum' : 'asNeeded.tooSoon'),
