@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { DialogProvider } from 'src/components/ui/Dialog';
 import { ToastOutlet, ToastProvider } from 'src/components/ui/Toast';
+import { useSession } from 'src/context/account/AccountProvider';
 import { DeviceContext } from 'src/context/device';
 import { FolderContext } from 'src/context/folder';
 import { dosesPath } from 'src/features/agenda/paths';
@@ -17,6 +18,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Madrid' }] }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('src/context/account/AccountProvider', () => ({ useSession: jest.fn() }));
 
 /** Presses a button of the 08:30 reminder, which two medicines share. */
 async function pressAt(time, button) {
@@ -24,6 +26,7 @@ async function pressAt(time, button) {
         ...prescribe('Aspirin', tablets('100 mg', ['08:30'])).writes,
         ...prescribe('Ticagrelor', tablets('90 mg', ['08:30', '12:30'])).writes,
     ]);
+    useSession.mockReturnValue({ store: phone.store });
     render(
         <DeviceContext value={phone}>
             <FolderContext value={{ records: phone.records, zone: MADRID }}>
