@@ -62,6 +62,16 @@ export function occurrencesOf(
     first: string,
     last: string,
 ): Occurrence[] {
-    const all = withLogEntries(plannedOccurrences(plan, first, last), logEntries);
+    return asLogged(plannedOccurrences(plan, first, last), logEntries, first, last);
+}
+
+/** The same, for a caller that keeps what is planned while the log changes. */
+export function asLogged(
+    planned: Occurrence[],
+    logEntries: Occurrence[],
+    first: string,
+    last: string,
+): Occurrence[] {
+    const all = withLogEntries(planned, logEntries);
     return all.filter(({ date }) => date >= first && date <= last);
 }

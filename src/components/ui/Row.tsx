@@ -34,7 +34,7 @@ export function Row(props: Props): ReactNode {
     const content = (
         <>
             {!cramped && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
-            <Inline grow wrap>
+            <View style={styles.middle}>
                 <View style={styles.words}>
                     <Text variant="strong">{title}</Text>
                     {detail ? <Text variant="caption">{detail}</Text> : null}
@@ -45,7 +45,7 @@ export function Row(props: Props): ReactNode {
                         {trailing}
                     </Inline>
                 ) : null}
-            </Inline>
+            </View>
         </>
     );
     return (
@@ -79,6 +79,13 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
         gap: space.md,
         padding: space.md,
         borderRadius: radius.control,
+    },
+    middle: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: space.sm,
     },
     words: { flexGrow: 1, flexShrink: 1, gap: 2, paddingVertical: 2 },
     // Unless this can shrink too, a phone squeezes the words to nothing rather than wrap.

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { logSpan, occurrencesOf } from 'domain/agenda/expand';
+import { asLogged, logSpan, plannedOccurrences } from 'domain/agenda/expand';
 import type { Occurrence } from 'domain/agenda/occurrence';
 import { rareMedicines, withRareDoses } from 'domain/agenda/rareDoses';
 import type { Task } from 'domain/agenda/task';
@@ -39,12 +39,16 @@ export function useOccurrences(
     const reads = [useMedicinePlans(), useTasks(), useLogEntries(span)] as const;
     const [{ data: medicines }, { data: tasks }, { data: logEntries }] = reads;
 
-    const data = useMemo(() => {
-        if (!medicines || !tasks || !logEntries) return undefined;
+    const planned = useMemo(() => {
+        if (!medicines || !tasks) return undefined;
         const wanted = medicines.filter(({ medicine }) => medicine.id === medicineId);
         const plan = medicineId ? { medicines: wanted, tasks: [] } : { medicines, tasks };
-        return occurrencesOf({ ...plan, zone }, logEntries, first, last);
-    }, [logEntries, first, last, medicineId, medicines, tasks, zone]);
+        return plannedOccurrences({ ...plan, zone }, first, last);
+    }, [first, last, medicineId, medicines, tasks, zone]);
+    const data = useMemo(
+        () => planned && logEntries && asLogged(planned, logEntries, first, last),
+        [first, last, logEntries, planned],
+    );
 
     return {
         data,
