@@ -5,6 +5,7 @@ import { link, newPatient, newProfessional } from 'test/support/accounts';
 import { everyAddress } from 'test/support/addresses';
 import { at, prescribe, tablets } from 'test/support/agenda';
 import { expect } from 'test/support/fixtures';
+import { watchIdle } from 'test/support/idle';
 import { seed, seedHistory } from 'test/support/seed';
 import { tapRepeatedly } from 'test/support/taps';
 import { onHeldClock, pairStrap, startSession, test, ZONE_90_TO_120 } from 'test/support/training';
@@ -122,7 +123,11 @@ test('two taps on “Try again” do not end a session', async ({ server, open, 
 });
 
 test('an arrow takes every quick tap, and so do different controls', async ({ server, open }) => {
-    const page = await open(await newPatient(server), { path: '/summary' });
+    let idle;
+    const page = await open(await newPatient(server), {
+        path: '/summary',
+        prepare: async (page) => (idle = await watchIdle(page)),
+    });
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(5);
     await onHeldClock(page, async () => {
         for (const name of ['Medicines', 'Readings', 'Training']) {
@@ -131,14 +136,15 @@ test('an arrow takes every quick tap, and so do different controls', async ({ se
     });
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
 
-    await page.goto('/agenda');
+    await page.goto('/agenda?date=2027-01-13');
+    await expect(button(page, 'Next day')).toBeVisible();
+    await idle();
     await tapRepeatedly(button(page, 'Next day'), 150, 150);
-    await expect(page.getByText('Thursday 14 January')).toBeVisible();
+    await expect(page.getByText('Saturday 16 January')).toBeVisible();
 });
 
 /** The black button, or on a screen without one, its last button. */
 async function mainAction(page) {
-    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     const buttons = page
         .getByRole('button', { disabled: false })
@@ -153,7 +159,10 @@ async function mainAction(page) {
 async function openTwin({ server, open }, who) {
     const people = await linkedPair(server);
     const history = await seedHistory(server, people.patient, people.professional, 21);
-    const page = await open(people[who]);
+    let idle;
+    const page = await open(people[who], {
+        prepare: async (page) => (idle = await watchIdle(page)),
+    });
     const written = new Map();
     page.on('request', (request) => {
         const route = request.url().replace(/.*\/api\/|[\da-f-]{36}/g, '');
@@ -168,6 +177,7 @@ async function openTwin({ server, open }, who) {
     });
     return {
         page,
+        idle,
         addresses: everyAddress(who, history),
         written: () => [...written.values()].sort(),
     };
@@ -182,13 +192,14 @@ for (const who of ['patient', 'professional'] as const) {
         const once = await openTwin({ server, open }, who);
         const twice = await openTwin({ server, open }, who);
 
-        async function tapEverywhere({ page, addresses }, ...gaps) {
-            // The PDF's preview runs no scripts, and would report the test's clock as an error.
-            for (const address of addresses.filter((one) => !one.includes('/summary'))) {
+        async function tapEverywhere({ page, idle, addresses }, ...gaps) {
+            for (const address of addresses) {
                 await page.goto(address);
+                await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+                await idle();
                 await tapRepeatedly(await mainAction(page), ...gaps);
                 await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
-                await page.waitForTimeout(300);
+                await idle();
             }
             await page.goto('/sync');
             await expect(page.getByText('Up to date').first()).toBeVisible();

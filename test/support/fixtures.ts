@@ -10,6 +10,9 @@ export { expect };
 /** What the browser itself logs for a refused or unreachable request, which tests bring about. */
 const NETWORK_NOTICE = /^Failed to load resource|^WebSocket connection to/;
 
+/** A printed page runs no scripts, so it refuses the one by which a test sets its clock. */
+const CLOCK_REFUSED = /^Blocked script execution in 'about:srcdoc'/;
+
 export const test = base.extend<{
     server: TestServer;
     open: (account: TestAccount | null, options?: PortalOptions) => Promise<Page>;
@@ -30,10 +33,10 @@ export const test = base.extend<{
                 prepare: async (page) => {
                     pages.push(page);
                     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
-                    page.on(
-                        'console',
-                        (line) => line.type() === 'error' && errors.push(line.text()),
-                    );
+                    page.on('console', (line) => {
+                        const isOurs = !options?.untouched && CLOCK_REFUSED.test(line.text());
+                        if (line.type() === 'error' && !isOurs) errors.push(line.text());
+                    });
                     await options?.prepare?.(page);
                 },
             }),
