@@ -12,14 +12,14 @@ interface Props {
 
 export function DayStepper({ date, today, onChange }: Props): ReactNode {
     const { t } = useTranslation('agenda');
+    const stepBy = (days: number) => ({
+        onPress: () => onChange(addDays(date, days)),
+        // Today has the arrows in another place, so a second tap would land on something else.
+        repeatable: ![date, addDays(date, days)].includes(today),
+    });
     return (
         <Inline justify="space-between">
-            <IconButton
-                repeatable
-                icon="chevron-back"
-                label={t('days.previous')}
-                onPress={() => onChange(addDays(date, -1))}
-            />
+            <IconButton icon="chevron-back" label={t('days.previous')} {...stepBy(-1)} />
             {date === today ? (
                 <Text variant="caption">{t('days.other')}</Text>
             ) : (
@@ -30,12 +30,7 @@ export function DayStepper({ date, today, onChange }: Props): ReactNode {
                     onPress={() => onChange(today)}
                 />
             )}
-            <IconButton
-                repeatable
-                icon="chevron-forward"
-                label={t('days.next')}
-                onPress={() => onChange(addDays(date, 1))}
-            />
+            <IconButton icon="chevron-forward" label={t('days.next')} {...stepBy(1)} />
         </Inline>
     );
 }
