@@ -91,11 +91,13 @@ export function withoutHiddenFields<Values extends DosingValues>(
     const offered = ['daily', ...REPEATS[kind]] as const;
     const repeat = whenNeeded ? 'daily' : (offered.find((one) => one === values.repeat) ?? null);
     const bare = (typed: string): string => withoutUnit(typed, unit);
+    const amount = isDrug && !perTime && !hasAmountPerDay(values) ? bare(values.amount) : null;
     return {
         ...values,
         ...(!isDrug && { strength: '', form: '', unit: '' }),
-        amount: isDrug && !perTime && !hasAmountPerDay(values) ? bare(values.amount) : null,
-        ...(isDrug && whenNeeded ? rangeIn(values) : { upTo: '', dailyMax: '', minGap: '' }),
+        ...(isDrug && whenNeeded
+            ? rangeIn(values)
+            : { amount, upTo: '', dailyMax: '', minGap: '' }),
         times: (whenNeeded ? [] : values.times).map((row) => ({
             time: row.time,
             amount: perTime ? bare(row.amount) : null,

@@ -16,15 +16,13 @@ it('sends the first write with no wait, and those made meanwhile in one request'
     const requests = createSignal();
     const nextRequest = () => new Promise(requests.subscribe);
     const weigh = (kg) =>
-        store
-            .folder(store.owner.id)
-            .save(
-                put('measurements', randomUUID(), {
-                    kind: 'weight',
-                    values: { kg },
-                    takenAt: serverTime,
-                }),
-            );
+        store.folder(store.owner.id).save(
+            put('measurements', randomUUID(), {
+                kind: 'weight',
+                values: { kg },
+                takenAt: serverTime,
+            }),
+        );
 
     const sync = startSync(store, { onFrame: createSignal().subscribe }, async (_, { changes }) => {
         const weights = changes.map(({ record }) => record.values.kg);
