@@ -8,7 +8,7 @@ import { useMedicinePlans } from 'src/features/medicines/useMedicinePlans';
 import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 export function EmptyDay(): ReactNode {
-    const { t } = useTranslation('agenda');
+    const { t } = useTranslation(['agenda', 'treatment']);
     const { viewer } = useFolder();
     const router = useFolderRouter();
     const medicines = useMedicinePlans().data;
@@ -25,6 +25,11 @@ export function EmptyDay(): ReactNode {
                 label: t('addMedicine'),
                 icon: 'add',
                 onPress: () => router.push('/medicines/new'),
+            }}
+            otherAction={{
+                label: t('treatment:addSeveral'),
+                icon: 'list',
+                onPress: () => router.push('/medicines/several'),
             }}
         />
     );

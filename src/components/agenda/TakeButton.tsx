@@ -11,6 +11,9 @@ import { useFolderRouter } from 'src/features/records/useFolderRouter';
 
 import { useConfirm } from './useConfirm';
 
+/** A confirmation can have to wait behind a sync, and must not look ignored meanwhile. */
+const SPINNER_DELAY = 400;
+
 interface Props {
     doses: Group;
     context: DoseContext;
@@ -21,7 +24,7 @@ export function TakeButton({ doses, context }: Props): ReactNode {
     const { now } = context;
     const { t } = useTranslation('agenda');
     const router = useFolderRouter();
-    const take = useCommand(useConfirm());
+    const take = useCommand(useConfirm(), SPINNER_DELAY);
     const open = asGroup(doses.filter(isOpen));
     if (!open || !canConfirm(open[0], now) || isEarly(open[0], now)) return null;
 
@@ -48,6 +51,7 @@ export function TakeButton({ doses, context }: Props): ReactNode {
                     kind={status === 'due' && isDrug(first) ? 'primary' : 'secondary'}
                     icon="checkmark"
                     label={label()}
+                    busy={take.busy}
                     onPress={() => take.run(plain, mustKeepFrom(plain, context))}
                 />
             </Column>

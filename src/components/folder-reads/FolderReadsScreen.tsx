@@ -41,7 +41,9 @@ export function FolderReadsScreen(): ReactNode {
                     onPress={() => void reads.fetchNextPage()}
                 />
             )}
-            <Text variant="caption">{t('reads.note')}</Text>
+            <Text variant="caption" align="center">
+                {t('reads.note')}
+            </Text>
         </Screen>
     );
 }

@@ -24,7 +24,7 @@ function ProgrammeProgress({ programme }: { programme: Programme }): ReactNode {
     }));
     return (
         <>
-            <Text variant="figure">{positionWords(position)}</Text>
+            <Text variant="heading">{positionWords(position)}</Text>
             <PartsBar parts={parts} />
             <Text variant="caption">
                 {position.state === 'complete'

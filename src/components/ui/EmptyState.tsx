@@ -11,9 +11,11 @@ interface Props extends ComponentProps<typeof Emblem> {
     /** Says what happens next. */
     message?: string;
     action?: Action;
+    /** Another way to the same end. */
+    otherAction?: Action;
 }
 
-export function EmptyState({ title, message, action, ...emblem }: Props): ReactNode {
+export function EmptyState({ title, message, action, otherAction, ...emblem }: Props): ReactNode {
     const styles = useStyles();
     return (
         <Column gap="lg" style={styles.state}>
@@ -27,6 +29,7 @@ export function EmptyState({ title, message, action, ...emblem }: Props): ReactN
                 {message ? <Text align="center">{message}</Text> : null}
             </Column>
             {action && <Button kind="secondary" {...action} />}
+            {otherAction && <Button kind="secondary" {...otherAction} />}
         </Column>
     );
 }

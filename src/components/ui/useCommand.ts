@@ -12,6 +12,8 @@ interface Command<Args extends unknown[]> {
 /** Runs what one tap asks for. A second tap meanwhile does nothing, and a failure is shown. */
 export function useCommand<Args extends unknown[]>(
     perform: (...args: Args) => Promise<unknown>,
+    /** Milliseconds before it counts as busy, for work that is usually over at once. */
+    busyAfter = 0,
 ): Command<Args> {
     const { t } = useTranslation();
     const dialog = useDialog();
@@ -23,13 +25,15 @@ export function useCommand<Args extends unknown[]>(
     async function run(...args: Args): Promise<void> {
         if (running.current) return;
         running.current = true;
-        if (showsBusy.current) setBusy(true);
+        const slow = busyAfter ? setTimeout(() => setBusy(true), busyAfter) : undefined;
+        if (showsBusy.current && !busyAfter) setBusy(true);
         try {
             await perform(...args);
         } catch (error) {
             const message = failureText(error);
             void dialog.tell({ title: t('failure.title'), message, cancel: t('ok') });
         } finally {
+            clearTimeout(slow);
             running.current = false;
             if (showsBusy.current) setBusy(false);
         }

@@ -18,5 +18,6 @@ export function useBrowserBox(invalid: boolean): CSSProperties {
         color: colors.ink,
         fontFamily,
         fontSize,
+        textOverflow: 'ellipsis',
     };
 }
