@@ -156,6 +156,8 @@ test('Overview has the figures that a call needs', async ({ server, open }) => {
     await link(patient, nurse);
     await seedHistory(server, patient, nurse, 30);
     const portal = await open(nurse, { path: `/patients/${patient.user.id}`, width: 1280 });
+    // The notice about a change that has not arrived offers the number too.
+    const ofOverview = portal.locator('button:not([role=alert] *)');
     for (const name of [
         /^Call 07700 900123/,
         /^Blood pressure .* \d+\/\d+/,
@@ -166,7 +168,7 @@ test('Overview has the figures that a call needs', async ({ server, open }) => {
         /^Last questionnaire .*(check-in|PHQ-9|GAD-7)/,
         /^Next appointment Cardiology follow-up 18 January, 10:15/,
     ]) {
-        await expect(portal.getByRole('button', { name })).toBeVisible();
+        await expect(portal.getByRole('button', { name }).and(ofOverview)).toBeVisible();
     }
     await expectAccessible(portal);
 });
