@@ -140,7 +140,7 @@ test('an arrow takes every quick tap, and so do different controls', async ({ se
     await expect(button(page, 'Next day')).toBeVisible();
     await idle();
     await tapRepeatedly(button(page, 'Next day'), 150, 150);
-    await expect(page.getByText('Saturday 16 January')).toBeVisible();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('16 January');
 });
 
 /** The black button, or on a screen without one, its last button. */
