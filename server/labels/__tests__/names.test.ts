@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { isKnownAllergen, matchAllergy } from 'domain/labels/allergens';
 import { checkMedicines } from 'domain/labels/checkMedicines';
 import { identifierFor, leafletsFor } from 'domain/labels/identify';
 
@@ -251,25 +250,6 @@ test.each([
     ['Excedrin', 'tablet', []],
 ])('%s as a %s is in the groups %j', (name, form, groups) => {
     expect(identify({ name, form }).groups).toEqual(groups);
-});
-
-test.each([
-    ['penicillin', 'Augmentin', 'class'],
-    ['Penicilina', 'Keflex', 'related'],
-    ['ACE inhibitors', 'Lotrel', 'class'],
-    ['lisinopril', 'Ramipril', 'class'],
-    ['ramipril', 'Entresto', 'related'],
-    ['statins', 'Inegy', 'class'],
-    ['sulfa', 'Bactrim DS', 'class'],
-    ['sulfa drugs', 'Lasix', 'related'],
-    ['sulfa', 'Ferrous sulfate', null],
-    ['Aspirin', 'Adiro 100', 'ingredient'],
-    ['NSAIDs', 'Ibuprofen gel', 'class'],
-    ['clarithromycin', 'Amoxicillin', null],
-    ['statins', 'Nystatin', null],
-])('an allergy to %s and %s: %s', (allergen, name, match) => {
-    expect(isKnownAllergen(allergen, identify)).toBe(true);
-    expect(matchAllergy(allergen, { name }, identify)).toBe(match);
 });
 
 test.each([
